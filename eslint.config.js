@@ -1,0 +1,93 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
+
+/** A feature imports only from features in later layers. */
+const FEATURE_LAYERS = [
+  ['map', 'settings'],
+  ['sharing'],
+  ['coverage', 'link', 'places', 'sites'],
+  ['connection', 'parameters'],
+  ['preferences'],
+];
+
+const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>
+  layer.map((feature) => ({
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...FEATURE_LAYERS.slice(layerIndex + 1).flat()],
+  }))
+);
+
+const importZones = [
+  { target: ['./src', './index.tsx'], from: ['./dev', './server', './test'] },
+  { target: './server/src', from: ['./src', './dev', './test'] },
+  { target: './protocol/src', from: ['./src', './dev', './server', './test'] },
+  { target: './src/core', from: './src', except: ['core'] },
+  { target: './src/device', from: './src', except: ['core', 'device'] },
+  { target: './src/features', from: './src', except: ['core', 'features'] },
+  { target: './src/app', from: './src/device' },
+  ...featureZones,
+];
+
+const NATIVE_ONLY_MODULES = [
+  '@rnmapbox/maps',
+  '@react-native-community/netinfo',
+  'react-native-mmkv',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-sharing',
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'dev/preview/public', 'android', 'ios'] },
+  expoConfig,
+  prettierConfig,
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      'simple-import-sort/exports': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: ['*.js', '**/metro.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/device/**'],
+    rules: {
+      // The root export of lucide-react-native adds 2 MB to the bundle.
+      'no-restricted-imports': [
+        'error',
+        ...NATIVE_ONLY_MODULES,
+        { name: 'lucide-react-native', allowTypeImports: true },
+      ],
+    },
+  },
+  {
+    files: ['src/features/*/domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            'react',
+            'react-native*',
+            'expo*',
+            '**/data/*',
+            '**/presentation/*',
+          ],
+        },
+      ],
+    },
+  },
+]);
