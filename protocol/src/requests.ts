@@ -1,0 +1,52 @@
+import * as z from 'zod';
+
+import { LIMITS, type NumberRange } from './limits';
+import {
+  AREA_TYPES,
+  CLUTTER_TYPES,
+  GROUND_TYPES,
+  MODEL_IDS,
+  POLARIZATIONS,
+} from './models';
+
+export const HEIGHT_REFERENCES = ['AGL', 'AMSL'] as const;
+export type HeightReference = (typeof HEIGHT_REFERENCES)[number];
+
+export function createRangeSchema(range: NumberRange): z.ZodNumber {
+  return z.number().min(range.min).max(range.max);
+}
+
+export const coverageRequestSchema = z.object({
+  transmitter: z.object({
+    lat: createRangeSchema(LIMITS.lat),
+    lon: createRangeSchema(LIMITS.lon),
+    heightM: createRangeSchema(LIMITS.heightM),
+    heightRef: z.enum(HEIGHT_REFERENCES),
+    freqMHz: createRangeSchema(LIMITS.freqMHz),
+    powerDbm: createRangeSchema(LIMITS.powerDbm),
+    txGainDbi: createRangeSchema(LIMITS.gainDbi),
+    rangeM: createRangeSchema(LIMITS.rangeM),
+  }),
+  receiver: z.object({
+    altitudeM: createRangeSchema(LIMITS.heightM),
+    altitudeRef: z.enum(HEIGHT_REFERENCES),
+    rxGainDbi: createRangeSchema(LIMITS.gainDbi),
+    sensitivityDbm: createRangeSchema(LIMITS.sensitivityDbm),
+  }),
+  model: z.object({
+    model: z.enum(MODEL_IDS),
+    polarization: z.enum(POLARIZATIONS).nullish(),
+    groundType: z.enum(GROUND_TYPES).nullish(),
+    clutter: z.enum(CLUTTER_TYPES).nullish(),
+    areaType: z.enum(AREA_TYPES).nullish(),
+    rainRateMmH: createRangeSchema(LIMITS.rainRateMmH).nullish(),
+  }),
+});
+
+export const linkRequestSchema = coverageRequestSchema.extend({
+  rxLat: createRangeSchema(LIMITS.lat),
+  rxLon: createRangeSchema(LIMITS.lon),
+});
+
+export type CoverageRequest = z.infer<typeof coverageRequestSchema>;
+export type LinkRequest = z.infer<typeof linkRequestSchema>;

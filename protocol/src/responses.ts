@@ -1,0 +1,125 @@
+import type { MultiPolygon, Polygon } from 'geojson';
+import * as z from 'zod';
+
+import { MAX_GRID_CELL_COUNT } from './limits';
+
+export const PATH_CLASSES = ['los', 'horizon', 'terrain'] as const;
+export type PathClass = (typeof PATH_CLASSES)[number];
+
+export interface LossRow {
+  readonly name: string;
+  /** A negative value is a gain. */
+  readonly db: number;
+}
+
+export interface ProfileSample {
+  readonly dM: number;
+  readonly terrainM: number;
+  readonly losM: number;
+  readonly fresnelM?: number | null;
+}
+
+export interface GridCell {
+  readonly lat: number;
+  readonly lon: number;
+  readonly rxDbm: number;
+}
+
+// The large arrays are checked in place by plain loops. A zod schema for each
+// element would copy it, and costs ten times as much on an interpreter.
+
+function isGridCellArray(value: unknown): value is GridCell[] {
+  return (
+    Array.isArray(value) &&
+    value.every(
+      (cell) =>
+        typeof cell?.lat === 'number' &&
+        typeof cell.lon === 'number' &&
+        cell.lat >= -90 &&
+        cell.lat <= 90 &&
+        cell.lon >= -180 &&
+        cell.lon <= 180 &&
+        Number.isFinite(cell.rxDbm)
+    )
+  );
+}
+
+/** At least two samples, whose `dM` starts at or above 0 and increases overall without decreasing. */
+function isProfile(value: unknown): value is ProfileSample[] {
+  if (!Array.isArray(value) || value.length < 2) return false;
+  let previousDistanceM = 0;
+  for (const sample of value) {
+    const isValid =
+      Number.isFinite(sample?.dM) &&
+      sample.dM >= previousDistanceM &&
+      Number.isFinite(sample.terrainM) &&
+      Number.isFinite(sample.losM) &&
+      Number.isFinite(sample.fresnelM ?? 0);
+    if (!isValid) return false;
+    previousDistanceM = sample.dM;
+  }
+  return previousDistanceM > value[0].dM;
+}
+
+function isRingArray(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every(
+      (ring) =>
+        Array.isArray(ring) &&
+        ring.every(
+          (position) =>
+            Number.isFinite(position?.[0]) && Number.isFinite(position[1])
+        )
+    )
+  );
+}
+
+const outlineSchema: z.ZodType<Polygon | MultiPolygon> = z.discriminatedUnion(
+  'type',
+  [
+    z.object({
+      type: z.literal('Polygon'),
+      coordinates: z.custom<Polygon['coordinates']>(isRingArray),
+    }),
+    z.object({
+      type: z.literal('MultiPolygon'),
+      coordinates: z.custom<MultiPolygon['coordinates']>(
+        (value) => Array.isArray(value) && value.every(isRingArray)
+      ),
+    }),
+  ]
+);
+
+const warningsSchema = z.array(z.string()).nullish();
+
+export const versionResponseSchema = z.object({ version: z.string() });
+
+export const errorResponseSchema = z.object({ message: z.string().min(1) });
+
+/** The fields of a `/link` response that a client cannot derive from its request. */
+export const linkResponseSchema = z.object({
+  rxDbm: z.number(),
+  losses: z.array(z.object({ name: z.string(), db: z.number() })),
+  pathClass: z.enum(PATH_CLASSES),
+  profile: z.custom<ProfileSample[]>(isProfile),
+  warnings: warningsSchema,
+});
+
+/** An oversized `gridCells` array fails with the issue code `too_big`. */
+export const coverageResponseSchema = z.object({
+  id: z.string(),
+  rangeRingM: z.number().positive(),
+  gridCells: z
+    .custom<GridCell[]>(isGridCellArray)
+    .check(z.maxLength(MAX_GRID_CELL_COUNT)),
+  cellSizeDeg: z
+    .object({ lat: z.number().positive(), lon: z.number().positive() })
+    .nullish(),
+  outline: outlineSchema,
+  warnings: warningsSchema,
+});
+
+export type VersionResponse = z.infer<typeof versionResponseSchema>;
+export type LinkResponse = z.infer<typeof linkResponseSchema>;
+export type CoverageResponse = z.infer<typeof coverageResponseSchema>;
