@@ -1,0 +1,16 @@
+import type { PathClass } from '@ridgelink/protocol';
+
+/** How the stand-in answers. With no field set, it answers at once with a clear, closing link. */
+export interface StandInBehaviour {
+  /** The received power of a link, and of a sweep's centre cell. */
+  readonly rxDbm?: number;
+  readonly pathClass?: PathClass;
+  readonly warnings?: string[];
+  /** Leaves `fresnelM` out of the profile samples. */
+  readonly omitFresnel?: boolean;
+  readonly delayMs?: number;
+  /** Answers with this status and a `{ message }` body. */
+  readonly error?: { readonly status: number; readonly message: string };
+  /** Replaces the response body verbatim, for example with HTML or truncated JSON. */
+  readonly rawBody?: string;
+}
