@@ -1,0 +1,68 @@
+import {
+  clampToRange,
+  computeDestination,
+  EARTH_RADIUS_M,
+  type GeoPoint,
+  LIMITS,
+  RADIANS_PER_DEGREE,
+} from '@ridgelink/protocol';
+import type { Polygon } from 'geojson';
+
+import type { GeoBounds } from '@/core/services/map-view';
+
+/** Keeps each chord within 0.03 % of the radius from the circle. */
+const SEGMENT_COUNT = 128;
+
+/** A counterclockwise circle on the sphere. Its longitudes are continuous with `center.lon`. */
+export function buildRangeRing(center: GeoPoint, radiusM: number): Polygon {
+  const ring = Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
+    const bearingDeg = (-360 * (index % SEGMENT_COUNT)) / SEGMENT_COUNT;
+    const { lat, lon } = computeDestination(center, bearingDeg, radiusM);
+    return [lon, lat];
+  });
+  return { type: 'Polygon', coordinates: [ring] };
+}
+
+/** The bounds of the ring. They span every longitude when the ring contains a pole. */
+export function computeRingBounds(
+  center: GeoPoint,
+  radiusM: number
+): GeoBounds {
+  const arcRad = radiusM / EARTH_RADIUS_M;
+  const halfHeightDeg = arcRad / RADIANS_PER_DEGREE;
+  const containsPole = Math.abs(center.lat) + halfHeightDeg >= 90;
+  const halfWidthDeg = containsPole
+    ? 180
+    : Math.asin(Math.sin(arcRad) / Math.cos(center.lat * RADIANS_PER_DEGREE)) /
+      RADIANS_PER_DEGREE;
+  return {
+    southWest: {
+      lat: clampToRange(center.lat - halfHeightDeg, LIMITS.lat),
+      lon: center.lon - halfWidthDeg,
+    },
+    northEast: {
+      lat: clampToRange(center.lat + halfHeightDeg, LIMITS.lat),
+      lon: center.lon + halfWidthDeg,
+    },
+  };
+}
+
+/**
+ * Half the longitude span of the ring's interior along the parallel `lat`, by the spherical law of
+ * cosines. It is 0 where the parallel misses the ring.
+ */
+export function computeRingHalfWidthDeg(
+  center: GeoPoint,
+  radiusM: number,
+  lat: number
+): number {
+  const arcRad = Math.min(radiusM / EARTH_RADIUS_M, Math.PI);
+  const centerLatRad = center.lat * RADIANS_PER_DEGREE;
+  const latRad = lat * RADIANS_PER_DEGREE;
+  const cosine =
+    (Math.cos(arcRad) - Math.sin(centerLatRad) * Math.sin(latRad)) /
+    (Math.cos(centerLatRad) * Math.cos(latRad));
+  return (
+    Math.acos(clampToRange(cosine, { min: -1, max: 1 })) / RADIANS_PER_DEGREE
+  );
+}
