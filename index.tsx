@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+
+import type { AppServices } from '@/core/services/app-services';
+import { getAppVersion, getBuiltInServerUrl } from '@/device/build-settings';
+import { systemHaptics } from '@/device/haptics';
+import { getDecimalSeparator } from '@/device/locale';
+import { MapboxMapView } from '@/device/map/mapbox-map-view';
+import { createNetInfoMonitor } from '@/device/network-monitor';
+import { systemSharing } from '@/device/sharing';
+import { createMmkvStorage } from '@/device/storage';
+import { createBundledGazetteer } from '@/features/places/data/bundled-gazetteer';
+import { Root } from '@/root';
+
+const services: AppServices = {
+  MapView: MapboxMapView,
+  storage: createMmkvStorage(),
+  network: createNetInfoMonitor(),
+  fetch,
+  gazetteer: createBundledGazetteer(),
+  sharing: systemSharing,
+  haptics: systemHaptics,
+  builtInServerUrl: getBuiltInServerUrl(),
+  appVersion: getAppVersion(),
+  decimalSeparator: getDecimalSeparator(),
+};
+
+function App() {
+  return <Root services={services} />;
+}
+
+registerRootComponent(App);

@@ -1,0 +1,93 @@
+import type { MapView } from '@rnmapbox/maps';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapViewport, MapViewProps } from '@/core/services/map-view';
+
+import { getMapboxAccessToken } from '../build-settings';
+import { BASE_MAP_PALETTES } from './base-map-palette';
+import { createBlankStyleJson, createReliefStyleJson } from './base-map-style';
+import { createCameraController } from './camera-controller';
+import { toGeoPoint } from './coordinates';
+import { initializeMapbox } from './initialize-mapbox';
+import { StyledMap } from './styled-map';
+import { useStyleFallback } from './use-style-fallback';
+
+const MINUTES_PER_LONGITUDE_DEGREE = 4;
+
+/** The product's map. It mounts no location component, so it never asks for the device's position. */
+export function MapboxMapView({
+  ref,
+  colorScheme,
+  backgroundColor,
+  initialViewport,
+  ...contentProps
+}: MapViewProps) {
+  const accessToken = getMapboxAccessToken();
+  const mapRef = useRef<MapView>(null);
+  const [isInitialized, setIsInitialized] = useState(false);
+  const [firstViewport] = useState(initialViewport ?? createWorldViewport);
+  const [cameraController] = useState(() =>
+    createCameraController(firstViewport)
+  );
+  const { isFallbackActive, styleTimeoutMs, activateFallback } =
+    useStyleFallback(accessToken);
+  const styleJson = useMemo(
+    () =>
+      isFallbackActive
+        ? createBlankStyleJson(backgroundColor)
+        : createReliefStyleJson(BASE_MAP_PALETTES[colorScheme]),
+    [isFallbackActive, backgroundColor, colorScheme]
+  );
+
+  useEffect(() => {
+    initializeMapbox(accessToken).then(() => setIsInitialized(true));
+  }, [accessToken]);
+
+  const reportViewport = useEffectEvent(contentProps.onViewportChange);
+  useEffect(() => reportViewport(firstViewport), [firstViewport]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      showViewport: cameraController.showViewport,
+      fitBounds: cameraController.fitBounds,
+      async getPositionAt({ x, y }) {
+        if (!mapRef.current) {
+          throw new Error(`getPositionAt(${x}, ${y}) needs a mounted map`);
+        }
+        return toGeoPoint(await mapRef.current.getCoordinateFromView([x, y]));
+      },
+    }),
+    [cameraController]
+  );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+      {isInitialized && (
+        <StyledMap
+          key={styleJson}
+          {...contentProps}
+          mapRef={mapRef}
+          cameraController={cameraController}
+          styleJson={styleJson}
+          styleTimeoutMs={styleTimeoutMs}
+          onStyleTimeout={activateFallback}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A continent-wide view at the longitude of the device's time zone. */
+function createWorldViewport(): MapViewport {
+  const lon = -new Date().getTimezoneOffset() / MINUTES_PER_LONGITUDE_DEGREE;
+  return { center: { lat: 25, lon }, zoom: 1.5 };
+}

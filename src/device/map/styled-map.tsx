@@ -1,0 +1,131 @@
+import { Camera, type MapState, MapView, MarkerView } from '@rnmapbox/maps';
+import {
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapViewProps } from '@/core/services/map-view';
+
+import type { CameraController } from './camera-controller';
+import { toCoordinate, toGeoPoint } from './coordinates';
+import { OverlayLayer, OverlaySource } from './overlays';
+
+const LOGO_LEFT = 12;
+/** Just right of the logo. */
+const ATTRIBUTION_LEFT = 100;
+
+interface StyledMapProps extends Omit<
+  MapViewProps,
+  'ref' | 'colorScheme' | 'backgroundColor' | 'initialViewport'
+> {
+  readonly mapRef: Ref<MapView>;
+  readonly cameraController: CameraController;
+  /** Fixed for the life of the component, because a style change hides the markers on iOS. */
+  readonly styleJson: string;
+  readonly styleTimeoutMs: number;
+  /** Android reports no loading error, so a timeout is the only sign of failure. */
+  readonly onStyleTimeout: () => void;
+}
+
+/** One native map with one style. */
+export function StyledMap({
+  mapRef,
+  cameraController,
+  styleJson,
+  styleTimeoutMs,
+  onStyleTimeout,
+  sources,
+  layers,
+  markers,
+  projection,
+  isPanEnabled,
+  ornamentBottom,
+  onPress,
+  onViewportChange,
+}: StyledMapProps) {
+  const cameraRef = useRef<Camera>(null);
+  const [initialCameraStop] = useState(cameraController.getTarget);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const handleStyleLoad = useCallback(() => setIsStyleLoaded(true), []);
+  const reportStyleTimeout = useEffectEvent(onStyleTimeout);
+
+  useEffect(() => {
+    if (isStyleLoaded) return;
+    const timeout = setTimeout(() => reportStyleTimeout(), styleTimeoutMs);
+    return () => clearTimeout(timeout);
+  }, [isStyleLoaded, styleTimeoutMs]);
+
+  useEffect(() => {
+    if (!isStyleLoaded || !cameraRef.current) return;
+    return cameraController.attachCamera(cameraRef.current);
+  }, [isStyleLoaded, cameraController]);
+
+  const handleCameraChange = useCallback(
+    ({ properties }: MapState) => {
+      // Until the style loads, the native camera may not be at the target.
+      if (!isStyleLoaded) return;
+      const viewport = {
+        center: toGeoPoint(properties.center),
+        zoom: properties.zoom,
+      };
+      cameraController.recordViewport(viewport);
+      onViewportChange(viewport);
+    },
+    [isStyleLoaded, cameraController, onViewportChange]
+  );
+
+  // Only iOS measures ornaments from the safe area instead of the view's edge.
+  const safeAreaInsets = useSafeAreaInsets();
+  const bottom =
+    ornamentBottom - (Platform.OS === 'ios' ? safeAreaInsets.bottom : 0);
+
+  return (
+    <MapView
+      ref={mapRef}
+      testID="mapbox-map"
+      style={StyleSheet.absoluteFill}
+      styleJSON={styleJson}
+      // On iOS, a map that starts as a globe can stay blank.
+      projection={
+        isStyleLoaded && projection === 'globe' ? 'globe' : 'mercator'
+      }
+      // With a SurfaceView, markers can be invisible on edge-to-edge Android.
+      surfaceView={false}
+      scrollEnabled={isPanEnabled}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ left: LOGO_LEFT, bottom }}
+      attributionPosition={{ left: ATTRIBUTION_LEFT, bottom }}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onCameraChanged={handleCameraChange}
+      // Both platforms withhold a tap that lands on a marker.
+      onPress={({ geometry }) => onPress(toGeoPoint(geometry.coordinates))}
+    >
+      <Camera ref={cameraRef} defaultSettings={initialCameraStop} />
+      {sources.map(({ id, shape }) => (
+        <OverlaySource key={id} id={id} shape={shape} />
+      ))}
+      {layers.map((layer) => (
+        <OverlayLayer key={layer.id} layer={layer} />
+      ))}
+      {markers.map(({ id, position, element }, index) => (
+        <MarkerView
+          key={id}
+          coordinate={toCoordinate(position)}
+          allowOverlap
+          // The selected marker draws on top, whatever the order of mounting.
+          isSelected={index === markers.length - 1}
+        >
+          {element}
+        </MarkerView>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,132 @@
+import { act } from '@testing-library/react-native';
+import { AccessibilityInfo, NativeModules } from 'react-native';
+
+import {
+  emitCameraChange,
+  finishLoadingStyle,
+  layOutMap,
+  renderMap,
+  SUMMIT,
+} from './support/mapbox-harness';
+
+const PADDING = { top: 100, right: 10, bottom: 200, left: 20 };
+const OSLO_VIEWPORT = { center: { lat: 59.9, lon: 10.7 }, zoom: 11 };
+
+const { updateCameraStop } = NativeModules.RNMBXCameraModule;
+
+function getLastCameraStop() {
+  const [, stop] = updateCameraStop.mock.lastCall;
+  return {
+    ...stop,
+    center: JSON.parse(stop.centerCoordinate ?? '{}').geometry?.coordinates,
+    corners: JSON.parse(stop.bounds ?? '{}').features?.map(
+      ({ geometry }) => geometry.coordinates
+    ),
+  };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+});
+
+it('moves to the initial viewport when the style loads', async () => {
+  await renderMap();
+
+  await finishLoadingStyle();
+
+  expect(getLastCameraStop()).toMatchObject({
+    center: [-105.2217, 37.5842],
+    zoom: 9,
+  });
+});
+
+it('reports the initial viewport', async () => {
+  const { onViewportChange } = await renderMap();
+
+  expect(onViewportChange).toHaveBeenCalledWith({ center: SUMMIT, zoom: 9 });
+});
+
+it('opens zoomed out without an initial viewport', async () => {
+  const { onViewportChange } = await renderMap({ initialViewport: null });
+
+  expect(onViewportChange.mock.lastCall[0].zoom).toBeLessThan(3);
+});
+
+it('reports camera movement', async () => {
+  const { onViewportChange } = await renderMap();
+  await finishLoadingStyle();
+
+  await emitCameraChange([10.7, 59.9], 11);
+
+  expect(onViewportChange).toHaveBeenLastCalledWith(OSLO_VIEWPORT);
+});
+
+it('fits bounds inside all four padded edges', async () => {
+  const { ref } = await renderMap();
+  await finishLoadingStyle();
+
+  await act(async () =>
+    ref.current.fitBounds(
+      { southWest: { lat: -18, lon: 179 }, northEast: { lat: -16, lon: 181 } },
+      PADDING
+    )
+  );
+
+  expect(getLastCameraStop()).toMatchObject({
+    corners: [
+      [181, -16],
+      [179, -18],
+    ],
+    paddingTop: 100,
+    paddingRight: 10,
+    paddingBottom: 200,
+    paddingLeft: 20,
+  });
+});
+
+it('applies a move that was requested before the style loaded', async () => {
+  const { ref } = await renderMap();
+  await act(async () => ref.current.showViewport(OSLO_VIEWPORT, PADDING));
+  await emitCameraChange([0, 0], 0);
+
+  await finishLoadingStyle();
+
+  expect(getLastCameraStop()).toMatchObject({ center: [10.7, 59.9], zoom: 11 });
+});
+
+it('restores the viewport on the map of a new style', async () => {
+  const { setProps } = await renderMap();
+  await finishLoadingStyle();
+  await emitCameraChange([10.7, 59.9], 11);
+
+  setProps({ colorScheme: 'dark' });
+  layOutMap();
+  await finishLoadingStyle();
+
+  expect(getLastCameraStop()).toMatchObject({ center: [10.7, 59.9], zoom: 11 });
+});
+
+it.each([
+  [false, 700],
+  [true, 1],
+])('with Reduce Motion %p moves in %d ms', async (isReduced, durationMs) => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
+  const { ref } = await renderMap();
+  await finishLoadingStyle();
+
+  await act(async () => ref.current.showViewport(OSLO_VIEWPORT, PADDING));
+
+  expect(getLastCameraStop()).toMatchObject({ zoom: 11, duration: durationMs });
+});
+
+it('converts a screen point to a position', async () => {
+  const { getCoordinateFromView } = NativeModules.RNMBXMapViewModule;
+  getCoordinateFromView.mockResolvedValue({ coordinateFromView: [10.7, 59.9] });
+  const { ref } = await renderMap();
+
+  const position = await ref.current.getPositionAt({ x: 30, y: 40 });
+
+  expect(getCoordinateFromView.mock.lastCall[1]).toEqual([30, 40]);
+  expect(position).toEqual({ lat: 59.9, lon: 10.7 });
+});
