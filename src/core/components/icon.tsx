@@ -1,0 +1,90 @@
+import AntennaIcon from 'lucide-react-native/icons/antenna';
+import SwapIcon from 'lucide-react-native/icons/arrow-left-right';
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import BookmarkAddIcon from 'lucide-react-native/icons/bookmark-plus';
+import CheckIcon from 'lucide-react-native/icons/check';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import BackIcon from 'lucide-react-native/icons/chevron-left';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
+import AlertIcon from 'lucide-react-native/icons/circle-alert';
+import CheckCircleIcon from 'lucide-react-native/icons/circle-check';
+import FailCircleIcon from 'lucide-react-native/icons/circle-x';
+import CrosshairIcon from 'lucide-react-native/icons/crosshair';
+import EraserIcon from 'lucide-react-native/icons/eraser';
+import GlobeIcon from 'lucide-react-native/icons/globe';
+import InfoIcon from 'lucide-react-native/icons/info';
+import LayersIcon from 'lucide-react-native/icons/layers';
+import CompareIcon from 'lucide-react-native/icons/layers-2';
+import FlatMapIcon from 'lucide-react-native/icons/map';
+import PlaceIcon from 'lucide-react-native/icons/map-pin';
+import MountainIcon from 'lucide-react-native/icons/mountain';
+import RenameIcon from 'lucide-react-native/icons/pencil';
+import RadarIcon from 'lucide-react-native/icons/radar';
+import TowerIcon from 'lucide-react-native/icons/radio-tower';
+import SearchIcon from 'lucide-react-native/icons/search';
+import SearchEmptyIcon from 'lucide-react-native/icons/search-x';
+import ServerOffIcon from 'lucide-react-native/icons/server-off';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import ShareIcon from 'lucide-react-native/icons/share';
+import ShieldIcon from 'lucide-react-native/icons/shield-check';
+import SlidersIcon from 'lucide-react-native/icons/sliders-horizontal';
+import DeleteIcon from 'lucide-react-native/icons/trash-2';
+import WarningIcon from 'lucide-react-native/icons/triangle-alert';
+import OfflineIcon from 'lucide-react-native/icons/wifi-off';
+import CloseIcon from 'lucide-react-native/icons/x';
+
+import type { ColorName } from '../theme/palettes';
+import { iconSizes } from '../theme/tokens';
+import { usePalette } from '../theme/use-theme';
+
+const GLYPHS = {
+  alert: AlertIcon,
+  antenna: AntennaIcon,
+  back: BackIcon,
+  bookmark: BookmarkIcon,
+  bookmarkAdd: BookmarkAddIcon,
+  check: CheckIcon,
+  checkCircle: CheckCircleIcon,
+  chevronDown: ChevronDownIcon,
+  chevronRight: ChevronRightIcon,
+  chevronUp: ChevronUpIcon,
+  close: CloseIcon,
+  compare: CompareIcon,
+  crosshair: CrosshairIcon,
+  delete: DeleteIcon,
+  eraser: EraserIcon,
+  failCircle: FailCircleIcon,
+  flatMap: FlatMapIcon,
+  globe: GlobeIcon,
+  info: InfoIcon,
+  layers: LayersIcon,
+  mountain: MountainIcon,
+  offline: OfflineIcon,
+  place: PlaceIcon,
+  radar: RadarIcon,
+  rename: RenameIcon,
+  search: SearchIcon,
+  searchEmpty: SearchEmptyIcon,
+  serverOff: ServerOffIcon,
+  settings: SettingsIcon,
+  share: ShareIcon,
+  shield: ShieldIcon,
+  sliders: SlidersIcon,
+  swap: SwapIcon,
+  tower: TowerIcon,
+  warning: WarningIcon,
+};
+
+export type IconName = keyof typeof GLYPHS;
+
+interface IconProps {
+  readonly name: IconName;
+  readonly color?: ColorName;
+  readonly size?: keyof typeof iconSizes;
+}
+
+export function Icon({ name, color = 'text', size = 'medium' }: IconProps) {
+  const Glyph = GLYPHS[name];
+  return <Glyph color={usePalette()[color]} size={iconSizes[size]} />;
+}

@@ -1,0 +1,42 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { AppText } from './app-text';
+import { Icon } from './icon';
+
+const TONES = {
+  error: { icon: 'alert', color: 'failsText' },
+  warning: { icon: 'warning', color: 'marginalText' },
+  success: { icon: 'checkCircle', color: 'closesText' },
+} as const;
+
+interface InlineMessageProps {
+  readonly tone: keyof typeof TONES;
+  readonly text: string;
+  readonly maxLineCount?: number;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function InlineMessage({
+  tone,
+  text,
+  maxLineCount,
+  style,
+}: InlineMessageProps) {
+  const { icon, color } = TONES[tone];
+  return (
+    <View aria-live="polite" style={[styles.message, style]}>
+      <View style={styles.icon}>
+        <Icon name={icon} color={color} size="small" />
+      </View>
+      <AppText variant="label" color={color} numberOfLines={maxLineCount}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  icon: { paddingTop: spacing.xxs / 2 },
+});

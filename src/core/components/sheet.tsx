@@ -1,0 +1,60 @@
+import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { Ref } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shadows } from '../theme/palettes';
+import { radii, sizes, spacing } from '../theme/tokens';
+import { createThemedStyles } from '../theme/use-theme';
+
+export type SheetHandle = BottomSheet;
+
+export const SHEET_HANDLE_HEIGHT = spacing.lg;
+
+interface SheetProps extends BottomSheetProps {
+  readonly ref: Ref<SheetHandle>;
+}
+
+/** A bottom sheet that opens when it mounts. Unmount it in `onClose`. */
+export function Sheet(props: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <BottomSheet
+      // An accessible sheet hides its children from VoiceOver.
+      accessible={false}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      // adjustResize turns keyboard avoidance off under edge-to-edge.
+      android_keyboardInputMode="adjustPan"
+      topInset={insets.top + spacing.sm}
+      style={{
+        marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2),
+      }}
+      backgroundStyle={styles.background}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.indicator}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: palette.page,
+    boxShadow: shadows.panel,
+  },
+  handle: {
+    height: SHEET_HANDLE_HEIGHT,
+    padding: 0,
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs,
+  },
+  indicator: { width: sizes.sheetHandleWidth, backgroundColor: palette.handle },
+}));

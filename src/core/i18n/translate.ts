@@ -1,0 +1,20 @@
+import { en } from './en';
+
+export type TextKey = keyof typeof en;
+
+/** User-facing text that has not been looked up yet, so that it can cross layers. */
+export interface Message {
+  readonly key: TextKey;
+  readonly values?: Readonly<Record<string, string | number>>;
+}
+
+/** Looks up `key` and replaces each `{name}` with `values[name]`. */
+export function t(key: TextKey, values: Message['values'] = {}): string {
+  return en[key].replace(/\{(\w+)\}/g, (_, name: string) =>
+    String(values[name])
+  );
+}
+
+export function translateMessage(message: Message): string {
+  return t(message.key, message.values);
+}

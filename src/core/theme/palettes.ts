@@ -1,0 +1,113 @@
+export const lightPalette = {
+  text: '#11141A',
+  textSecondary: '#636A76',
+  page: '#F3F4F8',
+  card: '#FFFFFF',
+  panel: '#FFFFFFD9',
+  panelBorder: '#11141A0A',
+  field: '#EEEFF3',
+  control: '#E5E7EC',
+  selectedSegment: '#FFFFFF',
+  separator: '#E7E9EE',
+  handle: '#C6CAD2',
+  scrim: '#0B0D1266',
+  inverse: '#1B1F27',
+  onInverse: '#F2F4F8',
+  inverseAccent: '#8DB8FF',
+
+  accent: '#1565F0',
+  accentTint: '#EDF3FE',
+  onAccent: '#FFFFFF',
+
+  closes: '#14803C',
+  closesText: '#137A39',
+  closesTint: '#E9F6EE',
+  onCloses: '#FFFFFF',
+  marginal: '#F5A200',
+  marginalText: '#A35C00',
+  marginalTint: '#FEF3DC',
+  onMarginal: '#241700',
+  fails: '#D92D20',
+  failsText: '#CC2A1E',
+  failsTint: '#FDEFEE',
+  onFails: '#FFFFFF',
+
+  terrain: '#8A7355',
+  mapBackground: '#ECECE4',
+  pin: '#1565F0',
+  pinBorder: '#FFFFFF',
+  comparison1: '#C2187A',
+  comparison2: '#00756F',
+  comparison3: '#3A3F4A',
+};
+
+export type ColorName = keyof typeof lightPalette;
+export type Palette = Readonly<Record<ColorName, string>>;
+
+export const darkPalette: Palette = {
+  text: '#F2F4F8',
+  textSecondary: '#9AA3B2',
+  page: '#0F1217',
+  card: '#1B1F27',
+  panel: '#1B1F27D9',
+  panelBorder: '#FFFFFF14',
+  field: '#282D38',
+  control: '#282D38',
+  selectedSegment: '#454C5B',
+  separator: '#2A2F3A',
+  handle: '#4A5160',
+  scrim: '#000000A6',
+  inverse: '#F2F4F8',
+  onInverse: '#11141A',
+  inverseAccent: '#125BD9',
+
+  accent: '#5C9BFF',
+  accentTint: '#1D2B44',
+  onAccent: '#07142B',
+
+  closes: '#3DCB74',
+  closesText: '#3DCB74',
+  closesTint: '#17301F',
+  onCloses: '#04200F',
+  marginal: '#FFB52E',
+  marginalText: '#FFB52E',
+  marginalTint: '#382B10',
+  onMarginal: '#241700',
+  fails: '#FF7468',
+  failsText: '#FF7468',
+  failsTint: '#3A1D1C',
+  onFails: '#2B0603',
+
+  terrain: '#B39B7A',
+  mapBackground: '#1D222A',
+  pin: '#1565F0',
+  pinBorder: '#FFFFFF',
+  comparison1: '#FF7AC6',
+  comparison2: '#4FE0D0',
+  comparison3: '#E6E9EF',
+};
+
+/** The initial map colours. The user can change each in Settings. */
+export const defaultMapColors = {
+  outlineColor: '#2447C5',
+  heatLowColor: '#3DD6F5',
+  heatHighColor: '#7C1FE0',
+} as const;
+
+/** The colours that the picker in Settings offers with one tap. */
+export const mapColorSwatches = [
+  '#3DD6F5',
+  '#14B8A6',
+  '#2447C5',
+  '#7C1FE0',
+  '#E0339B',
+  '#FDE047',
+  '#FFFFFF',
+  '#11141A',
+] as const;
+
+export const shadows = {
+  panel: '0px 1px 2px #11141A14, 0px 8px 24px #11141A1A',
+  control: '0px 1px 3px #11141A24',
+  pin: '0px 2px 8px #11141A59',
+} as const;

@@ -1,0 +1,122 @@
+import type { TextStyle } from 'react-native';
+
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radii = {
+  segment: 8,
+  field: 10,
+  card: 18,
+  toolbar: 24,
+  sheet: 30,
+  full: 999,
+} as const;
+
+export const iconSizes = {
+  small: 16,
+  medium: 20,
+  large: 24,
+  hero: 32,
+} as const;
+
+export const strokes = { thin: 1, regular: 1.5, thick: 2, heavy: 3 } as const;
+
+export const sizes = {
+  touchTarget: 44,
+  control: 36,
+  row: 48,
+  searchBar: 50,
+  toolbarButton: 54,
+  badge: 44,
+  heroBadge: 72,
+  swatch: 28,
+  dot: 12,
+  ramp: 10,
+  lossBarWidth: 80,
+  numberFieldMinWidth: 44,
+  sheetHandleWidth: 38,
+  transmitterPin: 40,
+  receiverPin: 32,
+  pinLabelMaxWidth: 140,
+  scaleBarMaxWidth: 96,
+  /** Height of the strip that holds the map provider's logo and the scale bar. */
+  ornamentStrip: 30,
+  profilePreviewHeight: 84,
+  profileChartHeight: 300,
+  colorPanelHeight: 130,
+  dialogMaxWidth: 360,
+  contentMaxWidth: 560,
+} as const;
+
+export const opacities = {
+  pressed: 0.55,
+  disabled: 0.38,
+  stale: 0.45,
+} as const;
+
+export const durationsMs = {
+  fade: 160,
+  longPress: 300,
+  toast: 5000,
+  actionToast: 8000,
+} as const;
+
+export const blurIntensity = 40;
+
+/** The largest font scale of text in a fixed-size area: the toolbar and labels on the map. */
+export const compactFontScale = 1.3;
+
+/** One family for each weight, because Android ignores `fontWeight` on fonts loaded at run time. */
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export const typography = {
+  title: {
+    fontFamily: fonts.bold,
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.5,
+  },
+  figure: {
+    fontFamily: fonts.semibold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.3,
+    fontVariant: ['tabular-nums'],
+  },
+  heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  value: {
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    lineHeight: 22,
+    fontVariant: ['tabular-nums'],
+  },
+  detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  detailStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+  verdict: {
+    fontFamily: fonts.bold,
+    fontSize: 14,
+    lineHeight: 20,
+    letterSpacing: 0.3,
+  },
+  label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  labelStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  captionStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

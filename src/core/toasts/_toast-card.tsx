@@ -1,0 +1,85 @@
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '../components/app-text';
+import { Icon } from '../components/icon';
+import { IconButton } from '../components/icon-button';
+import { Touchable } from '../components/touchable';
+import { t, translateMessage } from '../i18n/translate';
+import { shadows } from '../theme/palettes';
+import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
+import { createThemedStyles } from '../theme/use-theme';
+import type { Toast } from './toast';
+
+interface ToastCardProps {
+  readonly toast: Toast;
+  readonly onDismiss: () => void;
+}
+
+/**
+ * The whole message runs the action: toastify merges a toast into one screen-reader element, whose
+ * activation taps its centre.
+ */
+export function ToastCard({ toast, onDismiss }: ToastCardProps) {
+  const styles = useStyles();
+
+  function handlePress() {
+    onDismiss();
+    toast.action?.run();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.fade)}
+      style={styles.frame}
+      testID="toast"
+    >
+      <Touchable onPress={handlePress} style={styles.content}>
+        <Icon
+          name={toast.tone === 'error' ? 'alert' : 'checkCircle'}
+          color="onInverse"
+        />
+        <AppText
+          variant="detail"
+          color="onInverse"
+          numberOfLines={8}
+          style={styles.message}
+        >
+          {translateMessage(toast.message)}
+        </AppText>
+        {toast.action && (
+          <AppText variant="detailStrong" color="inverseAccent">
+            {t(toast.action.labelKey)}
+          </AppText>
+        )}
+      </Touchable>
+      <IconButton
+        icon="close"
+        color="onInverse"
+        label={t('dismiss')}
+        onPress={onDismiss}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '94%',
+    maxWidth: sizes.contentMaxWidth,
+    minHeight: sizes.searchBar,
+    borderRadius: radii.card,
+    backgroundColor: palette.inverse,
+    boxShadow: shadows.panel,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+import { type Failure, isRetryable } from '../errors/failure';
+import type { Message, TextKey } from '../i18n/translate';
+
+export interface Toast {
+  readonly tone: 'error' | 'confirmation';
+  readonly message: Message;
+  readonly action?: { readonly labelKey: TextKey; readonly run: () => void };
+}
+
+export type ShowToast = (toast: Toast) => void;
+
+export function createFailureToast(failure: Failure, retry: () => void): Toast {
+  return {
+    tone: 'error',
+    message: failure.message,
+    action: isRetryable(failure)
+      ? { labelKey: 'retry', run: retry }
+      : undefined,
+  };
+}
+
+export function createUndoToast(message: Message, undo: () => void): Toast {
+  return {
+    tone: 'confirmation',
+    message,
+    action: { labelKey: 'undo', run: undo },
+  };
+}

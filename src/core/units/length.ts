@@ -1,0 +1,79 @@
+import {
+  METRES_PER_FOOT,
+  METRES_PER_KILOMETRE,
+  METRES_PER_MILE,
+} from '@ridgelink/protocol';
+
+import { formatNumber } from './format-number';
+import type { Quantity } from './quantity';
+
+export const LENGTH_SYSTEMS = ['imperial', 'metric'] as const;
+export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
+
+export interface LengthUnit {
+  readonly symbol: string;
+  readonly metres: number;
+}
+
+export const LENGTH_UNITS: Record<
+  LengthSystem,
+  { readonly short: LengthUnit; readonly long: LengthUnit }
+> = {
+  imperial: {
+    short: { symbol: 'ft', metres: METRES_PER_FOOT },
+    long: { symbol: 'mi', metres: METRES_PER_MILE },
+  },
+  metric: {
+    short: { symbol: 'm', metres: 1 },
+    long: { symbol: 'km', metres: METRES_PER_KILOMETRE },
+  },
+};
+
+/** Feet or metres below one mile or kilometre, and miles or kilometres from there. */
+export function selectDistanceUnit(
+  distanceM: number,
+  system: LengthSystem
+): LengthUnit {
+  const { short, long } = LENGTH_UNITS[system];
+  return distanceM < long.metres ? short : long;
+}
+
+export function describeDistance(
+  distanceM: number,
+  system: LengthSystem
+): Quantity {
+  const unit = selectDistanceUnit(distanceM, system);
+  const decimalCount = unit === LENGTH_UNITS[system].long ? 1 : 0;
+  return {
+    figure: formatNumber(distanceM / unit.metres, decimalCount),
+    unit: unit.symbol,
+  };
+}
+
+/** Three significant digits below 100, so that a small Fresnel radius stays within 1 %. */
+export function describeHeight(
+  heightM: number,
+  system: LengthSystem,
+  formatFigure = formatNumber
+): Quantity {
+  const { symbol, metres } = LENGTH_UNITS[system].short;
+  const magnitude = Math.abs(heightM / metres);
+  const decimalCount =
+    magnitude >= 100 || magnitude === 0 ? 0 : magnitude >= 10 ? 1 : 2;
+  return { figure: formatFigure(heightM / metres, decimalCount), unit: symbol };
+}
+
+export function describeArea(areaM2: number, system: LengthSystem): Quantity {
+  const { symbol, metres } = LENGTH_UNITS[system].long;
+  const area = areaM2 / metres ** 2;
+  const decimalCount = area >= 100 || area === 0 ? 0 : area >= 1 ? 1 : 3;
+  return { figure: formatNumber(area, decimalCount), unit: `${symbol}²` };
+}
+
+/** The largest of 1, 2 or 5 times a power of ten that does not exceed `limit`. */
+export function floorToRoundStep(limit: number): number {
+  const powerOfTen = 10 ** Math.floor(Math.log10(limit));
+  return (
+    powerOfTen * ([5, 2].find((factor) => factor * powerOfTen <= limit) ?? 1)
+  );
+}
