@@ -1,0 +1,89 @@
+import {
+  DEFAULT_MODEL_OPTIONS,
+  type GeoPoint,
+  type HeightReference,
+  type ModelId,
+  type ModelOptions,
+} from '@ridgelink/protocol';
+
+import { defaultMapColors } from '@/core/theme/palettes';
+import type { LengthSystem } from '@/core/units/length';
+import type { PowerUnit } from '@/core/units/power';
+
+export interface TransmitterConfig {
+  readonly heightFt: number;
+  readonly heightRef: HeightReference;
+  readonly freqMHz: number;
+  /** In `powerUnit`. */
+  readonly power: number;
+  readonly powerUnit: PowerUnit;
+  readonly txGainDbi: number;
+  readonly rangeMi: number;
+}
+
+export interface ReceiverConfig {
+  readonly altitudeFt: number;
+  readonly altitudeRef: HeightReference;
+  readonly rxGainDbi: number;
+  readonly sensitivityDbm: number;
+}
+
+/** Holds every option, so that a value survives a switch to a model that does not support it. */
+export interface ModelConfig extends ModelOptions {
+  readonly model: ModelId;
+}
+
+export interface RadioConfig {
+  readonly transmitter: TransmitterConfig;
+  readonly receiver: ReceiverConfig;
+  readonly model: ModelConfig;
+}
+
+export interface AppSettings {
+  /** Null selects the built-in server. */
+  readonly serverUrl: string | null;
+  readonly outlineColor: string;
+  readonly heatLowColor: string;
+  readonly heatHighColor: string;
+  readonly heatMode: 'margin' | 'absolute';
+  readonly mapMode: 'flat' | 'globe';
+  readonly lengthSystem: LengthSystem;
+  readonly powerUnit: PowerUnit;
+}
+
+/** Everything that is stored on the device. */
+export interface Preferences {
+  readonly transmitterPosition: GeoPoint | null;
+  readonly radio: RadioConfig;
+  readonly settings: AppSettings;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  transmitterPosition: null,
+  radio: {
+    transmitter: {
+      heightFt: 50,
+      heightRef: 'AGL',
+      freqMHz: 450,
+      power: 5,
+      powerUnit: 'W',
+      txGainDbi: 3,
+      rangeMi: 15,
+    },
+    receiver: {
+      altitudeFt: 6,
+      altitudeRef: 'AGL',
+      rxGainDbi: 0,
+      sensitivityDbm: -110,
+    },
+    model: { model: 'itm', ...DEFAULT_MODEL_OPTIONS },
+  },
+  settings: {
+    serverUrl: null,
+    ...defaultMapColors,
+    heatMode: 'margin',
+    mapMode: 'flat',
+    lengthSystem: 'imperial',
+    powerUnit: 'W',
+  },
+};
