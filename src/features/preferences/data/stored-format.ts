@@ -10,6 +10,7 @@ import {
 import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
+import { formatPosition } from '@/core/units/format-number';
 import { LENGTH_SYSTEMS } from '@/core/units/length';
 import { POWER_UNITS } from '@/core/units/power';
 
@@ -17,7 +18,8 @@ import { CONFIG_LIMITS, isValidPower } from '../domain/config-limits';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import { normalizeServerUrl } from '../domain/server-url';
 
-const FORMAT_VERSION = 1;
+/** Version 1 lacks `sites` and the cable losses, so it opens with their defaults. */
+const FORMAT_VERSION = 2;
 
 const { transmitter, receiver, model } = DEFAULT_PREFERENCES.radio;
 const { settings } = DEFAULT_PREFERENCES;
@@ -47,6 +49,9 @@ const transmitterSchema = z
     txGainDbi: createRangeSchema(CONFIG_LIMITS.gainDbi).catch(
       transmitter.txGainDbi
     ),
+    txCableLossDb: createRangeSchema(CONFIG_LIMITS.cableLossDb).catch(
+      transmitter.txCableLossDb
+    ),
     rangeMi: createRangeSchema(CONFIG_LIMITS.rangeMi).catch(
       transmitter.rangeMi
     ),
@@ -59,6 +64,9 @@ const receiverSchema = z.object({
   ),
   altitudeRef: z.enum(HEIGHT_REFERENCES).catch(receiver.altitudeRef),
   rxGainDbi: createRangeSchema(CONFIG_LIMITS.gainDbi).catch(receiver.rxGainDbi),
+  rxCableLossDb: createRangeSchema(CONFIG_LIMITS.cableLossDb).catch(
+    receiver.rxCableLossDb
+  ),
   sensitivityDbm: createRangeSchema(CONFIG_LIMITS.sensitivityDbm).catch(
     receiver.sensitivityDbm
   ),
@@ -100,11 +108,30 @@ const settingsSchema = z.object({
   powerUnit: z.enum(POWER_UNITS).catch(settings.powerUnit),
 });
 
+/** A site without a valid position is dropped. One without a name is named after its position. */
+const sitesSchema = z
+  .array(
+    z
+      .object({
+        name: z.string().catch(''),
+        position: positionSchema,
+        radio: radioSchema,
+      })
+      .transform((site) => ({
+        ...site,
+        name: site.name || formatPosition(site.position),
+      }))
+      .nullable()
+      .catch(null)
+  )
+  .transform((sites) => sites.filter((site) => site !== null));
+
 const preferencesSchema = z
   .object({
     transmitterPosition: positionSchema.nullable().catch(null),
     radio: radioSchema,
     settings: settingsSchema.catch(settings),
+    sites: sitesSchema.catch([]),
   })
   .catch(DEFAULT_PREFERENCES);
 
@@ -118,11 +145,13 @@ export function encodePreferences({
   transmitterPosition,
   radio,
   settings,
+  sites,
 }: Preferences): string {
   return JSON.stringify({
     version: FORMAT_VERSION,
     transmitterPosition,
     radio,
     settings,
+    sites,
   });
 }

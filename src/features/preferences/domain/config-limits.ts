@@ -21,6 +21,7 @@ export const CONFIG_LIMITS = {
   ...LIMITS,
   heightFt: convertRange(LIMITS.heightM, METRES_PER_FOOT),
   rangeMi: convertRange(LIMITS.rangeM, METRES_PER_MILE),
+  cableLossDb: { min: 0, max: 60 },
   // The lower limit keeps every power representable in watts.
   powerDbm: { min: -150, max: LIMITS.powerDbm.max },
 } as const satisfies Record<string, NumberRange>;

@@ -18,6 +18,7 @@ export interface TransmitterConfig {
   readonly power: number;
   readonly powerUnit: PowerUnit;
   readonly txGainDbi: number;
+  readonly txCableLossDb: number;
   readonly rangeMi: number;
 }
 
@@ -25,6 +26,7 @@ export interface ReceiverConfig {
   readonly altitudeFt: number;
   readonly altitudeRef: HeightReference;
   readonly rxGainDbi: number;
+  readonly rxCableLossDb: number;
   readonly sensitivityDbm: number;
 }
 
@@ -37,6 +39,13 @@ export interface RadioConfig {
   readonly transmitter: TransmitterConfig;
   readonly receiver: ReceiverConfig;
   readonly model: ModelConfig;
+}
+
+export interface SavedSite {
+  /** Unique among the saved sites. */
+  readonly name: string;
+  readonly position: GeoPoint;
+  readonly radio: RadioConfig;
 }
 
 export interface AppSettings {
@@ -56,6 +65,7 @@ export interface Preferences {
   readonly transmitterPosition: GeoPoint | null;
   readonly radio: RadioConfig;
   readonly settings: AppSettings;
+  readonly sites: readonly SavedSite[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -68,16 +78,19 @@ export const DEFAULT_PREFERENCES: Preferences = {
       power: 5,
       powerUnit: 'W',
       txGainDbi: 3,
+      txCableLossDb: 0,
       rangeMi: 15,
     },
     receiver: {
       altitudeFt: 6,
       altitudeRef: 'AGL',
       rxGainDbi: 0,
+      rxCableLossDb: 0,
       sensitivityDbm: -110,
     },
     model: { model: 'itm', ...DEFAULT_MODEL_OPTIONS },
   },
+  sites: [],
   settings: {
     serverUrl: null,
     ...defaultMapColors,
