@@ -1,0 +1,56 @@
+import { UncomputableError } from '../../uncomputable-error';
+import type { PropagationModel } from '../model';
+import { computeFreeSpaceRow } from '../physics/free-space';
+import { GROUND_CONSTANTS } from '../physics/ground';
+import { raiseAntennas } from '../physics/path-geometry';
+import { assertInBand, createHeightCheck } from '../validity';
+import { createItmPredictor } from './prediction';
+import type { VariabilitySettings } from './variability';
+
+const HEIGHTS_M = { min: 0.5, max: 3000 };
+const SEA_LEVEL_REFRACTIVITY_N = 301;
+
+/** NTIA's variability mode 12, at the median. */
+const VARIABILITY: VariabilitySettings = {
+  climate: 'continental-temperate',
+  mode: 'mobile',
+  hasLocationVariability: false,
+  hasSituationVariability: true,
+  timePercent: 50,
+  locationPercent: 50,
+  situationPercent: 50,
+};
+
+export const createItmModel: PropagationModel = (parameters) => {
+  const { freqMHz, polarization, groundType } = parameters;
+  assertInBand('itm', freqMHz);
+  const listHeightWarnings = createHeightCheck('itm', HEIGHTS_M);
+  const predictAttenuation = createItmPredictor({
+    freqMHz,
+    polarization,
+    ground: GROUND_CONSTANTS[groundType],
+    seaLevelRefractivityN: SEA_LEVEL_REFRACTIVITY_N,
+    variability: VARIABILITY,
+  });
+
+  return (path) => {
+    const { mode, referenceAttenuationDb, attenuationDb } = predictAttenuation(
+      raiseAntennas(path, HEIGHTS_M.min)
+    );
+    if (!Number.isFinite(attenuationDb)) {
+      throw new UncomputableError('Longley-Rice has no result for this path.');
+    }
+    const mechanismName =
+      mode === 'troposcatter'
+        ? 'Troposcatter'
+        : 'Diffraction and ground reflection';
+    return {
+      losses: [
+        computeFreeSpaceRow(path, freqMHz),
+        { name: mechanismName, db: referenceAttenuationDb },
+        { name: 'Climate', db: attenuationDb - referenceAttenuationDb },
+      ],
+      warnings: listHeightWarnings(path),
+    };
+  };
+};

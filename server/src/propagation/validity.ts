@@ -1,0 +1,83 @@
+// The limits of each model, and the text that tells the app's user about them.
+
+import {
+  isInRange,
+  METRES_PER_FOOT,
+  METRES_PER_KILOMETRE,
+  METRES_PER_MILE,
+  MODEL_BANDS_MHZ,
+  type ModelId,
+  type NumberRange,
+} from '@ridgelink/protocol';
+
+import { UncomputableError } from '../uncomputable-error';
+import type { RadioPath } from './model';
+
+const MODEL_NAMES: Record<ModelId, string> = {
+  basic: 'Basic',
+  deygout: 'Deygout',
+  itm: 'Longley-Rice',
+  p1812: 'P.1812',
+  hata: 'Hata',
+  cost231: 'COST-231',
+  p530: 'P.530',
+};
+
+export function getModelName(model: ModelId): string {
+  return MODEL_NAMES[model];
+}
+
+/** Two significant digits below 10, and a whole number from there. */
+function formatNumber(value: number): string {
+  const rounded = value < 10 ? Number(value.toPrecision(2)) : Math.round(value);
+  return rounded.toLocaleString('en-US');
+}
+
+/** For example `9,843 ft (3,000 m)`. */
+export function formatHeight(heightM: number): string {
+  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
+}
+
+/** For example `12 mi (20 km)`. */
+export function formatDistance(distanceM: number): string {
+  const miles = formatNumber(distanceM / METRES_PER_MILE);
+  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE)} km)`;
+}
+
+function describeBand(model: ModelId): string {
+  const { min, max } = MODEL_BANDS_MHZ[model];
+  return `${MODEL_NAMES[model]} covers ${formatNumber(min)}–${formatNumber(max)} MHz.`;
+}
+
+/** @throws {UncomputableError} `freqMHz` is outside the band of `model`. */
+export function assertInBand(model: ModelId, freqMHz: number): void {
+  if (isInRange(freqMHz, MODEL_BANDS_MHZ[model])) return;
+  throw new UncomputableError(
+    `${describeBand(model)} Change the frequency or pick another model.`
+  );
+}
+
+/** For the models that extrapolate outside their band. */
+export function listBandWarnings(model: ModelId, freqMHz: number): string[] {
+  return isInRange(freqMHz, MODEL_BANDS_MHZ[model])
+    ? []
+    : [`${describeBand(model)} At this frequency the result is rough.`];
+}
+
+/** For the models that raise an antenna below `heightsM.min` and keep the true height of one above `heightsM.max`. */
+export function createHeightCheck(
+  model: ModelId,
+  heightsM: NumberRange
+): (path: RadioPath) => string[] {
+  const name = MODEL_NAMES[model];
+  const lowWarning = `An antenna was raised to ${formatHeight(heightsM.min)} above ground, the lowest that ${name} covers.`;
+  const highWarning = `${name} covers antennas up to ${formatHeight(heightsM.max)} above ground. Higher up, the result is rough.`;
+  return ({ txHeightM, rxHeightM }) => {
+    const warnings = [];
+    if (Math.min(txHeightM, rxHeightM) < heightsM.min)
+      warnings.push(lowWarning);
+    if (Math.max(txHeightM, rxHeightM) > heightsM.max)
+      warnings.push(highWarning);
+    return warnings;
+  };
+}
