@@ -10,7 +10,7 @@ export const BASE_MAP_PALETTES = {
     road: '#FFFFFF',
     boundary: '#B4B6AE',
     label: '#4D535C',
-    space: '#DFE5EE',
+    space: '#F3F4F8',
   },
   dark: {
     land: '#232830',

@@ -1,0 +1,45 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+
+import type { AppServices } from '@/core/services/app-services';
+import { createBundledGazetteer } from '@/features/places/data/bundled-gazetteer';
+import { Root } from '@/root';
+
+import packageJson from '../../package.json';
+import { ASSET_PATHS, type PreviewSettings } from './asset-paths';
+import {
+  browserNetwork,
+  browserSharing,
+  browserStorage,
+  getBrowserDecimalSeparator,
+  silentHaptics,
+} from './browser-services';
+import { MapLibreMapView } from './map/maplibre-map-view';
+
+// BottomSheetTextInput calls this method, which react-native-web lacks.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+async function startPreview(): Promise<void> {
+  const response = await fetch(`/${ASSET_PATHS.settings}`);
+  const settings: PreviewSettings = await response.json();
+  const services: AppServices = {
+    MapView: MapLibreMapView,
+    storage: browserStorage,
+    network: browserNetwork,
+    fetch: window.fetch.bind(window),
+    gazetteer: createBundledGazetteer(),
+    sharing: browserSharing,
+    haptics: silentHaptics,
+    builtInServerUrl: settings.serverUrl,
+    appVersion: packageJson.version,
+    decimalSeparator: getBrowserDecimalSeparator(),
+  };
+  registerRootComponent(() => <Root services={services} />);
+}
+
+startPreview();
