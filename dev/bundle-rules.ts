@@ -1,0 +1,31 @@
+const MAX_BUNDLE_SIZE_BYTES = 7_000_000;
+const FORBIDDEN_DIRECTORIES = ['/dev/', '/test/', '/server/'];
+const APP_ROOT_PATH = '/src/root.tsx';
+
+interface Bundle {
+  readonly sizeBytes: number;
+  /** The `sources` of the source map: paths from the repository root, with a leading slash. */
+  readonly sourcePaths: readonly string[];
+}
+
+/** Returns one message for each rule that a native bundle breaks. */
+export function findBundleProblems({
+  sizeBytes,
+  sourcePaths,
+}: Bundle): string[] {
+  const problems = sourcePaths
+    .filter((sourcePath) =>
+      FORBIDDEN_DIRECTORIES.some((prefix) => sourcePath.startsWith(prefix))
+    )
+    .map((sourcePath) => `the bundle contains ${sourcePath}`);
+  // If Metro changed its path format, the directory rule would match nothing.
+  if (!sourcePaths.includes(APP_ROOT_PATH)) {
+    problems.push(`the source map does not list ${APP_ROOT_PATH}`);
+  }
+  if (sizeBytes > MAX_BUNDLE_SIZE_BYTES) {
+    problems.push(
+      `${sizeBytes} bytes exceeds the limit of ${MAX_BUNDLE_SIZE_BYTES}`
+    );
+  }
+  return problems;
+}
