@@ -1,19 +1,18 @@
 import type { ModelId } from '@ridgelink/protocol';
 
-import { UncomputableError } from '../uncomputable-error';
+import { createCost231Model, createHataModel } from './hata-models';
 import { createItmModel } from './itm/itm-model';
+import { createBasicModel, createDeygoutModel } from './knife-edge-models';
 import type { PropagationModel } from './model';
-
-const rejectModel: PropagationModel = () => {
-  throw new UncomputableError('This server computes only Longley-Rice.');
-};
+import { createP530Model } from './p530/p530-model';
+import { createP1812Model } from './p1812/p1812-model';
 
 export const PROPAGATION_MODELS: Record<ModelId, PropagationModel> = {
-  basic: rejectModel,
-  deygout: rejectModel,
+  basic: createBasicModel,
+  deygout: createDeygoutModel,
   itm: createItmModel,
-  p1812: rejectModel,
-  hata: rejectModel,
-  cost231: rejectModel,
-  p530: rejectModel,
+  p1812: createP1812Model,
+  hata: createHataModel,
+  cost231: createCost231Model,
+  p530: createP530Model,
 };

@@ -1,4 +1,4 @@
-import { UncomputableError } from '../../uncomputable-error';
+import { createDeygoutModel } from '../knife-edge-models';
 import type { PropagationModel } from '../model';
 import { computeFreeSpaceRow } from '../physics/free-space';
 import { GROUND_CONSTANTS } from '../physics/ground';
@@ -21,10 +21,14 @@ const VARIABILITY: VariabilitySettings = {
   situationPercent: 50,
 };
 
+const FALLBACK_WARNING =
+  'Where Longley-Rice has no answer for this ground type and polarization, Deygout was used.';
+
 export const createItmModel: PropagationModel = (parameters) => {
   const { freqMHz, polarization, groundType } = parameters;
   assertInBand('itm', freqMHz);
   const listHeightWarnings = createHeightCheck('itm', HEIGHTS_M);
+  const computeFallbackLoss = createDeygoutModel(parameters);
   const predictAttenuation = createItmPredictor({
     freqMHz,
     polarization,
@@ -38,7 +42,10 @@ export const createItmModel: PropagationModel = (parameters) => {
       raiseAntennas(path, HEIGHTS_M.min)
     );
     if (!Number.isFinite(attenuationDb)) {
-      throw new UncomputableError('Longley-Rice has no result for this path.');
+      return {
+        losses: computeFallbackLoss(path).losses,
+        warnings: [FALLBACK_WARNING, ...listHeightWarnings(path)],
+      };
     }
     const mechanismName =
       mode === 'troposcatter'

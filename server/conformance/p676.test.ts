@@ -1,0 +1,25 @@
+import { describe, it } from 'node:test';
+
+import { computeGasAttenuation } from '../src/propagation/physics/gas';
+import { assertClose } from '../test/propagation/assertions';
+import { readVectors } from './read-vectors';
+
+const vectors = readVectors('p676');
+
+for (const group of ['officialCases', 'generatedCases']) {
+  describe(`P.676 ${group}`, () => {
+    for (const [index, { inputs, expected }] of vectors[group].entries()) {
+      it(`case ${index} at ${inputs.freqGHz} GHz`, () => {
+        const attenuation = computeGasAttenuation(inputs.freqGHz, inputs);
+        for (const key of ['dryAirDbPerKm', 'waterVapourDbPerKm']) {
+          assertClose(
+            attenuation[key],
+            expected[key],
+            1e-6 * expected[key],
+            key
+          );
+        }
+      });
+    }
+  });
+}

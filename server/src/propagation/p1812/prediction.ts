@@ -1,0 +1,174 @@
+import { computeWavelengthM, EARTH_RADIUS_M } from '@ridgelink/protocol';
+
+import { computeFreeSpaceLossDb } from '../physics/free-space';
+import { GROUND_CONSTANTS } from '../physics/ground';
+import { computeNormalDeviate } from '../physics/normal-deviate';
+import { getPathLengthM, type SampledPath } from '../physics/sampled-path';
+import { computeImpedanceMagnitude } from '../physics/spherical-earth';
+import {
+  combineMechanismsDb,
+  interpolate,
+  type MechanismLosses,
+} from './combination';
+import {
+  computeDeltaBullingtonDb,
+  type DiffractionPath,
+} from './delta-bullington';
+import { computeDuctingLossDb } from './ducting';
+import { type P1812Path, type P1812Settings, ZONE } from './p1812-path';
+import { analyseProfile, type ProfileAnalysis } from './profile-analysis';
+import { analyseRadioClimate, type RadioClimate } from './radio-climate';
+
+/** Equation 8 rounds the free-space loss at 1 km and 1 GHz to 92.4 dB. */
+const FREE_SPACE_ROUNDING_DB = 92.4 - computeFreeSpaceLossDb(1000, 1000);
+
+/** The effective earth radius exceeded for β0 % of the time (equation 7b). */
+const BETA0_EARTH_RADIUS_M = 3 * EARTH_RADIUS_M;
+
+/** The land of section 4.3.3. */
+const LAND = { relativePermittivity: 22, conductivitySPerM: 0.003 };
+
+interface P1812Prediction {
+  /** Lb (equation 69). */
+  readonly basicLossDb: number;
+  /** Ldp, the diffraction loss relative to free space (equation 41). */
+  readonly excessDiffractionDb: number;
+  readonly mechanisms: MechanismLosses;
+  readonly profile: ProfileAnalysis;
+  readonly climate: RadioClimate;
+}
+
+/** Recommendation ITU-R P.1812-8, for outdoor reception. */
+export function createP1812Predictor(
+  settings: P1812Settings
+): (path: P1812Path) => P1812Prediction {
+  const { freqMHz, timePercent } = settings;
+  const wavelengthM = computeWavelengthM(freqMHz);
+  // Equations 6 and 7a.
+  const earthRadiusM = (EARTH_RADIUS_M * 157) / (157 - settings.deltaNPerKm);
+  const buildDiffractionPath = createDiffractionPathBuilder(settings);
+  const troposcatterBaseDb = computeTroposcatterBaseDb(settings);
+  const locationDb =
+    -computeNormalDeviate(settings.locationPercent) * settings.locationSigmaDb;
+
+  return (path) => {
+    const profile = analyseProfile(path.terrain, earthRadiusM, wavelengthM);
+    const climate = analyseRadioClimate(path);
+    const { beta0Percent, seaFraction } = climate;
+    const beta0Weight = computeBeta0Weight(timePercent, beta0Percent);
+
+    const diffractionPath = buildDiffractionPath(path, profile, seaFraction);
+    const medianDb = computeDeltaBullingtonDb(diffractionPath, earthRadiusM);
+    const excessDiffractionDb =
+      timePercent === 50
+        ? medianDb
+        : interpolate(
+            medianDb,
+            computeDeltaBullingtonDb(diffractionPath, BETA0_EARTH_RADIUS_M),
+            beta0Weight
+          );
+
+    const freeSpaceDb = computeFreeSpaceDb(path.terrain, freqMHz);
+    const lineOfSightDb = freeSpaceDb + computeFocusingDb(profile, timePercent);
+    const enhancedLineOfSightDb =
+      freeSpaceDb +
+      computeFocusingDb(profile, Math.min(timePercent, beta0Percent)) +
+      (1 - seaFraction) * excessDiffractionDb;
+    const mechanisms = {
+      lineOfSightDb,
+      minLineOfSightDb: interpolate(
+        freeSpaceDb + medianDb,
+        enhancedLineOfSightDb,
+        beta0Weight
+      ),
+      diffractionDb: lineOfSightDb + excessDiffractionDb,
+      ductingDb: computeDuctingLossDb(settings, path, profile, climate),
+      troposcatterDb:
+        troposcatterBaseDb +
+        20 * Math.log10(profile.distanceKm) +
+        0.573 * profile.angularDistanceMrad,
+    };
+
+    const isRxAtSea = path.zones[path.zones.length - 1] === ZONE.sea;
+    const basicLossDb = Math.max(
+      lineOfSightDb,
+      combineMechanismsDb(mechanisms, profile) + (isRxAtSea ? 0 : locationDb)
+    );
+    return { basicLossDb, excessDiffractionDb, mechanisms, profile, climate };
+  };
+}
+
+function createDiffractionPathBuilder({
+  freqMHz,
+  polarization,
+}: P1812Settings) {
+  const landImpedance = computeImpedanceMagnitude({
+    freqMHz,
+    polarization,
+    ground: LAND,
+  });
+  const seaImpedance = computeImpedanceMagnitude({
+    freqMHz,
+    polarization,
+    ground: GROUND_CONSTANTS['sea-water'],
+  });
+  return (
+    { terrain, clutteredElevationsM }: P1812Path,
+    profile: ProfileAnalysis,
+    seaFraction: number
+  ): DiffractionPath => ({
+    cluttered: {
+      distancesM: terrain.distancesM,
+      elevationsM: clutteredElevationsM,
+      txAltitudeM: terrain.txAltitudeM,
+      rxAltitudeM: terrain.rxAltitudeM,
+    },
+    surface: profile.diffractionSurface,
+    grounds: [
+      { impedanceMagnitude: landImpedance, fraction: 1 - seaFraction },
+      { impedanceMagnitude: seaImpedance, fraction: seaFraction },
+    ],
+    freqMHz,
+  });
+}
+
+/** Lbfs (equation 8). */
+function computeFreeSpaceDb(path: SampledPath, freqMHz: number): number {
+  const riseM = path.rxAltitudeM - path.txAltitudeM;
+  const slantRangeM = Math.sqrt(getPathLengthM(path) ** 2 + riseM ** 2);
+  return computeFreeSpaceLossDb(slantRangeM, freqMHz) + FREE_SPACE_ROUNDING_DB;
+}
+
+/** The correction for multipath and focusing (equation 9). */
+function computeFocusingDb(
+  { tx, rx }: ProfileAnalysis,
+  timePercent: number
+): number {
+  const horizonSumKm = tx.horizonDistanceKm + rx.horizonDistanceKm;
+  return (
+    2.6 * (1 - Math.exp(-0.1 * horizonSumKm)) * Math.log10(timePercent / 50)
+  );
+}
+
+/** Fi (equation 40): 0 at the median, and 1 at or below β0 % of the time. */
+function computeBeta0Weight(timePercent: number, beta0Percent: number): number {
+  return timePercent > beta0Percent
+    ? computeNormalDeviate(timePercent) / computeNormalDeviate(beta0Percent)
+    : 1;
+}
+
+/** The terms of equations 44 and 45 that do not depend on the path. */
+function computeTroposcatterBaseDb({
+  freqMHz,
+  seaLevelRefractivityN,
+  timePercent,
+}: P1812Settings): number {
+  const freqGHz = freqMHz / 1000;
+  return (
+    190.1 +
+    25 * Math.log10(freqGHz) -
+    2.5 * Math.log10(freqGHz / 2) ** 2 -
+    0.15 * seaLevelRefractivityN -
+    10.125 * Math.log10(50 / timePercent) ** 0.7
+  );
+}
