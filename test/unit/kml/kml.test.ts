@@ -1,0 +1,196 @@
+import { kml, kmlWithFolders } from '@tmcw/togeojson';
+import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
+
+import { buildKml } from '@/features/sharing/domain/kml';
+
+const SUMMIT = { lat: 37.5842, lon: -105.2217 };
+const VALLEY = { lat: 37.4544, lon: -105.3672 };
+
+function createRectangle(west, south, east, north) {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
+function createPlan(fields) {
+  return {
+    name: 'Plan',
+    pins: [],
+    link: null,
+    outlines: [],
+    heatBands: [],
+    heatFolderName: 'Margin',
+    ...fields,
+  };
+}
+
+function createPinPlan(name, position = SUMMIT) {
+  return createPlan({ pins: [{ name, position, color: '#1565F0' }] });
+}
+
+function createOutlinePlan(coordinates, isFilled = true) {
+  const geometry = { type: 'Polygon', coordinates };
+  return createPlan({
+    outlines: [{ name: 'Covered', geometry, color: '#2447C5', isFilled }],
+  });
+}
+
+function parseDocument(plan) {
+  const parser = new DOMParser({ onError: onWarningStopParsing });
+  return parser.parseFromString(buildKml(plan), 'text/xml');
+}
+
+function parseFeature(plan) {
+  return kml(parseDocument(plan)).features[0];
+}
+
+test('a pin keeps its name, position and colour', () => {
+  expect(parseFeature(createPinPlan('Summit'))).toMatchObject({
+    geometry: { type: 'Point', coordinates: [-105.2217, 37.5842] },
+    properties: { name: 'Summit', 'icon-color': '#1565f0' },
+  });
+});
+
+test('the link keeps its ends and colour', () => {
+  const link = { name: 'Link', start: SUMMIT, end: VALLEY, color: '#F5A200' };
+  expect(parseFeature(createPlan({ link }))).toMatchObject({
+    geometry: {
+      type: 'LineString',
+      coordinates: [
+        [-105.2217, 37.5842],
+        [-105.3672, 37.4544],
+      ],
+    },
+    properties: { stroke: '#f5a200' },
+  });
+});
+
+describe('an outline', () => {
+  const rings = [
+    createRectangle(0, 0, 3, 3),
+    createRectangle(1, 1, 2, 2).reverse(),
+  ];
+
+  test('keeps its holes', () => {
+    expect(parseFeature(createOutlinePlan(rings)).geometry.coordinates).toEqual(
+      rings
+    );
+  });
+
+  test('has no fill when isFilled is false', () => {
+    const { properties } = parseFeature(createOutlinePlan(rings, false));
+    expect(properties).toMatchObject({ stroke: '#2447c5', 'fill-opacity': 0 });
+  });
+
+  test('has no polygon when nothing is covered', () => {
+    expect(parseFeature(createOutlinePlan([])).geometry).toBeNull();
+  });
+});
+
+describe('a heat band', () => {
+  const polygons = [
+    [createRectangle(0, 0, 1, 1)],
+    [createRectangle(2, 2, 3, 3)],
+  ];
+  const geometry = { type: 'MultiPolygon', coordinates: polygons };
+  const plan = createPlan({
+    heatBands: [{ name: '0 to 5 dB', geometry, color: '#3DD6F5' }],
+  });
+
+  test('keeps its polygons', () => {
+    const { geometries } = parseFeature(plan).geometry;
+    expect(geometries.map(({ coordinates }) => coordinates)).toEqual(polygons);
+  });
+
+  test('is translucent and has no stroke', () => {
+    expect(parseFeature(plan).properties).toMatchObject({
+      fill: '#3dd6f5',
+      'fill-opacity': 0.6,
+      'stroke-opacity': 0,
+    });
+  });
+
+  test('is inside the heat folder', () => {
+    expect(kmlWithFolders(parseDocument(plan)).children).toMatchObject([
+      {
+        meta: { name: 'Margin' },
+        children: [{ properties: { name: '0 to 5 dB' } }],
+      },
+    ]);
+  });
+});
+
+describe('across 180°', () => {
+  const listLongitudeSpans = ({ geometries }) =>
+    geometries.map(({ coordinates }) =>
+      coordinates.map((ring) => {
+        const lons = ring.map(([lon]) => lon);
+        return [Math.min(...lons), Math.max(...lons)];
+      })
+    );
+
+  test('a pin is wrapped', () => {
+    const { geometry } = parseFeature(
+      createPinPlan('Pin', { lat: 5, lon: -246 })
+    );
+    expect(geometry.coordinates).toEqual([114, 5]);
+  });
+
+  test('a polygon past +180 is cut, and its hole goes with the part that holds it', () => {
+    const rings = [
+      createRectangle(179, 0, 183, 3),
+      createRectangle(181, 1, 182, 2),
+    ];
+    const { geometry } = parseFeature(createOutlinePlan(rings));
+    expect(listLongitudeSpans(geometry)).toEqual([
+      [[179, 180]],
+      [
+        [-180, -177],
+        [-179, -178],
+      ],
+    ]);
+  });
+
+  test('a polygon past −180 is cut', () => {
+    const { geometry } = parseFeature(
+      createOutlinePlan([createRectangle(-182, 0, -179, 1)])
+    );
+    expect(listLongitudeSpans(geometry)).toEqual([
+      [[-180, -179]],
+      [[178, 180]],
+    ]);
+  });
+
+  test('a polygon wholly past 180 is shifted', () => {
+    const { geometry } = parseFeature(
+      createOutlinePlan([createRectangle(181, 0, 182, 1)])
+    );
+    expect(geometry.coordinates).toEqual([createRectangle(-179, 0, -178, 1)]);
+  });
+});
+
+describe('names', () => {
+  test.each([
+    '<b>A & B</b>',
+    ']]>',
+    '../x',
+    '&amp;',
+    '"Ø" 📡',
+    '</name><name>',
+  ])('%s stays text', (name) => {
+    expect(parseFeature(createPinPlan(name)).properties.name).toBe(name);
+  });
+
+  test('the CDATA terminator, which XML forbids in text, is escaped', () => {
+    expect(buildKml(createPinPlan('a]]>b'))).not.toContain(']]>');
+  });
+
+  test('characters that XML forbids are removed', () => {
+    const { properties } = parseFeature(createPinPlan('A\u0000B\uffff\ud800C'));
+    expect(properties.name).toBe('A BC');
+  });
+});
