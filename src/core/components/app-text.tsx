@@ -1,10 +1,8 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
-import { type TextVariant, typography } from '../theme/tokens';
+import { maxFontScale, type TextVariant, typography } from '../theme/tokens';
 import { usePalette } from '../theme/use-theme';
-
-const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -20,7 +18,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: palette[color], flexShrink: 1 },

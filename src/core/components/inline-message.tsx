@@ -36,7 +36,16 @@ export function InlineMessage({
   );
 }
 
+/** An {@link InlineMessage} under a row of a section. */
+export function RowMessage(props: Pick<InlineMessageProps, 'tone' | 'text'>) {
+  return <InlineMessage {...props} style={styles.underRow} />;
+}
+
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  underRow: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm + spacing.xxs,
+  },
   icon: { paddingTop: spacing.xxs / 2 },
 });

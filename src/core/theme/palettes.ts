@@ -34,8 +34,11 @@ export const lightPalette = {
 
   terrain: '#8A7355',
   mapBackground: '#ECECE4',
+  statusBarScrim: '#FFFFFFB3',
+  statusBarScrimEnd: '#FFFFFF00',
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
+  cursorPin: '#11141A',
   comparison1: '#C2187A',
   comparison2: '#00756F',
   comparison3: '#3A3F4A',
@@ -80,8 +83,11 @@ export const darkPalette: Palette = {
 
   terrain: '#B39B7A',
   mapBackground: '#1D222A',
+  statusBarScrim: '#0F1217B3',
+  statusBarScrimEnd: '#0F121700',
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
+  cursorPin: '#11141A',
   comparison1: '#FF7AC6',
   comparison2: '#4FE0D0',
   comparison3: '#E6E9EF',
@@ -96,14 +102,12 @@ export const defaultMapColors = {
 
 /** The colours that the picker in Settings offers with one tap. */
 export const mapColorSwatches = [
-  '#3DD6F5',
-  '#14B8A6',
-  '#2447C5',
-  '#7C1FE0',
-  '#E0339B',
-  '#FDE047',
-  '#FFFFFF',
-  '#11141A',
+  { name: 'cyan', color: '#3DD6F5' },
+  { name: 'teal', color: '#0F9F91' },
+  { name: 'blue', color: '#2447C5' },
+  { name: 'violet', color: '#7C1FE0' },
+  { name: 'pink', color: '#E0339B' },
+  { name: 'yellow', color: '#FDE047' },
 ] as const;
 
 export const shadows = {

@@ -34,21 +34,22 @@ export const sizes = {
   row: 48,
   searchBar: 50,
   toolbarButton: 54,
+  primaryButtonWidth: 70,
   badge: 44,
   heroBadge: 72,
   swatch: 28,
-  dot: 12,
+  dot: 14,
   ramp: 10,
-  lossBarWidth: 80,
-  numberFieldMinWidth: 44,
+  lossBarHeight: 4,
+  numberFieldMinWidth: 32,
   sheetHandleWidth: 38,
   transmitterPin: 40,
   receiverPin: 32,
   pinLabelMaxWidth: 140,
   scaleBarMaxWidth: 96,
-  /** Height of the strip that holds the map provider's logo and the scale bar. */
-  ornamentStrip: 30,
   profilePreviewHeight: 84,
+  /** The link summary at the default text size; its measured height replaces this. */
+  linkSummaryHeight: 218,
   profileChartHeight: 300,
   colorPanelHeight: 130,
   dialogMaxWidth: 360,
@@ -63,12 +64,15 @@ export const opacities = {
 
 export const durationsMs = {
   fade: 160,
+  slide: 220,
   longPress: 300,
   toast: 5000,
   actionToast: 8000,
 } as const;
 
 export const blurIntensity = 40;
+
+export const maxFontScale = 2;
 
 /** The largest font scale of text in a fixed-size area: the toolbar and labels on the map. */
 export const compactFontScale = 1.3;
@@ -120,3 +124,31 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const chart = {
+  /** Space around the plot area for the axis labels. */
+  insets: { top: 34, right: 16, bottom: 26, left: 52 },
+  dotRadius: 4.5,
+  dashPattern: [4, 3],
+  /** The least distance between the labels of the x axis. */
+  tickSpacing: 42,
+  altitudeIntervalCount: 6,
+  terrainTopOpacity: 0.55,
+  terrainBottomOpacity: 0.14,
+  fresnelFillOpacity: 0.14,
+  fresnelStrokeOpacity: 0.4,
+  obstructionOpacity: 0.45,
+  flag: { width: 112, height: 22 },
+} as const;
+
+export const mapOverlays = {
+  heatOpacity: 0.62,
+  outlineFillOpacity: 0.08,
+  outlineOpacity: 0.8,
+  outlineWidth: 0.8,
+  ringWidth: 1.5,
+  ringDashPattern: [3, 2.5],
+  comparisonWidth: 1.8,
+  linkWidth: 3.5,
+  linkCasingWidth: 6.5,
+} as const;

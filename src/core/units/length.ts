@@ -1,11 +1,13 @@
 import {
+  type HeightReference,
   METRES_PER_FOOT,
   METRES_PER_KILOMETRE,
   METRES_PER_MILE,
 } from '@ridgelink/protocol';
 
-import { formatNumber } from './format-number';
-import type { Quantity } from './quantity';
+import { t } from '../i18n/translate';
+import { formatNumber, formatTrimmed } from './format-number';
+import { formatQuantity, type Quantity } from './quantity';
 
 export const LENGTH_SYSTEMS = ['imperial', 'metric'] as const;
 export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
@@ -63,11 +65,42 @@ export function describeHeight(
   return { figure: formatFigure(heightM / metres, decimalCount), unit: symbol };
 }
 
-export function describeArea(areaM2: number, system: LengthSystem): Quantity {
+export function formatDistance(
+  distanceM: number,
+  system: LengthSystem
+): string {
+  return formatQuantity(describeDistance(distanceM, system));
+}
+
+export function formatHeight(heightM: number, system: LengthSystem): string {
+  return formatQuantity(describeHeight(heightM, system));
+}
+
+export interface AntennaHeight {
+  readonly heightFt: number;
+  readonly reference: HeightReference;
+}
+
+export function formatAntennaHeight(
+  { heightFt, reference }: AntennaHeight,
+  system: LengthSystem
+): string {
+  const { symbol, metres } = LENGTH_UNITS[system].short;
+  const height = formatQuantity({
+    figure: formatTrimmed((heightFt * METRES_PER_FOOT) / metres, 1),
+    unit: symbol,
+  });
+  return reference === 'AMSL' ? t('heightAboveSeaLevel', { height }) : height;
+}
+
+export function formatArea(areaM2: number, system: LengthSystem): string {
   const { symbol, metres } = LENGTH_UNITS[system].long;
   const area = areaM2 / metres ** 2;
   const decimalCount = area >= 100 || area === 0 ? 0 : area >= 1 ? 1 : 3;
-  return { figure: formatNumber(area, decimalCount), unit: `${symbol}²` };
+  return formatQuantity({
+    figure: formatNumber(area, decimalCount),
+    unit: `${symbol}²`,
+  });
 }
 
 /** The largest of 1, 2 or 5 times a power of ten that does not exceed `limit`. */

@@ -124,7 +124,9 @@ const sitesSchema = z
       .nullable()
       .catch(null)
   )
-  .transform((sites) => sites.filter((site) => site !== null));
+  .transform((sites): Preferences['sites'] =>
+    sites.filter((site) => site !== null)
+  );
 
 const preferencesSchema = z
   .object({

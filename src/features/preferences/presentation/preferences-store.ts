@@ -5,6 +5,7 @@ import type { ShowToast } from '@/core/toasts/toast';
 import type { LengthSystem } from '@/core/units/length';
 
 import type { PreferencesRepository } from '../data/preferences-repository';
+import type { Plan } from '../domain/plan';
 import type { AppSettings, Preferences } from '../domain/preferences';
 
 export interface PreferencesState extends Preferences {
@@ -57,6 +58,15 @@ export function createPreferencesStore({
 /** Null when neither the user nor the build names a server. */
 export function selectServerUrl(state: PreferencesState): string | null {
   return state.settings.serverUrl ?? state.builtInServerUrl;
+}
+
+/** Null without a transmitter or a server. Each call returns a new object. */
+export function selectPlan(state: PreferencesState): Plan | null {
+  const { transmitterPosition, radio } = state;
+  const serverUrl = selectServerUrl(state);
+  return transmitterPosition && serverUrl
+    ? { serverUrl, transmitterPosition, radio }
+    : null;
 }
 
 export const {

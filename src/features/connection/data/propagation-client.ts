@@ -1,0 +1,68 @@
+import {
+  type CoverageRequest,
+  type CoverageResponse,
+  coverageResponseSchema,
+  type LinkRequest,
+  type LinkResponse,
+  linkResponseSchema,
+  type VersionResponse,
+  versionResponseSchema,
+} from '@ridgelink/protocol';
+import type { Result } from 'neverthrow';
+
+import type { Failure } from '@/core/errors/failure';
+import { requestJson } from '@/core/http/request-json';
+
+const VERSION_TIMEOUT_MS = 10_000;
+const LINK_TIMEOUT_MS = 20_000;
+const COVERAGE_TIMEOUT_MS = 60_000;
+
+type Reply<Body> = Promise<Result<Body, Failure>>;
+
+/** `serverUrl` has no trailing slash. */
+export interface PropagationClient {
+  readonly getVersion: (
+    serverUrl: string,
+    signal: AbortSignal
+  ) => Reply<VersionResponse>;
+  readonly postLink: (
+    serverUrl: string,
+    body: LinkRequest,
+    signal: AbortSignal
+  ) => Reply<LinkResponse>;
+  readonly postCoverage: (
+    serverUrl: string,
+    body: CoverageRequest,
+    signal: AbortSignal
+  ) => Reply<CoverageResponse>;
+}
+
+export function createPropagationClient(
+  fetchResource: typeof fetch
+): PropagationClient {
+  return {
+    getVersion: (serverUrl, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/version`,
+        responseSchema: versionResponseSchema,
+        timeoutMs: VERSION_TIMEOUT_MS,
+        signal,
+      }),
+    postLink: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/link`,
+        body,
+        responseSchema: linkResponseSchema,
+        timeoutMs: LINK_TIMEOUT_MS,
+        signal,
+      }),
+    postCoverage: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/coverage`,
+        body,
+        responseSchema: coverageResponseSchema,
+        timeoutMs: COVERAGE_TIMEOUT_MS,
+        signal,
+      }),
+  };
+}

@@ -1,0 +1,159 @@
+import type { VersionResponse } from '@ridgelink/protocol';
+import { err, type Result } from 'neverthrow';
+import { createStore, type StoreApi } from 'zustand';
+
+import { type Failure, UNREACHABLE_FAILURE } from '@/core/errors/failure';
+import { createRequestSlot } from '@/core/http/request-slot';
+import { createStoreContext } from '@/core/stores/create-store-context';
+import { createFailureToast, type ShowToast } from '@/core/toasts/toast';
+import {
+  type PreferencesStore,
+  selectServerUrl,
+} from '@/features/preferences/presentation/preferences-store';
+
+import type { PropagationClient } from '../data/propagation-client';
+
+const FIRST_PROBE_DELAY_MS = 2000;
+const MAX_PROBE_DELAY_MS = 60_000;
+
+export type Availability =
+  'available' | 'offline' | 'unreachable' | 'unconfigured';
+
+export interface ConnectionState {
+  readonly availability: Availability;
+  readonly isProbing: boolean;
+  readonly setOnline: (isOnline: boolean) => void;
+  /** Requests `/version` and updates `availability`. */
+  readonly probeServer: () => Promise<Result<VersionResponse, Failure>>;
+  /** Aborts the probe and its back-off timer. */
+  readonly stopProbing: () => void;
+  /**
+   * Shows the toast for a request to `serverUrl` that failed. Its Retry runs `retry` if the server
+   * is available by then.
+   */
+  readonly reportFailure: (
+    failure: Failure,
+    serverUrl: string,
+    retry: () => void
+  ) => void;
+  /** Shows the toast for a request that was not sent because the server is unavailable. */
+  readonly reportUnavailable: (retry: () => void) => void;
+}
+
+export type ConnectionStore = StoreApi<ConnectionState>;
+
+interface Dependencies {
+  readonly client: PropagationClient;
+  readonly preferences: PreferencesStore;
+  readonly showToast: ShowToast;
+}
+
+export function createConnectionStore({
+  client,
+  preferences,
+  showToast,
+}: Dependencies): ConnectionStore {
+  const probeSlot = createRequestSlot();
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let probeDelayMs = FIRST_PROBE_DELAY_MS;
+  let isOnline = true;
+  let isReachable = true;
+
+  const getServerUrl = () => selectServerUrl(preferences.getState());
+
+  function deriveAvailability(): Availability {
+    if (!isOnline) return 'offline';
+    if (getServerUrl() === null) return 'unconfigured';
+    return isReachable ? 'available' : 'unreachable';
+  }
+
+  function setReachable(value: boolean) {
+    isReachable = value;
+    clearTimeout(probeTimer);
+    if (isReachable) {
+      probeDelayMs = FIRST_PROBE_DELAY_MS;
+    } else if (isOnline) {
+      probeTimer = setTimeout(probeServer, probeDelayMs);
+      probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
+    }
+    store.setState({ availability: deriveAvailability() });
+  }
+
+  async function probeServer(): Promise<Result<VersionResponse, Failure>> {
+    const serverUrl = getServerUrl();
+    if (serverUrl === null || !isOnline) return err(UNREACHABLE_FAILURE);
+
+    clearTimeout(probeTimer);
+    store.setState({ isProbing: true });
+    const result = await client.getVersion(serverUrl, probeSlot.startRequest());
+    const failureCode = result.isErr() ? result.error.code : null;
+    if (failureCode === 'cancelled') return result;
+
+    store.setState({ isProbing: false });
+    // Any response shows that the server is reachable. A timeout shows nothing either way.
+    setReachable(
+      failureCode === 'timeout' ? isReachable : failureCode !== 'unreachable'
+    );
+    return result;
+  }
+
+  function stopProbing() {
+    clearTimeout(probeTimer);
+    probeSlot.abortRequest();
+    store.setState({ isProbing: false });
+  }
+
+  async function retryWhenAvailable(retry: () => void) {
+    if (deriveAvailability() !== 'available') await probeServer();
+    if (deriveAvailability() === 'available') retry();
+    else reportUnavailable(retry);
+  }
+
+  function reportUnavailable(retry: () => void) {
+    showToast(
+      createFailureToast(UNREACHABLE_FAILURE, () => retryWhenAvailable(retry))
+    );
+  }
+
+  const store = createStore<ConnectionState>()(() => ({
+    availability: deriveAvailability(),
+    isProbing: false,
+    probeServer,
+    stopProbing,
+    reportUnavailable,
+    setOnline: (value) => {
+      if (value === isOnline) return;
+      isOnline = value;
+      stopProbing();
+      store.setState({ availability: deriveAvailability() });
+      void probeServer();
+    },
+    reportFailure: (failure, serverUrl, retry) => {
+      if (failure.code === 'unreachable' && serverUrl === getServerUrl())
+        setReachable(false);
+      showToast(createFailureToast(failure, () => retryWhenAvailable(retry)));
+    },
+  }));
+
+  store.subscribe(({ availability }, previous) => {
+    const isDown = availability === 'offline' || availability === 'unreachable';
+    if (isDown && previous.availability === 'available') {
+      showToast({ tone: 'error', message: UNREACHABLE_FAILURE.message });
+    }
+  });
+
+  preferences.subscribe((state, previous) => {
+    if (selectServerUrl(state) === selectServerUrl(previous)) return;
+    stopProbing();
+    setReachable(true);
+    void probeServer();
+  });
+
+  return store;
+}
+
+export const {
+  Provider: ConnectionProvider,
+  useApi: useConnectionApi,
+  useSelector: useConnection,
+} = createStoreContext<ConnectionState>('connection');
