@@ -1,0 +1,81 @@
+import type { Message } from '@/core/i18n/translate';
+import { floorToTenth } from '@/core/units/format-number';
+import { convertPower } from '@/core/units/power';
+
+import type { LinkResult } from './link-result';
+
+/** A server's own rounding may leave this much unexplained without a row for it. */
+const MAX_HIDDEN_RESIDUAL_DB = 0.05;
+
+export interface BudgetRow {
+  /** A string is the server's name for a loss. */
+  readonly label: Message | string;
+  /** Positive for a gain. A multiple of 0.1. */
+  readonly db: number;
+  readonly kind: 'power' | 'equipment' | 'path';
+}
+
+/** The rows from transmit power to received power. Their sum is exactly the displayed `rxDbm`. */
+export function listBudgetRows({
+  plan,
+  losses,
+  rxDbm,
+}: LinkResult): BudgetRow[] {
+  const { transmitter, receiver } = plan.radio;
+  const cableRows: BudgetRow[] = [
+    {
+      label: { key: 'budgetTxCable' },
+      db: -transmitter.txCableLossDb,
+      kind: 'equipment',
+    },
+    {
+      label: { key: 'budgetRxCable' },
+      db: -receiver.rxCableLossDb,
+      kind: 'equipment',
+    },
+  ];
+  const rows: BudgetRow[] = [
+    {
+      label: { key: 'budgetPower' },
+      db: convertPower(transmitter.power, transmitter.powerUnit, 'dBm'),
+      kind: 'power',
+    },
+    ...cableRows.filter((row) => row.db !== 0),
+    {
+      label: { key: 'budgetGains' },
+      db: transmitter.txGainDbi + receiver.rxGainDbi,
+      kind: 'equipment',
+    },
+    ...losses.map((loss): BudgetRow => ({
+      label: loss.name,
+      db: -loss.db,
+      kind: 'path',
+    })),
+  ];
+
+  const residualDb = rxDbm - sumRows(rows);
+  if (Math.abs(residualDb) > MAX_HIDDEN_RESIDUAL_DB || losses.length === 0) {
+    rows.push({ label: { key: 'budgetOther' }, db: residualDb, kind: 'path' });
+  }
+  return roundRows(rows, floorToTenth(rxDbm));
+}
+
+function sumRows(rows: readonly BudgetRow[]): number {
+  return rows.reduce((sum, row) => sum + row.db, 0);
+}
+
+/** Rounds each row to 0.1 dB. The largest path row absorbs the rounding, so the user's own values stay as entered. */
+function roundRows(rows: readonly BudgetRow[], totalDb: number): BudgetRow[] {
+  const roundedRows = rows.map((row) => ({
+    ...row,
+    db: Math.round(row.db * 10) / 10,
+  }));
+  const largestRow = roundedRows
+    .filter((row) => row.kind === 'path')
+    .reduce((largest, row) =>
+      Math.abs(row.db) > Math.abs(largest.db) ? row : largest
+    );
+  largestRow.db =
+    Math.round((largestRow.db + totalDb - sumRows(roundedRows)) * 10) / 10;
+  return roundedRows;
+}

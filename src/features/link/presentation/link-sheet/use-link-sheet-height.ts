@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SHEET_HANDLE_HEIGHT } from '@/core/components/sheet';
+import { useLayoutSize } from '@/core/components/use-layout-size';
+import { sizes, spacing } from '@/core/theme/tokens';
+
+const MAX_COLLAPSED_FRACTION = 0.46;
+
+/** The space under the summary, which keeps the details out of the collapsed sheet. */
+export function getSummaryGap(bottomInset: number): number {
+  return Math.max(bottomInset, spacing.md);
+}
+
+/** The height of the collapsed link sheet, which the map's controls and camera keep clear of. */
+export function useLinkSheetHeight() {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [summarySize, handleSummaryLayout] = useLayoutSize();
+  const collapsedHeight = Math.min(
+    SHEET_HANDLE_HEIGHT +
+      (summarySize.height || sizes.linkSummaryHeight) +
+      getSummaryGap(insets.bottom),
+    window.height * MAX_COLLAPSED_FRACTION
+  );
+  return { collapsedHeight, handleSummaryLayout };
+}

@@ -1,0 +1,141 @@
+import { METRES_PER_FOOT } from '@ridgelink/protocol';
+
+import { t, translateMessage } from '@/core/i18n/translate';
+import {
+  floorToTenth,
+  formatNumber,
+  formatPosition,
+  formatSigned,
+} from '@/core/units/format-number';
+import {
+  formatAntennaHeight,
+  formatDistance,
+  formatHeight,
+  type LengthSystem,
+} from '@/core/units/length';
+import { formatQuantity, type Quantity } from '@/core/units/quantity';
+
+import { computeAiming } from '../domain/aiming';
+import type { BudgetRow } from '../domain/budget-rows';
+import type { LinkResult } from '../domain/link-result';
+import {
+  isFresnelZoneBlocked,
+  type LinkEnd,
+  type PathAnalysis,
+  type PathPoint,
+} from '../domain/path-analysis';
+
+// The panel, the profile screen and the shared report word a link through these functions.
+
+export interface LabelledValue {
+  readonly label: string;
+  readonly value: string;
+}
+
+export function describeMargin(result: LinkResult): Quantity {
+  return { figure: formatSigned(floorToTenth(result.marginDb), 1), unit: 'dB' };
+}
+
+export function describeLevel(levelDbm: number): Quantity {
+  return { figure: formatNumber(floorToTenth(levelDbm), 1), unit: 'dBm' };
+}
+
+/** What follows the path class: where the ray is blocked, or that only its Fresnel zone is. */
+export function describeBlockage(
+  { pathClass, analysis }: LinkResult,
+  system: LengthSystem
+): string | null {
+  if (pathClass === 'los')
+    return isFresnelZoneBlocked(analysis) ? t('pathFresnelBlocked') : null;
+  const { firstObstruction } = analysis;
+  return (
+    firstObstruction &&
+    t('pathBlockedAt', {
+      distance: formatDistance(firstObstruction.distanceM, system),
+    })
+  );
+}
+
+export function describeBudgetRow({
+  label,
+  db,
+  kind,
+}: BudgetRow): LabelledValue {
+  return {
+    label: typeof label === 'string' ? label : translateMessage(label),
+    value: formatQuantity({
+      figure: formatSigned(db, 1),
+      unit: kind === 'power' ? 'dBm' : 'dB',
+    }),
+  };
+}
+
+function formatTilt(tiltDeg: number): string {
+  const degrees = formatNumber(Math.abs(tiltDeg), 1);
+  if (Number(degrees) === 0) return t('tiltLevel');
+  return t(tiltDeg > 0 ? 'tiltUp' : 'tiltDown', { degrees });
+}
+
+export function listAimingValues(
+  result: LinkResult,
+  end: LinkEnd,
+  system: LengthSystem
+): LabelledValue[] {
+  const aiming = computeAiming(result, end);
+  return [
+    { label: t('position'), value: formatPosition(aiming.position) },
+    {
+      label: t('groundElevation'),
+      value: formatHeight(aiming.groundElevationM, system),
+    },
+    {
+      label: t('antennaHeight'),
+      value: formatAntennaHeight(
+        { heightFt: aiming.antennaHeightM / METRES_PER_FOOT, reference: 'AGL' },
+        system
+      ),
+    },
+    {
+      label: t(
+        end === 'transmitter' ? 'bearingToReceiver' : 'bearingToTransmitter'
+      ),
+      value: t('bearingValue', {
+        degrees: formatNumber(
+          (Math.round(aiming.bearingDeg * 10) % 3600) / 10,
+          1
+        ),
+      }),
+    },
+    { label: t('tilt'), value: formatTilt(aiming.tiltDeg) },
+  ];
+}
+
+export function listClearanceValues(
+  analysis: PathAnalysis,
+  system: LengthSystem
+): LabelledValue[] {
+  const { firstObstruction, worstObstruction, leastFresnelClearance } =
+    analysis;
+  const formatObstruction = (point: PathPoint) =>
+    t('obstructionValue', {
+      distance: formatDistance(point.distanceM, system),
+      height: formatHeight(-point.clearanceM, system),
+    });
+  return [
+    firstObstruction && {
+      label: t('firstObstruction'),
+      value: formatDistance(firstObstruction.distanceM, system),
+    },
+    worstObstruction && {
+      label: t('worstObstruction'),
+      value: formatObstruction(worstObstruction),
+    },
+    leastFresnelClearance && {
+      label: t('leastFresnelClearance'),
+      value: t('fresnelClearanceValue', {
+        percent: formatNumber(Math.floor(leastFresnelClearance.ratio * 100), 0),
+        distance: formatDistance(leastFresnelClearance.point.distanceM, system),
+      }),
+    },
+  ].filter((value) => value !== null);
+}

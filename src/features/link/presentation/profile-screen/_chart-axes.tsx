@@ -1,0 +1,86 @@
+import { G, Line, Text } from 'react-native-svg';
+
+import { chart, spacing, strokes, typography } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+import { formatTrimmed } from '@/core/units/format-number';
+import { LENGTH_UNITS, selectDistanceUnit } from '@/core/units/length';
+import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+
+import { listAxisTicks } from '../../domain/axis-ticks';
+import type { ChartFrame, ChartGeometry } from '../../domain/chart-geometry';
+
+interface ChartAxesProps {
+  readonly geometry: ChartGeometry;
+  readonly frame: ChartFrame;
+  readonly distanceM: number;
+}
+
+export function ChartAxes({ geometry, frame, distanceM }: ChartAxesProps) {
+  const palette = usePalette();
+  const system = useLengthSystem();
+  const altitudeUnit = LENGTH_UNITS[system].short;
+  const distanceUnit = selectDistanceUnit(distanceM, system);
+  const altitudeTicks = listAxisTicks(
+    geometry.minAltitudeM / altitudeUnit.metres,
+    geometry.maxAltitudeM / altitudeUnit.metres,
+    chart.altitudeIntervalCount
+  );
+  const distanceTicks = listAxisTicks(
+    0,
+    distanceM / distanceUnit.metres,
+    frame.width / chart.tickSpacing
+  );
+  const labelProps = {
+    fill: palette.textSecondary,
+    fontFamily: typography.tab.fontFamily,
+    fontSize: typography.tab.fontSize,
+  };
+  const altitudeLabelX = frame.left - spacing.sm;
+
+  return (
+    <G>
+      <Text
+        x={altitudeLabelX}
+        y={frame.top - spacing.md}
+        textAnchor="end"
+        {...labelProps}
+      >
+        {altitudeUnit.symbol}
+      </Text>
+      {altitudeTicks.map((tick) => {
+        const y = geometry.getY(tick * altitudeUnit.metres);
+        return (
+          <G key={tick}>
+            <Line
+              x1={frame.left}
+              x2={frame.left + frame.width}
+              y1={y}
+              y2={y}
+              stroke={palette.separator}
+              strokeWidth={strokes.thin}
+            />
+            <Text
+              x={altitudeLabelX}
+              y={y + spacing.xs}
+              textAnchor="end"
+              {...labelProps}
+            >
+              {formatTrimmed(tick, 1)}
+            </Text>
+          </G>
+        );
+      })}
+      {distanceTicks.map((tick) => (
+        <Text
+          key={tick}
+          x={geometry.getX(tick * distanceUnit.metres)}
+          y={frame.top + frame.height + spacing.lg + spacing.xxs}
+          textAnchor="middle"
+          {...labelProps}
+        >
+          {tick === 0 ? `0 ${distanceUnit.symbol}` : formatTrimmed(tick, 2)}
+        </Text>
+      ))}
+    </G>
+  );
+}

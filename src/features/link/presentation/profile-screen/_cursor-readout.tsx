@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Stat } from '@/core/components/stat';
+import { t } from '@/core/i18n/translate';
+import type { ColorName } from '@/core/theme/palettes';
+import { compactFontScale, spacing } from '@/core/theme/tokens';
+import { formatSigned } from '@/core/units/format-number';
+import { describeDistance, describeHeight } from '@/core/units/length';
+import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+
+import {
+  FRESNEL_CLEARANCE_RATIO,
+  type PathAnalysis,
+  type PathPoint,
+} from '../../domain/path-analysis';
+import { type CursorStore, useCursorPoint } from './_cursor-store';
+
+interface CursorReadoutProps {
+  readonly analysis: PathAnalysis;
+  readonly cursor: CursorStore;
+}
+
+function selectClearanceColor({
+  clearanceM,
+  fresnelRadiusM,
+}: PathPoint): ColorName {
+  if (clearanceM < 0) return 'failsText';
+  return clearanceM < FRESNEL_CLEARANCE_RATIO * fresnelRadiusM
+    ? 'marginalText'
+    : 'closesText';
+}
+
+export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
+  const system = useLengthSystem();
+  const point = useCursorPoint(cursor, analysis);
+  const cell =
+    useWindowDimensions().fontScale > compactFontScale
+      ? styles.wideCell
+      : styles.cell;
+  return (
+    <View style={styles.grid}>
+      <Stat
+        style={cell}
+        label={t('distance')}
+        quantity={describeDistance(point.distanceM, system)}
+      />
+      <Stat
+        style={cell}
+        label={t('terrain')}
+        quantity={describeHeight(point.terrainM, system)}
+      />
+      <Stat
+        style={cell}
+        label={t('lineOfSight')}
+        quantity={describeHeight(point.losM, system)}
+      />
+      <Stat
+        style={cell}
+        label={t('clearance')}
+        quantity={describeHeight(point.clearanceM, system, formatSigned)}
+        color={selectClearanceColor(point)}
+      />
+      <Stat
+        style={cell}
+        label={t('fresnelRadius')}
+        quantity={describeHeight(point.fresnelRadiusM, system)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingVertical: spacing.md + spacing.xxs,
+    paddingLeft: spacing.lg,
+  },
+  cell: { minWidth: '33%', paddingRight: spacing.xxs },
+  wideCell: { minWidth: '50%', paddingRight: spacing.sm },
+});

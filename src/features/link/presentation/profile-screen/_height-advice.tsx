@@ -1,0 +1,97 @@
+import { AppText } from '@/core/components/app-text';
+import { Button } from '@/core/components/button';
+import { Row } from '@/core/components/row';
+import { Section } from '@/core/components/section';
+import { t } from '@/core/i18n/translate';
+import { createUndoToast } from '@/core/toasts/toast';
+import { showToast } from '@/core/toasts/toast-host';
+import { type AntennaHeight, formatAntennaHeight } from '@/core/units/length';
+import {
+  useLengthSystem,
+  usePreferencesApi,
+} from '@/features/preferences/presentation/preferences-store';
+
+import {
+  getAntennaHeight,
+  replaceAntennaHeight,
+  suggestAntennaHeight,
+} from '../../domain/antenna-heights';
+import type { LinkResult } from '../../domain/link-result';
+import {
+  type ClearanceGoal,
+  LINK_ENDS,
+  type LinkEnd,
+} from '../../domain/path-analysis';
+import { useIsLinkStale } from '../link-store';
+
+const GOAL_TITLE_KEYS = {
+  ray: 'adviceClearRay',
+  fresnel: 'adviceClearFresnel',
+} as const;
+const GOALS: readonly ClearanceGoal[] = ['ray', 'fresnel'];
+
+/** For each goal that the path misses, the height at either end that meets it. */
+export function HeightAdvice({ result }: { readonly result: LinkResult }) {
+  return GOALS.filter(
+    (goal) => result.analysis.requiredRiseM[goal].transmitter > 0
+  ).map((goal) => (
+    <Section key={goal} title={t(GOAL_TITLE_KEYS[goal])}>
+      {LINK_ENDS.map((end) => (
+        <HeightRow key={end} result={result} goal={goal} end={end} />
+      ))}
+    </Section>
+  ));
+}
+
+interface HeightRowProps {
+  readonly result: LinkResult;
+  readonly goal: ClearanceGoal;
+  readonly end: LinkEnd;
+}
+
+function HeightRow({ result, goal, end }: HeightRowProps) {
+  const preferences = usePreferencesApi();
+  const system = useLengthSystem();
+  const isStale = useIsLinkStale();
+  const currentHeight = getAntennaHeight(result.plan.radio, end);
+  const suggestedHeight = suggestAntennaHeight(result, end, goal, system);
+
+  if (!suggestedHeight) {
+    return (
+      <Row label={t(end)}>
+        <AppText color="textSecondary">{t('adviceOutOfReach')}</AppText>
+      </Row>
+    );
+  }
+
+  function setHeight(height: AntennaHeight) {
+    const { radio, updatePreferences } = preferences.getState();
+    updatePreferences({ radio: replaceAntennaHeight(radio, end, height) });
+  }
+
+  const values = {
+    goal: t(GOAL_TITLE_KEYS[goal]),
+    end: t(end),
+    height: formatAntennaHeight(suggestedHeight, system),
+  };
+  return (
+    <Row label={t(end)}>
+      <AppText variant="label" color="textSecondary">
+        {t('adviceNow', { height: formatAntennaHeight(currentHeight, system) })}
+      </AppText>
+      <Button
+        label={t('adviceTry', values)}
+        accessibilityLabel={t('adviceTryLabel', values)}
+        isDisabled={isStale}
+        onPress={() => {
+          setHeight(suggestedHeight);
+          showToast(
+            createUndoToast({ key: 'adviceApplied', values }, () =>
+              setHeight(currentHeight)
+            )
+          );
+        }}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,29 @@
+import { Page } from '@/core/components/page';
+import { t } from '@/core/i18n/translate';
+
+import { LinkFailure } from '../components/link-failure';
+import { useLink } from '../link-store';
+import { ClearanceAdvice } from './_clearance-advice';
+import { EmptyProfile } from './_empty-profile';
+import { HeightAdvice } from './_height-advice';
+import { ProfileHeader } from './_profile-header';
+import { ProfileInspector } from './_profile-inspector';
+
+export function ProfileScreen() {
+  const result = useLink((state) => state.result);
+  return (
+    <Page title={t('profileTitle')}>
+      {result ? (
+        <>
+          <ProfileHeader result={result} />
+          <LinkFailure />
+          <ProfileInspector result={result} />
+          <ClearanceAdvice result={result} />
+          <HeightAdvice result={result} />
+        </>
+      ) : (
+        <EmptyProfile />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,121 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { MapDot } from '@/core/components/map-dot';
+import { MapPin } from '@/core/components/map-pin';
+import { toFeatureCollection } from '@/core/helpers/geojson';
+import { t } from '@/core/i18n/translate';
+import type { MapContent } from '@/core/services/map-content';
+import type { MapMarker } from '@/core/services/map-view';
+import { mapOverlays } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+
+import { buildLinkLine } from '../domain/link-line';
+import { type LinkResult, locateOnPath } from '../domain/link-result';
+import { getPathPoint } from '../domain/path-analysis';
+import { useIsLinkStale, useLink } from './link-store';
+import { VERDICT_STYLES } from './verdict-style';
+
+const PENDING_STYLE = { fill: 'textSecondary', onFill: 'card' } as const;
+
+/** The link line, the receiver pin and the dots on the path. They are grey until a result matches the pins. */
+export function useLinkMapContent(): MapContent {
+  const palette = usePalette();
+  const transmitterPosition = usePreferences(
+    (state) => state.transmitterPosition
+  );
+  const receiverPosition = useLink((state) => state.receiverPosition);
+  const cursorIndex = useLink((state) => state.cursorIndex);
+  const result = useLink((state) => state.result);
+  const currentResult = useIsLinkStale() ? null : result;
+  const { fill, onFill } = currentResult
+    ? VERDICT_STYLES[currentResult.verdict]
+    : PENDING_STYLE;
+
+  const line = useMemo(
+    () =>
+      toFeatureCollection(
+        transmitterPosition &&
+          receiverPosition &&
+          buildLinkLine(transmitterPosition, receiverPosition)
+      ),
+    [transmitterPosition, receiverPosition]
+  );
+
+  const markers = currentResult
+    ? listPathMarkers(currentResult, cursorIndex)
+    : [];
+  if (receiverPosition) {
+    markers.push({
+      id: 'receiver',
+      position: receiverPosition,
+      element: (
+        <View accessible aria-label={t('receiverPin')}>
+          <MapPin icon="antenna" size="small" fill={fill} onFill={onFill} />
+        </View>
+      ),
+    });
+  }
+
+  return {
+    sources: [{ id: 'link', shape: line }],
+    layers: [
+      {
+        id: 'link-casing',
+        sourceId: 'link',
+        type: 'line',
+        color: palette.card,
+        opacity: 1,
+        width: mapOverlays.linkCasingWidth,
+      },
+      {
+        id: 'link-line',
+        sourceId: 'link',
+        type: 'line',
+        color: palette[fill],
+        opacity: 1,
+        width: mapOverlays.linkWidth,
+      },
+    ],
+    markers,
+  };
+}
+
+function listPathMarkers(
+  result: LinkResult,
+  cursorIndex: number | null
+): MapMarker[] {
+  const { analysis } = result;
+  const dots = [
+    {
+      id: 'first-obstruction',
+      point: analysis.firstObstruction,
+      color: 'fails',
+      label: t('firstObstruction'),
+    },
+    {
+      id: 'worst-obstruction',
+      point: analysis.worstObstruction,
+      color: 'fails',
+      label: t('worstObstruction'),
+    },
+    {
+      id: 'cursor',
+      point: cursorIndex === null ? null : getPathPoint(analysis, cursorIndex),
+      color: 'cursorPin',
+      label: t('cursorPin'),
+    },
+  ] as const;
+  return dots.flatMap(({ id, point, color, label }) =>
+    point
+      ? [
+          {
+            id,
+            position: locateOnPath(result, point.distanceM),
+            element: <MapDot color={color} label={label} />,
+          },
+        ]
+      : []
+  );
+}
