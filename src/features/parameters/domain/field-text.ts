@@ -1,0 +1,63 @@
+import { isInRange } from '@ridgelink/protocol';
+import { err, ok, type Result } from 'neverthrow';
+
+import type { Message } from '@/core/i18n/translate';
+import { floorToTenth, formatTrimmed } from '@/core/units/format-number';
+import { type DecimalSeparator, parseNumber } from '@/core/units/parse-number';
+
+import type { NumberField } from './number-fields';
+
+/** Editable text for a stored value: in the shown unit, ungrouped, with the locale's decimal separator. */
+export function formatFieldText(
+  field: NumberField,
+  storedValue: number,
+  decimalSeparator: DecimalSeparator
+): string {
+  const shownValue = storedValue / field.storedPerShown;
+  return formatTrimmed(shownValue, field.countDecimals(shownValue))
+    .replace(/,/g, '')
+    .replace('.', decimalSeparator);
+}
+
+/** Returns the stored value for typed text, or the message that says what to change. */
+export function parseFieldText(
+  field: NumberField,
+  text: string,
+  decimalSeparator: DecimalSeparator
+): Result<number, Message> {
+  return parseNumber(text, decimalSeparator)
+    .mapErr((problem): Message => ({
+      key: problem === 'ambiguous' ? 'errorAmbiguousNumber' : 'errorNotANumber',
+    }))
+    .andThen(({ value, unit }): Result<number, Message> => {
+      const convertToStored = field.typedUnits.get(
+        unit || field.unit.toLowerCase()
+      );
+      if (!convertToStored)
+        return err({
+          key: 'errorUnknownUnit',
+          values: { typedUnit: unit, unit: field.unit },
+        });
+      const storedValue = convertToStored(value);
+      return isInRange(storedValue, field.range)
+        ? ok(storedValue)
+        : err(describeRange(field));
+    });
+}
+
+/** The limits are rounded inward, so that both are accepted when typed. */
+function describeRange({
+  range,
+  rangeErrorKey,
+  storedPerShown,
+  unit,
+}: NumberField): Message {
+  return {
+    key: rangeErrorKey,
+    values: {
+      min: formatTrimmed(-floorToTenth(-range.min / storedPerShown), 1),
+      max: formatTrimmed(floorToTenth(range.max / storedPerShown), 1),
+      unit,
+    },
+  };
+}

@@ -1,0 +1,201 @@
+import {
+  METRES_PER_FOOT,
+  METRES_PER_KILOMETRE,
+  METRES_PER_MILE,
+  type NumberRange,
+} from '@ridgelink/protocol';
+
+import type { TextKey } from '@/core/i18n/translate';
+import { MHZ_PER_GHZ } from '@/core/units/frequency';
+import {
+  LENGTH_UNITS,
+  type LengthSystem,
+  type LengthUnit,
+} from '@/core/units/length';
+import {
+  convertPower,
+  countPowerDecimals,
+  type PowerUnit,
+} from '@/core/units/power';
+import { CONFIG_LIMITS } from '@/features/preferences/domain/config-limits';
+
+export const NUMBER_FIELD_NAMES = [
+  'lat',
+  'lon',
+  'heightFt',
+  'freqMHz',
+  'power',
+  'txGainDbi',
+  'txCableLossDb',
+  'rangeMi',
+  'altitudeFt',
+  'rxGainDbi',
+  'rxCableLossDb',
+  'sensitivityDbm',
+  'rainRateMmH',
+] as const;
+
+export type NumberFieldName = (typeof NUMBER_FIELD_NAMES)[number];
+
+type Conversion = (value: number) => number;
+
+export interface NumberField {
+  /** The symbol of the unit that the field shows. */
+  readonly unit: string;
+  /** The size of the shown unit in stored units. */
+  readonly storedPerShown: number;
+  /** In stored units. */
+  readonly range: NumberRange;
+  readonly rangeErrorKey: TextKey;
+  readonly countDecimals: (value: number) => number;
+  /** Converts to stored units from each lower-case unit that may be typed after the number. */
+  readonly typedUnits: ReadonlyMap<string, Conversion>;
+}
+
+const DIPOLE_GAIN_DBI = 2.15;
+
+const keepValue: Conversion = (value) => value;
+
+const METRES_PER_TYPED_UNIT = {
+  ft: METRES_PER_FOOT,
+  feet: METRES_PER_FOOT,
+  "'": METRES_PER_FOOT,
+  '’': METRES_PER_FOOT,
+  m: 1,
+  km: METRES_PER_KILOMETRE,
+  mi: METRES_PER_MILE,
+  miles: METRES_PER_MILE,
+};
+
+function createField(
+  unit: string,
+  range: NumberRange,
+  rangeErrorKey: TextKey,
+  decimalCount: number,
+  otherUnits: Record<string, Conversion> = {}
+): NumberField {
+  return {
+    unit,
+    storedPerShown: 1,
+    range,
+    rangeErrorKey,
+    countDecimals: () => decimalCount,
+    typedUnits: new Map(
+      Object.entries({ ...otherUnits, [unit.toLowerCase()]: keepValue })
+    ),
+  };
+}
+
+function createCoordinateField(
+  range: NumberRange,
+  rangeErrorKey: TextKey,
+  positiveLetter: string,
+  negativeLetter: string
+): NumberField {
+  // A hemisphere letter beside a minus sign is contradictory, so it gives an out-of-range NaN.
+  const createHemisphere = (
+    letter: string,
+    sign: number
+  ): Record<string, Conversion> => {
+    const applySign: Conversion = (value) => (value < 0 ? NaN : sign * value);
+    return { [letter]: applySign, [`°${letter}`]: applySign };
+  };
+  return createField('°', range, rangeErrorKey, 6, {
+    ...createHemisphere(positiveLetter, 1),
+    ...createHemisphere(negativeLetter, -1),
+  });
+}
+
+function createLengthField(
+  shownUnit: LengthUnit,
+  metresPerStoredUnit: number,
+  range: NumberRange,
+  rangeErrorKey: TextKey
+): NumberField {
+  return {
+    ...createField(shownUnit.symbol, range, rangeErrorKey, 2),
+    storedPerShown: shownUnit.metres / metresPerStoredUnit,
+    typedUnits: new Map(
+      Object.entries(METRES_PER_TYPED_UNIT).map(([unit, metres]) => [
+        unit,
+        (value) => value * (metres / metresPerStoredUnit),
+      ])
+    ),
+  };
+}
+
+function createPowerField(unit: PowerUnit): NumberField {
+  const { min, max } = CONFIG_LIMITS.powerDbm;
+  const range = {
+    min: convertPower(min, 'dBm', unit),
+    max: convertPower(max, 'dBm', unit),
+  };
+  return {
+    ...createField(unit, range, unit === 'W' ? 'errorWatts' : 'errorPower', 0, {
+      dbm: (value) => convertPower(value, 'dBm', unit),
+      dbw: (value) => convertPower(value, 'dBW', unit),
+      mw: (value) => convertPower(value / 1000, 'W', unit),
+      w: (value) => convertPower(value, 'W', unit),
+      watts: (value) => convertPower(value, 'W', unit),
+      kw: (value) => convertPower(value * 1000, 'W', unit),
+    }),
+    countDecimals: (value) => countPowerDecimals(value, unit),
+  };
+}
+
+export function createNumberFields(
+  lengthSystem: LengthSystem,
+  powerUnit: PowerUnit
+): Record<NumberFieldName, NumberField> {
+  const { short, long } = LENGTH_UNITS[lengthSystem];
+  const height = createLengthField(
+    short,
+    METRES_PER_FOOT,
+    CONFIG_LIMITS.heightFt,
+    'errorHeight'
+  );
+  const gain = createField('dBi', CONFIG_LIMITS.gainDbi, 'errorGain', 2, {
+    db: keepValue,
+    dbd: (value) => value + DIPOLE_GAIN_DBI,
+  });
+  const cableLoss = createField(
+    'dB',
+    CONFIG_LIMITS.cableLossDb,
+    'errorCableLoss',
+    2
+  );
+  return {
+    lat: createCoordinateField(CONFIG_LIMITS.lat, 'errorLatitude', 'n', 's'),
+    lon: createCoordinateField(CONFIG_LIMITS.lon, 'errorLongitude', 'e', 'w'),
+    heightFt: height,
+    freqMHz: createField('MHz', CONFIG_LIMITS.freqMHz, 'errorFrequency', 6, {
+      khz: (value) => value / 1000,
+      ghz: (value) => value * MHZ_PER_GHZ,
+    }),
+    power: createPowerField(powerUnit),
+    txGainDbi: gain,
+    txCableLossDb: cableLoss,
+    rangeMi: createLengthField(
+      long,
+      METRES_PER_MILE,
+      CONFIG_LIMITS.rangeMi,
+      'errorRange'
+    ),
+    altitudeFt: height,
+    rxGainDbi: gain,
+    rxCableLossDb: cableLoss,
+    sensitivityDbm: createField(
+      'dBm',
+      CONFIG_LIMITS.sensitivityDbm,
+      'errorSensitivity',
+      2
+    ),
+    rainRateMmH: createField(
+      'mm/h',
+      CONFIG_LIMITS.rainRateMmH,
+      'errorRainRate',
+      2,
+      { 'mm/hr': keepValue }
+    ),
+  };
+}
