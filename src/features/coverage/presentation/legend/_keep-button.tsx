@@ -1,0 +1,40 @@
+import { Button } from '@/core/components/button';
+import { t } from '@/core/i18n/translate';
+import { showToast } from '@/core/toasts/toast-host';
+import { findSiteAt } from '@/features/preferences/domain/plan';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+
+import {
+  type CoverageResult,
+  findFreeSlot,
+} from '../../domain/coverage-result';
+import { useCoverage } from '../coverage-store';
+
+export function KeepButton({ result }: { readonly result: CoverageResult }) {
+  const sites = usePreferences((state) => state.sites);
+  const comparisons = useCoverage((state) => state.comparisons);
+  const addComparison = useCoverage((state) => state.addComparison);
+  const { plan, outline, coveredAreaM2 } = result;
+
+  function keepCoverage() {
+    const slot = findFreeSlot(comparisons);
+    if (!slot)
+      return showToast({ tone: 'error', message: { key: 'comparisonLimit' } });
+
+    const siteName = findSiteAt(sites, plan.transmitterPosition)?.name;
+    const isNameFree =
+      siteName && comparisons.every(({ name }) => name !== siteName);
+    const name = isNameFree ? siteName : t('comparisonName', { number: slot });
+    addComparison({ name, plan, outline, coveredAreaM2 });
+  }
+
+  const isKept = comparisons.some((comparison) => comparison.plan === plan);
+  return (
+    <Button
+      icon="compare"
+      label={t('keepForComparison')}
+      isDisabled={isKept}
+      onPress={keepCoverage}
+    />
+  );
+}

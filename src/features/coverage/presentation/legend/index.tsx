@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { FloatingPanel } from '@/core/components/floating-panel';
+import { InlineMessage } from '@/core/components/inline-message';
+import { Touchable } from '@/core/components/touchable';
+import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
+
+import { useCoverage } from '../coverage-store';
+import { ComparisonList } from './_comparison-list';
+import { KeepButton } from './_keep-button';
+import { LegendScale } from './_legend-scale';
+
+const MAX_HEIGHT_FRACTION = 0.4;
+
+interface LegendProps {
+  /** Further buttons, shown when the legend is expanded. */
+  readonly actions: ReactNode;
+}
+
+export function Legend({ actions }: LegendProps) {
+  const result = useCoverage((state) => state.result);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+
+  return (
+    <FloatingPanel testID="legend" style={styles.panel}>
+      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+        {result && (
+          <Touchable
+            testID="legend-scale"
+            accessibilityHint={t('legendOptions')}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.scale}
+          >
+            <LegendScale result={result} isExpanded={isExpanded} />
+            {result.warnings.map((warning) => (
+              <InlineMessage
+                key={warning}
+                tone="warning"
+                text={warning}
+                maxLineCount={isExpanded ? undefined : 1}
+              />
+            ))}
+          </Touchable>
+        )}
+        {result && isExpanded && (
+          <View style={styles.actions}>
+            <KeepButton result={result} />
+            {actions}
+          </View>
+        )}
+        <ComparisonList />
+      </ScrollView>
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  scale: {
+    gap: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

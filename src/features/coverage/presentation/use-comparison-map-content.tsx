@@ -1,0 +1,90 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { MapDot } from '@/core/components/map-dot';
+import { toFeatureCollection } from '@/core/helpers/geojson';
+import type { MapContent } from '@/core/services/map-content';
+import { shadows } from '@/core/theme/palettes';
+import {
+  compactFontScale,
+  mapOverlays,
+  radii,
+  sizes,
+  spacing,
+} from '@/core/theme/tokens';
+import { createThemedStyles, usePalette } from '@/core/theme/use-theme';
+
+import { type Comparison, COMPARISON_SLOTS } from '../domain/coverage-result';
+import { useCoverage } from './coverage-store';
+
+/** One outline and one label for each kept coverage. */
+export function useComparisonMapContent(): MapContent {
+  const palette = usePalette();
+  const comparisons = useCoverage((state) => state.comparisons);
+  const sources = useMemo(
+    () =>
+      COMPARISON_SLOTS.map((slot) => ({
+        id: `comparison-${slot}`,
+        shape: toFeatureCollection(
+          comparisons.find((comparison) => comparison.slot === slot)?.outline
+        ),
+      })),
+    [comparisons]
+  );
+
+  return {
+    sources,
+    layers: COMPARISON_SLOTS.map((slot) => ({
+      id: `comparison-line-${slot}`,
+      sourceId: `comparison-${slot}`,
+      type: 'line',
+      color: palette[`comparison${slot}`],
+      opacity: 1,
+      width: mapOverlays.comparisonWidth,
+    })),
+    markers: comparisons.map((comparison) => ({
+      id: `comparison-${comparison.slot}`,
+      position: comparison.plan.transmitterPosition,
+      element: <ComparisonLabel comparison={comparison} />,
+    })),
+  };
+}
+
+/** A marker is centred on its position, so an empty mirror of the label keeps the dot at the centre. */
+function ComparisonLabel({
+  comparison: { name, slot },
+}: {
+  readonly comparison: Comparison;
+}) {
+  const styles = useStyles();
+  const color = `comparison${slot}` as const;
+  return (
+    <View style={styles.marker}>
+      <View style={styles.labelFrame} />
+      <MapDot color={color} />
+      <View style={[styles.labelFrame, styles.label]}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={compactFontScale}
+        >
+          {name}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  marker: { alignItems: 'center', gap: spacing.lg, pointerEvents: 'none' },
+  labelFrame: { height: spacing.xl, maxWidth: sizes.pinLabelMaxWidth },
+  label: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: palette.card,
+    boxShadow: shadows.control,
+  },
+}));
