@@ -1,0 +1,34 @@
+import { err, ok, type Result } from 'neverthrow';
+
+import type { Message } from '@/core/i18n/translate';
+
+const MAX_NAME_LENGTH = 60;
+
+/** Collapses white space, and rejects an empty name, an oversized one, or one of `takenNames` in any letter case. */
+export function validateSiteName(
+  text: string,
+  takenNames: readonly string[]
+): Result<string, Message> {
+  const name = text.replace(/\s+/g, ' ').trim();
+  if (!name) return err({ key: 'siteNameEmpty' });
+  if (name.length > MAX_NAME_LENGTH)
+    return err({ key: 'siteNameTooLong', values: { limit: MAX_NAME_LENGTH } });
+  if (
+    takenNames.some(
+      (takenName) => takenName.toLowerCase() === name.toLowerCase()
+    )
+  )
+    return err({ key: 'siteNameTaken' });
+  return ok(name);
+}
+
+/** `name`, numbered if it is one of `takenNames`. */
+export function createUniqueName(
+  name: string,
+  takenNames: readonly string[]
+): string {
+  let uniqueName = name;
+  for (let suffix = 2; takenNames.includes(uniqueName); suffix++)
+    uniqueName = `${name} ${suffix}`;
+  return uniqueName;
+}
