@@ -1,0 +1,115 @@
+import { SUPPORTED_OPTIONS } from '@ridgelink/protocol';
+
+import { t } from '@/core/i18n/translate';
+import { formatTrimmed } from '@/core/units/format-number';
+import { describeFrequency } from '@/core/units/frequency';
+import { formatDistance, type LengthSystem } from '@/core/units/length';
+import { formatQuantity } from '@/core/units/quantity';
+import { listBudgetRows } from '@/features/link/domain/budget-rows';
+import type { LinkResult } from '@/features/link/domain/link-result';
+import { LINK_ENDS } from '@/features/link/domain/path-analysis';
+import {
+  describeBlockage,
+  describeBudgetRow,
+  describeLevel,
+  describeMargin,
+  type LabelledValue,
+  listAimingValues,
+  listClearanceValues,
+} from '@/features/link/presentation/link-texts';
+import type { ModelConfig } from '@/features/preferences/domain/preferences';
+
+function formatLine({ label, value }: LabelledValue): string {
+  return `${label}: ${value}`;
+}
+
+function listModelValues(config: ModelConfig): LabelledValue[] {
+  const optionValues = {
+    polarization: {
+      label: t('polarization'),
+      value: t(`polarization.${config.polarization}`),
+    },
+    groundType: {
+      label: t('groundType'),
+      value: t(`groundType.${config.groundType}`),
+    },
+    clutter: { label: t('clutter'), value: t(`clutter.${config.clutter}`) },
+    areaType: { label: t('areaType'), value: t(`areaType.${config.areaType}`) },
+    rainRateMmH: {
+      label: t('field.rainRateMmH'),
+      value: formatQuantity({
+        figure: formatTrimmed(config.rainRateMmH, 2),
+        unit: 'mm/h',
+      }),
+    },
+  };
+  return [
+    { label: t('model'), value: t(`model.${config.model}`) },
+    ...SUPPORTED_OPTIONS[config.model].map((name) => optionValues[name]),
+  ];
+}
+
+/** The link as plain text that reads well in a message: one value on a line, with no aligned columns. */
+export function buildLinkReport(
+  result: LinkResult,
+  siteName: string | undefined,
+  system: LengthSystem
+): string {
+  const { transmitter, receiver, model } = result.plan.radio;
+  const pathLine = [
+    t(`pathClass.${result.pathClass}`),
+    describeBlockage(result, system),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const summary = [
+    { label: t('margin'), value: formatQuantity(describeMargin(result)) },
+    {
+      label: t('distance'),
+      value: formatDistance(result.analysis.distanceM, system),
+    },
+    {
+      label: t('field.freqMHz'),
+      value: formatQuantity(describeFrequency(transmitter.freqMHz)),
+    },
+    ...listModelValues(model),
+    ...listClearanceValues(result.analysis, system),
+  ];
+  const budget = [
+    ...listBudgetRows(result).map(describeBudgetRow),
+    {
+      label: t('budgetReceived'),
+      value: formatQuantity(describeLevel(result.rxDbm)),
+    },
+    {
+      label: t('field.sensitivityDbm'),
+      value: formatQuantity(describeLevel(receiver.sensitivityDbm)),
+    },
+  ];
+
+  const paragraphs = [
+    [
+      siteName
+        ? t('reportTitleWithSite', { name: siteName })
+        : t('reportTitle'),
+    ],
+    [t(`verdict.${result.verdict}`), pathLine, ...summary.map(formatLine)],
+    ...LINK_ENDS.map((end) => [
+      t(end),
+      ...listAimingValues(result, end, system).map(formatLine),
+    ]),
+    [t('linkBudget'), ...budget.map(formatLine)],
+    ...(result.warnings.length > 0
+      ? [[t('reportWarnings'), ...result.warnings]]
+      : []),
+    [t('estimatesNote')],
+  ];
+  return (
+    paragraphs
+      .map((lines) => lines.join('\n'))
+      .join('\n\n')
+      // The crew pastes coordinates into other tools, which expect an ASCII minus and space.
+      .replace(/−/g, '-')
+      .replace(/\u00A0/g, ' ')
+  );
+}
