@@ -1,0 +1,1 @@
+export { InfoScreen as default } from '@/features/settings/presentation/info-screen';

@@ -1,0 +1,68 @@
+import {
+  computeBearingDeg,
+  computeDestination,
+  computeDistanceM,
+  EARTH_RADIUS_M,
+  type GeoPoint,
+  RADIANS_PER_DEGREE,
+} from '@ridgelink/protocol';
+
+import type { MapViewport } from '@/core/services/map-view';
+import { formatTrimmed } from '@/core/units/format-number';
+import {
+  floorToRoundStep,
+  type LengthSystem,
+  selectDistanceUnit,
+} from '@/core/units/length';
+import type { Quantity } from '@/core/units/quantity';
+
+const TILE_SIZE = 512;
+/** Web Mercator ends at this latitude. */
+const MAX_MERCATOR_LAT = 85.05;
+
+export function computeMetresPerPoint({ center, zoom }: MapViewport): number {
+  const latRad =
+    Math.min(Math.abs(center.lat), MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
+  return (
+    (2 * Math.PI * EARTH_RADIUS_M * Math.cos(latRad)) / (TILE_SIZE * 2 ** zoom)
+  );
+}
+
+/** The view of `center` in which `spanM` is `spanPoints` long. */
+export function createViewport(
+  center: GeoPoint,
+  spanM: number,
+  spanPoints: number
+): MapViewport {
+  return {
+    center,
+    zoom: Math.log2(
+      (computeMetresPerPoint({ center, zoom: 0 }) * spanPoints) / spanM
+    ),
+  };
+}
+
+/** The longest round distance that fits in `maxWidth` points, and its width. */
+export function computeScaleBar(
+  viewport: MapViewport,
+  maxWidth: number,
+  system: LengthSystem
+): Quantity & { readonly width: number } {
+  const metresPerPoint = computeMetresPerPoint(viewport);
+  const maxLengthM = maxWidth * metresPerPoint;
+  const unit = selectDistanceUnit(maxLengthM, system);
+  const length = floorToRoundStep(maxLengthM / unit.metres);
+  return {
+    figure: formatTrimmed(length, 1),
+    unit: unit.symbol,
+    width: Math.round((length * unit.metres) / metresPerPoint),
+  };
+}
+
+export function computeMidpoint(start: GeoPoint, end: GeoPoint): GeoPoint {
+  return computeDestination(
+    start,
+    computeBearingDeg(start, end),
+    computeDistanceM(start, end) / 2
+  );
+}

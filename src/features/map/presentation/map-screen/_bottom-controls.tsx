@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { t } from '@/core/i18n/translate';
+import { durationsMs, spacing } from '@/core/theme/tokens';
+import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { Legend } from '@/features/coverage/presentation/legend';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
+import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
+
+import { FloatingButton } from './_floating-button';
+import { Hint } from './_hint';
+import { overlayStyles } from './_overlay-styles';
+import { ScaleBar } from './_scale-bar';
+import { Toolbar } from './_toolbar';
+import type { ViewportStore } from './_use-map-camera';
+
+interface BottomControlsProps {
+  /** The height of what lies under the toolbar: the safe-area inset or the link sheet. */
+  readonly bottomOffset: number;
+  readonly isLegendShown: boolean;
+  readonly viewportStore: ViewportStore;
+  readonly onLegendLayout: ViewProps['onLayout'];
+  readonly onToolbarLayout: ViewProps['onLayout'];
+  readonly onOpenParameters: () => void;
+}
+
+export function BottomControls({
+  bottomOffset,
+  isLegendShown,
+  viewportStore,
+  onLegendLayout,
+  onToolbarLayout,
+  onOpenParameters,
+}: BottomControlsProps) {
+  const hasTransmitter = usePreferences(
+    (state) => state.transmitterPosition !== null
+  );
+  const hasLegend = useCoverage(
+    (state) => state.result !== null || state.comparisons.length > 0
+  );
+  const offsetStyle = useAnimatedStyle(() => ({
+    bottom: withTiming(bottomOffset, { duration: durationsMs.slide }),
+  }));
+
+  return (
+    <Animated.View style={[overlayStyles.column, styles.controls, offsetStyle]}>
+      <ScaleBar viewportStore={viewportStore} />
+      {isLegendShown && (
+        <View
+          onLayout={onLegendLayout}
+          style={[overlayStyles.row, styles.spaced]}
+        >
+          {hasLegend ? (
+            <Legend
+              actions={
+                <>
+                  <SaveSiteButton />
+                  <ShareKmlButton />
+                </>
+              }
+            />
+          ) : (
+            <Hint />
+          )}
+          {hasTransmitter && (
+            <FloatingButton
+              icon="info"
+              label={t('infoTitle')}
+              onPress={() => router.navigate('/info')}
+            />
+          )}
+        </View>
+      )}
+      <View onLayout={onToolbarLayout} style={styles.spaced}>
+        <Toolbar onOpenParameters={onOpenParameters} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute' },
+  spaced: { paddingBottom: spacing.sm },
+});

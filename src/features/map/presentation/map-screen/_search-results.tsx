@@ -1,0 +1,118 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/core/components/app-text';
+import { Button } from '@/core/components/button';
+import { useBackButton } from '@/core/components/use-back-button';
+import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
+import { useLink } from '@/features/link/presentation/link-store';
+import { normalizeText } from '@/features/places/domain/search-key';
+import { PlaceResults } from '@/features/places/presentation/place-results';
+import { useSearch } from '@/features/places/presentation/search-store';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
+import { SiteList } from '@/features/sites/presentation/site-list';
+
+import { normalizePosition } from '../../domain/normalize-position';
+import { overlayStyles } from './_overlay-styles';
+import type { CameraSubject } from './_use-map-camera';
+
+/** Names in other scripts have no normalised form, so they are compared in lower case. */
+function matchesQuery(name: string, query: string): boolean {
+  const key = normalizeText(query);
+  return (
+    name.toLowerCase().includes(query.toLowerCase()) ||
+    (key !== '' && normalizeText(name).includes(key))
+  );
+}
+
+export function SearchResults({
+  onClose,
+}: {
+  readonly onClose: (subject?: CameraSubject) => void;
+}) {
+  const insets = useSafeAreaInsets();
+  const query = useSearch((state) => state.query.trim());
+  const sites = usePreferences((state) => state.sites).filter((site) =>
+    matchesQuery(site.name, query)
+  );
+  const hasTransmitter = usePreferences(
+    (state) => state.transmitterPosition !== null
+  );
+  const updatePreferences = usePreferences((state) => state.updatePreferences);
+  const placeReceiver = useLink((state) => state.placeReceiver);
+  useBackButton(onClose);
+
+  function renderPinButtons(position: GeoPoint) {
+    return (
+      <>
+        <Button
+          label={t('placeTransmitter')}
+          icon="tower"
+          onPress={() => {
+            updatePreferences({
+              transmitterPosition: normalizePosition(position),
+            });
+            onClose({ type: 'range' });
+          }}
+        />
+        <Button
+          label={t('placeReceiver')}
+          icon="antenna"
+          isDisabled={!hasTransmitter}
+          onPress={() => {
+            placeReceiver(normalizePosition(position));
+            onClose({ type: 'link' });
+          }}
+        />
+        {!hasTransmitter && (
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            {t('placeReceiverBlocked')}
+          </AppText>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    >
+      <View
+        style={[
+          overlayStyles.column,
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.xl },
+        ]}
+      >
+        {hasTransmitter && query === '' && (
+          <View style={styles.saveRow}>
+            <SaveSiteButton />
+          </View>
+        )}
+        {sites.length > 0 && (
+          <SiteList
+            sites={sites}
+            renderActions={renderPinButtons}
+            onLoad={() => onClose({ type: 'range' })}
+          />
+        )}
+        <PlaceResults
+          hasOtherResults={sites.length > 0}
+          renderActions={renderPinButtons}
+          onShow={(position) => onClose({ type: 'place', position })}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.md },
+  saveRow: { alignItems: 'flex-start' },
+  note: { width: '100%', padding: spacing.xs },
+});

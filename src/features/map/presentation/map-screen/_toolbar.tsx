@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { FloatingPanel } from '@/core/components/floating-panel';
+import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
+import { useConnection } from '@/features/connection/presentation/connection-store';
+import {
+  useCoverage,
+  useIsCoverageStale,
+} from '@/features/coverage/presentation/coverage-store';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+
+import { ToolbarButton } from './_toolbar-button';
+import { useClearMap } from './_use-clear-map';
+
+export function Toolbar({
+  onOpenParameters,
+}: {
+  readonly onOpenParameters: () => void;
+}) {
+  const clearMap = useClearMap();
+  return (
+    <FloatingPanel radius="toolbar" role="toolbar" style={styles.toolbar}>
+      <ToolbarButton
+        icon="sliders"
+        label={t('toolbarParameters')}
+        onPress={onOpenParameters}
+      />
+      <HeatModeButton />
+      <ComputeButton />
+      <ToolbarButton
+        icon="eraser"
+        label={t('toolbarClear')}
+        onPress={clearMap}
+      />
+      <ToolbarButton
+        icon="settings"
+        label={t('settingsTitle')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </FloatingPanel>
+  );
+}
+
+function HeatModeButton() {
+  const isMargin = usePreferences(
+    (state) => state.settings.heatMode === 'margin'
+  );
+  const updateSettings = usePreferences((state) => state.updateSettings);
+  const hasCoverage = useCoverage((state) => state.result !== null);
+  const mode = t(isMargin ? 'toolbarMargin' : 'toolbarAbsolute');
+  const toggleMode = () =>
+    updateSettings({ heatMode: isMargin ? 'absolute' : 'margin' });
+  return (
+    <ToolbarButton
+      icon="layers"
+      label={mode}
+      accessibilityLabel={t('toolbarHeatMode', { mode })}
+      onPress={hasCoverage ? toggleMode : null}
+    />
+  );
+}
+
+function ComputeButton() {
+  const hasTransmitter = usePreferences(
+    (state) => state.transmitterPosition !== null
+  );
+  const isAvailable = useConnection(
+    (state) => state.availability === 'available'
+  );
+  const isComputing = useCoverage((state) => state.status === 'computing');
+  const computeCoverage = useCoverage((state) => state.computeCoverage);
+  const cancelCoverage = useCoverage((state) => state.cancelCoverage);
+  const isStale = useIsCoverageStale();
+
+  if (isComputing) {
+    return (
+      <ToolbarButton
+        isPrimary
+        isBusy
+        icon="radar"
+        label={t('cancel')}
+        accessibilityLabel={t('toolbarCancelLabel')}
+        onPress={cancelCoverage}
+      />
+    );
+  }
+  return (
+    <ToolbarButton
+      isPrimary
+      icon="radar"
+      label={t(isStale ? 'toolbarRecompute' : 'toolbarCompute')}
+      accessibilityLabel={t('toolbarComputeLabel')}
+      onPress={hasTransmitter && isAvailable ? computeCoverage : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', padding: spacing.xs + spacing.xxs },
+});

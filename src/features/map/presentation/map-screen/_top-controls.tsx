@@ -1,0 +1,105 @@
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+import { ConnectionBanner } from '@/features/connection/presentation/connection-banner';
+import { SummaryChip } from '@/features/parameters/presentation/summary-chip';
+import { SearchField } from '@/features/places/presentation/search-field';
+import { useSearch } from '@/features/places/presentation/search-store';
+import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+
+import { FloatingButton } from './_floating-button';
+import { overlayStyles } from './_overlay-styles';
+import { SearchResults } from './_search-results';
+import type { CameraSubject } from './_use-map-camera';
+
+interface TopControlsProps {
+  readonly isSearchOpen: boolean;
+  readonly onOpenSearch: () => void;
+  readonly onCloseSearch: () => void;
+  readonly onShowSubject: (subject: CameraSubject) => void;
+  readonly onOpenParameters: () => void;
+  /** Reports the controls' layout while search is closed. */
+  readonly onLayout: ViewProps['onLayout'];
+}
+
+export function TopControls({
+  isSearchOpen,
+  onOpenSearch,
+  onCloseSearch,
+  onShowSubject,
+  onOpenParameters,
+  onLayout,
+}: TopControlsProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const setQuery = useSearch((state) => state.setQuery);
+  const hasTransmitter = usePreferences(
+    (state) => state.transmitterPosition !== null
+  );
+
+  function closeSearch(subject?: CameraSubject) {
+    Keyboard.dismiss();
+    void setQuery('');
+    onCloseSearch();
+    if (subject) onShowSubject(subject);
+  }
+
+  return (
+    <View
+      style={[
+        styles.overlay,
+        isSearchOpen && {
+          backgroundColor: palette.page,
+          pointerEvents: 'auto',
+        },
+      ]}
+    >
+      <View
+        onLayout={isSearchOpen ? undefined : onLayout}
+        style={[
+          overlayStyles.column,
+          styles.controls,
+          { paddingTop: insets.top + spacing.sm },
+        ]}
+      >
+        <View style={overlayStyles.row}>
+          <SearchField onFocus={onOpenSearch} />
+          {isSearchOpen ? (
+            <FloatingButton
+              icon="close"
+              label={t('searchClose')}
+              onPress={() => closeSearch()}
+            />
+          ) : (
+            <ProjectionButton />
+          )}
+        </View>
+        {!isSearchOpen && <ConnectionBanner />}
+        {!isSearchOpen && hasTransmitter && (
+          <SummaryChip onPress={onOpenParameters} />
+        )}
+      </View>
+      {isSearchOpen && <SearchResults onClose={closeSearch} />}
+    </View>
+  );
+}
+
+function ProjectionButton() {
+  const isGlobe = usePreferences((state) => state.settings.mapMode === 'globe');
+  const updateSettings = usePreferences((state) => state.updateSettings);
+  return (
+    <FloatingButton
+      icon={isGlobe ? 'flatMap' : 'globe'}
+      label={t(isGlobe ? 'showFlatMap' : 'showGlobe')}
+      onPress={() => updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  controls: { gap: spacing.sm },
+});

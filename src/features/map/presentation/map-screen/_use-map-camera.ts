@@ -1,0 +1,128 @@
+import {
+  computeDistanceM,
+  type GeoPoint,
+  METRES_PER_MILE,
+} from '@ridgelink/protocol';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { MapHandle, MapViewport } from '@/core/services/map-view';
+import { sizes, spacing } from '@/core/theme/tokens';
+import { computeRingBounds } from '@/features/coverage/domain/range-ring';
+import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useLinkApi } from '@/features/link/presentation/link-store';
+import { usePreferencesApi } from '@/features/preferences/presentation/preferences-store';
+
+import {
+  computeMetresPerPoint,
+  computeMidpoint,
+  createViewport,
+} from '../../domain/map-scale';
+
+const PLACE_ZOOM = 11;
+const MIN_LINK_SPAN_M = 300;
+/** The panels never claim more of the height than this, so that a fit stays possible with large text. */
+const MAX_PADDING_FRACTION = 0.8;
+
+/** The camera's last reported viewport. Only the scale bar renders on each change. */
+export type ViewportStore = StoreApi<MapViewport | null>;
+
+export type MapCamera = ReturnType<typeof useMapCamera>;
+
+export type CameraSubject =
+  | { readonly type: 'place'; readonly position: GeoPoint }
+  /** The sweep range around the transmitter. */
+  | { readonly type: 'range' }
+  /** Both ends of the link. */
+  | { readonly type: 'link' }
+  /** The link at the current zoom, or its receiver when both ends do not fit. */
+  | { readonly type: 'tappedLink' };
+
+interface PanelHeights {
+  readonly top: number;
+  readonly bottom: number;
+}
+
+/** Moves the camera so that its subject lies between the panels. */
+export function useMapCamera(panelHeights: PanelHeights) {
+  const window = useWindowDimensions();
+  const preferences = usePreferencesApi();
+  const link = useLinkApi();
+  const coverage = useCoverage((state) => state.result);
+  const mapRef = useRef<MapHandle>(null);
+  const [viewportStore] = useState<ViewportStore>(() =>
+    createStore<MapViewport | null>(() => null)
+  );
+  const [subject, showSubject] = useState<CameraSubject | null>(null);
+
+  const paddingScale = Math.min(
+    1,
+    (window.height * MAX_PADDING_FRACTION) /
+      (panelHeights.top + panelHeights.bottom)
+  );
+  const padding = {
+    top: panelHeights.top * paddingScale,
+    bottom: panelHeights.bottom * paddingScale + spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+  };
+  const freeSize = Math.min(
+    window.width - padding.left - padding.right,
+    window.height - padding.top - padding.bottom
+  );
+
+  function findViewport(target: CameraSubject): MapViewport | null {
+    if (target.type === 'place')
+      return { center: target.position, zoom: PLACE_ZOOM };
+
+    const { transmitterPosition: start, radio } = preferences.getState();
+    if (!start) return null;
+    if (target.type === 'range')
+      return createViewport(
+        start,
+        2 * radio.transmitter.rangeMi * METRES_PER_MILE,
+        freeSize
+      );
+
+    const end = link.getState().receiverPosition;
+    const viewport = viewportStore.getState();
+    if (!end || !viewport) return null;
+    const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
+    const center = computeMidpoint(start, end);
+    if (target.type === 'link')
+      return createViewport(
+        center,
+        spanM,
+        Math.max(freeSize - 2 * sizes.transmitterPin, freeSize / 2)
+      );
+    return {
+      center:
+        spanM / computeMetresPerPoint(viewport) <= freeSize ? center : end,
+      zoom: viewport.zoom,
+    };
+  }
+
+  const [initialViewport] = useState(() => findViewport({ type: 'range' }));
+
+  // The moves run as effects, so that they see the panels of the render that requested them.
+  const moveToSubject = useEffectEvent(() => {
+    const viewport = subject && findViewport(subject);
+    if (viewport) mapRef.current?.showViewport(viewport, padding);
+  });
+  useEffect(() => moveToSubject(), [subject]);
+
+  const fitRing = useEffectEvent(() => {
+    if (coverage)
+      mapRef.current?.fitBounds(
+        computeRingBounds(
+          coverage.plan.transmitterPosition,
+          coverage.rangeRingM
+        ),
+        padding
+      );
+  });
+  useEffect(() => fitRing(), [coverage]);
+
+  return { mapRef, viewportStore, initialViewport, showSubject };
+}

@@ -1,0 +1,70 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+import { useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import type { ScreenPoint } from '@/core/services/map-view';
+import { useServices } from '@/core/services/services-context';
+import { durationsMs, sizes } from '@/core/theme/tokens';
+
+/** A release closer than this to the start leaves the pin, and its coverage, as they are. */
+const MIN_DRAG_DISTANCE = 4;
+
+export interface PinDrag {
+  readonly gesture: PanGesture;
+  readonly isDragging: boolean;
+  /** The dragged pin's centre. The map fills the window, so window and map coordinates are equal. */
+  readonly center: SharedValue<ScreenPoint>;
+}
+
+export function usePinDrag(
+  getPositionAt: (point: ScreenPoint) => Promise<GeoPoint> | undefined,
+  onDrop: (position: GeoPoint) => void
+): PinDrag {
+  const { haptics } = useServices();
+  const [isDragging, setIsDragging] = useState(false);
+  const startCenter = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const center = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+
+  function getDraggedCenter(
+    translationX: number,
+    translationY: number
+  ): ScreenPoint {
+    const { x, y } = startCenter.get();
+    return { x: x + translationX, y: y + translationY };
+  }
+
+  /** The drag, and with it the flat projection, lasts until the position is known. */
+  async function dropPin(point: ScreenPoint) {
+    const position = await getPositionAt(point)?.catch(() => undefined);
+    if (position) onDrop(position);
+    setIsDragging(false);
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId('transmitter-drag')
+    .runOnJS(true)
+    .activateAfterLongPress(durationsMs.longPress)
+    .onStart(({ absoluteX, absoluteY, x, y }) => {
+      const pinCenter = {
+        x: absoluteX - x + sizes.touchTarget / 2,
+        y: absoluteY - y + sizes.touchTarget / 2,
+      };
+      startCenter.set(pinCenter);
+      center.set(pinCenter);
+      setIsDragging(true);
+      haptics.playImpact();
+    })
+    .onUpdate(({ translationX, translationY }) =>
+      center.set(getDraggedCenter(translationX, translationY))
+    )
+    .onEnd(({ translationX, translationY }, isReleased) => {
+      const isMoved =
+        isReleased &&
+        Math.hypot(translationX, translationY) >= MIN_DRAG_DISTANCE;
+      if (isMoved) void dropPin(getDraggedCenter(translationX, translationY));
+      else setIsDragging(false);
+    });
+
+  return { gesture, isDragging, center };
+}

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { type Message, translateMessage } from '@/core/i18n/translate';
+import { showToast } from '@/core/toasts/toast-host';
+import { useConnectionApi } from '@/features/connection/presentation/connection-store';
+import { normalizeServerUrl } from '@/features/preferences/domain/server-url';
+import {
+  selectServerUrl,
+  usePreferences,
+} from '@/features/preferences/presentation/preferences-store';
+
+type ServerCheck =
+  | { readonly status: 'untested' | 'testing' }
+  | { readonly status: 'connected'; readonly version: string }
+  | { readonly status: 'invalid' | 'failed'; readonly message: Message };
+
+const UNTESTED: ServerCheck = { status: 'untested' };
+
+/** The server URL is saved when its field loses focus, on Test connection, and on leaving the screen. */
+export function useServerForm() {
+  const connection = useConnectionApi();
+  const serverUrl = usePreferences(selectServerUrl);
+  const builtInServerUrl = usePreferences((state) => state.builtInServerUrl);
+  const updateSettings = usePreferences((state) => state.updateSettings);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [check, setCheck] = useState<ServerCheck>(UNTESTED);
+
+  /** Returns the reason when the typed text is rejected. */
+  function saveUrl(): Message | null {
+    if (typedText === null) return null;
+    const url = normalizeServerUrl(typedText);
+    if (url.isErr()) {
+      setCheck({ status: 'invalid', message: url.error });
+      return url.error;
+    }
+    updateSettings({
+      serverUrl: url.value === builtInServerUrl ? null : url.value,
+    });
+    setTypedText(null);
+    return null;
+  }
+
+  async function testConnection() {
+    if (saveUrl()) return;
+    if (typedText === null && serverUrl === null)
+      return setCheck({
+        status: 'invalid',
+        message: { key: 'serverUrlRequired' },
+      });
+
+    const testing: ServerCheck = { status: 'testing' };
+    setCheck(testing);
+    const outcome = (
+      await connection.getState().probeServer()
+    ).match<ServerCheck>(
+      ({ version }) => ({ status: 'connected', version }),
+      ({ code, message }) =>
+        code === 'cancelled' ? UNTESTED : { status: 'failed', message }
+    );
+    // An edit made during the test discards its outcome.
+    setCheck((current) => (current === testing ? outcome : current));
+  }
+
+  function changeText(text: string | null) {
+    setTypedText(text);
+    setCheck(UNTESTED);
+  }
+
+  function resetUrl() {
+    changeText(null);
+    updateSettings({ serverUrl: null });
+  }
+
+  const saveOnLeaving = useEffectEvent(() => {
+    const reason = saveUrl();
+    if (reason)
+      showToast({
+        tone: 'error',
+        message: {
+          key: 'serverUrlNotSaved',
+          values: { reason: translateMessage(reason) },
+        },
+      });
+  });
+  useEffect(() => () => saveOnLeaving(), []);
+
+  return {
+    text: typedText ?? serverUrl ?? '',
+    check,
+    isBuiltIn: typedText === null && serverUrl === builtInServerUrl,
+    changeText,
+    saveUrl,
+    testConnection,
+    resetUrl,
+  };
+}
