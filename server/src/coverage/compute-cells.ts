@@ -1,0 +1,58 @@
+import { computeDistanceM, type CoverageRequest } from '@ridgelink/protocol';
+
+import {
+  createLinkBudgetFunction,
+  MIN_LINK_DISTANCE_M,
+} from '../link/link-budget';
+import type { TerrainSnapshot } from '../terrain/layer';
+import { ProfileSampler } from '../terrain/profile-sampler';
+import type { TileId } from '../terrain/tile';
+import { type CoverageGrid, getCellCentre } from './grid';
+
+export interface CellsTask {
+  readonly request: CoverageRequest;
+  readonly snapshot: TerrainSnapshot;
+  readonly grid: CoverageGrid;
+  readonly cellIndices: Uint32Array;
+}
+
+export interface CellsResult {
+  /** In the order of `cellIndices`. NaN for an omitted cell. */
+  readonly rxDbms: Float64Array;
+  readonly warnings: ReadonlySet<string>;
+  readonly missingTileIds: ReadonlySet<TileId>;
+  /** The distance up to which no path met missing terrain. */
+  readonly availableRangeM: number;
+}
+
+export function computeCells({
+  request,
+  snapshot,
+  grid,
+  cellIndices,
+}: CellsTask): CellsResult {
+  const computeBudget = createLinkBudgetFunction(request);
+  const sampler = new ProfileSampler(snapshot, grid.centre);
+  const rxDbms = new Float64Array(cellIndices.length).fill(NaN);
+  const warnings = new Set<string>();
+  const missingTileIds = new Set<TileId>();
+  let availableRangeM = Infinity;
+
+  for (let index = 0; index < cellIndices.length; index++) {
+    const cellCentre = getCellCentre(grid, cellIndices[index]!);
+    const distanceM = computeDistanceM(grid.centre, cellCentre);
+    if (distanceM < MIN_LINK_DISTANCE_M || distanceM > grid.rangeM) continue;
+
+    const profile = sampler.sampleProfile(cellCentre, distanceM);
+    if (profile.kind === 'missing-terrain') {
+      for (const id of profile.tileIds) missingTileIds.add(id);
+      availableRangeM = Math.min(availableRangeM, profile.availableDistanceM);
+      continue;
+    }
+    const budget = computeBudget(profile);
+    if (!budget) continue;
+    rxDbms[index] = budget.rxDbm;
+    for (const warning of budget.warnings) warnings.add(warning);
+  }
+  return { rxDbms, warnings, missingTileIds, availableRangeM };
+}

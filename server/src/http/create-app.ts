@@ -1,0 +1,48 @@
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+
+import { BODY_LIMIT_KB, handleError } from './handle-error';
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** The time that a client has to send its whole request. */
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** A Fastify instance with logging, limits and error responses, and no routes yet. */
+export function createApp(
+  logLevel: string,
+  logStream: LogStream | undefined
+): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_KB * 1024,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    logger: { level: logLevel, stream: logStream },
+    // Fastify's own lines hold the client's address and the URL, whose query might hold coordinates.
+    logController: new LogController({ disableRequestLogging: true }),
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  });
+
+  app.addHook('onResponse', async (request, reply) => {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+  });
+
+  // A keep-alive connection whose request was running at shutdown would otherwise delay the exit.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
+
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_, reply) =>
+    reply.status(404).send({
+      message: 'The server has no such route. Check the server address.',
+    })
+  );
+  return app;
+}

@@ -1,0 +1,49 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { QueueFullError } from '../concurrency/request-limiter';
+import { UncomputableError } from '../uncomputable-error';
+import { InvalidRequestError } from './parse-request';
+
+export const BODY_LIMIT_KB = 16;
+
+const RETRY_AFTER_SECONDS = 5;
+
+/** The conventional log status of a request whose client has gone. Nobody receives it. */
+const CLIENT_CLOSED_REQUEST = 499;
+
+/** Answers `{ message }`. Only unexpected errors are logged: the other messages describe the user's site. */
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): FastifyReply {
+  function sendMessage(status: number, message: string) {
+    return reply.status(status).send({ message });
+  }
+
+  if (error instanceof InvalidRequestError)
+    return sendMessage(400, error.message);
+  if (error instanceof UncomputableError)
+    return sendMessage(422, error.message);
+  if (error instanceof QueueFullError) {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+    return sendMessage(429, 'The server is busy. Try again in a few seconds.');
+  }
+  if (error.name === 'AbortError') {
+    return sendMessage(CLIENT_CLOSED_REQUEST, 'The request was cancelled.');
+  }
+  if (error.statusCode === 413) {
+    return sendMessage(
+      413,
+      `The request body must be at most ${BODY_LIMIT_KB} kB.`
+    );
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return sendMessage(
+      400,
+      'The request body must be valid JSON, sent as application/json.'
+    );
+  }
+  request.log.error({ err: error }, 'Request failed');
+  return sendMessage(500, 'The server failed to compute this request.');
+}

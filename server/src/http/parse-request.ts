@@ -1,0 +1,60 @@
+import { MODEL_IDS, SUPPORTED_OPTIONS } from '@ridgelink/protocol';
+import * as z from 'zod';
+
+import { formatDistance, formatHeight, formatNumber } from '../messages';
+
+/** The server answers 400 with `message`, which names the field. */
+export class InvalidRequestError extends Error {
+  override readonly name = 'InvalidRequestError';
+}
+
+const LIMIT_FORMATTER_BY_FIELD: Record<string, (limitM: number) => string> = {
+  'transmitter.heightM': formatHeight,
+  'transmitter.rangeM': formatDistance,
+  'receiver.altitudeM': formatHeight,
+};
+
+const bodyWithModelSchema = z.looseObject({
+  model: z.looseObject({ model: z.enum(MODEL_IDS) }),
+});
+
+export function parseRequest<Request>(
+  schema: z.ZodType<Request>,
+  body: unknown
+): Request {
+  const result = schema.safeParse(dropUnsupportedOptions(body), {
+    reportInput: true,
+  });
+  if (result.success) return result.data;
+  throw new InvalidRequestError(
+    result.error.issues.map(describeIssue).join(' ')
+  );
+}
+
+/** An option that the model does not support is ignored, whatever its value. */
+function dropUnsupportedOptions(body: unknown): unknown {
+  const { data } = bodyWithModelSchema.safeParse(body);
+  if (!data) return body;
+  const keys = ['model', ...SUPPORTED_OPTIONS[data.model.model]];
+  const model = Object.fromEntries(keys.map((key) => [key, data.model[key]]));
+  return { ...data, model };
+}
+
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const field = issue.path.join('.');
+  if (field === '') return 'The request body must be a JSON object.';
+  if (issue.input === undefined) return `${field} is missing.`;
+  const formatLimit = LIMIT_FORMATTER_BY_FIELD[field] ?? formatNumber;
+  switch (issue.code) {
+    case 'too_small':
+      return `${field} must be at least ${formatLimit(Number(issue.minimum))}.`;
+    case 'too_big':
+      return `${field} must be at most ${formatLimit(Number(issue.maximum))}.`;
+    case 'invalid_value':
+      return `${field} must be one of ${issue.values.join(', ')}.`;
+    case 'invalid_type':
+      return `${field} must be a JSON ${issue.expected}.`;
+    default:
+      return `${field} is not valid.`;
+  }
+}

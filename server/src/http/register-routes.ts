@@ -1,0 +1,71 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import {
+  coverageRequestSchema,
+  linkRequestSchema,
+  type VersionResponse,
+} from '@ridgelink/protocol';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+
+import packageJson from '../../package.json' with { type: 'json' };
+import { RequestLimiter } from '../concurrency/request-limiter';
+import type { CoverageService } from '../coverage/coverage-service';
+import { computeLink } from '../link/compute-link';
+import type { TerrainStore } from '../terrain/terrain-store';
+import { parseRequest } from './parse-request';
+
+export interface RouteDependencies {
+  readonly terrain: TerrainStore;
+  readonly coverage: CoverageService;
+  readonly maxPendingSweepCount: number;
+}
+
+/** Links are pending only while they wait for terrain. */
+const MAX_PENDING_LINK_COUNT = 256;
+
+/** Higher levels take longer than they save on a mobile connection. */
+const GZIP_LEVEL = 2;
+
+export async function registerRoutes(
+  app: FastifyInstance,
+  { terrain, coverage, maxPendingSweepCount }: RouteDependencies
+): Promise<void> {
+  // Any origin may call: the server has no credentials, cookies or private data.
+  await app.register(cors, { exposedHeaders: ['retry-after'], maxAge: 7200 });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: GZIP_LEVEL, chunkSize: 256 * 1024 },
+    globalDecompression: false,
+  });
+
+  const linkLimiter = new RequestLimiter(MAX_PENDING_LINK_COUNT);
+  const sweepLimiter = new RequestLimiter(maxPendingSweepCount);
+
+  app.get('/version', (): VersionResponse => ({
+    version: packageJson.version,
+  }));
+
+  app.post('/link', async ({ body }, reply) => {
+    const request = parseRequest(linkRequestSchema, body);
+    return linkLimiter.runTask(() =>
+      computeLink(request, terrain, createDisconnectSignal(reply))
+    );
+  });
+
+  app.post('/coverage', async ({ body }, reply) => {
+    const request = parseRequest(coverageRequestSchema, body);
+    const json = await sweepLimiter.runTask(() =>
+      coverage.computeCoverage(request, createDisconnectSignal(reply))
+    );
+    return reply.type('application/json').send(json);
+  });
+}
+
+function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
+  if (response.destroyed) return AbortSignal.abort();
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableFinished) controller.abort();
+  });
+  return controller.signal;
+}

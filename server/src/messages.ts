@@ -1,0 +1,89 @@
+import {
+  LIMITS,
+  METRES_PER_FOOT,
+  METRES_PER_KILOMETRE,
+  METRES_PER_MILE,
+} from '@ridgelink/protocol';
+
+import { formatTileName, type TileId } from './terrain/tile';
+
+// The text of 422 responses, which the app shows to its user.
+
+const MAX_LISTED_TILE_COUNT = 64;
+
+export function formatNumber(value: number, decimalCount = 1): string {
+  return (value + 0).toLocaleString('en-US', {
+    maximumFractionDigits: decimalCount,
+  });
+}
+
+export function formatHeight(heightM: number): string {
+  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
+}
+
+export function formatDistance(distanceM: number): string {
+  const miles = formatNumber(distanceM / METRES_PER_MILE);
+  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE, 2)} km)`;
+}
+
+export function describeAntennaBelowGround(
+  antenna: 'transmitter' | 'receiver',
+  groundElevationM: number
+): string {
+  return `The ${antenna} is below the ground, which is ${formatHeight(groundElevationM)} above sea level there. Raise it, or enter its height above ground.`;
+}
+
+export function describeLinkTooShort(minDistanceM: number): string {
+  return `The receiver is less than ${formatHeight(minDistanceM)} from the transmitter. Move it farther away.`;
+}
+
+export function describeLinkTooLong(
+  distanceM: number,
+  maxDistanceM: number
+): string {
+  return `This link is ${formatDistance(distanceM)} long, and the limit is ${formatDistance(maxDistanceM)}. Move the receiver closer.`;
+}
+
+export function describePowerTooLow(minPowerDbm: number): string {
+  return `The transmit power is too low to compute. Use at least ${formatNumber(minPowerDbm)} dBm.`;
+}
+
+export function describeMissingTerrainOnPath(tileIds: readonly TileId[]) {
+  return `This server lacks terrain along this path (${formatTileList(tileIds)}). Move the transmitter or receiver, or use a server that covers the area.`;
+}
+
+export function describeMissingTerrainInRange(
+  tileIds: readonly TileId[],
+  availableRangeM: number
+): string {
+  return `This server lacks terrain within this range (${formatTileList(tileIds)}). ${adviseOnRange(availableRangeM)}`;
+}
+
+export function describePoleInRange(poleDistanceM: number): string {
+  return `Coverage cannot be computed across a pole. ${adviseOnRange(poleDistanceM)}`;
+}
+
+export function describeTooMuchTerrainInRange(availableRangeM: number) {
+  return `This range covers more terrain than this server has memory for. ${adviseOnRange(availableRangeM)}`;
+}
+
+export const TOO_MUCH_TERRAIN_ON_PATH =
+  'This link crosses more terrain than this server has memory for. Move the receiver closer.';
+
+function formatTileList(tileIds: readonly TileId[]): string {
+  const names = [...new Set(tileIds)].map(formatTileName);
+  const list = names.slice(0, MAX_LISTED_TILE_COUNT).join(', ');
+  const unlistedCount = names.length - MAX_LISTED_TILE_COUNT;
+  if (unlistedCount > 0) return `tiles ${list} and ${unlistedCount} more`;
+  return `${names.length === 1 ? 'tile' : 'tiles'} ${list}`;
+}
+
+/** Rounds each unit down separately, so that either figure works when typed in. */
+function adviseOnRange(availableRangeM: number): string {
+  const miles = Math.floor((availableRangeM / METRES_PER_MILE) * 10) / 10;
+  const kilometres =
+    Math.floor((availableRangeM / METRES_PER_KILOMETRE) * 10) / 10;
+  return kilometres * METRES_PER_KILOMETRE < LIMITS.rangeM.min
+    ? 'Move the transmitter: no range works from here.'
+    : `Reduce the range to ${miles} mi (${kilometres} km) or less, or move the transmitter.`;
+}

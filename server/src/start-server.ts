@@ -1,0 +1,54 @@
+import { ConfigError, type ServerConfig } from './config';
+import { CoverageService } from './coverage/coverage-service';
+import { createApp, type LogStream } from './http/create-app';
+import { registerRoutes } from './http/register-routes';
+import { openTerrainStore } from './terrain/open-terrain-store';
+import { WORKER_ENTRY_URL, WorkerPool } from './workers/worker-pool';
+
+export interface ServerOptions {
+  /** Defaults to standard output. */
+  readonly logStream?: LogStream;
+  readonly workerEntryUrl?: URL;
+}
+
+export interface RunningServer {
+  readonly url: string;
+  /** Stops accepting connections, and resolves when the pending requests are answered. */
+  close(): Promise<void>;
+}
+
+/** Builds the server's dependency graph and listens. */
+export async function startServer(
+  config: ServerConfig,
+  { logStream, workerEntryUrl = WORKER_ENTRY_URL }: ServerOptions = {}
+): Promise<RunningServer> {
+  const app = createApp(config.logLevel, logStream);
+  const workers = new WorkerPool({
+    workerCount: config.workerCount,
+    entryUrl: workerEntryUrl,
+    onError: (error) => app.log.error({ err: error }, 'Worker crashed'),
+  });
+  app.addHook('onClose', () => workers.close());
+
+  const [terrain] = await Promise.all([
+    openTerrainStore(config, workers, app.log),
+    workers.waitUntilReady(),
+  ]);
+  await registerRoutes(app, {
+    terrain,
+    coverage: new CoverageService(terrain, workers, config.gridSize),
+    maxPendingSweepCount: config.maxPendingSweepCount,
+  });
+  await app.ready();
+
+  const { host, port } = config;
+  try {
+    const url = await app.listen({ host, port });
+    return { url, close: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw new ConfigError(
+      `Cannot listen on HOST ${host}, PORT ${port}: ${error}`
+    );
+  }
+}

@@ -1,0 +1,38 @@
+import { BOUNDS_TOLERANCE_DEG, padBounds } from './bounds';
+import { computeSourceBounds, type RasterSource } from './raster';
+import { listTilesInBounds, type TileId } from './tile';
+import { planTile, type TilePlan } from './tile-plan';
+
+/** Indexes the elevation files by the tiles that they overlap. */
+export class TerrainCatalog {
+  readonly #sourcesByTile = new Map<TileId, RasterSource[]>();
+  readonly #planByTile = new Map<TileId, TilePlan>();
+
+  get tileCount(): number {
+    return this.#sourcesByTile.size;
+  }
+
+  addSource(source: RasterSource): void {
+    // Shrinking keeps a file out of the neighbours that only share its edge.
+    const bounds = padBounds(
+      computeSourceBounds(source),
+      -BOUNDS_TOLERANCE_DEG
+    );
+    for (const id of listTilesInBounds(bounds)) {
+      const sources = this.#sourcesByTile.get(id) ?? [];
+      sources.push(source);
+      this.#sourcesByTile.set(id, sources);
+      this.#planByTile.delete(id);
+    }
+  }
+
+  /** Returns the same object until a source is added to the tile, so it can serve as a cache key. */
+  getPlan(id: TileId): TilePlan {
+    let plan = this.#planByTile.get(id);
+    if (!plan) {
+      plan = planTile(id, this.#sourcesByTile.get(id) ?? []);
+      this.#planByTile.set(id, plan);
+    }
+    return plan;
+  }
+}

@@ -1,0 +1,114 @@
+import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
+
+import { doBoundsContain, METRES_PER_DEGREE } from './bounds';
+import { fillSmallVoids } from './fill-voids';
+import { readRasterElevations } from './formats';
+import {
+  getLayerSamples,
+  type TerrainLayer,
+  type TerrainTile,
+  VOID_SAMPLE,
+} from './layer';
+import { createProjectionLattice } from './projection';
+import { quantizeElevations } from './quantize';
+import { getResolutionM } from './raster';
+import { createFileFailure, type FileFailure } from './scan-directory';
+import { getTileBounds } from './tile';
+import { getStoredGeometry, type LayerPlan, type TilePlan } from './tile-plan';
+
+export interface DecodeTask {
+  readonly plan: TilePlan;
+  /** The task writes `plan.byteCount` bytes of this buffer, from `byteOffset`. */
+  readonly buffer: SharedArrayBuffer;
+  readonly byteOffset: number;
+}
+
+export interface DecodeResult {
+  readonly tile: TerrainTile;
+  readonly failures: readonly FileFailure[];
+}
+
+export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
+  const { plan, buffer } = task;
+  const layers: TerrainLayer[] = [];
+  const failures: FileFailure[] = [];
+  let { byteOffset } = task;
+
+  for (const layerPlan of plan.layers) {
+    try {
+      const layer = await decodeLayer(layerPlan, buffer, byteOffset);
+      const samples = getLayerSamples(buffer, layer);
+      layers.push(layer);
+      byteOffset += samples.byteLength;
+      if (hidesLaterLayers(layer, samples, plan)) break;
+    } catch (error) {
+      failures.push(createFileFailure(layerPlan.source.path, error));
+    }
+  }
+
+  layers.forEach((layer, index) => {
+    // Measured elevations in a later layer are better than interpolated ones.
+    const hasFallback = layers
+      .slice(index + 1)
+      .some(({ bounds }) => doBoundsContain(bounds, layer.bounds));
+    if (!hasFallback) fillLayerVoids(layer, getLayerSamples(buffer, layer));
+  });
+
+  // An unreadable file may hold an island that the land mask lacks.
+  const isSea = !plan.hasLand && failures.length === 0;
+  return { tile: { id: plan.id, layers, isSea }, failures };
+}
+
+async function decodeLayer(
+  plan: LayerPlan,
+  buffer: SharedArrayBuffer,
+  byteOffset: number
+): Promise<TerrainLayer> {
+  const { source, window, bounds } = plan;
+  const geometry = getStoredGeometry(plan);
+  const { scaleM, offsetM } = quantizeElevations(
+    await readRasterElevations(source, window),
+    window.columnCount,
+    getLayerSamples(buffer, { geometry, byteOffset })
+  );
+  return {
+    geometry,
+    bounds,
+    lattice: source.projection
+      ? createProjectionLattice(source.projection, bounds)
+      : undefined,
+    resolutionM: getResolutionM(source),
+    byteOffset,
+    scaleM,
+    offsetM,
+  };
+}
+
+function hidesLaterLayers(
+  layer: TerrainLayer,
+  samples: Int16Array,
+  plan: TilePlan
+): boolean {
+  // The bounds of a projected layer include corners that it has no cells for.
+  return (
+    !layer.lattice &&
+    doBoundsContain(layer.bounds, getTileBounds(plan.id)) &&
+    !samples.includes(VOID_SAMPLE)
+  );
+}
+
+function fillLayerVoids(layer: TerrainLayer, samples: Int16Array): void {
+  const { columnCount, stepX, stepY } = layer.geometry;
+  const centreLat = (layer.bounds.south + layer.bounds.north) / 2;
+  const [metresPerUnitX, metresPerUnitY] = layer.lattice
+    ? [1, 1]
+    : [
+        METRES_PER_DEGREE * Math.cos(centreLat * RADIANS_PER_DEGREE),
+        METRES_PER_DEGREE,
+      ];
+  fillSmallVoids(samples, {
+    columnCount,
+    cellWidthM: Math.abs(stepX) * metresPerUnitX,
+    cellHeightM: Math.abs(stepY) * metresPerUnitY,
+  });
+}

@@ -1,0 +1,87 @@
+import { APRON_CELL_COUNT, VOID_SAMPLE } from './layer';
+import type { RasterElevations } from './raster';
+
+// No ground lies outside this range, so it also masks no-data values that a file does not declare.
+const MIN_ELEVATION_M = -1000;
+const MAX_ELEVATION_M = 9000;
+
+const MAX_SAMPLE = 32767;
+
+export interface Quantization {
+  readonly scaleM: number;
+  readonly offsetM: number;
+}
+
+/**
+ * Stores `elevationsM` and an apron in `samples`, at half the memory of float32. The scale is a power
+ * of two and the offset an integer, so whole metres stay exact; other values move by at most 0.125 m.
+ */
+export function quantizeElevations(
+  elevationsM: RasterElevations,
+  columnCount: number,
+  samples: Int16Array
+): Quantization {
+  const quantization = chooseQuantization(elevationsM);
+  const samplesPerMetre = 1 / quantization.scaleM;
+  const { offsetM } = quantization;
+  const rowCount = elevationsM.length / columnCount;
+  const storedColumnCount = columnCount + 2 * APRON_CELL_COUNT;
+
+  for (let row = 0; row < rowCount; row++) {
+    const inputStart = row * columnCount;
+    const outputStart =
+      (row + APRON_CELL_COUNT) * storedColumnCount + APRON_CELL_COUNT;
+    for (let column = 0; column < columnCount; column++) {
+      const elevationM = elevationsM[inputStart + column]!;
+      samples[outputStart + column] = isGround(elevationM)
+        ? Math.floor((elevationM - offsetM) * samplesPerMetre + 0.5)
+        : VOID_SAMPLE;
+    }
+  }
+  fillApron(samples, storedColumnCount);
+  return quantization;
+}
+
+function isGround(elevationM: number): boolean {
+  return elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
+}
+
+function chooseQuantization(elevationsM: RasterElevations): Quantization {
+  if (elevationsM instanceof Int16Array) return { scaleM: 1, offsetM: 0 };
+  let lowestM = MAX_ELEVATION_M;
+  let highestM = MIN_ELEVATION_M;
+  for (let index = 0; index < elevationsM.length; index++) {
+    const elevationM = elevationsM[index]!;
+    if (!isGround(elevationM)) continue;
+    if (elevationM < lowestM) lowestM = elevationM;
+    if (elevationM > highestM) highestM = elevationM;
+  }
+  const halfRangeM = Math.abs(highestM - lowestM) / 2 + 1;
+  return {
+    scaleM: 2 ** Math.ceil(Math.log2(halfRangeM / MAX_SAMPLE)),
+    offsetM: Math.round((lowestM + highestM) / 2),
+  };
+}
+
+function fillApron(samples: Int16Array, columnCount: number): void {
+  for (let rowStart = 0; rowStart < samples.length; rowStart += columnCount) {
+    const first = rowStart + APRON_CELL_COUNT;
+    const last = rowStart + columnCount - APRON_CELL_COUNT - 1;
+    samples.fill(samples[first]!, rowStart, first);
+    samples.fill(samples[last]!, last, rowStart + columnCount);
+  }
+  const firstRowStart = APRON_CELL_COUNT * columnCount;
+  const lastRowStart = samples.length - firstRowStart - columnCount;
+  for (let distance = 1; distance <= APRON_CELL_COUNT; distance++) {
+    samples.copyWithin(
+      firstRowStart - distance * columnCount,
+      firstRowStart,
+      firstRowStart + columnCount
+    );
+    samples.copyWithin(
+      lastRowStart + distance * columnCount,
+      lastRowStart,
+      lastRowStart + columnCount
+    );
+  }
+}

@@ -1,0 +1,162 @@
+import { clampToRange, unwrapLongitude } from '@ridgelink/protocol';
+
+import {
+  type Bounds,
+  computeBoundsArea,
+  intersectBounds,
+  shiftBounds,
+} from './bounds';
+import { hasLand } from './land-mask';
+import { APRON_CELL_COUNT, ARC_SECOND_M } from './layer';
+import { projectBounds } from './projection';
+import {
+  computeSourceBounds,
+  getResolutionM,
+  type RasterGeometry,
+  type RasterSource,
+  type RasterWindow,
+} from './raster';
+import { getTileBounds, type TileId } from './tile';
+
+/** The part of one file that lies in one tile. */
+export interface LayerPlan {
+  readonly source: RasterSource;
+  readonly window: RasterWindow;
+  /** The window in the file's coordinates, with longitudes shifted by whole turns to the tile's. */
+  readonly geometry: RasterGeometry;
+  readonly bounds: Bounds;
+}
+
+/** What decoding a tile will read and store, known from file headers alone. */
+export interface TilePlan {
+  readonly id: TileId;
+  readonly hasLand: boolean;
+  /** In order of precedence. */
+  readonly layers: readonly LayerPlan[];
+  readonly byteCount: number;
+}
+
+/** A tile with more cells than this has its sub-arc-second files decimated to about 1 arc-second. */
+const MAX_UNDECIMATED_CELL_COUNT = 40_000_000;
+
+/** Keeps rounding error from adding a row or column to a window that is aligned with the tile. */
+const CELL_TOLERANCE = 1e-4;
+
+export function planTile(
+  id: TileId,
+  sources: readonly RasterSource[]
+): TilePlan {
+  const tileBounds = getTileBounds(id);
+  let layers = sources.map((source) => planLayer(source, tileBounds, 1));
+  if (sumCellCounts(layers) > MAX_UNDECIMATED_CELL_COUNT) {
+    layers = sources.map((source) =>
+      planLayer(source, tileBounds, computeArcSecondStride(source))
+    );
+  }
+  return {
+    id,
+    hasLand: hasLand(id),
+    layers: layers.sort(compareLayers),
+    byteCount: sumCellCounts(layers) * Int16Array.BYTES_PER_ELEMENT,
+  };
+}
+
+/** The geometry of the stored layer: that of the window plus the apron. */
+export function getStoredGeometry({ geometry }: LayerPlan): RasterGeometry {
+  return {
+    ...geometry,
+    columnCount: geometry.columnCount + 2 * APRON_CELL_COUNT,
+    rowCount: geometry.rowCount + 2 * APRON_CELL_COUNT,
+    originX: geometry.originX - APRON_CELL_COUNT * geometry.stepX,
+    originY: geometry.originY - APRON_CELL_COUNT * geometry.stepY,
+  };
+}
+
+function sumCellCounts(layers: readonly LayerPlan[]): number {
+  return layers
+    .map(getStoredGeometry)
+    .reduce(
+      (sum, { columnCount, rowCount }) => sum + columnCount * rowCount,
+      0
+    );
+}
+
+function computeArcSecondStride(source: RasterSource): number {
+  const cellsPerArcSecond = ARC_SECOND_M / getResolutionM(source);
+  return Math.max(1, Math.floor(cellsPerArcSecond + CELL_TOLERANCE));
+}
+
+/** Finest first, then largest. The path makes the order the same on every replica. */
+function compareLayers(a: LayerPlan, b: LayerPlan): number {
+  const resolutionDifferenceM =
+    getResolutionM(a.source) - getResolutionM(b.source);
+  if (Math.abs(resolutionDifferenceM) > 0.001) return resolutionDifferenceM;
+  return (
+    computeBoundsArea(b.bounds) - computeBoundsArea(a.bounds) ||
+    a.source.path.localeCompare(b.source.path, 'en')
+  );
+}
+
+function planLayer(
+  source: RasterSource,
+  tileBounds: Bounds,
+  stride: number
+): LayerPlan {
+  const { geometry, projection } = source;
+  const sourceBounds = computeSourceBounds(source, 1);
+  const sourceCentreLon = (sourceBounds.west + sourceBounds.east) / 2;
+  const tileCentreLon = tileBounds.west + 0.5;
+  const lonShift =
+    tileCentreLon - unwrapLongitude(tileCentreLon, sourceCentreLon);
+  const bounds = intersectBounds(
+    shiftBounds(sourceBounds, lonShift),
+    tileBounds
+  );
+
+  const originX = geometry.originX + (projection ? 0 : lonShift);
+  const extent = projection ? projectBounds(projection, bounds) : bounds;
+  const columns = selectCells(
+    [extent.west, extent.east].map((x) => (x - originX) / geometry.stepX),
+    geometry.columnCount,
+    stride
+  );
+  const rows = selectCells(
+    [extent.south, extent.north].map(
+      (y) => (y - geometry.originY) / geometry.stepY
+    ),
+    geometry.rowCount,
+    stride
+  );
+  const size = { columnCount: columns.count, rowCount: rows.count };
+  return {
+    source,
+    bounds,
+    window: {
+      ...size,
+      firstColumn: columns.first,
+      firstRow: rows.first,
+      stride,
+    },
+    geometry: {
+      ...size,
+      originX: originX + columns.first * geometry.stepX,
+      originY: geometry.originY + rows.first * geometry.stepY,
+      stepX: geometry.stepX * stride,
+      stepY: geometry.stepY * stride,
+    },
+  };
+}
+
+/** The cells along one axis that enclose the fractional indices `edges`, as far as the file has them. */
+function selectCells(edges: number[], cellCount: number, stride: number) {
+  const range = { min: 0, max: cellCount - 1 };
+  const first = clampToRange(
+    Math.floor(Math.min(...edges) + CELL_TOLERANCE),
+    range
+  );
+  const last = clampToRange(
+    Math.ceil(Math.max(...edges) - CELL_TOLERANCE) + stride - 1,
+    { min: first, max: range.max }
+  );
+  return { first, count: Math.floor((last - first) / stride) + 1 };
+}
