@@ -112,7 +112,7 @@ function computeDoubleKnifeEdgeDb(
   );
 }
 
-/** ITM's own fit to the Fresnel integral (ERL equation 3.27). It differs from that of P.526 by up to 0.4 dB. */
+/** ITM's own fit to the Fresnel integral (ERL equation 3.27). The reference results depend on it, so P.526's cannot replace it. */
 function computeEdgeDb(nuSquared: number): number {
   return nuSquared < 5.76
     ? 6.02 + 9.11 * Math.sqrt(nuSquared) - 1.27 * nuSquared

@@ -9,7 +9,7 @@ import { selectOrderStatistic } from './order-statistic';
 const DECILE_SIZE = { min: 4, max: 25 };
 
 /** Scratch buffer of `computeIrregularityM`, which is synchronous. */
-const samplesM = new Float64Array(10 * DECILE_SIZE.max);
+const scratchM = new Float64Array(10 * DECILE_SIZE.max);
 
 /** The fraction of Δh that appears over a path of length `distanceM` (ERL equation 3). */
 export function computeIrregularityFraction(distanceM: number): number {
@@ -43,34 +43,34 @@ export function computeIrregularityM(
   );
   const count = 10 * decileSize - 5;
   const step = intervalCount / (count - 1);
-  resampleProfile(profile.elevationsM, startPosition, step, count);
-  removeTrend(count);
+  resampleProfile(profile.elevationsM, startPosition, step, scratchM, count);
+  removeSlope(scratchM, count);
 
-  const lowerM = selectOrderStatistic(samplesM, count, decileSize - 1);
-  const upperM = selectOrderStatistic(samplesM, count, count - decileSize);
+  const lowerM = selectOrderStatistic(scratchM, count, decileSize - 1);
+  const upperM = selectOrderStatistic(scratchM, count, count - decileSize);
   return (upperM - lowerM) / computeIrregularityFraction(endM - startM);
 }
 
-/** Fills `samplesM` by linear interpolation at the fractional indices `startPosition + i · step`. */
+/** Fills `samplesM` by linear interpolation at the fractional indices `startPosition + i · step`, all below the last index. */
 function resampleProfile(
   elevationsM: Float64Array,
   startPosition: number,
   step: number,
+  samplesM: Float64Array,
   count: number
 ): void {
-  const lastIntervalIndex = elevationsM.length - 2;
   for (let sampleIndex = 0; sampleIndex < count; sampleIndex++) {
     const position = startPosition + sampleIndex * step;
-    const index = Math.min(position | 0, lastIntervalIndex);
+    const index = position | 0;
     const beforeM = elevationsM[index]!;
     const afterM = elevationsM[index + 1]!;
     samplesM[sampleIndex] = beforeM + (afterM - beforeM) * (position - index);
   }
 }
 
-function removeTrend(count: number): void {
-  const { interceptM, slopeMPerSample } = fitLine(samplesM, 0, count - 1);
+function removeSlope(samplesM: Float64Array, count: number): void {
+  const { slopeMPerSample } = fitLine(samplesM, 0, count - 1);
   for (let index = 0; index < count; index++) {
-    samplesM[index]! -= interceptM + slopeMPerSample * index;
+    samplesM[index]! -= slopeMPerSample * index;
   }
 }

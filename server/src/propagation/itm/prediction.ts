@@ -11,7 +11,7 @@ import { createVariability, type VariabilitySettings } from './variability';
 
 const SEA_LEVEL_REFRACTIVITY_N = { min: 250, max: 400 };
 
-export interface ItmSettings extends GroundWave {
+interface ItmSettings extends GroundWave {
   readonly seaLevelRefractivityN: number;
   readonly variability: VariabilitySettings;
 }

@@ -23,7 +23,7 @@ const GAIN_CURVES = [
 const CURVE_EFFICIENCY = { min: 1, max: GAIN_CURVES.length };
 const HEIGHT_ASYMMETRY = { min: 0.1, max: 10 };
 
-export interface ScatterRegion {
+interface ScatterRegion {
   /** The distance beyond which scatter replaces diffraction. */
   readonly startM: number;
   readonly slopeDbPerM: number;

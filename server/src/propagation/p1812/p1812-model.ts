@@ -61,17 +61,18 @@ function buildP1812Path(path: RadioPath, clutterHeightM: number): P1812Path {
   const { distancesM, elevationsM } = terrain;
   const clutteredElevationsM = getClutterBuffer(elevationsM.length);
   const zones = getZoneBuffer(elevationsM.length);
+  const { sea, inland } = ZONE;
   let firstSeaM = Infinity;
   let lastSeaM = -Infinity;
   for (let index = 0; index < elevationsM.length; index++) {
     const elevationM = elevationsM[index]!;
     if (elevationM === 0) {
-      zones[index] = ZONE.sea;
+      zones[index] = sea;
       clutteredElevationsM[index] = 0;
       lastSeaM = distancesM[index]!;
       firstSeaM = Math.min(firstSeaM, lastSeaM);
     } else {
-      zones[index] = ZONE.inland;
+      zones[index] = inland;
       clutteredElevationsM[index] = elevationM + clutterHeightM;
     }
   }

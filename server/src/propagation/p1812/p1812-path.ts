@@ -1,5 +1,5 @@
 // Equation numbers in this directory refer to Recommendation ITU-R P.1812-8, Annex 1. Those of the
-// profile analysis, from 76, refer to its Attachment 1.
+// profile analysis, above 70, refer to its Attachment 1.
 
 import type { Polarization } from '@ridgelink/protocol';
 

@@ -135,7 +135,7 @@ function createDiffractionPathBuilder({
 /** Lbfs (equation 8). */
 function computeFreeSpaceDb(path: SampledPath, freqMHz: number): number {
   const riseM = path.rxAltitudeM - path.txAltitudeM;
-  const slantRangeM = Math.sqrt(getPathLengthM(path) ** 2 + riseM ** 2);
+  const slantRangeM = Math.hypot(getPathLengthM(path), riseM);
   return computeFreeSpaceLossDb(slantRangeM, freqMHz) + FREE_SPACE_ROUNDING_DB;
 }
 

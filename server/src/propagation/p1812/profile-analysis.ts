@@ -14,7 +14,7 @@ import {
 export interface P1812Terminal {
   readonly horizonAngleMrad: number;
   readonly horizonDistanceKm: number;
-  /** The effective height for the ducting model (equation 94). */
+  /** The effective height for the ducting model (equation 92). */
   readonly ductingHeightM: number;
 }
 
@@ -23,10 +23,10 @@ export interface ProfileAnalysis {
   readonly earthRadiusKm: number;
   readonly tx: P1812Terminal;
   readonly rx: P1812Terminal;
-  /** θ (equation 84). */
+  /** θ (equation 82). */
   readonly angularDistanceMrad: number;
   readonly diffractionSurface: SmoothSurface;
-  /** hm (equation 95). */
+  /** hm (equation 93). */
   readonly roughnessM: number;
 }
 
@@ -42,7 +42,7 @@ export function analyseProfile(
     earthRadiusM,
     wavelengthM
   );
-  // Equations 77 to 82, with each horizon's slope measured from the direct ray.
+  // Equations 76 to 81, with each horizon's slope measured from the direct ray.
   const raySlope = (path.rxAltitudeM - path.txAltitudeM) / lengthM;
   const dip = lengthM / (2 * earthRadiusM);
   const txAngleMrad = 1000 * Math.atan(txSlope + raySlope - dip);

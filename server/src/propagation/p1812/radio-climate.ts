@@ -35,21 +35,23 @@ function measureZones({ terrain, zones }: P1812Path) {
   let longestLandM = 0;
   let longestInlandM = 0;
   let sectionStartM = 0;
-  for (let index = 0; index < zones.length; index++) {
-    const zone = zones[index];
-    const isLast = index === zones.length - 1;
-    if (!isLast && zones[index + 1] === zone) continue;
+  let endIndex = 0;
+  while (endIndex < zones.length) {
+    const zone = zones[endIndex]!;
+    while (endIndex < zones.length && zones[endIndex] === zone) endIndex++;
 
-    const sectionEndM = isLast
-      ? distancesM[index]!
-      : (distancesM[index]! + distancesM[index + 1]!) / 2;
+    const sectionEndM =
+      endIndex < zones.length
+        ? (distancesM[endIndex - 1]! + distancesM[endIndex]!) / 2
+        : getPathLengthM(terrain);
     const sectionM = sectionEndM - sectionStartM;
     sectionStartM = sectionEndM;
     if (zone === ZONE.sea) seaM += sectionM;
     landM = zone === ZONE.sea ? 0 : landM + sectionM;
     longestLandM = Math.max(longestLandM, landM);
-    if (zone === ZONE.inland)
+    if (zone === ZONE.inland) {
       longestInlandM = Math.max(longestInlandM, sectionM);
+    }
   }
   return { seaM, longestLandM, longestInlandM };
 }

@@ -4,6 +4,7 @@ import {
 } from '@ridgelink/protocol';
 
 import {
+  CLEAR_NU,
   computeCorrectionWeight,
   computeKnifeEdgeLossDb,
   convertRankToNu,
@@ -11,9 +12,12 @@ import {
 } from './knife-edge';
 import type { SampledPath } from './sampled-path';
 
-/** A shallower saddle is within the error of elevation data. */
-const MIN_SADDLE_DEPTH_M = 10;
-const MIN_SADDLE_DEPTH_FRESNEL_RADII = 0.6;
+/** A valley of smaller mean depth is within the error of elevation data, and does not separate two edges. */
+const MIN_VALLEY_DEPTH_M = 3;
+
+/** The further mean depth that separates two edges fully is the larger of these. */
+const SEPARATING_DEPTH_M = 15;
+const SEPARATING_DEPTH_FRESNEL_RADII = 0.6;
 
 /** Keeps rounding error on even ground from passing as a crest. */
 const MIN_CREST_HEIGHT_M = 0.01;
@@ -43,17 +47,17 @@ export function computeDeygoutLossDb(
   const mainDb = computeKnifeEdgeLossDb(nu);
   if (mainDb === 0) return 0;
   const sideDb =
-    computeKnifeEdgeLossDb(findSideEdgeNu(path, index, 'tx', wavelengthM)) +
-    computeKnifeEdgeLossDb(findSideEdgeNu(path, index, 'rx', wavelengthM));
+    computeSideEdgeLossDb(path, index, 'tx', wavelengthM) +
+    computeSideEdgeLossDb(path, index, 'rx', wavelengthM);
   return mainDb + computeCorrectionWeight(mainDb) * sideDb;
 }
 
 /**
- * The largest ν between the top of the main edge and one antenna, or −∞ when that side has no edge.
- * A side edge is a crest that a saddle separates from the main edge. Without that condition the
+ * The loss of the worst edge between the top of the main edge and one antenna.
+ * A side edge is a crest that a valley separates from the main edge. Without that condition the
  * neighbouring samples of one ridge would each add a grazing loss.
  */
-function findSideEdgeNu(
+function computeSideEdgeLossDb(
   path: SampledPath,
   mainIndex: number,
   side: 'tx' | 'rx',
@@ -69,10 +73,10 @@ function findSideEdgeNu(
   const raySlope = (antennaAltitudeM - mainElevationM) / lengthM;
   const halfCurvaturePerM = 1 / (2 * EFFECTIVE_EARTH_RADIUS_M);
 
-  let maxRank = -Infinity;
-  // The saddle is the sample so far that lies lowest as seen from the main edge.
-  let saddleSlope = Infinity;
-  let saddleOffsetM = 0;
+  let maxLossDb = 0;
+  // Only an edge above this rank can raise `maxLossDb`. It starts at the rank of `CLEAR_NU`.
+  let minRank = (-(CLEAR_NU ** 2) * wavelengthM) / (2 * lengthM);
+  let heightSumM = 0;
   for (let index = mainIndex + step; index !== endIndex; index += step) {
     const offsetM = Math.abs(distancesM[index]! - mainDistanceM);
     const product = offsetM * (lengthM - offsetM);
@@ -80,28 +84,50 @@ function findSideEdgeNu(
       mainElevationM + offsetM * raySlope - product * halfCurvaturePerM;
     const heightM = elevationsM[index]! - rayAltitudeM;
     const signedSquare = heightM * Math.abs(heightM);
-    if (heightM < saddleSlope * offsetM) {
-      saddleSlope = heightM / offsetM;
-      saddleOffsetM = offsetM;
-    } else if (
-      signedSquare > maxRank * product &&
-      isCrest(elevationsM, index)
-    ) {
-      const saddleDepthM = (heightM / offsetM - saddleSlope) * saddleOffsetM;
-      const fresnelRadiusM = computeFresnelRadiusM(
-        wavelengthM,
-        saddleOffsetM,
-        offsetM - saddleOffsetM
-      );
-      if (
-        saddleDepthM > MIN_SADDLE_DEPTH_M &&
-        saddleDepthM > MIN_SADDLE_DEPTH_FRESNEL_RADII * fresnelRadiusM
-      ) {
-        maxRank = signedSquare / product;
+    if (signedSquare > minRank * product && isCrest(elevationsM, index)) {
+      // The mean height of the chord from the main edge to this crest, less that of the terrain.
+      const meanHeightM =
+        (heightSumM + heightM / 2) / Math.abs(index - mainIndex);
+      const valleyDepthM = heightM / 2 - meanHeightM;
+      if (valleyDepthM > MIN_VALLEY_DEPTH_M) {
+        const rank = signedSquare / product;
+        const nu = convertRankToNu(rank, lengthM, wavelengthM);
+        const separation = computeSeparation(
+          valleyDepthM,
+          offsetM,
+          wavelengthM
+        );
+        maxLossDb = Math.max(
+          maxLossDb,
+          separation * computeKnifeEdgeLossDb(nu)
+        );
+        if (separation === 1) minRank = rank;
       }
     }
+    heightSumM += heightM;
   }
-  return convertRankToNu(maxRank, lengthM, wavelengthM);
+  return maxLossDb;
+}
+
+/**
+ * From 0 for two crests of one ridge to 1 for two separate edges. A step instead of this ramp would
+ * draw radial streaks on a coverage map.
+ */
+function computeSeparation(
+  valleyDepthM: number,
+  valleyWidthM: number,
+  wavelengthM: number
+): number {
+  const fresnelRadiusM = computeFresnelRadiusM(
+    wavelengthM,
+    valleyWidthM / 2,
+    valleyWidthM / 2
+  );
+  const separatingDepthM = Math.max(
+    SEPARATING_DEPTH_M,
+    SEPARATING_DEPTH_FRESNEL_RADII * fresnelRadiusM
+  );
+  return Math.min((valleyDepthM - MIN_VALLEY_DEPTH_M) / separatingDepthM, 1);
 }
 
 /** Whether the sample at `index` stands above the chord between its neighbours. */

@@ -7,7 +7,7 @@ import {
   divideComplex,
 } from './complex';
 
-export interface GroundConstants {
+interface GroundConstants {
   readonly relativePermittivity: number;
   readonly conductivitySPerM: number;
 }

@@ -4,7 +4,7 @@ import { getPathLengthM, type SampledPath } from './sampled-path';
 export const CLEAR_NU = -0.78;
 export const GRAZING_LOSS_DB = 6;
 
-export interface Edge {
+interface Edge {
   readonly index: number;
   /** The diffraction parameter ν: √2 times the edge's height above the ray, in Fresnel radii. */
   readonly nu: number;

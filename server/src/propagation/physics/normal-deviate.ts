@@ -1,6 +1,6 @@
 /**
  * The value that a standard normal variable exceeds with probability `percent`, by the rational
- * approximation that ITM and P.1812 (equations 96 and 97) prescribe. Its error is below 0.00054.
+ * approximation that ITM and P.1812 prescribe.
  */
 export function computeNormalDeviate(percent: number): number {
   if (percent > 50) return -computeNormalDeviate(100 - percent);

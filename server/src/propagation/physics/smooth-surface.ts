@@ -15,7 +15,7 @@ export interface SmoothPath {
   readonly earthRadiusM: number;
 }
 
-/** The least-squares line through the profile (P.1812 equations 85 to 88). */
+/** The least-squares line through the profile (P.1812 equations 83 to 86). */
 export function fitSmoothSurface(path: SampledPath): SmoothSurface {
   const { distancesM, elevationsM } = path;
   let v1 = 0;
@@ -41,7 +41,7 @@ export function fitSmoothSurface(path: SampledPath): SmoothSurface {
   };
 }
 
-/** Lowers each end of `surface` to the ground under the antenna where it is higher (P.1812 equations 91 and 92). */
+/** Lowers each end of `surface` to the ground under the antenna where it is higher (P.1812 equations 89 and 90). */
 export function limitToGround(
   { elevationsM }: SampledPath,
   surface: SmoothSurface
@@ -55,7 +55,7 @@ export function limitToGround(
   };
 }
 
-/** The surface for diffraction: `fitted`, lowered by the height of the highest obstruction (P.1812 equations 89 to 91). */
+/** The surface for diffraction: `fitted`, lowered by the height of the highest obstruction (P.1812 equations 87 to 89). */
 export function computeDiffractionSurface(
   path: SampledPath,
   fitted: SmoothSurface
@@ -69,7 +69,7 @@ export function computeDiffractionSurface(
   });
 }
 
-/** The antennas at their effective heights above `surface` (P.1812 equations 37 and 94). */
+/** The antennas at their effective heights above `surface` (P.1812 equations 37 and 92). */
 export function buildSmoothPath(
   path: SampledPath,
   surface: SmoothSurface,
