@@ -17,7 +17,8 @@ import { ASSET_PATHS } from '../asset-paths';
 import { DEMONSTRATION_SITE } from '../sample-terrain';
 import { createMapHandle } from './map-handle';
 import { MapLibreMarker } from './maplibre-marker';
-import { createPreviewStyle } from './preview-style';
+import { MapLibreSource } from './maplibre-source';
+import { createOverlayLayer, createPreviewStyle } from './preview-style';
 import { registerReliefProtocol } from './relief-source';
 
 declare global {
@@ -26,6 +27,8 @@ declare global {
     previewMap?: MapLibreMap;
   }
 }
+
+type PaintPropertyName = Parameters<MapLibreMap['setPaintProperty']>[1];
 
 /** 60 km across a 390-point screen. */
 const DEMONSTRATION_VIEWPORT: MapViewport = {
@@ -86,11 +89,21 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
 
   useImperativeHandle(ref, () => createMapHandle(mapRef.current!), []);
 
+  // `setStyle` copies and compares every shape, so overlay changes take the cheaper paths below.
+  const applyStyle = useEffectEvent(() =>
+    loadedMap?.setStyle(createPreviewStyle(props))
+  );
   useEffect(() => {
-    loadedMap?.setStyle(
-      createPreviewStyle({ sources, layers, projection, colorScheme })
-    );
-  }, [loadedMap, sources, layers, projection, colorScheme]);
+    applyStyle();
+  }, [loadedMap, projection, colorScheme]);
+
+  useEffect(() => {
+    for (const { id, paint = {} } of layers.map(createOverlayLayer)) {
+      for (const [name, value] of Object.entries(paint)) {
+        loadedMap?.setPaintProperty(id, name as PaintPropertyName, value);
+      }
+    }
+  }, [loadedMap, layers]);
 
   useEffect(() => {
     if (isPanEnabled) loadedMap?.dragPan.enable();
@@ -111,6 +124,10 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
             : props.backgroundColor,
       }}
     >
+      {loadedMap &&
+        sources.map((source) => (
+          <MapLibreSource key={source.id} map={loadedMap} {...source} />
+        ))}
       {loadedMap &&
         markers.map((marker, index) => (
           <MapLibreMarker

@@ -15,7 +15,7 @@ type StyleProps = Pick<
   'sources' | 'layers' | 'projection' | 'colorScheme'
 >;
 
-/** The base map and the app's overlays. MapLibre applies only what differs from the last style. */
+/** The base map and the app's overlays. */
 export function createPreviewStyle({
   sources,
   layers,
@@ -73,7 +73,7 @@ function createEarthFillLayer(kind: string, color: string): LayerSpecification {
   };
 }
 
-function createOverlayLayer(layer: MapLayer): LayerSpecification {
+export function createOverlayLayer(layer: MapLayer): LayerSpecification {
   const { id, sourceId: source, opacity } = layer;
   const color = layer.color as string | ExpressionSpecification;
   if (layer.type === 'fill') {

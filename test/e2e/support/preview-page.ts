@@ -3,8 +3,6 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 import type { ScreenPoint } from '../../../src/core/services/map-view';
 
-/** At this zoom a pixel is under 1 m. */
-const PRECISE_ZOOM = 16;
 /** Longer than the delay after which a pin can be dragged. */
 const LONG_PRESS_MS = 600;
 
@@ -57,28 +55,23 @@ export function projectPosition(
   }, position);
 }
 
-/**
- * Taps within 1 m of a position, whatever the current view. It zooms in there for the tap, then
- * restores the camera unless the app has moved it.
- */
+/** Taps exactly at a position. When that is out of view or covered, it pans there first. */
 export async function tapMapAt(page: Page, position: GeoPoint): Promise<void> {
   await waitForMapIdle(page);
-  await page.evaluate(
-    (tapCamera) => {
-      const map = window.previewMap;
-      const previousCamera = { center: map.getCenter(), zoom: map.getZoom() };
-      // Above the middle, which the link panel may cover.
-      map.easeTo({ ...tapCamera, offset: [0, -100], animate: false });
-      map.once('click', () => {
-        if (!map.isMoving() && map.getZoom() === tapCamera.zoom) {
-          map.jumpTo(previousCamera);
-        }
-      });
-    },
-    { center: position, zoom: PRECISE_ZOOM }
-  );
+  await page.evaluate((center) => {
+    const map = window.previewMap;
+    const { x, y } = map.project(center);
+    const isTappable = document.elementFromPoint(x, y) === map.getCanvas();
+    const { clientWidth, clientHeight } = map.getCanvas();
+    // A click has whole-pixel coordinates, so this moves the position onto a whole pixel.
+    const offset = [
+      Math.round(isTappable ? x : clientWidth / 2) - clientWidth / 2,
+      Math.round(isTappable ? y : clientHeight / 3) - clientHeight / 2,
+    ];
+    map.easeTo({ center, offset, animate: false });
+  }, position);
   const { x, y } = await projectPosition(page, position);
-  await page.mouse.click(x, y);
+  await page.mouse.click(Math.round(x), Math.round(y));
 }
 
 /** Long-presses the pin at `start` and drags it to `end`. Both must be in view. */
