@@ -1,3 +1,5 @@
+import '@rnmapbox/maps/setup-jest';
+
 import { FillLayer, LineLayer } from '@rnmapbox/maps';
 import { screen } from '@testing-library/react-native';
 import { Platform, Text } from 'react-native';
