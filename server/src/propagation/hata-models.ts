@@ -90,8 +90,9 @@ function createHataFormModel(
 
     const warnings = [...bandWarnings];
     if (!isInRange(baseHeightM, BASE_HEIGHTS_M)) warnings.push(baseWarning);
-    if (!isInRange(mobileHeightM, MOBILE_HEIGHTS_M))
+    if (!isInRange(mobileHeightM, MOBILE_HEIGHTS_M)) {
       warnings.push(mobileWarning);
+    }
     if (distanceM > MAX_DISTANCE_M) warnings.push(distanceWarning);
     return {
       losses: [

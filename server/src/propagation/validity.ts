@@ -74,10 +74,12 @@ export function createHeightCheck(
   const highWarning = `${name} covers antennas up to ${formatHeight(heightsM.max)} above ground. Higher up, the result is rough.`;
   return ({ txHeightM, rxHeightM }) => {
     const warnings = [];
-    if (Math.min(txHeightM, rxHeightM) < heightsM.min)
+    if (Math.min(txHeightM, rxHeightM) < heightsM.min) {
       warnings.push(lowWarning);
-    if (Math.max(txHeightM, rxHeightM) > heightsM.max)
+    }
+    if (Math.max(txHeightM, rxHeightM) > heightsM.max) {
       warnings.push(highWarning);
+    }
     return warnings;
   };
 }
