@@ -1,5 +1,5 @@
 import { differenceEuclidean, formatHex, interpolate } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHeatColors } from '@/features/coverage/domain/heat-colors';
 

@@ -65,16 +65,21 @@ function clearCellsOutsideRing(
   radiusM: number
 ): void {
   const columnRange = { min: 0, max: columnCount };
-  const countColumnsWestOf = (lon: number) =>
-    clampToRange(
-      Math.round((lon - southWest.lon) / cellSizeDeg.lon),
-      columnRange
-    );
+  const centerColumn = (center.lon - southWest.lon) / cellSizeDeg.lon;
   for (let row = 0; row < rowCount; row++) {
     const lat = southWest.lat + (row + 0.5) * cellSizeDeg.lat;
-    const halfWidthDeg = computeRingHalfWidthDeg(center, radiusM, lat);
-    const rowDbm = rxDbm.subarray(row * columnCount, (row + 1) * columnCount);
-    rowDbm.fill(NaN, 0, countColumnsWestOf(center.lon - halfWidthDeg));
-    rowDbm.fill(NaN, countColumnsWestOf(center.lon + halfWidthDeg));
+    const halfWidth =
+      computeRingHalfWidthDeg(center, radiusM, lat) / cellSizeDeg.lon;
+    const westColumn = clampToRange(
+      Math.round(centerColumn - halfWidth),
+      columnRange
+    );
+    const eastColumn = clampToRange(
+      Math.round(centerColumn + halfWidth),
+      columnRange
+    );
+    const rowIndex = row * columnCount;
+    rxDbm.fill(NaN, rowIndex, rowIndex + westColumn);
+    rxDbm.fill(NaN, rowIndex + eastColumn, rowIndex + columnCount);
   }
 }

@@ -1,8 +1,8 @@
-import type { FeatureCollection, MultiPolygon, Position } from 'geojson';
+import type { FeatureCollection, MultiPolygon } from 'geojson';
 
 import type { CoverageGrid } from './coverage-grid';
 import { HEAT_BAND_COUNT, type HeatScale } from './heat-scale';
-import { traceRegions } from './region-tracing';
+import { type PolygonRings, traceRegions } from './region-tracing';
 
 /**
  * Mapbox drops the rings of a polygon beyond 500. The grid is therefore traced in square blocks of
@@ -22,27 +22,26 @@ export function buildHeatShapes(
   const { southWest, cellSizeDeg, rowCount, columnCount } = grid;
   const lats = computeEdgesDeg(southWest.lat, cellSizeDeg.lat, rowCount);
   const lons = computeEdgesDeg(southWest.lon, cellSizeDeg.lon, columnCount);
-  const polygonsByBand = Array.from(
-    { length: HEAT_BAND_COUNT },
-    (): Position[][][] => []
+  const polygonsByLabel = Array.from(
+    { length: HEAT_BAND_COUNT + 1 },
+    (): PolygonRings[] => []
   );
 
   for (let row = 0; row < rowCount; row += BLOCK_SIZE) {
     for (let column = 0; column < columnCount; column += BLOCK_SIZE) {
-      const regions = traceRegions({
+      const block = {
         labels: classifyBlock(grid, scale, row, column),
         southLats: lats.slice(row, row + PADDED_SIZE),
         westLons: lons.slice(column, column + PADDED_SIZE),
-      });
-      for (const { label, rings } of regions) {
-        polygonsByBand[label - 1]!.push(rings);
-      }
+      };
+      traceRegions(block, polygonsByLabel);
     }
   }
 
   return {
     type: 'FeatureCollection',
-    features: polygonsByBand
+    features: polygonsByLabel
+      .slice(1)
       .map((coordinates, band) => ({
         type: 'Feature' as const,
         properties: { band },
@@ -90,7 +89,7 @@ function classifyBlock(
     for (let index = startIndex; index < endIndex; index++) {
       const cellDbm = rxDbm[index]!;
       if (cellDbm >= minVisibleDbm) {
-        // The store truncates. Calls to Math would triple the cost on an interpreter.
+        // The store truncates. Calls to Math would be slow on an interpreter.
         const label = (cellDbm - labelZeroDbm) / bandWidthDb;
         labels[index + labelOffset] =
           label > maxLabel ? maxLabel : label < 1 ? 1 : label;

@@ -10,8 +10,8 @@ import type { Polygon } from 'geojson';
 
 import type { GeoBounds } from '@/core/services/map-view';
 
-/** Keeps each chord within 0.03 % of the radius from the circle. */
-const SEGMENT_COUNT = 128;
+/** Keeps each chord within 0.06 % of the radius from the circle. */
+const SEGMENT_COUNT = 96;
 
 /** A counterclockwise circle on the sphere. Its longitudes are continuous with `center.lon`. */
 export function buildRangeRing(center: GeoPoint, radiusM: number): Polygon {

@@ -10,99 +10,142 @@ export interface LabelBlock {
   readonly southLats: readonly number[];
 }
 
-/** A set of edge-connected cells with one label. */
-export interface Region {
-  readonly label: number;
-  /** The counterclockwise exterior, then the clockwise holes, with vertices only at corners. */
-  readonly rings: Position[][];
-}
+/** A counterclockwise exterior, then its clockwise holes, with vertices only at corners. */
+export type PolygonRings = Position[][];
 
-interface TracingState extends LabelBlock {
-  /** For each cell whose west edge is traced, the 1-based index of its region. */
-  readonly westEdgeRegions: Uint16Array;
-  /** The same for east edges. */
-  readonly eastEdgeRegions: Uint16Array;
-}
+// No array literal here is nested in another: an interpreter builds those several times more slowly.
 
 /**
- * Traces every region of `block` in one scan, by border following (Suzuki and Abe, 1985). In scan
- * order, an exterior is first met at the west end of a run of equal labels, and a hole at the east
- * end of a run of the region around it.
+ * Appends to `polygonsByLabel` a polygon for each set of edge-connected cells with one label, by
+ * border following (Suzuki and Abe, 1985). The scan first meets each border at the east end of a run
+ * of equal labels. That border is a hole if the run's west end is already traced, and otherwise the
+ * exterior of a new polygon.
  */
-export function traceRegions(block: LabelBlock): Region[] {
-  const { labels } = block;
+export function traceRegions(
+  block: LabelBlock,
+  polygonsByLabel: readonly PolygonRings[][]
+): void {
+  const { labels, westLons, southLats } = block;
   const cellCount = labels.length;
-  const northStep = block.westLons.length;
-  const westEdgeRegions = new Uint16Array(cellCount);
-  const eastEdgeRegions = new Uint16Array(cellCount);
-  const state = { ...block, westEdgeRegions, eastEdgeRegions };
-  const regions: Region[] = [];
+  const columnCount = westLons.length;
+  // For each traced west or east edge of a cell, the 1-based index of its polygon among those of its label.
+  const westEdgeOwners = new Int32Array(cellCount);
+  const eastEdgeOwners = new Int32Array(cellCount);
 
-  for (let index = 0; index < cellCount; index++) {
+  const endIndex = cellCount - columnCount;
+  for (let index = columnCount; index < endIndex; index++) {
     const label = labels[index]!;
-    if (label === 0) continue;
-    let regionId = westEdgeRegions[index]!;
-    if (regionId === 0) {
-      regionId = regions.length + 1;
-      const exterior = traceRing(state, regionId, index, -northStep, -1);
-      regions.push({ label, rings: [exterior] });
-    }
+    if (!label) continue;
+    const runStartIndex = index;
     while (labels[index + 1] === label) index++;
-    if (eastEdgeRegions[index] === 0) {
-      const hole = traceRing(state, regionId, index, northStep, 1);
-      regions[regionId - 1]!.rings.push(hole);
+    if (eastEdgeOwners[index]) continue;
+
+    const polygons = polygonsByLabel[label]!;
+    const owner = westEdgeOwners[runStartIndex]!;
+    if (owner) {
+      polygons[owner - 1]!.push(
+        traceRing(block, index, owner, westEdgeOwners, eastEdgeOwners)
+      );
+    } else if (
+      index === runStartIndex &&
+      labels[index + columnCount] !== label
+    ) {
+      // Most regions of a sweep over rough terrain are a single cell.
+      const column = index % columnCount;
+      const row = (index / columnCount) | 0;
+      polygons.push([
+        buildRectangle(
+          westLons[column]!,
+          southLats[row]!,
+          westLons[column + 1]!,
+          southLats[row + 1]!
+        ),
+      ]);
+    } else {
+      polygons.push([
+        traceRing(
+          block,
+          index,
+          polygons.length + 1,
+          westEdgeOwners,
+          eastEdgeOwners
+        ),
+      ]);
     }
   }
-  return regions;
+}
+
+function buildRectangle(
+  westLon: number,
+  southLat: number,
+  eastLon: number,
+  northLat: number
+): Position[] {
+  const southEast = [eastLon, southLat];
+  const northEast = [eastLon, northLat];
+  const northWest = [westLon, northLat];
+  const southWest = [westLon, southLat];
+  return [southEast, northEast, northWest, southWest, southEast];
 }
 
 /**
- * Follows a border with the region on the left, and marks the west and east edges that it passes.
- * The current edge is the side of cell `index` that faces `index + outward`; `forward` is the index
- * step along it.
+ * Follows a border with the region on its left, north from the south-east corner of the cell at
+ * `startIndex`, and records `owner` for the west and east edges that it passes.
  */
 function traceRing(
-  state: TracingState,
-  regionId: number,
+  { labels, westLons, southLats }: LabelBlock,
   startIndex: number,
-  startForward: number,
-  startOutward: number
+  owner: number,
+  westEdgeOwners: Int32Array,
+  eastEdgeOwners: Int32Array
 ): Position[] {
-  const { labels, westLons, southLats, westEdgeRegions, eastEdgeRegions } =
-    state;
   const columnCount = westLons.length;
   const label = labels[startIndex];
-  const ring: Position[] = [];
+  // `index` is the region's cell beside the current edge; `column` and `row` are the current vertex.
   let index = startIndex;
-  let forward = startForward;
-  let outward = startOutward;
+  let column = (startIndex % columnCount) + 1;
+  let row = (startIndex / columnCount) | 0;
+  let lon = westLons[column]!;
+  let northward = 1;
+  const start = [lon, southLats[row]!];
+  const ring = [start];
+
   do {
-    if (outward === -1) westEdgeRegions[index] = regionId;
-    else if (outward === 1) eastEdgeRegions[index] = regionId;
-
-    const ahead = index + forward;
-    const turnsLeft = labels[ahead] !== label;
-    if (!turnsLeft && labels[ahead + outward] !== label) {
+    // Heading north, the outside is to the east; heading south, to the west.
+    const edgeOwners = northward > 0 ? eastEdgeOwners : westEdgeOwners;
+    const rowStep = northward * columnCount;
+    let eastward = -northward;
+    for (;;) {
+      edgeOwners[index] = owner;
+      row += northward;
+      const ahead = index + rowStep;
+      if (labels[ahead] !== label) break;
       index = ahead;
-      continue;
+      if (labels[index + northward] === label) {
+        index += northward;
+        eastward = northward;
+        break;
+      }
     }
+    const lat = southLats[row]!;
+    const corner = [lon, lat];
 
-    // The edge ends at the south-west corner of this cell.
-    const corner =
-      index + (forward > 0 ? forward : 0) + (outward > 0 ? outward : 0);
-    const column = corner % columnCount;
-    ring.push([westLons[column]!, southLats[(corner - column) / columnCount]!]);
-
-    const previousForward = forward;
-    if (turnsLeft) {
-      forward = -outward;
-      outward = previousForward;
-    } else {
-      index = ahead + outward;
-      forward = outward;
-      outward = -previousForward;
+    // Heading east, the outside is to the south; heading west, to the north.
+    const outwardStep = -eastward * columnCount;
+    northward = eastward;
+    for (;;) {
+      column += eastward;
+      const ahead = index + eastward;
+      if (labels[ahead] !== label) break;
+      index = ahead;
+      if (labels[index + outwardStep] === label) {
+        index += outwardStep;
+        northward = -eastward;
+        break;
+      }
     }
-  } while (index !== startIndex || outward !== startOutward);
-  ring.push(ring[0]!);
+    lon = westLons[column]!;
+    ring.push(corner, [lon, lat]);
+  } while (index !== startIndex || northward < 0);
   return ring;
 }

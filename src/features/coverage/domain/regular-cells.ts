@@ -11,7 +11,7 @@ import { type CellSizeDeg, createEmptyRaster, type Raster } from './raster';
 
 const MAX_RASTER_CELL_COUNT = 4 * MAX_GRID_CELL_COUNT;
 /** The number of cells that are tested for alignment with a grid. */
-const ALIGNMENT_SAMPLE_COUNT = 64;
+const ALIGNMENT_SAMPLE_COUNT = 24;
 /** How far a rounded position may be from its cell's centre, in cell sizes. */
 const ALIGNMENT_TOLERANCE = 0.2;
 
@@ -125,21 +125,28 @@ function fitAxis(
   return { startDeg, cellCount: Math.ceil((maxDeg - startDeg) / sizeDeg) };
 }
 
-// The loop makes no function call, which would double its cost on an interpreter.
+/** Cells usually arrive row by row and need no unwrapping, so the loop does that work only when it must. */
 function copyCells(cells: readonly GridCell[], raster: Raster): void {
   const { rowCount, columnCount, rxDbm } = raster;
   const { lat: southLat, lon: westLon } = raster.southWest;
   const { lat: heightDeg, lon: widthDeg } = raster.cellSizeDeg;
+  const centerLon = westLon + (columnCount * widthDeg) / 2;
   const cellCount = cells.length;
+  let rowLat = NaN;
+  let rowStartIndex = -1;
   for (let index = 0; index < cellCount; index++) {
     const cell = cells[index]!;
-    let eastwardDeg = cell.lon - westLon;
-    if (eastwardDeg < 0) eastwardDeg += 360;
-    else if (eastwardDeg >= 360) eastwardDeg -= 360;
-    const column = eastwardDeg / widthDeg;
-    const row = (cell.lat - southLat) / heightDeg;
-    if (row >= 0 && row < rowCount && column < columnCount) {
-      rxDbm[(row | 0) * columnCount + (column | 0)] = cell.rxDbm;
+    if (cell.lat !== rowLat) {
+      rowLat = cell.lat;
+      const row = (rowLat - southLat) / heightDeg;
+      rowStartIndex = row >= 0 && row < rowCount ? (row | 0) * columnCount : -1;
     }
+    if (rowStartIndex < 0) continue;
+    let column = (cell.lon - westLon) / widthDeg;
+    if (column < 0 || column >= columnCount) {
+      column = (unwrapLongitude(cell.lon, centerLon) - westLon) / widthDeg;
+      if (column < 0 || column >= columnCount) continue;
+    }
+    rxDbm[rowStartIndex + (column | 0)] = cell.rxDbm;
   }
 }
