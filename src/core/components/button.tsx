@@ -1,9 +1,11 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { usePalette } from '../theme/use-theme';
 import { AppText } from './app-text';
+import { IsInButtonGroupContext } from './button-group';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -23,7 +25,6 @@ interface ButtonProps {
   readonly isDisabled?: boolean;
   /** Read by screen readers in place of `label`. */
   readonly accessibilityLabel?: string;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -33,9 +34,9 @@ export function Button({
   icon,
   isDisabled = false,
   accessibilityLabel = label,
-  style,
 }: ButtonProps) {
   const palette = usePalette();
+  const isInGroup = use(IsInButtonGroupContext);
   const { foreground, background } =
     APPEARANCES[isDisabled ? 'disabled' : appearance];
   return (
@@ -43,7 +44,7 @@ export function Button({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.target, style]}
+      style={[styles.target, isInGroup && styles.stretched]}
     >
       <View style={[styles.pill, { backgroundColor: palette[background] }]}>
         {icon && <Icon name={icon} color={foreground} size="small" />}
@@ -61,13 +62,14 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
+  stretched: { flexGrow: 1 },
   pill: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
-    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },

@@ -5,6 +5,7 @@ import { shadows } from '../theme/palettes';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 import { AppText } from './app-text';
+import { ButtonGroup } from './button-group';
 
 interface DialogProps {
   readonly title: string;
@@ -34,7 +35,7 @@ export function Dialog({ title, children, buttons, onCancel }: DialogProps) {
               {title}
             </AppText>
             {children}
-            <View style={styles.buttons}>{buttons}</View>
+            <ButtonGroup>{buttons}</ButtonGroup>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
@@ -59,11 +60,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.toolbar,
     backgroundColor: palette.card,
     boxShadow: shadows.panel,
-  },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
   },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/translate';
 import { spacing } from '../theme/tokens';
 import { AppText } from './app-text';
+import { ButtonGroup } from './button-group';
 import type { IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { IconButton } from './icon-button';
@@ -48,7 +49,7 @@ export function ResultRow({
             background="field"
           />
           <View style={styles.texts}>
-            <AppText variant="value" numberOfLines={2}>
+            <AppText variant="bodyMedium" numberOfLines={2}>
               {title}
             </AppText>
             <AppText variant="label" color="textSecondary" numberOfLines={2}>
@@ -63,7 +64,9 @@ export function ResultRow({
           onPress={onToggle}
         />
       </View>
-      {isExpanded && <View style={styles.actions}>{children}</View>}
+      {isExpanded && (
+        <ButtonGroup style={styles.actions}>{children}</ButtonGroup>
+      )}
     </View>
   );
 }
@@ -84,9 +87,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },

@@ -3,13 +3,16 @@ import type { Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { slideEasing } from '../theme/easing';
 import { shadows } from '../theme/palettes';
-import { radii, sizes, spacing } from '../theme/tokens';
+import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 
 export type SheetHandle = BottomSheet;
 
 export const SHEET_HANDLE_HEIGHT = spacing.lg;
+
+const ANIMATION_CONFIG = { duration: durationsMs.slide, easing: slideEasing };
 
 interface SheetProps extends BottomSheetProps {
   readonly ref: Ref<SheetHandle>;
@@ -24,6 +27,7 @@ export function Sheet(props: SheetProps) {
     <BottomSheet
       // An accessible sheet hides its children from VoiceOver.
       accessible={false}
+      animationConfigs={ANIMATION_CONFIG}
       enableDynamicSizing={false}
       enablePanDownToClose
       keyboardBehavior="interactive"

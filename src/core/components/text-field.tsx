@@ -19,7 +19,7 @@ export function TextField({ style, ...inputProps }: TextFieldProps) {
       style={[
         {
           minHeight: sizes.touchTarget,
-          padding: 0,
+          paddingVertical: 0,
           color: palette.text,
           fontFamily,
           fontSize,

@@ -198,7 +198,9 @@ export const en = {
 
   // Sharing
   shareReport: 'Share report',
+  shareReportShort: 'Report',
   shareKml: 'Share KML',
+  shareKmlShort: 'KML',
   shareFailed: 'The share sheet could not be opened.',
   shareStale: 'Stale results are left out of the file.',
   planName: 'Ridgelink plan',
@@ -276,11 +278,11 @@ export const en = {
     'A quick look at open paths, or paths over a single ridge.',
   'modelHelp.deygout': 'Paths that cross several sharp ridges.',
   'modelHelp.itm':
-    'The usual choice for repeaters and rural coverage, 20 MHz to 20 GHz.',
-  'modelHelp.p1812': 'Coverage among trees and buildings, 30 MHz to 6 GHz.',
+    'From 20 MHz to 20 GHz. The usual choice for repeaters and rural coverage.',
+  'modelHelp.p1812': 'From 30 MHz to 6 GHz, among trees and buildings.',
   'modelHelp.hata':
-    'A tall mast to mobiles in and around town, 150 to 1,500 MHz.',
-  'modelHelp.cost231': 'Hata for the cellular bands from 1,500 to 2,000 MHz.',
+    'From 150 to 1,500 MHz, for a tall mast to mobiles in and around town.',
+  'modelHelp.cost231': 'From 1,500 to 2,000 MHz. Hata for the cellular bands.',
   'modelHelp.p530':
     'Line-of-sight microwave links, with rain and air absorption.',
   polarization: 'Polarization',

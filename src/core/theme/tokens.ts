@@ -64,7 +64,7 @@ export const opacities = {
 
 export const durationsMs = {
   fade: 160,
-  slide: 220,
+  slide: 280,
   longPress: 300,
   toast: 5000,
   actionToast: 8000,
@@ -101,6 +101,7 @@ export const typography = {
   },
   heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   value: {
     fontFamily: fonts.medium,
@@ -148,7 +149,8 @@ export const mapOverlays = {
   outlineWidth: 0.8,
   ringWidth: 1.5,
   ringDashPattern: [3, 2.5],
-  comparisonWidth: 1.8,
+  comparisonFillOpacity: 0.12,
+  comparisonWidth: 1.2,
   linkWidth: 3.5,
   linkCasingWidth: 6.5,
 } as const;

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translateMessage } from '../i18n/translate';
-import { durationsMs, spacing } from '../theme/tokens';
+import { durationsMs, sizes, spacing } from '../theme/tokens';
 import { ToastCard } from './_toast-card';
 import type { Toast } from './toast';
 
@@ -29,6 +29,9 @@ interface ToastifyModule {
 const toastify: ToastifyModule = require('toastify-react-native');
 const ToastManager = toastify.default;
 
+/** A toast stays below the search bar and the page header, whose buttons remain usable. */
+const TOP_BAR_HEIGHT = sizes.searchBar + 2 * spacing.sm;
+
 const RENDERERS = {
   default: ({ props, hide }: RendererProps) => (
     <ToastCard toast={props} onDismiss={hide} />
@@ -52,7 +55,7 @@ export function ToastHost() {
       config={RENDERERS}
       useModal={false}
       showProgressBar={false}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + TOP_BAR_HEIGHT}
     />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/core/components/app-text';
 import { MapDot } from '@/core/components/map-dot';
 import { toFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
+import type { MapLayer } from '@/core/services/map-view';
 import { shadows } from '@/core/theme/palettes';
 import {
   compactFontScale,
@@ -35,14 +36,27 @@ export function useComparisonMapContent(): MapContent {
 
   return {
     sources,
-    layers: COMPARISON_SLOTS.map((slot) => ({
-      id: `comparison-line-${slot}`,
-      sourceId: `comparison-${slot}`,
-      type: 'line',
-      color: palette[`comparison${slot}`],
-      opacity: 1,
-      width: mapOverlays.comparisonWidth,
-    })),
+    layers: COMPARISON_SLOTS.flatMap((slot): MapLayer[] => {
+      const paint = {
+        sourceId: `comparison-${slot}`,
+        color: palette[`comparison${slot}`],
+      };
+      return [
+        {
+          ...paint,
+          id: `comparison-fill-${slot}`,
+          type: 'fill',
+          opacity: mapOverlays.comparisonFillOpacity,
+        },
+        {
+          ...paint,
+          id: `comparison-line-${slot}`,
+          type: 'line',
+          opacity: 1,
+          width: mapOverlays.comparisonWidth,
+        },
+      ];
+    }),
     markers: comparisons.map((comparison) => ({
       id: `comparison-${comparison.slot}`,
       position: comparison.plan.transmitterPosition,

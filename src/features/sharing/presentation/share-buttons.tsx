@@ -53,7 +53,8 @@ export function ShareReportButton() {
     <Button
       icon="share"
       appearance="neutral"
-      label={t('shareReport')}
+      label={t('shareReportShort')}
+      accessibilityLabel={t('shareReport')}
       isDisabled={isStale}
       onPress={shareReport}
     />
@@ -97,7 +98,8 @@ export function ShareKmlButton() {
     <Button
       icon="share"
       appearance="neutral"
-      label={t('shareKml')}
+      label={t('shareKmlShort')}
+      accessibilityLabel={t('shareKml')}
       isDisabled={!link && !coverage}
       onPress={shareKml}
     />

@@ -1,11 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ButtonGroup } from '@/core/components/button-group';
 import { FloatingPanel } from '@/core/components/floating-panel';
 import { InlineMessage } from '@/core/components/inline-message';
 import { Touchable } from '@/core/components/touchable';
@@ -52,10 +48,10 @@ export function Legend({ actions }: LegendProps) {
           </Touchable>
         )}
         {result && isExpanded && (
-          <View style={styles.actions}>
+          <ButtonGroup style={styles.actions}>
             <KeepButton result={result} />
             {actions}
-          </View>
+          </ButtonGroup>
         )}
         <ComparisonList />
       </ScrollView>
@@ -71,9 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + spacing.xxs,
   },
   actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },

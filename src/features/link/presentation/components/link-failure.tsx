@@ -38,6 +38,7 @@ const useStyles = createThemedStyles((palette) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
+    marginBottom: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: palette.failsTint,
   },

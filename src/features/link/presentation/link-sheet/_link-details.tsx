@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
+import { ButtonGroup } from '@/core/components/button-group';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { opacities, spacing } from '@/core/theme/tokens';
@@ -26,7 +27,7 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
 
   return (
     <View style={styles.column}>
-      <View style={styles.actions}>
+      <ButtonGroup style={styles.actions}>
         <Button
           icon="swap"
           appearance="neutral"
@@ -34,7 +35,7 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
           onPress={swapEnds}
         />
         {actions}
-      </View>
+      </ButtonGroup>
       <View style={[styles.column, isStale && styles.stale]}>
         <BudgetTable result={result} />
         {LINK_ENDS.map((end) => (
@@ -53,9 +54,6 @@ const styles = StyleSheet.create({
   column: { gap: spacing.lg },
   stale: { opacity: opacities.stale },
   actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
     marginBottom: -spacing.xs,
   },
 });

@@ -18,10 +18,10 @@ export function LinkSummary() {
   const styles = useStyles();
   const system = useLengthSystem();
   const result = useLink((state) => state.result);
-  const isLoading = useLink((state) => state.request.status === 'loading');
+  const status = useLink((state) => state.request.status);
   const isStale = useIsLinkStale();
 
-  if (!result) return isLoading ? <SummarySkeleton /> : null;
+  if (!result) return status === 'loading' ? <SummarySkeleton /> : null;
 
   const blockage = describeBlockage(result, system);
   return (
@@ -52,7 +52,7 @@ export function LinkSummary() {
       {result.warnings.map((warning) => (
         <InlineMessage key={warning} tone="warning" text={warning} />
       ))}
-      <ProfilePreview result={result} />
+      {status !== 'failed' && <ProfilePreview result={result} />}
     </View>
   );
 }

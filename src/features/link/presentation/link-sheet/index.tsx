@@ -40,7 +40,8 @@ export function LinkSheet({
     [collapsedHeight]
   );
 
-  const closeSheet = () => sheetRef.current?.close();
+  // `close` skips `onClose` when the summary changes height during its animation.
+  const closeSheet = () => sheetRef.current?.forceClose();
   const toggleSheet = () => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1);
   useBackButton(isExpanded ? toggleSheet : closeSheet);
 

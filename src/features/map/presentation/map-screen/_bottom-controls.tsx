@@ -6,6 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { t } from '@/core/i18n/translate';
+import { slideEasing } from '@/core/theme/easing';
 import { durationsMs, spacing } from '@/core/theme/tokens';
 import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import { Legend } from '@/features/coverage/presentation/legend';
@@ -45,7 +46,10 @@ export function BottomControls({
     (state) => state.result !== null || state.comparisons.length > 0
   );
   const offsetStyle = useAnimatedStyle(() => ({
-    bottom: withTiming(bottomOffset, { duration: durationsMs.slide }),
+    bottom: withTiming(bottomOffset, {
+      duration: durationsMs.slide,
+      easing: slideEasing,
+    }),
   }));
 
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
+import { ButtonGroup } from '@/core/components/button-group';
 import { useBackButton } from '@/core/components/use-back-button';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
@@ -90,9 +91,9 @@ export function SearchResults({
         ]}
       >
         {hasTransmitter && query === '' && (
-          <View style={styles.saveRow}>
+          <ButtonGroup>
             <SaveSiteButton />
-          </View>
+          </ButtonGroup>
         )}
         {sites.length > 0 && (
           <SiteList
@@ -113,6 +114,6 @@ export function SearchResults({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.md },
-  saveRow: { alignItems: 'flex-start' },
+
   note: { width: '100%', padding: spacing.xs },
 });

@@ -74,7 +74,7 @@ export function TopControls({
               onPress={() => closeSearch()}
             />
           ) : (
-            <ProjectionButton />
+            <ProjectionButton onShowSubject={onShowSubject} />
           )}
         </View>
         {!isSearchOpen && <ConnectionBanner />}
@@ -87,14 +87,22 @@ export function TopControls({
   );
 }
 
-function ProjectionButton() {
+function ProjectionButton({
+  onShowSubject,
+}: Pick<TopControlsProps, 'onShowSubject'>) {
   const isGlobe = usePreferences((state) => state.settings.mapMode === 'globe');
   const updateSettings = usePreferences((state) => state.updateSettings);
+
+  function toggleProjection() {
+    updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' });
+    onShowSubject({ type: isGlobe ? 'range' : 'globe' });
+  }
+
   return (
     <FloatingButton
       icon={isGlobe ? 'flatMap' : 'globe'}
       label={t(isGlobe ? 'showFlatMap' : 'showGlobe')}
-      onPress={() => updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' })}
+      onPress={toggleProjection}
     />
   );
 }

@@ -21,6 +21,7 @@ import {
 } from '../../domain/map-scale';
 
 const PLACE_ZOOM = 11;
+const GLOBE_ZOOM = 1.5;
 const MIN_LINK_SPAN_M = 300;
 /** The panels never claim more of the height than this, so that a fit stays possible with large text. */
 const MAX_PADDING_FRACTION = 0.8;
@@ -32,6 +33,8 @@ export type MapCamera = ReturnType<typeof useMapCamera>;
 
 export type CameraSubject =
   | { readonly type: 'place'; readonly position: GeoPoint }
+  /** The whole earth, since a globe looks flat from close by. */
+  | { readonly type: 'globe' }
   /** The sweep range around the transmitter. */
   | { readonly type: 'range' }
   /** Both ends of the link. */
@@ -76,6 +79,12 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (target.type === 'place')
       return { center: target.position, zoom: PLACE_ZOOM };
 
+    const viewport = viewportStore.getState();
+    if (target.type === 'globe')
+      return (
+        viewport && { ...viewport, zoom: Math.min(viewport.zoom, GLOBE_ZOOM) }
+      );
+
     const { transmitterPosition: start, radio } = preferences.getState();
     if (!start) return null;
     if (target.type === 'range')
@@ -86,7 +95,6 @@ export function useMapCamera(panelHeights: PanelHeights) {
       );
 
     const end = link.getState().receiverPosition;
-    const viewport = viewportStore.getState();
     if (!end || !viewport) return null;
     const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
     const center = computeMidpoint(start, end);

@@ -64,7 +64,7 @@ export function PickerRow<Value extends string>({
             >
               <View style={styles.texts}>
                 <AppText
-                  variant="value"
+                  variant="bodyMedium"
                   color={option === value ? 'accent' : 'text'}
                 >
                   {getOptionLabel(option)}
