@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test } from '@playwright/test';
+
+import {
+  applyParameter,
+  computeCoverage,
+  getButton,
+  pressButton,
+  saveSite,
+  searchFor,
+  waitForLink,
+} from './support/planner';
+import { openPreview, queryLayerFeatures } from './support/preview-page';
+
+async function placeTransmitter(page, coordinates) {
+  await searchFor(page, coordinates);
+  await pressButton(page, 'Place transmitter');
+}
+
+async function placeReceiver(page, coordinates) {
+  await searchFor(page, coordinates);
+  return waitForLink(page, () => pressButton(page, 'Place receiver'));
+}
+
+test.beforeEach(async ({ page }) => {
+  await openPreview(page);
+  await placeTransmitter(page, '37.5842, -105.2217');
+});
+
+test('site a repeater: a kept summit stays beside the next site, each with its area', async ({
+  page,
+}) => {
+  await computeCoverage(page);
+  await page.getByTestId('legend-scale').click();
+  await saveSite(page, 'Summit');
+  await pressButton(page, 'Keep to compare');
+
+  await placeTransmitter(page, '37°32′N 105°05′W');
+  await computeCoverage(page);
+
+  await expect(page.getByTestId('comparison-row')).toHaveText(
+    /^Summit3\d\d\smi²$/
+  );
+  await expect(page.getByTestId('legend-scale')).toContainText(
+    /\d+\smi² covered/
+  );
+  expect(await queryLayerFeatures(page, 'comparison-line-1')).not.toEqual([]);
+  expect(await queryLayerFeatures(page, 'heat-fill')).not.toEqual([]);
+});
+
+test('confirm a remote site: the link closes and the crew gets the plan', async ({
+  page,
+}) => {
+  await placeReceiver(page, '37.52N 105.0W');
+  await expect(page.getByText('LINK CLOSES')).toBeInViewport({ ratio: 1 });
+
+  await pressButton(page, 'Show link details');
+  await expect(getButton(page, 'Share KML')).toBeInViewport({ ratio: 1 });
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share KML');
+
+  const kml = await readFile(await (await download).path(), 'utf8');
+  expect(kml).toContain('LINK CLOSES');
+  expect(kml).toContain('-105,37.52');
+});
+
+for (const { end, field } of [
+  { end: 'Transmitter', field: 'Transmitter: Height' },
+  { end: 'Receiver', field: 'Receiver: Altitude' },
+]) {
+  test(`find the obstruction: the suggested ${end.toLowerCase()} height clears the ray, and 3 ft less does not`, async ({
+    page,
+  }) => {
+    await placeReceiver(page, '37.4544, -105.3672');
+    await expect(getButton(page, 'Profile')).toBeInViewport({ ratio: 1 });
+    await pressButton(page, 'Profile');
+    await expect(page.getByText(/^Ridge at 9\.0\smi/)).toBeVisible();
+    const suggestion = getButton(page, new RegExp(`line of sight: try ${end}`));
+    const heightFt = Number(
+      (await suggestion.textContent()).replace(/\D/g, '')
+    );
+
+    const raisedLink = await waitForLink(page, () => suggestion.click());
+    await pressButton(page, 'Back');
+    const lowerLink = await waitForLink(page, () =>
+      applyParameter(page, field, String(heightFt - 3))
+    );
+
+    expect(raisedLink.pathClass).toBe('los');
+    expect(lowerLink.pathClass).toBe('terrain');
+  });
+}

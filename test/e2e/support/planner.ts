@@ -1,0 +1,74 @@
+import { expect, type Page } from '@playwright/test';
+
+import { tapMapAt, waitForMapIdle } from './preview-page';
+
+export const DEMO_TRANSMITTER = { lat: 37.5842, lon: -105.2217 };
+/** Behind a ridge at 9 mi from the demonstration site. */
+export const DEMO_RECEIVER = { lat: 37.4544, lon: -105.3672 };
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function searchFor(page: Page, query: string) {
+  const field = page.getByLabel('Search a place or coordinates');
+  await field.click();
+  await field.fill(query);
+}
+
+export async function computeCoverage(page: Page) {
+  const response = page.waitForResponse(
+    (candidate) =>
+      candidate.url().endsWith('/coverage') &&
+      candidate.request().method() === 'POST'
+  );
+  await pressButton(page, 'Compute coverage');
+  await response;
+  await expect(getButton(page, 'Compute coverage')).toBeEnabled();
+  await waitForMapIdle(page);
+}
+
+/** Runs `action` and returns the body of the `/link` response that it causes. */
+export async function waitForLink(page: Page, action: () => Promise<unknown>) {
+  const response = page.waitForResponse(
+    (candidate) =>
+      candidate.url().endsWith('/link') &&
+      candidate.request().method() === 'POST'
+  );
+  await action();
+  return (await response).json();
+}
+
+export function tapReceiver(page: Page, position = DEMO_RECEIVER) {
+  return waitForLink(page, () => tapMapAt(page, position));
+}
+
+/** Waits for the sheet to rise, since a click on a part that is still off screen would scroll the page. */
+export async function openParameters(page: Page) {
+  await pressButton(page, 'Parameters');
+  await expect(getButton(page, 'Apply')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Apply').hover();
+}
+
+/** Types into the open Parameters sheet. `label` is, for example, `Transmitter: Height`. */
+export async function fillParameter(page: Page, label: string, text: string) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+}
+
+export async function applyParameter(page: Page, label: string, text: string) {
+  await openParameters(page);
+  await fillParameter(page, label, text);
+  await pressButton(page, 'Apply');
+  await expect(getButton(page, 'Apply')).toBeHidden();
+}
+
+export async function saveSite(page: Page, name: string) {
+  await pressButton(page, 'Save site');
+  await page.getByLabel('Site name').fill(name);
+  await pressButton(page, 'Save');
+  await expect(page.getByLabel('Site name')).toBeHidden();
+}
