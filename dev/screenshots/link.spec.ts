@@ -1,0 +1,78 @@
+import {
+  computeCoverage,
+  DEMO_RECEIVER,
+  DEMO_TRANSMITTER,
+  pressButton,
+  searchFor,
+  tapReceiver,
+  waitForLink,
+} from '../../test/e2e/support/planner';
+import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { dismissToast, scrollToText, test } from './capture';
+
+async function placeReceiver(page, coordinates) {
+  await searchFor(page, coordinates);
+  await waitForLink(page, () => pressButton(page, 'Place receiver'));
+}
+
+test('link and profile', async ({ page, capture }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await computeCoverage(page);
+
+  await page.route('**/link', () => {});
+  await tapMapAt(page, DEMO_RECEIVER);
+  await capture('link-01-loading');
+  await pressButton(page, 'Close link');
+  await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
+  await page.unrouteAll();
+  await tapReceiver(page, { lat: 36.9, lon: -105.2 });
+  await capture('link-02-failed');
+  await dismissToast(page);
+  await pressButton(page, 'Close link');
+  await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
+
+  await computeCoverage(page);
+  await tapReceiver(page);
+  await capture('link-03-marginal');
+  await pressButton(page, 'Show link details');
+  await capture('link-04-budget');
+  await scrollToText(page, 'Tilt');
+  await capture('link-05-aiming');
+  await pressButton(page, 'Hide link details');
+
+  await pressButton(page, 'Profile');
+  await page
+    .getByLabel('Path profile chart')
+    .click({ position: { x: 130, y: 150 } });
+  await capture('profile-01-blocked');
+  await scrollToText(page, /^Try/);
+  await capture('profile-02-advice');
+  await waitForLink(page, () =>
+    pressButton(page, /line of sight: try Transmitter/)
+  );
+  await dismissToast(page);
+  await capture('profile-03-fresnel-blocked');
+  await pressButton(page, 'Back');
+
+  await placeReceiver(page, '37.5865, -105.2247');
+  await capture('link-06-closes');
+  await pressButton(page, 'Profile');
+  await capture('profile-04-short-path');
+  await pressButton(page, 'Back');
+
+  await placeReceiver(page, '37.7, -105.9');
+  await capture('link-07-fails');
+  await page.route('**/link', (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    })
+  );
+  await placeReceiver(page, '37.6, -105.8').catch(() => {});
+  await dismissToast(page);
+  await capture('link-08-stale');
+
+  await page.goto('/profile');
+  await page.getByText('No link yet').waitFor();
+  await capture('profile-05-empty');
+});
