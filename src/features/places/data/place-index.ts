@@ -51,9 +51,10 @@ export function createPlaceIndex(data: GazetteerData): PlaceIndex {
       const pattern = before + key + after;
       const placeIndexes: number[] = [];
       let offset = text.indexOf(pattern);
-      while (offset >= 0 && placeIndexes.length < limit) {
+      while (offset >= 0) {
         const placeIndex = findLineIndex(lineOffsets, offset);
         if (isAccepted(placeIndex)) placeIndexes.push(placeIndex);
+        if (placeIndexes.length === limit) break;
         offset = text.indexOf(pattern, lineOffsets[placeIndex + 1]);
       }
       return placeIndexes;

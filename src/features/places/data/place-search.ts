@@ -20,8 +20,13 @@ interface QualifiedName {
 /** Returns the best matches first: by the order of the searches below, then by population. */
 export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  const keys = createQueryKeys(query);
-  const qualifiedNames = listQualifiedNames(query);
+  // One scan rules a key out of all the searches below.
+  const occursInNames = (key: string) =>
+    index.findPlaces(key, 'substring', 1).length > 0;
+  const keys = createQueryKeys(query).filter(occursInNames);
+  const qualifiedNames = listQualifiedNames(query).filter(({ key }) =>
+    occursInNames(key)
+  );
   const results = new Set<number>();
 
   const addByName = (match: NameMatch): void => {
