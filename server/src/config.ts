@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
@@ -105,7 +105,10 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     environment.INIT_CWD ?? '',
     data.TERRAIN_DIRECTORY
   );
-  if (!statSync(terrainDirectory, { throwIfNoEntry: false })?.isDirectory()) {
+  if (
+    !existsSync(terrainDirectory) ||
+    !statSync(terrainDirectory).isDirectory()
+  ) {
     throw new ConfigError(
       `TERRAIN_DIRECTORY ${terrainDirectory} is not a directory`
     );

@@ -1,13 +1,14 @@
 import {
   computeDistanceM,
   computeMarginDb,
+  type GeoPoint,
   unwrapLongitude,
 } from '@ridgelink/protocol';
 import { contours } from 'd3-contour';
 import type { MultiPolygon, Position } from 'geojson';
 
 import { roundToDecimals } from '../round';
-import { type ComputedGrid, type CoverageGrid, getCellCentre } from './grid';
+import { type ComputedGrid, type CoverageGrid } from './grid';
 import { simplifyRing } from './simplify-ring';
 
 export interface OutlineTask extends ComputedGrid {
@@ -24,11 +25,15 @@ const MAX_MARGIN_DB = 10;
 const MIN_VERTEX_OFFSET = 0.15;
 const SIMPLIFY_TOLERANCE = 0.09;
 
+/** Cells added around the grid, since d3-contour does not interpolate at the edge of its field. */
+const BORDER_SIZE = 1;
+
 /** The JSON of `outline`: the area where `rxDbm ≥ sensitivityDbm`, with exterior rings counterclockwise. */
 export function serializeOutline(task: OutlineTask): string {
   const { grid } = task;
+  const fieldSize = grid.size + 2 * BORDER_SIZE;
   const contour = contours()
-    .size([grid.size, grid.size])
+    .size([fieldSize, fieldSize])
     .contour(createMarginField(task), 0);
   const outline: MultiPolygon = {
     type: 'MultiPolygon',
@@ -46,21 +51,36 @@ export function serializeOutline(task: OutlineTask): string {
 
 /** Non-negative for covered cells. It falls linearly through 0 at the range circle, so the rim is round. */
 function createMarginField({ grid, rxDbmByCell, sensitivityDbm }: OutlineTask) {
-  const cellSizeM = (2 * grid.rangeM) / grid.size;
+  const { size, centre, rangeM } = grid;
+  const cellSizeM = (2 * rangeM) / size;
   const field: number[] = [];
-  for (let index = 0; index < rxDbmByCell.length; index++) {
-    const rxDbm = rxDbmByCell[index]!;
-    const distanceM = computeDistanceM(grid.centre, getCellCentre(grid, index));
-    const rimMarginDb = (MAX_MARGIN_DB * (grid.rangeM - distanceM)) / cellSizeM;
-    let marginDb = rimMarginDb < 0 ? rimMarginDb : -MAX_MARGIN_DB;
-    if (!Number.isNaN(rxDbm)) {
-      marginDb = Math.min(computeMarginDb(rxDbm, sensitivityDbm), rimMarginDb);
+  for (let row = -BORDER_SIZE; row < size + BORDER_SIZE; row++) {
+    for (let column = -BORDER_SIZE; column < size + BORDER_SIZE; column++) {
+      const distanceM = computeDistanceM(
+        centre,
+        convertToPoint(grid, column, row)
+      );
+      const rimMarginDb = (MAX_MARGIN_DB * (rangeM - distanceM)) / cellSizeM;
+      const isInGrid = row >= 0 && row < size && column >= 0 && column < size;
+      const rxDbm = isInGrid ? rxDbmByCell[row * size + column]! : NaN;
+      field.push(
+        limitMarginDb(computeMarginDb(rxDbm, sensitivityDbm), rimMarginDb)
+      );
     }
-    // An exact 0 would put a vertex on the cell's centre, with no side to move to.
-    if (marginDb === 0) marginDb = 1e-6;
-    field.push(Math.max(-MAX_MARGIN_DB, Math.min(marginDb, MAX_MARGIN_DB)));
   }
   return field;
+}
+
+/** `marginDb` is NaN for an omitted cell. */
+function limitMarginDb(marginDb: number, rimMarginDb: number): number {
+  if (Number.isNaN(marginDb)) {
+    return rimMarginDb < 0
+      ? Math.max(rimMarginDb, -MAX_MARGIN_DB)
+      : -MAX_MARGIN_DB;
+  }
+  if (marginDb < 0) return Math.max(marginDb, -MAX_MARGIN_DB);
+  // An exact 0 would put a vertex on the cell's centre, with no side to move to.
+  return Math.max(Math.min(marginDb, rimMarginDb, MAX_MARGIN_DB), 1e-6);
 }
 
 /** Cell centres are at half-integers, and each vertex lies on the line between two of them. */
@@ -74,19 +94,31 @@ function moveAwayFromCentres(vertex: Position): Position {
   });
 }
 
-function convertToDegrees(ring: Position[], grid: CoverageGrid): Position[] {
-  const { cellSizeDeg } = grid;
+/** `column` and `row` may be fractional. Longitudes are continuous with the grid's centre. */
+function convertToPoint(
+  grid: CoverageGrid,
+  column: number,
+  row: number
+): GeoPoint {
   const firstLon = unwrapLongitude(grid.lons[0]!, grid.centre.lon);
-  const firstLat = grid.lats[0]!;
+  return {
+    lat: grid.lats[0]! + row * grid.cellSizeDeg.lat,
+    lon: firstLon + column * grid.cellSizeDeg.lon,
+  };
+}
+
+function convertToDegrees(ring: Position[], grid: CoverageGrid): Position[] {
+  const firstCentre = BORDER_SIZE + 0.5;
   const decimalCount = grid.decimalCount - 1;
-  return ring.map((vertex) => [
-    roundToDecimals(
-      firstLon + (vertex[0]! - 0.5) * cellSizeDeg.lon,
-      decimalCount
-    ),
-    roundToDecimals(
-      firstLat + (vertex[1]! - 0.5) * cellSizeDeg.lat,
-      decimalCount
-    ),
-  ]);
+  return ring.map(([x, y]) => {
+    const { lat, lon } = convertToPoint(
+      grid,
+      x! - firstCentre,
+      y! - firstCentre
+    );
+    return [
+      roundToDecimals(lon, decimalCount),
+      roundToDecimals(lat, decimalCount),
+    ];
+  });
 }

@@ -33,11 +33,7 @@ export function createApp(
     });
   });
 
-  // A keep-alive connection whose request was running at shutdown would otherwise delay the exit.
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-  });
-
+  closeConnectionsWhenDrained(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_, reply) =>
     reply.status(404).send({
@@ -45,4 +41,26 @@ export function createApp(
     })
   );
   return app;
+}
+
+/** Node waits at shutdown for connections that were busy, and for those that never sent a request. */
+function closeConnectionsWhenDrained(app: FastifyInstance): void {
+  let pendingResponseCount = 0;
+  let isClosing = false;
+  function closeIfDrained() {
+    if (isClosing && pendingResponseCount === 0)
+      app.server.closeAllConnections();
+  }
+
+  app.server.on('request', (_, response) => {
+    pendingResponseCount++;
+    response.once('close', () => {
+      pendingResponseCount--;
+      closeIfDrained();
+    });
+  });
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    closeIfDrained();
+  });
 }

@@ -3,12 +3,7 @@ import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 import { doBoundsContain, METRES_PER_DEGREE } from './bounds';
 import { fillSmallVoids } from './fill-voids';
 import { readRasterElevations } from './formats';
-import {
-  getLayerSamples,
-  type TerrainLayer,
-  type TerrainTile,
-  VOID_SAMPLE,
-} from './layer';
+import { getLayerSamples, type TerrainLayer, type TerrainTile } from './layer';
 import { createProjectionLattice } from './projection';
 import { quantizeElevations } from './quantize';
 import { getResolutionM } from './raster';
@@ -37,10 +32,9 @@ export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
   for (const layerPlan of plan.layers) {
     try {
       const layer = await decodeLayer(layerPlan, buffer, byteOffset);
-      const samples = getLayerSamples(buffer, layer);
       layers.push(layer);
-      byteOffset += samples.byteLength;
-      if (hidesLaterLayers(layer, samples, plan)) break;
+      byteOffset += getLayerSamples(buffer, layer).byteLength;
+      if (hidesLaterLayers(layer, plan)) break;
     } catch (error) {
       failures.push(createFileFailure(layerPlan.source.path, error));
     }
@@ -51,7 +45,8 @@ export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
     const hasFallback = layers
       .slice(index + 1)
       .some(({ bounds }) => doBoundsContain(bounds, layer.bounds));
-    if (!hasFallback) fillLayerVoids(layer, getLayerSamples(buffer, layer));
+    if (layer.hasVoids && !hasFallback)
+      fillLayerVoids(layer, getLayerSamples(buffer, layer));
   });
 
   // An unreadable file may hold an island that the land mask lacks.
@@ -66,7 +61,7 @@ async function decodeLayer(
 ): Promise<TerrainLayer> {
   const { source, window, bounds } = plan;
   const geometry = getStoredGeometry(plan);
-  const { scaleM, offsetM } = quantizeElevations(
+  const quantization = quantizeElevations(
     await readRasterElevations(source, window),
     window.columnCount,
     getLayerSamples(buffer, { geometry, byteOffset })
@@ -79,21 +74,16 @@ async function decodeLayer(
       : undefined,
     resolutionM: getResolutionM(source),
     byteOffset,
-    scaleM,
-    offsetM,
+    ...quantization,
   };
 }
 
-function hidesLaterLayers(
-  layer: TerrainLayer,
-  samples: Int16Array,
-  plan: TilePlan
-): boolean {
+function hidesLaterLayers(layer: TerrainLayer, plan: TilePlan): boolean {
   // The bounds of a projected layer include corners that it has no cells for.
   return (
     !layer.lattice &&
     doBoundsContain(layer.bounds, getTileBounds(plan.id)) &&
-    !samples.includes(VOID_SAMPLE)
+    !layer.hasVoids
   );
 }
 

@@ -20,7 +20,6 @@ interface VoidRun {
 
 /** Interpolates each void cell linearly along its row or column, whichever crosses the void sooner. */
 export function fillSmallVoids(samples: Int16Array, layout: GridLayout): void {
-  if (!samples.includes(VOID_SAMPLE)) return;
   const runs = findSmallVoidRuns(samples, layout);
   // Narrower runs are written later, so they prevail.
   runs.sort((a, b) => b.widthM - a.widthM);

@@ -1,4 +1,4 @@
-import { MAX_SAMPLE_COUNT } from './great-circle';
+import { countStepsInRange, type Span } from './great-circle';
 import {
   APRON_CELL_COUNT,
   getLayerSamples,
@@ -7,21 +7,8 @@ import {
 } from './layer';
 import { interpolateLattice } from './projection-lattice';
 
-/** The samples `startIndex` to `endIndex − 1` of a path, which all lie in one tile. */
-export interface SampleRun {
-  readonly lats: Float64Array;
-  readonly lons: Float64Array;
-  /** The multiple of 360° that brings `lons` to the tile's longitudes. */
-  readonly lonShift: number;
-  readonly startIndex: number;
-  readonly endIndex: number;
-}
-
 /** A layer reaches one cell beyond its file's outermost cell centres, plus rounding error. */
 const EDGE_CELL_COUNT = APRON_CELL_COUNT - 1.001;
-
-const eastingsM = new Float64Array(MAX_SAMPLE_COUNT);
-const northingsM = new Float64Array(MAX_SAMPLE_COUNT);
 
 export class LayerSampler {
   readonly layer: TerrainLayer;
@@ -32,81 +19,74 @@ export class LayerSampler {
     this.#samples = getLayerSamples(buffer, layer);
   }
 
-  /** Replaces each NaN of the run in `elevationsM` that this layer has data for, and returns their count. */
-  fillRun(run: SampleRun, elevationsM: Float64Array): number {
-    const { lattice } = this.layer;
-    const { lats, lons, lonShift } = run;
-    if (!lattice)
-      return this.#interpolate(run, lons, lats, lonShift, elevationsM);
-
-    for (let index = run.startIndex; index < run.endIndex; index++) {
-      const lat = lats[index]!;
-      const lon = lons[index]! + lonShift;
-      eastingsM[index] = interpolateLattice(
-        lattice,
-        lattice.eastingsM,
-        lat,
-        lon
-      );
-      northingsM[index] = interpolateLattice(
-        lattice,
-        lattice.northingsM,
-        lat,
-        lon
-      );
-    }
-    return this.#interpolate(run, eastingsM, northingsM, 0, elevationsM);
-  }
-
-  /** The innermost loop of a sweep: bilinear interpolation at `(xs[i] + xShift, ys[i])`. */
-  #interpolate(
-    { startIndex, endIndex }: SampleRun,
-    xs: Float64Array,
-    ys: Float64Array,
-    xShift: number,
-    elevationsM: Float64Array
-  ): number {
+  /**
+   * Interpolates `elevationsM` bilinearly along `span` until a sample is void or outside the layer, and
+   * returns the number of samples written. This is the innermost loop of a sweep.
+   */
+  fillSpan(span: Span, elevationsM: Float64Array): number {
     const samples = this.#samples;
-    const { geometry, scaleM, offsetM } = this.layer;
-    const columnCount = geometry.columnCount | 0;
-    const originX = geometry.originX - xShift;
-    const originY = +geometry.originY;
-    const columnsPerUnit = 1 / geometry.stepX;
-    const rowsPerUnit = 1 / geometry.stepY;
+    const { geometry, hasVoids, scaleM, offsetM } = this.layer;
+    const { columnCount, rowCount } = geometry;
+    const { startIndex } = span;
+    let { x, y, xStep, yStep } = this.#convertToCells(span);
     const maxX = columnCount - 1 - EDGE_CELL_COUNT;
-    const maxY = geometry.rowCount - 1 - EDGE_CELL_COUNT;
+    const maxY = rowCount - 1 - EDGE_CELL_COUNT;
+    const count =
+      Math.min(
+        span.endIndex - startIndex,
+        countStepsInRange(x, xStep, EDGE_CELL_COUNT, maxX),
+        countStepsInRange(y, yStep, EDGE_CELL_COUNT, maxY)
+      ) | 0;
 
-    let filledCount = 0;
-    for (let index = startIndex; index < endIndex; index++) {
-      if (!Number.isNaN(elevationsM[index])) continue;
-      const x = (xs[index]! - originX) * columnsPerUnit;
-      const y = (ys[index]! - originY) * rowsPerUnit;
-      const isInside =
-        x >= EDGE_CELL_COUNT && x <= maxX && y >= EDGE_CELL_COUNT && y <= maxY;
-      if (!isInside) continue;
-
+    for (let step = 0; step < count; step++, x += xStep, y += yStep) {
       const column = x | 0;
       const row = y | 0;
-      const cellIndex = row * columnCount + column;
-      const topLeft = samples[cellIndex]!;
-      const topRight = samples[cellIndex + 1]!;
-      const bottomLeft = samples[cellIndex + columnCount]!;
-      const bottomRight = samples[cellIndex + columnCount + 1]!;
+      const topIndex = Math.imul(row, columnCount) + column;
+      const bottomIndex = topIndex + columnCount;
+      const topLeft = samples[topIndex]!;
+      const topRight = samples[topIndex + 1]!;
+      const bottomLeft = samples[bottomIndex]!;
+      const bottomRight = samples[bottomIndex + 1]!;
       if (
-        topLeft === VOID_SAMPLE ||
-        topRight === VOID_SAMPLE ||
-        bottomLeft === VOID_SAMPLE ||
-        bottomRight === VOID_SAMPLE
+        hasVoids &&
+        Math.min(topLeft, topRight, bottomLeft, bottomRight) === VOID_SAMPLE
       ) {
-        continue;
+        return step;
       }
-
       const top = topLeft + (topRight - topLeft) * (x - column);
       const bottom = bottomLeft + (bottomRight - bottomLeft) * (x - column);
-      elevationsM[index] =
+      elevationsM[startIndex + step] =
         offsetM + scaleM * (top + (bottom - top) * (y - row));
-      filledCount++;
     }
-    return filledCount;
+    return count;
+  }
+
+  /** The span in fractional columns and rows. */
+  #convertToCells({ startIndex, endIndex, lat, lon, latStep, lonStep }: Span) {
+    const { geometry, lattice } = this.layer;
+    let x = lon;
+    let y = lat;
+    let xStep = lonStep;
+    let yStep = latStep;
+    if (lattice) {
+      const stepCount = Math.max(endIndex - startIndex - 1, 1);
+      const endLat = lat + stepCount * latStep;
+      const endLon = lon + stepCount * lonStep;
+      const { eastingsM, northingsM } = lattice;
+      x = interpolateLattice(lattice, eastingsM, lat, lon);
+      y = interpolateLattice(lattice, northingsM, lat, lon);
+      xStep =
+        (interpolateLattice(lattice, eastingsM, endLat, endLon) - x) /
+        stepCount;
+      yStep =
+        (interpolateLattice(lattice, northingsM, endLat, endLon) - y) /
+        stepCount;
+    }
+    return {
+      x: (x - geometry.originX) / geometry.stepX,
+      y: (y - geometry.originY) / geometry.stepY,
+      xStep: xStep / geometry.stepX,
+      yStep: yStep / geometry.stepY,
+    };
   }
 }

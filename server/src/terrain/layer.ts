@@ -23,6 +23,7 @@ export interface TerrainLayer {
   readonly resolutionM: number;
   /** Where the int16 samples start in the shared buffer. */
   readonly byteOffset: number;
+  readonly hasVoids: boolean;
   readonly scaleM: number;
   readonly offsetM: number;
 }

@@ -1,16 +1,19 @@
-import {
-  computeDistanceM,
-  type GeoPoint,
-  unwrapLongitude,
-} from '@ridgelink/protocol';
+import { computeDistanceM, type GeoPoint } from '@ridgelink/protocol';
 
 import type { TerrainProfile } from '../propagation/model';
-import { computePointBounds, doBoundsOverlap, shiftBounds } from './bounds';
-import { GreatCirclePath, MAX_SAMPLE_COUNT } from './great-circle';
+import { BOUNDS_TOLERANCE_DEG } from './bounds';
+import {
+  countStepsInRange,
+  sliceSpan,
+  type Span,
+  traceGreatCircle,
+} from './great-circle';
 import { ARC_SECOND_M, type TerrainSnapshot } from './layer';
-import { LayerSampler, type SampleRun } from './layer-sampler';
-import { getTileBounds, listTilesInDisc, type TileId } from './tile';
+import { getTileBounds, getTileId, listTilesInDisc, type TileId } from './tile';
+import { TileSampler } from './tile-sampler';
 
+const MIN_INTERVAL_COUNT = 16;
+const MAX_INTERVAL_COUNT = 4000;
 const COARSE_SPACING_M = 90;
 const FINE_SPACING_M = 30;
 
@@ -18,7 +21,10 @@ const FINE_SPACING_M = 30;
 const MAX_FINE_RESOLUTION_M = ARC_SECOND_M * 1.01;
 
 /** A point on a tile's edge or corner takes its elevation from any tile within this distance. */
-const TILE_EDGE_TOLERANCE_M = 0.01;
+const TILE_EDGE_TOLERANCE_M = 0.001;
+
+/** The fraction of a step by which a sample on a tile's edge is moved to the side that the path continues on. */
+const EDGE_NUDGE = 1e-6;
 
 export interface SampledProfile extends TerrainProfile {
   readonly kind: 'profile';
@@ -32,14 +38,8 @@ export interface MissingTerrain {
   readonly availableDistanceM: number;
 }
 
-interface SampledTile {
-  readonly samplers: readonly LayerSampler[];
-  readonly isSea: boolean;
-}
-
-// Sampling is synchronous, so all samplers of a thread share these buffers.
-const path = new GreatCirclePath();
-const elevationsM = new Float64Array(MAX_SAMPLE_COUNT);
+// Sampling is synchronous, so all samplers of a thread share this buffer.
+const elevationsM = new Float64Array(MAX_INTERVAL_COUNT + 1);
 
 export function listTilesAtPoint(point: GeoPoint): TileId[] {
   return listTilesInDisc(point, TILE_EDGE_TOLERANCE_M).map((tile) => tile.id);
@@ -47,12 +47,12 @@ export function listTilesAtPoint(point: GeoPoint): TileId[] {
 
 /** The tiles that the profile from `start` to `end` needs, at either spacing. */
 export function listTilesOnPath(start: GeoPoint, end: GeoPoint): TileId[] {
+  const distanceM = computeDistanceM(start, end);
   const ids = new Set(listTilesAtPoint(start));
   for (const spacingM of [COARSE_SPACING_M, FINE_SPACING_M]) {
-    path.trace(start, end, computeDistanceM(start, end), spacingM);
-    for (let index = 0; index < path.sampleCount; index++) {
-      ids.add(path.getSampleTileId(index));
-    }
+    const intervalCount = countIntervals(distanceM, spacingM);
+    const spans = traceGreatCircle(start, end, distanceM, intervalCount);
+    forEachTileSpan(spans, (id) => ids.add(id));
   }
   return [...ids];
 }
@@ -63,15 +63,14 @@ export class ProfileSampler {
   readonly originElevationM: number;
   readonly #origin: GeoPoint;
   readonly #spacingM: number;
-  readonly #tileById = new Map<TileId, SampledTile>();
+  readonly #samplerByTile: ReadonlyMap<TileId, TileSampler>;
 
   constructor({ buffer, tiles }: TerrainSnapshot, origin: GeoPoint) {
-    for (const { id, layers, isSea } of tiles) {
-      const samplers = layers.map((layer) => new LayerSampler(buffer, layer));
-      this.#tileById.set(id, { samplers, isSea });
-    }
+    this.#samplerByTile = new Map(
+      tiles.map((tile) => [tile.id, new TileSampler(buffer, tile)])
+    );
     this.#origin = { lat: origin.lat, lon: origin.lon };
-    const { elevationM, resolutionM } = this.#samplePoint(origin);
+    const { elevationM, resolutionM } = this.#samplePoint(this.#origin);
     this.originElevationM = elevationM;
     this.#spacingM =
       resolutionM <= MAX_FINE_RESOLUTION_M ? FINE_SPACING_M : COARSE_SPACING_M;
@@ -82,116 +81,99 @@ export class ProfileSampler {
     end: GeoPoint,
     distanceM: number
   ): SampledProfile | MissingTerrain {
-    path.trace(this.#origin, end, distanceM, this.#spacingM);
-    const { sampleCount, lats } = path;
-    elevationsM.fill(NaN, 0, sampleCount);
+    const intervalCount = countIntervals(distanceM, this.#spacingM);
+    const spans = traceGreatCircle(this.#origin, end, distanceM, intervalCount);
+    const missingTileIds: TileId[] = [];
+    forEachTileSpan(spans, (id, span) => {
+      const sampler = this.#samplerByTile.get(id);
+      if (!sampler) elevationsM.fill(NaN, span.startIndex, span.endIndex);
+      if (!sampler?.fillSpan(span, elevationsM)) missingTileIds.push(id);
+    });
 
-    let isComplete = true;
-    for (let startIndex = 0; startIndex < sampleCount;) {
-      const id = path.getSampleTileId(startIndex);
-      const run = findRun(id, startIndex);
-      const tile = this.#tileById.get(id);
-      if (!tile || !fillRun(tile, run)) isComplete = false;
-      startIndex = run.endIndex;
+    if (missingTileIds.length > 0) {
+      const lastIndex = Math.max(elevationsM.findIndex(Number.isNaN) - 1, 0);
+      return {
+        kind: 'missing-terrain',
+        tileIds: missingTileIds,
+        availableDistanceM: (distanceM * lastIndex) / intervalCount,
+      };
     }
-    if (!isComplete) return describeMissingTerrain(distanceM);
-
     return {
       kind: 'profile',
-      elevationsM: elevationsM.subarray(0, sampleCount),
+      elevationsM: elevationsM.subarray(0, intervalCount + 1),
       distanceM,
-      centreLatDeg:
-        (lats[(sampleCount - 1) >> 1]! + lats[sampleCount >> 1]!) / 2,
+      centreLatDeg: interpolateLat(spans, intervalCount / 2),
     };
   }
 
   #samplePoint({ lat, lon }: GeoPoint) {
-    const result = Float64Array.of(NaN);
-    const ids = listTilesAtPoint({ lat, lon });
-    for (const id of ids) {
-      const run = {
-        lats: Float64Array.of(lat),
-        lons: Float64Array.of(lon),
-        lonShift: computeLonShift(lon, getTileBounds(id).west),
-        startIndex: 0,
-        endIndex: 1,
-      };
-      for (const sampler of this.#tileById.get(id)?.samplers ?? []) {
-        if (sampler.fillRun(run, result) === 0) continue;
-        return {
-          elevationM: result[0]!,
-          resolutionM: sampler.layer.resolutionM,
-        };
-      }
+    const point = {
+      startIndex: 0,
+      endIndex: 1,
+      lat,
+      lon,
+      latStep: 0,
+      lonStep: 0,
+    };
+    let isSea = false;
+    for (const id of listTilesAtPoint({ lat, lon })) {
+      const sampler = this.#samplerByTile.get(id);
+      const lonShift = 360 * Math.round((getTileBounds(id).west - lon) / 360);
+      const sample = sampler?.samplePoint(sliceSpan(point, 0, 1, lonShift));
+      if (sample) return sample;
+      isSea ||= sampler?.isSea === true;
     }
-    const isSea = ids.some((id) => this.#tileById.get(id)?.isSea);
     return { elevationM: isSea ? 0 : NaN, resolutionM: Infinity };
   }
 }
 
-function computeLonShift(lon: number, tileWest: number): number {
-  return Math.round(unwrapLongitude(lon, tileWest) - lon);
-}
-
-/** The samples from `startIndex` that lie in tile `id` or on its edge. */
-function findRun(id: TileId, startIndex: number): SampleRun {
-  const { lats, lons, sampleCount } = path;
-  const tileBounds = getTileBounds(id);
-  const lonShift = computeLonShift(lons[startIndex]!, tileBounds.west);
-  const { south, north, west, east } = shiftBounds(tileBounds, -lonShift);
-  let endIndex = startIndex + 1;
-  for (; endIndex < sampleCount; endIndex++) {
-    const lat = lats[endIndex]!;
-    const lon = lons[endIndex]!;
-    if (lat < south || lat > north || lon < west || lon > east) break;
-  }
-  return { lats, lons, lonShift, startIndex, endIndex };
-}
-
-/** Returns whether every sample of the run has an elevation. */
-function fillRun(tile: SampledTile, run: SampleRun): boolean {
-  const { startIndex, endIndex } = run;
-  let missingCount = endIndex - startIndex;
-  for (const sampler of selectSamplers(tile, run)) {
-    missingCount -= sampler.fillRun(run, elevationsM);
-    if (missingCount === 0) return true;
-  }
-  if (!tile.isSea) return false;
-  for (let index = startIndex; index < endIndex; index++) {
-    if (Number.isNaN(elevationsM[index])) elevationsM[index] = 0;
-  }
-  return true;
-}
-
-/** Skips the layers that the run cannot touch, since a tile may consist of hundreds of small files. */
-function selectSamplers({ samplers }: SampledTile, run: SampleRun) {
-  if (samplers.length <= 1) return samplers;
-  const runBounds = shiftBounds(
-    computePointBounds(
-      run.lons.subarray(run.startIndex, run.endIndex),
-      run.lats.subarray(run.startIndex, run.endIndex)
-    ),
-    run.lonShift
-  );
-  return samplers.filter(({ layer }) =>
-    doBoundsOverlap(layer.bounds, runBounds)
+function countIntervals(distanceM: number, spacingM: number): number {
+  const intervalCount = Math.ceil(distanceM / spacingM);
+  return Math.min(
+    Math.max(intervalCount, MIN_INTERVAL_COUNT),
+    MAX_INTERVAL_COUNT
   );
 }
 
-function describeMissingTerrain(distanceM: number): MissingTerrain {
-  const tileIds = new Set<TileId>();
-  for (let index = 0; index < path.sampleCount; index++) {
-    if (Number.isNaN(elevationsM[index]))
-      tileIds.add(path.getSampleTileId(index));
+function interpolateLat(spans: readonly Span[], index: number): number {
+  const span = spans.find(({ endIndex }) => index < endIndex)!;
+  return span.lat + (index - span.startIndex) * span.latStep;
+}
+
+/** Cuts `spans` at tile edges. Each piece has the longitudes of its tile, within ±180. */
+function forEachTileSpan(
+  spans: readonly Span[],
+  visitSpan: (id: TileId, span: Span) => void
+): void {
+  for (const span of spans) {
+    const { latStep, lonStep } = span;
+    for (let index = span.startIndex; index < span.endIndex;) {
+      const lat = span.lat + (index - span.startIndex) * latStep;
+      const lon = span.lon + (index - span.startIndex) * lonStep;
+      const south = Math.floor(lat + EDGE_NUDGE * latStep);
+      const west = Math.floor(lon + EDGE_NUDGE * lonStep);
+      const count = Math.min(
+        span.endIndex - index,
+        countStepsInDegree(lat, latStep, south),
+        countStepsInDegree(lon, lonStep, west)
+      );
+      const endIndex = (index + Math.max(count, 1)) | 0;
+      const lonShift = -360 * Math.floor((west + 180) / 360);
+      visitSpan(
+        getTileId(south, west),
+        sliceSpan(span, index, endIndex, lonShift)
+      );
+      index = endIndex;
+    }
   }
-  const availableIntervalCount = Math.max(
-    0,
-    elevationsM.findIndex(Number.isNaN) - 1
+}
+
+/** A sample on the far edge still counts, so that a path can end there without needing the next tile. */
+function countStepsInDegree(startDeg: number, stepDeg: number, minDeg: number) {
+  return countStepsInRange(
+    startDeg,
+    stepDeg,
+    minDeg - BOUNDS_TOLERANCE_DEG,
+    minDeg + 1 + BOUNDS_TOLERANCE_DEG
   );
-  return {
-    kind: 'missing-terrain',
-    tileIds: [...tileIds],
-    availableDistanceM:
-      (distanceM * availableIntervalCount) / (path.sampleCount - 1),
-  };
 }

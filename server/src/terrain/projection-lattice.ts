@@ -9,7 +9,7 @@ export interface ProjectionLattice {
   readonly northingsM: Float64Array;
 }
 
-/** Interpolates `nodeValues` (the eastings or northings of `lattice`) bilinearly. NaN outside the lattice. */
+/** Interpolates `nodeValues` (the eastings or northings of `lattice`) bilinearly. Extrapolates outside the lattice. */
 export function interpolateLattice(
   lattice: ProjectionLattice,
   nodeValues: Float64Array,
@@ -19,9 +19,8 @@ export function interpolateLattice(
   const { columnCount, rowCount } = lattice;
   const x = (lon - lattice.west) / lattice.stepDeg;
   const y = (lat - lattice.south) / lattice.stepDeg;
-  if (x < 0 || x >= columnCount - 1 || y < 0 || y >= rowCount - 1) return NaN;
-  const column = x | 0;
-  const row = y | 0;
+  const column = Math.max(0, Math.min(x | 0, columnCount - 2));
+  const row = Math.max(0, Math.min(y | 0, rowCount - 2));
   const index = row * columnCount + column;
   const southWest = nodeValues[index]!;
   const northWest = nodeValues[index + columnCount]!;

@@ -7,7 +7,7 @@ const MAX_ELEVATION_M = 9000;
 
 const MAX_SAMPLE = 32767;
 
-export interface Quantization {
+interface Scale {
   readonly scaleM: number;
   readonly offsetM: number;
 }
@@ -20,33 +20,52 @@ export function quantizeElevations(
   elevationsM: RasterElevations,
   columnCount: number,
   samples: Int16Array
-): Quantization {
-  const quantization = chooseQuantization(elevationsM);
-  const samplesPerMetre = 1 / quantization.scaleM;
-  const { offsetM } = quantization;
-  const rowCount = elevationsM.length / columnCount;
+): Scale & { readonly hasVoids: boolean } {
+  const scale = chooseScale(elevationsM);
   const storedColumnCount = columnCount + 2 * APRON_CELL_COUNT;
-
-  for (let row = 0; row < rowCount; row++) {
-    const inputStart = row * columnCount;
-    const outputStart =
-      (row + APRON_CELL_COUNT) * storedColumnCount + APRON_CELL_COUNT;
-    for (let column = 0; column < columnCount; column++) {
-      const elevationM = elevationsM[inputStart + column]!;
-      samples[outputStart + column] = isGround(elevationM)
-        ? Math.floor((elevationM - offsetM) * samplesPerMetre + 0.5)
-        : VOID_SAMPLE;
-    }
+  let hasVoids = false;
+  for (let row = 0; row < elevationsM.length / columnCount; row++) {
+    const isComplete = quantizeRow(
+      elevationsM.subarray(row * columnCount, (row + 1) * columnCount),
+      scale,
+      samples.subarray(
+        (row + APRON_CELL_COUNT) * storedColumnCount + APRON_CELL_COUNT
+      )
+    );
+    hasVoids ||= !isComplete;
   }
   fillApron(samples, storedColumnCount);
-  return quantization;
+  return { ...scale, hasVoids };
+}
+
+/** Returns whether the row has no void. */
+function quantizeRow(
+  elevationsM: RasterElevations,
+  { scaleM, offsetM }: Scale,
+  samples: Int16Array
+): boolean {
+  const samplesPerMetre = 1 / scaleM;
+  const columnCount = elevationsM.length;
+  let isComplete = true;
+  for (let column = 0; column < columnCount; column++) {
+    const elevationM = elevationsM[column]!;
+    if (isGround(elevationM)) {
+      samples[column] = Math.floor(
+        (elevationM - offsetM) * samplesPerMetre + 0.5
+      );
+    } else {
+      samples[column] = VOID_SAMPLE;
+      isComplete = false;
+    }
+  }
+  return isComplete;
 }
 
 function isGround(elevationM: number): boolean {
   return elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
 }
 
-function chooseQuantization(elevationsM: RasterElevations): Quantization {
+function chooseScale(elevationsM: RasterElevations): Scale {
   if (elevationsM instanceof Int16Array) return { scaleM: 1, offsetM: 0 };
   let lowestM = MAX_ELEVATION_M;
   let highestM = MIN_ELEVATION_M;
