@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+
+import {
+  computeDistanceM,
+  coverageResponseSchema,
+  METRES_PER_MILE,
+} from '@ridgelink/protocol';
+
+import {
+  createCoverageRequest,
+  DEMONSTRATION_SITE,
+} from '../../fixtures/requests';
+import { assertError, startTestServer } from '../support/server';
+import { assertWithin } from '../support/terrain';
+
+const GRID_SIZE = 64;
+
+const server = await startTestServer({
+  COVERAGE_GRID_SIZE: `${GRID_SIZE}`,
+  WORKER_COUNT: '2',
+});
+after(server.close);
+
+const postCoverage = (overrides) =>
+  server.postCoverage(createCoverageRequest(overrides));
+
+async function getCoverage(overrides) {
+  const { status, body } = await postCoverage(overrides);
+  assert.equal(status, 200, body.message);
+  return body;
+}
+
+describe('the demonstration sweep', async () => {
+  const { body: coverage, headers } = await postCoverage();
+  const { gridCells, cellSizeDeg } = coverage;
+
+  it('is a response that the app accepts', () => {
+    assert.ok(coverageResponseSchema.safeParse(coverage).success);
+  });
+
+  it('covers about 48 % of the disc', () => {
+    const coveredCells = gridCells.filter(({ rxDbm }) => rxDbm >= -110);
+    assertWithin(coveredCells.length / gridCells.length, 0.48, 0.015);
+  });
+
+  it('fills the range circle', () => {
+    assertWithin(gridCells.length / GRID_SIZE ** 2, Math.PI / 4, 0.01);
+  });
+
+  it('has no cell outside the range ring', () => {
+    assert.equal(coverage.rangeRingM, 24_140);
+    assert.ok(
+      gridCells.every(
+        (cell) => computeDistanceM(DEMONSTRATION_SITE, cell) <= 24_140
+      )
+    );
+  });
+
+  it('has its cells on a regular grid of cellSizeDeg', () => {
+    for (const cell of gridCells) {
+      for (const axis of ['lat', 'lon']) {
+        const index = (cell[axis] - gridCells[0][axis]) / cellSizeDeg[axis];
+        assertWithin(index, Math.round(index), 1e-6);
+      }
+    }
+  });
+
+  it('has a UUID and a timestamp', () => {
+    assert.match(coverage.id, /^[0-9a-f-]{36}$/);
+    assert.equal(
+      new Date(coverage.computedAt).toISOString(),
+      coverage.computedAt
+    );
+  });
+
+  it('is compressed', () => {
+    assert.equal(headers.get('content-encoding'), 'gzip');
+  });
+
+  it('has the same requestHash with explicit defaults', async () => {
+    const { requestHash } = await getCoverage({ model: { polarization: 'V' } });
+    assert.equal(requestHash, coverage.requestHash);
+  });
+
+  it('has another requestHash at another frequency', async () => {
+    const { requestHash } = await getCoverage({
+      transmitter: { freqMHz: 451 },
+    });
+    assert.notEqual(requestHash, coverage.requestHash);
+  });
+});
+
+describe('a sweep', () => {
+  it('has an empty outline when nothing is covered', async () => {
+    const { outline } = await getCoverage({ transmitter: { powerDbm: -100 } });
+    assert.deepEqual(outline, { type: 'MultiPolygon', coordinates: [] });
+  });
+
+  it('omits cells whose ground is above a sea-level receiver altitude', async () => {
+    const { gridCells } = await getCoverage({
+      receiver: { altitudeM: 2600, altitudeRef: 'AMSL' },
+    });
+    const fraction = gridCells.length / ((Math.PI / 4) * GRID_SIZE ** 2);
+    assert.ok(fraction > 0.1 && fraction < 0.9, `fraction ${fraction}`);
+  });
+
+  it('reports each warning once', async () => {
+    const { warnings } = await getCoverage({
+      transmitter: { freqMHz: 5000 },
+      model: { model: 'hata' },
+    });
+    assert.equal(
+      warnings.filter((warning) => warning.includes('MHz')).length,
+      1
+    );
+  });
+
+  describe('across the 180° meridian', async () => {
+    const { gridCells, outline } = await getCoverage({
+      transmitter: { lat: 40.5, lon: 179.95, heightM: 1000 },
+    });
+
+    it('wraps the longitudes of its cells', () => {
+      assert.ok(gridCells.every(({ lon }) => Math.abs(lon) <= 180));
+      assert.ok(gridCells.some(({ lon }) => lon < 0));
+    });
+
+    it('keeps the longitudes of its outline continuous', () => {
+      const lons = outline.coordinates.flat(2).map(([lon]) => lon);
+      assertWithin(Math.min(...lons), 179.664, 0.01);
+      assertWithin(Math.max(...lons), 180.236, 0.01);
+    });
+  });
+});
+
+describe('a sweep beyond the terrain', async () => {
+  const response = await postCoverage({
+    transmitter: { rangeM: 35 * METRES_PER_MILE },
+  });
+
+  it('names the missing tiles', () => {
+    assertError(response, 422, /tiles N38W106, N38W105\)/);
+  });
+
+  it('names the largest range', () => {
+    // The terrain ends at 38° N, 0.4158° or 46.23 km from the site.
+    assertError(response, 422, /28\.7 mi \(46\.2 km\)/);
+  });
+
+  it('succeeds at that range', async () => {
+    assert.equal(
+      (await postCoverage({ transmitter: { rangeM: 46_200 } })).status,
+      200
+    );
+  });
+});
+
+describe('a sweep that cannot be computed answers 422', () => {
+  const cases = [
+    [
+      'with no terrain at the transmitter',
+      { lat: 46.5, lon: 8.5 },
+      /N46E008.*no range works/,
+    ],
+    ['around a pole', { lat: 89.9, lon: 0 }, /pole.*6\.9 mi \(11\.1 km\)/],
+    [
+      'for a transmitter below ground',
+      { heightRef: 'AMSL' },
+      /transmitter is below the ground/,
+    ],
+    ["outside ITM's band", { freqMHz: 30_000 }, /20,000 MHz/],
+  ];
+  for (const [name, transmitter, messagePattern] of cases) {
+    it(name, async () =>
+      assertError(await postCoverage({ transmitter }), 422, messagePattern)
+    );
+  }
+});

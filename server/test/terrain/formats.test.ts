@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, it } from 'node:test';
+import { gzipSync } from 'node:zlib';
+
+import { encodeGeoTiff } from '../../fixtures/geotiff';
+import { encodeHgt, SIDE_SAMPLE_COUNT_1_ARC_SECOND } from '../../fixtures/hgt';
+import { scanDirectory } from '../../src/terrain/scan-directory';
+import {
+  assertWithin,
+  openTerrain,
+  writeTerrainDirectory,
+} from '../support/terrain';
+import { encodeZip } from '../support/zip';
+
+/** Rises 1 m for each 3 arc-seconds eastward and 2 m northward. */
+const getSlopeElevationM = ({ lat, lon }) =>
+  1200 * (lon + 106) + 2400 * (lat - 37);
+const SLOPE_TILE = encodeHgt('N37W106', getSlopeElevationM);
+const POINT = { lat: 37.25, lon: -105.75 };
+
+function encodeRaster(overrides) {
+  return encodeGeoTiff({
+    columnCount: 11,
+    rowCount: 11,
+    originX: -105.8,
+    originY: 37.3,
+    cellWidth: 0.01,
+    cellHeight: 0.01,
+    rasterType: 'point',
+    getValue: (column, row) => 100 * column + row,
+    ...overrides,
+  });
+}
+
+describe('.hgt files', () => {
+  const bytesByPath = {
+    'N37W106.hgt': SLOPE_TILE,
+    'srtm/colorado/n37w106.HGT': SLOPE_TILE,
+    'N37W106.hgt.GZ': gzipSync(SLOPE_TILE),
+    'N37W106.SRTMGL3.hgt.zip': encodeZip({ 'N37W106.hgt': SLOPE_TILE }),
+    'NASADEM_HGT_n37w106.zip': encodeZip({
+      'n37w106.num': Buffer.alloc(10),
+      'n37w106.hgt': SLOPE_TILE,
+    }),
+    'J13.zip': encodeZip({
+      'J13/N38W106.hgt': Buffer.alloc(SLOPE_TILE.length),
+      '__MACOSX/J13/._N37W106.hgt': Buffer.alloc(10),
+      'J13/N37W106.hgt': SLOPE_TILE,
+    }),
+  };
+  for (const [path, bytes] of Object.entries(bytesByPath)) {
+    it(`reads ${path}`, async () => {
+      const terrain = await openTerrain({ [path]: bytes });
+      assertWithin(await terrain.getElevationM(POINT), 900, 1e-6);
+    });
+  }
+
+  it('reads a 1 arc-second tile', async () => {
+    const terrain = await openTerrain({
+      'N37W106.hgt': encodeHgt(
+        'N37W106',
+        getSlopeElevationM,
+        SIDE_SAMPLE_COUNT_1_ARC_SECOND
+      ),
+    });
+    assertWithin(await terrain.getElevationM(POINT), 900, 1e-6);
+  });
+
+  for (const [name, south, west] of [
+    ['N46E008', 46, 8],
+    ['S26E028', -26, 28],
+    ['S17W069', -17, -69],
+  ]) {
+    it(`places ${name} by its south-west corner`, async () => {
+      const terrain = await openTerrain({ [`${name}.hgt`]: SLOPE_TILE });
+      const point = { lat: south + 0.25, lon: west + 0.25 };
+      assertWithin(await terrain.getElevationM(point), 900, 1e-6);
+    });
+  }
+});
+
+describe('GeoTIFF files', () => {
+  async function readElevationM(overrides, point = POINT) {
+    const terrain = await openTerrain({ 'dem.tif': encodeRaster(overrides) });
+    return terrain.getElevationM(point);
+  }
+
+  it('ties a PixelIsPoint file to the centre of its first cell', async () => {
+    assertWithin(await readElevationM({}), 505, 0.01);
+  });
+
+  it('ties a PixelIsArea file to the corner of its first cell', async () => {
+    assertWithin(await readElevationM({ rasterType: 'area' }), 454.5, 0.01);
+  });
+
+  it('reads non-square cells', async () => {
+    assertWithin(await readElevationM({ cellWidth: 0.025 }), 205, 0.01);
+  });
+
+  it('reads longitudes from 0 to 360', async () => {
+    assertWithin(await readElevationM({ originX: 254.2 }), 505, 0.01);
+  });
+
+  it('keeps fractions of a metre', async () => {
+    assertWithin(
+      await readElevationM({ getValue: () => 1234.56 }),
+      1234.56,
+      0.01
+    );
+  });
+
+  it('converts elevations in feet', async () => {
+    const overrides = { verticalUnitCode: 9002, getValue: () => 1000 };
+    assertWithin(await readElevationM(overrides), 304.8, 0.01);
+  });
+
+  it('reads UTM', async () => {
+    // The central meridian of zone 13 is 105° W, at easting 500,000 m.
+    const overrides = {
+      projectedEpsgCode: 26913,
+      originX: 497_000,
+      originY: 4_127_000,
+      cellWidth: 1000,
+      cellHeight: 1000,
+      getValue: (column) => 100 * column,
+    };
+    assertWithin(
+      await readElevationM(overrides, { lat: 37.25, lon: -105 }),
+      300,
+      0.05
+    );
+  });
+
+  for (const noData of [0, -32767, -9999, 1.70141e38, NaN]) {
+    it(`masks the no-data value ${noData}`, async () => {
+      assert.equal(
+        await readElevationM({ noData, getValue: () => noData }),
+        NaN
+      );
+    });
+  }
+
+  it('masks a no-data value that the file does not declare', async () => {
+    assert.equal(await readElevationM({ getValue: () => -32768 }), NaN);
+  });
+
+  it('has no terrain beyond its extent', async () => {
+    assert.equal(await readElevationM({}, { lat: 37.25, lon: -105.5 }), NaN);
+  });
+});
+
+describe('a directory', () => {
+  const badFiles = [
+    ['N37W105.hgt', SLOPE_TILE.subarray(0, 1000), /1000 bytes is not the size/],
+    ['colorado.hgt', SLOPE_TILE, /no tile name/],
+    ['N37W105.hgt.gz', SLOPE_TILE, /not in gzip format/],
+    ['photos.zip', encodeZip({ 'a.jpg': Buffer.alloc(1) }), /no \.hgt file/],
+    ['page.tif', Buffer.from('<html>Sign in</html>'), /byte order/],
+    ['partial.tif', encodeRaster({}).subarray(0, -10), /truncated/],
+    [
+      'albers.tif',
+      encodeRaster({ projectedEpsgCode: 5070 }),
+      /EPSG:5070 is not supported/,
+    ],
+    ['Copernicus_N37_00_W106_00_HEM.tif', encodeRaster({}), /quality mask/],
+    ['dem.img', Buffer.alloc(10), /extension is none of/],
+  ];
+  for (const [name, bytes, causePattern] of badFiles) {
+    it(`reports ${name} with its cause`, async () => {
+      const { failures } = await openTerrain({ [name]: bytes });
+      assert.equal(failures.length, 1);
+      assert.ok(failures[0].path.endsWith(name));
+      assert.match(failures[0].cause, causePattern);
+    });
+  }
+
+  it('loads the good files beside bad ones', async () => {
+    const terrain = await openTerrain({
+      ...Object.fromEntries(badFiles),
+      'N37W106.hgt': SLOPE_TILE,
+    });
+    assertWithin(await terrain.getElevationM(POINT), 900, 1e-6);
+  });
+
+  it('is indexed without decoding samples', async () => {
+    const damaged = gzipSync(SLOPE_TILE).fill(0xff, 100, 1000);
+    const { failures } = await openTerrain({ 'N37W106.hgt.gz': damaged });
+    assert.deepEqual(failures, []);
+  });
+
+  it('follows a symbolic link cycle once', async () => {
+    const directory = writeTerrainDirectory({ 'N37W106.hgt': SLOPE_TILE });
+    symlinkSync(directory, join(directory, 'cycle'), 'junction');
+    assert.equal((await scanDirectory(directory)).sources.length, 1);
+  });
+});
