@@ -10,3 +10,7 @@ body {
   overscroll-behavior: none;
   -webkit-font-smoothing: antialiased;
 }
+
+input {
+  text-overflow: ellipsis;
+}

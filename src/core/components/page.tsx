@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/translate';
-import { sizes, spacing } from '../theme/tokens';
+import { compactFontScale, sizes, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -42,7 +42,11 @@ export function Page({ title, children }: PageProps) {
           label={t('back')}
           onPress={navigateBack}
         />
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={compactFontScale}
+        >
           {title}
         </AppText>
       </View>

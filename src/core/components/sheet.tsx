@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { slideEasing } from '../theme/easing';
 import { shadows } from '../theme/palettes';
-import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
+import { durationsMs, radii, sizes, spacing, strokes } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 
 export type SheetHandle = BottomSheet;
@@ -51,6 +51,9 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderWidth: strokes.thin,
+    borderBottomWidth: 0,
+    borderColor: palette.panelBorder,
     backgroundColor: palette.page,
     boxShadow: shadows.panel,
   },

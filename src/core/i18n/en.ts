@@ -61,6 +61,7 @@ export const en = {
 
   // Search
   searchPlaceholder: 'Search a place or coordinates',
+  searchPlaceholderShort: 'Place or coordinates',
   searchClose: 'Close search',
   searchClear: 'Clear search',
   searchLoading: 'Searching…',

@@ -52,6 +52,7 @@ export const sizes = {
   linkSummaryHeight: 218,
   profileChartHeight: 300,
   colorPanelHeight: 130,
+  narrowWindowWidth: 375,
   dialogMaxWidth: 360,
   contentMaxWidth: 560,
 } as const;
@@ -68,13 +69,14 @@ export const durationsMs = {
   longPress: 300,
   toast: 5000,
   actionToast: 8000,
+  readingPerCharacter: 70,
 } as const;
 
 export const blurIntensity = 40;
 
 export const maxFontScale = 2;
 
-/** The largest font scale of text in a fixed-size area: the toolbar and labels on the map. */
+/** The largest font scale of text that stays on screen over other content: bars, headers, toasts and labels on the map. */
 export const compactFontScale = 1.3;
 
 /** One family for each weight, because Android ignores `fontWeight` on fonts loaded at run time. */
@@ -143,6 +145,7 @@ export const chart = {
 } as const;
 
 export const mapOverlays = {
+  staleOpacity: 0.35,
   heatOpacity: 0.62,
   outlineFillOpacity: 0.08,
   outlineOpacity: 0.8,

@@ -6,9 +6,17 @@ import { IconButton } from '../components/icon-button';
 import { Touchable } from '../components/touchable';
 import { t, translateMessage } from '../i18n/translate';
 import { shadows } from '../theme/palettes';
-import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
+import {
+  compactFontScale,
+  durationsMs,
+  radii,
+  sizes,
+  spacing,
+} from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 import type { Toast } from './toast';
+
+const MAX_LINE_COUNT = 12;
 
 interface ToastCardProps {
   readonly toast: Toast;
@@ -41,13 +49,18 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps) {
         <AppText
           variant="detail"
           color="onInverse"
-          numberOfLines={8}
+          numberOfLines={MAX_LINE_COUNT}
+          maxFontSizeMultiplier={compactFontScale}
           style={styles.message}
         >
           {translateMessage(toast.message)}
         </AppText>
         {toast.action && (
-          <AppText variant="detailStrong" color="inverseAccent">
+          <AppText
+            variant="detailStrong"
+            color="inverseAccent"
+            maxFontSizeMultiplier={compactFontScale}
+          >
             {t(toast.action.labelKey)}
           </AppText>
         )}

@@ -40,11 +40,18 @@ const RENDERERS = {
 
 /** Replaces the visible toast. {@link ToastHost} must be mounted. */
 export function showToast(toast: Toast): void {
+  const text = translateMessage(toast.message);
+  const minDurationMs = toast.action
+    ? durationsMs.actionToast
+    : durationsMs.toast;
   toastify.Toast.show({
     props: toast,
-    visibilityTime: toast.action ? durationsMs.actionToast : durationsMs.toast,
+    visibilityTime: Math.max(
+      minDurationMs,
+      text.length * durationsMs.readingPerCharacter
+    ),
   });
-  AccessibilityInfo.announceForAccessibility(translateMessage(toast.message));
+  AccessibilityInfo.announceForAccessibility(text);
 }
 
 export function ToastHost() {

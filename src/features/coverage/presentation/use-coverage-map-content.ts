@@ -4,7 +4,7 @@ import { toFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapColor } from '@/core/services/map-view';
 import { defaultMapColors } from '@/core/theme/palettes';
-import { mapOverlays, opacities } from '@/core/theme/tokens';
+import { mapOverlays } from '@/core/theme/tokens';
 import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
 import { usePreferences } from '@/features/preferences/presentation/preferences-store';
 
@@ -22,7 +22,7 @@ export function useCoverageMapContent(): MapContent {
   const heatMode = usePreferences((state) => state.settings.heatMode);
   const outlineColor = usePreferences((state) => state.settings.outlineColor);
   const heatColors = useHeatColors();
-  const opacity = useIsCoverageStale() ? opacities.stale : 1;
+  const opacity = useIsCoverageStale() ? mapOverlays.staleOpacity : 1;
 
   const heat = useMemo(
     () =>

@@ -1,5 +1,10 @@
 import { useRef } from 'react';
-import { Pressable, StyleSheet, type TextInput } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+} from 'react-native';
 
 import { FloatingPanel } from '@/core/components/floating-panel';
 import { Icon } from '@/core/components/icon';
@@ -12,6 +17,8 @@ import { useSearch } from './search-store';
 
 export function SearchField({ onFocus }: { readonly onFocus: () => void }) {
   const inputRef = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < sizes.narrowWindowWidth;
   const query = useSearch((state) => state.query);
   const setQuery = useSearch((state) => state.setQuery);
 
@@ -27,7 +34,9 @@ export function SearchField({ onFocus }: { readonly onFocus: () => void }) {
         <TextField
           ref={inputRef}
           aria-label={t('searchPlaceholder')}
-          placeholder={t('searchPlaceholder')}
+          placeholder={t(
+            isNarrow ? 'searchPlaceholderShort' : 'searchPlaceholder'
+          )}
           returnKeyType="search"
           autoCapitalize="none"
           numberOfLines={1}

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Icon } from '@/core/components/icon';
 import { t } from '@/core/i18n/translate';
-import { opacities, radii, spacing } from '@/core/theme/tokens';
+import {
+  compactFontScale,
+  opacities,
+  radii,
+  spacing,
+} from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
 import { VERDICT_STYLES } from '../verdict-style';
@@ -29,7 +34,11 @@ export function VerdictBadge({ verdict, isStale }: VerdictBadgeProps) {
       ]}
     >
       <Icon name={icon} color={onFill} size="small" />
-      <AppText variant="verdict" color={onFill}>
+      <AppText
+        variant="verdict"
+        maxFontSizeMultiplier={compactFontScale}
+        color={onFill}
+      >
         {t(`verdict.${verdict}`)}
       </AppText>
     </View>

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md + spacing.xxs,
     paddingLeft: spacing.lg,
   },
-  cell: { minWidth: '33%', paddingRight: spacing.xxs },
+  cell: { minWidth: '33%', paddingRight: spacing.sm },
   wideCell: { minWidth: '50%', paddingRight: spacing.sm },
 });

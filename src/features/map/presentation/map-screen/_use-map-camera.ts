@@ -98,17 +98,19 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (!end || !viewport) return null;
     const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
     const center = computeMidpoint(start, end);
+    const maxSpanPoints = Math.max(
+      freeSize - 2 * sizes.transmitterPin,
+      freeSize / 2
+    );
     if (target.type === 'link')
-      return createViewport(
-        center,
-        spanM,
-        Math.max(freeSize - 2 * sizes.transmitterPin, freeSize / 2)
-      );
-    return {
-      center:
-        spanM / computeMetresPerPoint(viewport) <= freeSize ? center : end,
-      zoom: viewport.zoom,
-    };
+      return createViewport(center, spanM, maxSpanPoints);
+
+    const { zoom } = viewport;
+    const spanPoints = spanM / computeMetresPerPoint(viewport);
+    // Centred on the transmitter, its coverage stays in view too.
+    if (2 * spanPoints <= freeSize - sizes.receiverPin)
+      return { center: start, zoom };
+    return { center: spanPoints <= maxSpanPoints ? center : end, zoom };
   }
 
   const [initialViewport] = useState(() => findViewport({ type: 'range' }));
