@@ -51,7 +51,7 @@ function parseFeature(plan) {
 test('a pin keeps its name, position and colour', () => {
   expect(parseFeature(createPinPlan('Summit'))).toMatchObject({
     geometry: { type: 'Point', coordinates: [-105.2217, 37.5842] },
-    properties: { name: 'Summit', 'icon-color': '#1565f0' },
+    properties: { name: 'Summit', 'label-color': '#1565f0' },
   });
 });
 

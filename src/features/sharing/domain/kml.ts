@@ -44,9 +44,6 @@ interface KmlHeatBand {
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 const KML_NAMESPACE = 'http://www.opengis.net/kml/2.2';
-/** Google Earth multiplies an icon by its colour, so its default yellow pin cannot be tinted. */
-const WHITE_ICON_URL =
-  'https://maps.google.com/mapfiles/kml/paddle/wht-blank.png';
 const HEAT_OPACITY = 0.6;
 const OUTLINE_FILL_OPACITY = 0.12;
 const OUTLINE_WIDTH = 2;
@@ -74,13 +71,7 @@ export function buildKml(plan: KmlPlan): string {
 function buildPinPlacemark({ name, position, color }: KmlPin) {
   return x('Placemark', [
     buildName(name),
-    x('Style', [
-      x('IconStyle', [
-        buildColor(color),
-        x('Icon', [x('href', WHITE_ICON_URL)]),
-        x('hotSpot', { x: 0.5, y: 0, xunits: 'fraction', yunits: 'fraction' }),
-      ]),
-    ]),
+    x('Style', [x('LabelStyle', [buildColor(color)])]),
     x('Point', [buildCoordinates([convertToPosition(position)])]),
   ]);
 }
