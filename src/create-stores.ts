@@ -6,6 +6,7 @@ import { createCoverageStore } from '@/features/coverage/presentation/coverage-s
 import { createLinkStore } from '@/features/link/presentation/link-store';
 import { createSearchStore } from '@/features/places/presentation/search-store';
 import { createPreferencesRepository } from '@/features/preferences/data/preferences-repository';
+import { normalizeServerUrl } from '@/features/preferences/domain/server-url';
 import { createPreferencesStore } from '@/features/preferences/presentation/preferences-store';
 
 /** Builds the app's one dependency graph. */
@@ -13,7 +14,9 @@ export function createStores(services: AppServices, showToast: ShowToast) {
   const client = createPropagationClient(services.fetch);
   const preferences = createPreferencesStore({
     repository: createPreferencesRepository(services.storage),
-    builtInServerUrl: services.builtInServerUrl,
+    builtInServerUrl: normalizeServerUrl(
+      services.builtInServerUrl ?? ''
+    ).unwrapOr(null),
     showToast,
   });
   const connection = createConnectionStore({ client, preferences, showToast });
