@@ -10,9 +10,13 @@ import {
 } from '../src/terrain/formats';
 import { assertWithin, createTerrainReader } from '../test/support/terrain';
 
-const { REFERENCE_DATA_DIRECTORY, INIT_CWD = '' } = process.env;
-assert.ok(REFERENCE_DATA_DIRECTORY, 'REFERENCE_DATA_DIRECTORY is not set');
-const directory = resolve(INIT_CWD, REFERENCE_DATA_DIRECTORY, 'terrain');
+const referenceDirectory = process.env.REFERENCE_DATA_DIRECTORY;
+assert.ok(referenceDirectory, 'REFERENCE_DATA_DIRECTORY is unset');
+const directory = resolve(
+  process.env.INIT_CWD ?? '',
+  referenceDirectory,
+  'terrain'
+);
 const files = JSON.parse(
   readFileSync(join(directory, 'expected.json'), 'utf8')
 );

@@ -1,4 +1,4 @@
-// Writes src/terrain/land-mask.txt from Natural Earth (public domain).
+// Writes src/terrain/land-mask.txt from Natural Earth (public domain) and GeoNames (CC BY 4.0).
 
 import { readFileSync, writeFileSync } from 'node:fs';
 
@@ -18,11 +18,15 @@ const DATA_SETS = [
 
 const COAST_STEP_DEG = 0.01;
 
-/** Holes count as land too, because lakes and the Caspian Sea are not at sea level. */
-function readRings(specifier: string): Position[][] {
-  const topology = JSON.parse(
+function readJson(specifier: string) {
+  return JSON.parse(
     readFileSync(new URL(import.meta.resolve(specifier)), 'utf8')
   );
+}
+
+/** Holes count as land too, because lakes and the Caspian Sea are not at sea level. */
+function readRings(specifier: string): Position[][] {
+  const topology = readJson(specifier);
   const land: FeatureCollection = feature(topology, {
     type: 'GeometryCollection',
     geometries: topology.objects.land.geometries,
@@ -103,6 +107,12 @@ for (const { specifier, coastMarginDeg } of DATA_SETS) {
   }
   console.log(`${landTileIds.size} land tiles after ${specifier}`);
 }
+
+// Even the 1:10m data lacks some inhabited islands, such as Ponza and Utsira.
+for (const { lat, lng } of readJson('cities.json')) {
+  landTileIds.add(getTileId(Number(lat), Number(lng)));
+}
+console.log(`${landTileIds.size} land tiles after cities.json`);
 
 let mask = '';
 for (let lat = 89; lat >= -90; lat--) {

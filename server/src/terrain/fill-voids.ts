@@ -20,7 +20,12 @@ interface VoidRun {
 
 /** Interpolates each void cell linearly along its row or column, whichever crosses the void sooner. */
 export function fillSmallVoids(samples: Int16Array, layout: GridLayout): void {
-  const runs = findSmallVoidRuns(samples, layout);
+  fillRuns(samples, findSmallVoidRuns(samples, layout));
+  // Where two narrow voids cross, or one meets the layer's edge, the first pass leaves a small remainder.
+  fillRuns(samples, findSmallVoidRuns(samples, layout));
+}
+
+function fillRuns(samples: Int16Array, runs: VoidRun[]): void {
   // Narrower runs are written later, so they prevail.
   runs.sort((a, b) => b.widthM - a.widthM);
   for (const { startIndex, indexStep, voidCount } of runs) {

@@ -25,7 +25,7 @@ export interface Span {
 // straight spans. With these lengths, scaled down toward the poles, a sample is within 0.25 m of the
 // great circle, and trigonometry is needed only a few times for each path.
 const EQUATORIAL_ARC_LENGTH_M = 60_000;
-const EQUATORIAL_SPAN_LENGTH_M = 3_600;
+const EQUATORIAL_SPAN_LENGTH_M = 3_200;
 
 /**
  * Splits the great circle from `start` to `end` into spans that hold `intervalCount + 1` samples in all.
@@ -40,13 +40,10 @@ export function traceGreatCircle(
   const intervalM = distanceM / intervalCount;
   const bearingDeg = computeBearingDeg(start, end);
   const latCosine = computeMinLatCosine(start, end, distanceM);
-  const maxArcIntervalCount = Math.ceil(
-    (EQUATORIAL_ARC_LENGTH_M * latCosine) / intervalM
-  );
-  const maxSpanIntervalCount = Math.min(
-    Math.ceil((EQUATORIAL_SPAN_LENGTH_M * Math.sqrt(latCosine)) / intervalM),
-    maxArcIntervalCount
-  );
+  const arcLengthM = EQUATORIAL_ARC_LENGTH_M * latCosine;
+  const spanLengthM = EQUATORIAL_SPAN_LENGTH_M * Math.sqrt(latCosine);
+  const maxArcIntervalCount = Math.max(Math.floor(arcLengthM / intervalM), 1);
+  const maxSpanIntervalCount = Math.max(Math.floor(spanLengthM / intervalM), 1);
   const pathEnd = { lat: end.lat, lon: unwrapLongitude(end.lon, start.lon) };
 
   const spans: Span[] = [];
@@ -116,7 +113,7 @@ export function countStepsInRange(
   return Math.floor(((step > 0 ? max : min) - start) / step) + 1;
 }
 
-/** A positive lower bound over the path. Near a pole it is so small that every sample is exact. */
+/** A lower bound over the path. It is 0 if the path may reach a pole, and then every sample is exact. */
 function computeMinLatCosine(
   start: GeoPoint,
   end: GeoPoint,

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { ServerConfig } from '../config';
+import { ConfigError, type ServerConfig } from '../config';
 import type { WorkerPool } from '../workers/worker-pool';
 import { TerrainCatalog } from './catalog';
 import { type FileFailure, scanDirectory } from './scan-directory';
@@ -26,11 +26,14 @@ export async function openTerrainStore(
     `Indexed ${sources.length} elevation rasters in ${catalog.tileCount} one-degree tiles`
   );
 
-  const cache = new TileCache(config.terrainCacheBytes, async (task) => {
-    const result = await workers.runTask('decodeTile', task);
-    result.failures.forEach(logFileFailure);
-    return result;
-  });
+  const cache = new TileCache(
+    allocateCacheBuffer(config.terrainCacheBytes),
+    async (task) => {
+      const result = await workers.runTask('decodeTile', task);
+      result.failures.forEach(logFileFailure);
+      return result;
+    }
+  );
 
   const downloader =
     config.terrainUrlTemplate === undefined
@@ -49,4 +52,14 @@ export async function openTerrainStore(
     downloader,
     concurrentDecodeCount: workers.workerCount,
   });
+}
+
+function allocateCacheBuffer(byteCount: number): SharedArrayBuffer {
+  try {
+    return new SharedArrayBuffer(byteCount);
+  } catch {
+    throw new ConfigError(
+      `TERRAIN_CACHE_MB is too large: cannot reserve ${byteCount} bytes`
+    );
+  }
 }

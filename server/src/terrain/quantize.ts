@@ -67,19 +67,25 @@ function isGround(elevationM: number): boolean {
 
 function chooseScale(elevationsM: RasterElevations): Scale {
   if (elevationsM instanceof Int16Array) return { scaleM: 1, offsetM: 0 };
-  let lowestM = MAX_ELEVATION_M;
-  let highestM = MIN_ELEVATION_M;
-  for (let index = 0; index < elevationsM.length; index++) {
-    const elevationM = elevationsM[index]!;
-    if (!isGround(elevationM)) continue;
-    if (elevationM < lowestM) lowestM = elevationM;
-    if (elevationM > highestM) highestM = elevationM;
-  }
-  const halfRangeM = Math.abs(highestM - lowestM) / 2 + 1;
+  const { lowestM, highestM } = findElevationRange(elevationsM);
+  const halfRangeM = (highestM - lowestM) / 2 + 1;
   return {
     scaleM: 2 ** Math.ceil(Math.log2(halfRangeM / MAX_SAMPLE)),
     offsetM: Math.round((lowestM + highestM) / 2),
   };
+}
+
+function findElevationRange(elevationsM: Float32Array) {
+  let lowestM = Infinity;
+  let highestM = -Infinity;
+  for (let index = 0; index < elevationsM.length; index++) {
+    const elevationM = elevationsM[index]!;
+    if (elevationM < lowestM && isGround(elevationM)) lowestM = elevationM;
+    if (elevationM > highestM && isGround(elevationM)) highestM = elevationM;
+  }
+  return lowestM <= highestM
+    ? { lowestM, highestM }
+    : { lowestM: 0, highestM: 0 };
 }
 
 function fillApron(samples: Int16Array, columnCount: number): void {

@@ -33,10 +33,10 @@ export class TileCache {
   readonly #events = new EventEmitter().setMaxListeners(0);
 
   constructor(
-    byteCount: number,
+    buffer: SharedArrayBuffer,
     decodeTile: (task: DecodeTask) => Promise<DecodeResult>
   ) {
-    this.buffer = new SharedArrayBuffer(byteCount);
+    this.buffer = buffer;
     this.#decodeTile = decodeTile;
   }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { computeDistanceM } from '@ridgelink/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createGrid, getCellCentre } from '../../src/coverage/grid';
 import { serializeOutline } from '../../src/coverage/outline';

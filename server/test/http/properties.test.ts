@@ -12,7 +12,7 @@ import {
   MODEL_IDS,
   POLARIZATIONS,
 } from '@ridgelink/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createLinkRequest, DEMONSTRATION_SITE } from '../../fixtures/requests';
 import { startTestServer } from '../support/server';

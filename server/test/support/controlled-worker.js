@@ -5,7 +5,12 @@ import { BroadcastChannel } from 'node:worker_threads';
 
 import { computeCells as computeRealCells } from '../../src/workers/entry.js';
 
-export * from '../../src/workers/entry.js';
+export {
+  confirmReady,
+  decodeTile,
+  serializeCells,
+  serializeOutline,
+} from '../../src/workers/entry.js';
 
 const CRASH_POWER_DBM = 13;
 const PAUSE_POWER_DBM = 14;

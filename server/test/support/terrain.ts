@@ -38,7 +38,7 @@ export function createTerrainReader(sources) {
   for (const source of sources) catalog.addSource(source);
   const store = new TerrainStore({
     catalog,
-    cache: new TileCache(256 * 1024 * 1024, decodeTile),
+    cache: new TileCache(new SharedArrayBuffer(256 * 1024 * 1024), decodeTile),
     downloader: undefined,
     concurrentDecodeCount: 1,
   });

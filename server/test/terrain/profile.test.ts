@@ -8,7 +8,7 @@ import {
   computeDistanceM,
   wrapLongitude,
 } from '@ridgelink/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TileCache } from '../../src/terrain/tile-cache';
 
@@ -14,7 +14,7 @@ const [A, B, C] = [1, 2, 3].map((id) => createPlan(id));
 function createCache(byteCount) {
   const decodedIds = [];
   const cache = new TileCache(
-    byteCount,
+    new SharedArrayBuffer(byteCount),
     async ({ plan, buffer, byteOffset }) => {
       decodedIds.push(plan.id);
       const bytes = new Uint8Array(buffer, byteOffset, plan.byteCount).fill(
@@ -65,7 +65,7 @@ describe('TileCache', () => {
 
   it('decodes again after a worker crash', async () => {
     let attemptCount = 0;
-    const cache = new TileCache(10, async () => {
+    const cache = new TileCache(new SharedArrayBuffer(10), async () => {
       if (++attemptCount === 1) throw new Error('worker exited');
       return { tile: { id: 1, layers: [] }, failures: [] };
     });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { computeDestination } from '@ridgelink/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { hasLand } from '../../src/terrain/land-mask';
 import {
@@ -80,6 +80,7 @@ describe('the land mask', () => {
     'Tristan da Cunha': [-37.11, -12.28],
     Pitcairn: [-25.07, -130.1],
     Clipperton: [10.3, -109.22],
+    Ponza: [40.9, 12.96],
     Bouvet: [-54.42, 3.35],
     'Lord Howe Island': [-31.55, 159.08],
     'the South Pole': [-89.9, 0],

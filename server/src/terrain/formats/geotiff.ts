@@ -1,10 +1,11 @@
 import { stat } from 'node:fs/promises';
 
 import { METRES_PER_FOOT } from '@ridgelink/protocol';
-import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { fromFile, type GeoTIFFImage, type TypedArray } from 'geotiff';
 
 import { findUtmProjection } from '../projection';
 import type { RasterGeometry, RasterSource, RasterWindow } from '../raster';
+import { createBlockReader } from './geotiff-blocks';
 
 // Values of GeoTIFF 1.1 keys.
 const MODEL_TYPE_GEOGRAPHIC = 2;
@@ -14,7 +15,14 @@ const FOOT_UNIT_CODES = [9002, 9003];
 /** Quality and error masks that Copernicus, ASTER and ALOS ship on the same grid as the elevations. */
 const AUXILIARY_FILE_PATTERN = /_(HEM|EDM|FLM|WBM|NUM|MSK|STK)\.tiff?$/i;
 
-const MIN_BAND_ROW_COUNT = 256;
+const SAMPLE_BIT_COUNTS = [16, 32, 64];
+
+interface ValueEncoding {
+  /** Rounded to float32, since the tag is decimal text with fewer or more digits than the samples. */
+  readonly noData: number;
+  readonly scaleM: number;
+  readonly offsetM: number;
+}
 
 export function readGeoTiffHeader(
   path: string,
@@ -24,53 +32,94 @@ export function readGeoTiffHeader(
     if (AUXILIARY_FILE_PATTERN.test(fileName)) {
       throw new Error('the name is that of a quality mask, not of elevations');
     }
-    if (image.getSamplesPerPixel() !== 1 || image.getBitsPerSample() < 16) {
-      throw new Error('expected one band of at least 16 bits, found an image');
+    if (
+      image.getSamplesPerPixel() !== 1 ||
+      !SAMPLE_BIT_COUNTS.includes(image.getBitsPerSample())
+    ) {
+      throw new Error('the file is not one band of 16, 32 or 64 bits');
     }
-    await assertComplete(image, path);
+    await createBlockReader(image, (await stat(path)).size);
     const projection = readProjection(image);
     const geometry = readGeometry(image);
     return [{ path, format: 'geotiff', geometry, projection }];
   });
 }
 
-/** Reads `window` one band of rows at a time, so that a large file is never in memory whole. A void is NaN. */
+/** Reads `window` one block at a time, so that a large file is never in memory whole. A void is NaN. */
 export function readGeoTiffElevations(
-  source: RasterSource,
-  { firstColumn, firstRow, columnCount, rowCount, stride }: RasterWindow
+  { path }: RasterSource,
+  window: RasterWindow
 ): Promise<Float32Array> {
-  return withImage(source.path, async (image) => {
-    const { scaleM, offsetM } = await readVerticalUnit(image);
-    // The tag is decimal text, which may have fewer or more digits than a float32.
-    const noData = Math.fround(image.getGDALNoData() ?? NaN);
-    const endColumn = firstColumn + (columnCount - 1) * stride + 1;
-    const endRow = firstRow + (rowCount - 1) * stride + 1;
-    const blockRowCount = image.getTileHeight();
-    const bandRowCount =
-      blockRowCount * Math.ceil(MIN_BAND_ROW_COUNT / blockRowCount);
-    const elevationsM = new Float32Array(columnCount * rowCount);
+  return withImage(path, async (image) => {
+    const readBlock = await createBlockReader(image, (await stat(path)).size);
+    const encoding = await readValueEncoding(image);
+    const { firstColumn, firstRow, columnCount, rowCount, stride } = window;
+    const blockWidth = image.getTileWidth();
+    const blockHeight = image.getTileHeight();
+    const elevationsM = new Float32Array(columnCount * rowCount).fill(NaN);
 
-    for (let row = 0; row < rowCount;) {
-      const bandStart = firstRow + row * stride;
-      const bandEnd = Math.min(
-        bandStart - (bandStart % bandRowCount) + bandRowCount,
-        endRow
-      );
-      const band = await image.readRasters({
-        window: [firstColumn, bandStart, endColumn, bandEnd],
-        interleave: true,
-      });
-      for (let bandRow = 0; bandRow < band.height; bandRow += stride, row++) {
-        const rowStart = bandRow * band.width;
-        for (let column = 0; column < columnCount; column++) {
-          const value = band[rowStart + column * stride]!;
-          elevationsM[row * columnCount + column] =
-            Math.fround(value) === noData ? NaN : value * scaleM + offsetM;
+    for (const rows of splitByBlock(firstRow, rowCount, stride, blockHeight)) {
+      for (const columns of splitByBlock(
+        firstColumn,
+        columnCount,
+        stride,
+        blockWidth
+      )) {
+        const block = await readBlock(columns.blockIndex, rows.blockIndex);
+        if (!block) continue;
+        for (let row = 0; row < rows.count; row++) {
+          const input =
+            (rows.offsetInBlock + row * stride) * blockWidth +
+            columns.offsetInBlock;
+          const output = (rows.start + row) * columnCount + columns.start;
+          convertRow(
+            block.subarray(input),
+            stride,
+            encoding,
+            elevationsM.subarray(output, output + columns.count)
+          );
         }
       }
     }
     return elevationsM;
   });
+}
+
+/** Groups one axis of a window by the block that holds each cell. `start` is an index into the window. */
+function* splitByBlock(
+  firstCell: number,
+  cellCount: number,
+  stride: number,
+  blockSize: number
+) {
+  for (let start = 0; start < cellCount;) {
+    const cell = firstCell + start * stride;
+    const offsetInBlock = cell % blockSize;
+    const count = Math.min(
+      Math.ceil((blockSize - offsetInBlock) / stride),
+      cellCount - start
+    );
+    yield {
+      blockIndex: Math.floor(cell / blockSize),
+      offsetInBlock,
+      start,
+      count,
+    };
+    start += count;
+  }
+}
+
+function convertRow(
+  values: TypedArray,
+  stride: number,
+  { noData, scaleM, offsetM }: ValueEncoding,
+  elevationsM: Float32Array
+): void {
+  for (let column = 0; column < elevationsM.length; column++) {
+    const value = values[column * stride]!;
+    if (Math.fround(value) !== noData)
+      elevationsM[column] = value * scaleM + offsetM;
+  }
 }
 
 async function withImage<Result>(
@@ -82,24 +131,6 @@ async function withImage<Result>(
     return await read(await tiff.getImage());
   } finally {
     await tiff.close();
-  }
-}
-
-/** geotiff.js reads zeros past the end of a file, which would pass for sea level. */
-async function assertComplete(image: GeoTIFFImage, path: string) {
-  const directory = image.getFileDirectory();
-  const offsets = await directory.loadValue(
-    image.isTiled ? 'TileOffsets' : 'StripOffsets'
-  );
-  const byteCounts = await directory.loadValue(
-    image.isTiled ? 'TileByteCounts' : 'StripByteCounts'
-  );
-  if (!offsets || !byteCounts) throw new Error('the file holds no samples');
-  const { size } = await stat(path);
-  for (let index = 0; index < offsets.length; index++) {
-    if (Number(offsets[index]) + Number(byteCounts[index]) > size) {
-      throw new Error(`the file is truncated at ${size} bytes`);
-    }
   }
 }
 
@@ -161,13 +192,14 @@ function readAffineTransform(image: GeoTIFFImage) {
 }
 
 /** Converts stored values to metres, from GDAL's band scale and offset and the vertical unit. */
-async function readVerticalUnit(image: GeoTIFFImage) {
+async function readValueEncoding(image: GeoTIFFImage): Promise<ValueEncoding> {
   const band = await image.getGDALMetadata(0);
   const isFeet =
     FOOT_UNIT_CODES.includes(image.getGeoKeys()?.VerticalUnitsGeoKey) ||
     /ft|foot|feet/i.test(String(band?.UNITTYPE));
   const metresPerUnit = isFeet ? METRES_PER_FOOT : 1;
   return {
+    noData: Math.fround(image.getGDALNoData() ?? NaN),
     scaleM: Number(band?.SCALE ?? 1) * metresPerUnit,
     offsetM: Number(band?.OFFSET ?? 0) * metresPerUnit,
   };
