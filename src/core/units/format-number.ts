@@ -8,7 +8,7 @@ export function roundTo(value: number, decimalCount: number): number {
 
 /** Rounds toward −∞ to 0.1, so that a level never reads higher than it is. */
 export function floorToTenth(value: number): number {
-  return Math.floor(roundTo(value * 10, 6)) / 10;
+  return Math.floor(roundTo(value * 10, 8)) / 10;
 }
 
 /** Fixed decimals, grouped thousands and a true minus sign: `−1,234.50`. */

@@ -1,12 +1,25 @@
 import { clampToRange } from '@ridgelink/protocol';
 
-import { formatTrimmed } from './format-number';
+import { formatTrimmed, roundTo } from './format-number';
 import type { Quantity } from './quantity';
 
 export const POWER_UNITS = ['dBm', 'dBW', 'W'] as const;
 export type PowerUnit = (typeof POWER_UNITS)[number];
 
 const DBM_PER_WATT = 30;
+/** Bounds a conversion's floating-point error: absolute in decibels, relative in watts. */
+const MAX_CONVERSION_ERROR = 1e-12;
+
+/** Returns the short decimal that `value` misses by floating-point error, so that a round trip is exact. */
+function removeConversionError(value: number, unit: PowerUnit): number {
+  const isWatts = unit === 'W';
+  // Adding 0 turns −0 into 0.
+  const shortValue = isWatts
+    ? Number(value.toPrecision(8))
+    : roundTo(value, 6) + 0;
+  const tolerance = MAX_CONVERSION_ERROR * (isWatts ? value : 1);
+  return Math.abs(shortValue - value) <= tolerance ? shortValue : value;
+}
 
 export function convertPower(
   value: number,
@@ -19,11 +32,12 @@ export function convertPower(
     dBW: value,
     W: 10 * Math.log10(value),
   }[fromUnit];
-  return {
+  const converted = {
     dBm: powerDbw + DBM_PER_WATT,
     dBW: powerDbw,
     W: 10 ** (powerDbw / 10),
   }[toUnit];
+  return removeConversionError(converted, toUnit);
 }
 
 /** Two decimals, or more where watts need them for three significant digits. */
