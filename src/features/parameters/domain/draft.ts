@@ -39,6 +39,8 @@ export interface Draft {
   readonly powerUnit: PowerUnit;
   /** The rules of each field for `lengthSystem` and `powerUnit`. */
   readonly fields: Record<NumberFieldName, NumberField>;
+  /** True when there is no transmitter yet, so both coordinates may be blank. */
+  readonly isPositionOptional: boolean;
   readonly choices: DraftChoices;
   /** Exact values in stored units, so that the rounded text of an untouched field changes nothing. NaN is an unset coordinate. */
   readonly numbers: DraftNumbers;
@@ -69,6 +71,7 @@ export function createDraft(
     decimalSeparator,
     powerUnit,
     fields: createNumberFields(lengthSystem, powerUnit),
+    isPositionOptional: transmitterPosition === null,
     choices: { heightRef, altitudeRef, ...modelChoices },
     numbers: {
       lat: NaN,
@@ -138,10 +141,15 @@ export function setPowerUnit(draft: Draft, powerUnit: PowerUnit): Draft {
 }
 
 export function evaluateDraft(draft: Draft): DraftEvaluation {
-  const numbers = { ...draft.numbers };
-  const errors: DraftEvaluation['errors'] = {};
   const isPositionBlank =
-    !getFieldText(draft, 'lat').trim() && !getFieldText(draft, 'lon').trim();
+    draft.isPositionOptional &&
+    !getFieldText(draft, 'lat').trim() &&
+    !getFieldText(draft, 'lon').trim();
+  const numbers = {
+    ...draft.numbers,
+    ...(isPositionBlank && { lat: NaN, lon: NaN }),
+  };
+  const errors: DraftEvaluation['errors'] = {};
   const isRainHidden =
     !SUPPORTED_OPTIONS[draft.choices.model].includes('rainRateMmH');
 
