@@ -4,6 +4,12 @@ import type { Message } from '@/core/i18n/translate';
 
 const MAX_NAME_LENGTH = 60;
 
+function isNameTaken(name: string, takenNames: readonly string[]): boolean {
+  return takenNames.some(
+    (takenName) => takenName.toLowerCase() === name.toLowerCase()
+  );
+}
+
 /** Collapses white space, and rejects an empty name, an oversized one, or one of `takenNames` in any letter case. */
 export function validateSiteName(
   text: string,
@@ -13,22 +19,17 @@ export function validateSiteName(
   if (!name) return err({ key: 'siteNameEmpty' });
   if (name.length > MAX_NAME_LENGTH)
     return err({ key: 'siteNameTooLong', values: { limit: MAX_NAME_LENGTH } });
-  if (
-    takenNames.some(
-      (takenName) => takenName.toLowerCase() === name.toLowerCase()
-    )
-  )
-    return err({ key: 'siteNameTaken' });
+  if (isNameTaken(name, takenNames)) return err({ key: 'siteNameTaken' });
   return ok(name);
 }
 
-/** `name`, numbered if it is one of `takenNames`. */
+/** `name`, numbered if it is one of `takenNames` in any letter case. */
 export function createUniqueName(
   name: string,
   takenNames: readonly string[]
 ): string {
   let uniqueName = name;
-  for (let suffix = 2; takenNames.includes(uniqueName); suffix++)
+  for (let suffix = 2; isNameTaken(uniqueName, takenNames); suffix++)
     uniqueName = `${name} ${suffix}`;
   return uniqueName;
 }
