@@ -31,8 +31,10 @@ export interface CoverageState {
   readonly computeCoverage: () => Promise<void>;
   readonly cancelCoverage: () => void;
   readonly setResult: (result: CoverageResult | null) => void;
-  /** Takes the first free slot. With none free, it does nothing. */
-  readonly addComparison: (comparison: Omit<Comparison, 'slot'>) => void;
+  /** Takes `comparison.slot` if that is free, else the first free slot. With none free, it does nothing. */
+  readonly addComparison: (
+    comparison: Omit<Comparison, 'slot'> & Partial<Pick<Comparison, 'slot'>>
+  ) => void;
   readonly removeComparison: (slot: ComparisonSlot) => void;
 }
 
@@ -88,7 +90,10 @@ export function createCoverageStore({
     setResult: (result) => set({ result }),
     addComparison: (comparison) => {
       const { comparisons } = get();
-      const slot = findFreeSlot(comparisons);
+      const isOwnSlotFree =
+        comparison.slot &&
+        comparisons.every(({ slot }) => slot !== comparison.slot);
+      const slot = isOwnSlotFree ? comparison.slot : findFreeSlot(comparisons);
       if (slot) set({ comparisons: [...comparisons, { ...comparison, slot }] });
     },
     removeComparison: (slot) =>
