@@ -1,0 +1,221 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  launchApp,
+  perform,
+  pressAndroidBack,
+  tapMap,
+} from '../support/app-harness';
+import { createTerrainBehaviour } from '../support/link-fixtures';
+import { MESA, SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import {
+  applyParameters,
+  dragProfileCursor,
+  getButton,
+  openProfile,
+  pressButton,
+  pressElement,
+  readFigure,
+} from '../support/user-actions';
+
+const getPanel = () => screen.getByTestId('link-panel');
+
+async function openLink({
+  behaviour = {},
+  receiverPosition = VALLEY,
+  ...options
+} = {}) {
+  const app = await launchApp(options);
+  app.server.configure(behaviour);
+  await tapMap(receiverPosition);
+  return app;
+}
+
+describe('the link panel', () => {
+  it('says that the link is being budgeted', async () => {
+    const { transport } = await launchApp();
+    transport.holdResponses();
+
+    await tapMap(VALLEY);
+
+    expect(getPanel()).toHaveTextContent(/Budgeting the link/);
+  });
+
+  it('shows the received power, margin and distance', async () => {
+    await openLink();
+
+    expect(['Received', 'Margin', 'Distance'].map(readFigure)).toEqual([
+      -80, 30, 6.9,
+    ]);
+  });
+
+  it.each([
+    ['horizon', /Diffracted over the earth’s bulge, beyond the radio horizon/],
+    ['terrain', /Diffracted over terrain · blocked at 5\.0 mi/],
+  ])('describes a %s path', async (pathClass, expectedText) => {
+    await openLink({ behaviour: { pathClass } });
+
+    expect(getPanel()).toHaveTextContent(expectedText);
+  });
+
+  it('says when a clear ray has a blocked Fresnel zone', async () => {
+    await openLink({ behaviour: createTerrainBehaviour([0, 0, 0], 'los') });
+
+    expect(getPanel()).toHaveTextContent(
+      /Clear line of sight · Fresnel zone blocked/
+    );
+  });
+
+  it('shows the server’s warnings', async () => {
+    await openLink({ behaviour: { warnings: ['The mast is too low.'] } });
+
+    expect(getPanel()).toHaveTextContent(/The mast is too low\./);
+  });
+
+  it('lists typed cable losses as rows of the budget', async () => {
+    await openLink();
+
+    await applyParameters({
+      'Transmitter: Cable loss': '2',
+      'Receiver: Cable loss': '0.5',
+    });
+
+    expect(getPanel()).toHaveTextContent(
+      /Transmit power\+37\.0 dBmTransmitter cable−2\.0 dBReceiver cable−0\.5 dBAntenna gains\+3\.0 dBFree-space loss−106\.4 dBGround reflection−11\.1 dBReceived power−80\.0 dBm/
+    );
+  });
+
+  it('gives the bearing, tilt and ground elevation at each end', async () => {
+    await openLink();
+
+    // The stand-in's antennas are 30 and 10 m above ground at 2,000 m.
+    expect(getPanel()).toHaveTextContent(
+      /Ground elevation6,562 ft.*Bearing to receiver0\.0° trueTilt0\.1° down/
+    );
+    expect(getPanel()).toHaveTextContent(
+      /Bearing to transmitter180\.0° trueTilt0\.1° up/
+    );
+  });
+
+  it('is stale from a parameter change until the new result', async () => {
+    const { transport } = await openLink();
+    transport.holdResponses();
+
+    await applyParameters({ 'Transmitter: Height': '80' });
+    expect(getPanel()).toHaveTextContent(/LINK CLOSESStale/);
+    await perform(transport.releaseResponses);
+
+    expect(getPanel()).not.toHaveTextContent(/Stale/);
+  });
+
+  it('shows a failure, and the result after its Retry', async () => {
+    const { server } = await openLink({
+      behaviour: { error: { status: 500 } },
+    });
+    expect(getPanel()).toHaveTextContent(/Server error, try again/);
+    server.configure({});
+
+    await pressElement(
+      within(getPanel()).getByRole('button', { name: 'Retry' })
+    );
+
+    expect(getPanel()).toHaveTextContent(/LINK CLOSES/);
+  });
+
+  it('takes the receiver and the line with it when it closes', async () => {
+    const { map } = await openLink();
+
+    await pressButton('Close link');
+
+    expect(map.getMarkerPosition('receiver')).toBeUndefined();
+    expect(map.getFeatures('link')).toEqual([]);
+  });
+
+  it('closes on Android Back', async () => {
+    await openLink();
+
+    await pressAndroidBack();
+
+    expect(screen.queryByTestId('link-panel')).toBeNull();
+  });
+
+  it('collapses on Android Back when it is expanded', async () => {
+    await openLink();
+    await pressButton('Show link details');
+
+    await pressAndroidBack();
+
+    expect(getButton('Show link details')).toBeOnTheScreen();
+  });
+
+  it('swaps the positions, heights, gains and cable losses of the ends', async () => {
+    const { server, readStored } = await openLink({
+      transmitter: {
+        heightFt: 9000,
+        heightRef: 'AMSL',
+        txGainDbi: 9,
+        txCableLossDb: 2,
+      },
+      receiver: { altitudeFt: 10, rxGainDbi: 1, rxCableLossDb: 0.5 },
+    });
+
+    await pressButton('Swap ends');
+
+    expect(readStored().radio).toMatchObject({
+      transmitter: {
+        heightFt: 10,
+        heightRef: 'AGL',
+        txGainDbi: 1,
+        txCableLossDb: 0.5,
+        power: 5,
+      },
+      receiver: {
+        altitudeFt: 9000,
+        altitudeRef: 'AMSL',
+        rxGainDbi: 9,
+        rxCableLossDb: 2,
+        sensitivityDbm: -110,
+      },
+    });
+    expect(server.listBodies('/link').slice(1)).toMatchObject([
+      { transmitter: VALLEY, rxLat: SUMMIT.lat, rxLon: SUMMIT.lon },
+    ]);
+  });
+});
+
+describe('the link on the map', () => {
+  it('moves its receiver on a further tap', async () => {
+    const { map } = await openLink();
+
+    await tapMap(MESA);
+
+    expect(map.getMarkerPosition('receiver')).toEqual(MESA);
+    expect(map.getMarkerPosition('transmitter')).toEqual(SUMMIT);
+  });
+
+  it('is red when it fails', async () => {
+    const { map } = await openLink({ behaviour: { rxDbm: -120 } });
+
+    expect(map.getLayer('link-line').color).toBe('#D92D20');
+  });
+
+  it('marks the worst obstruction', async () => {
+    const { map } = await openLink({ behaviour: { pathClass: 'terrain' } });
+
+    // The stand-in's ridge stands at three quarters of the path.
+    expect(map.getMarkerPosition('worst-obstruction').lat).toBeCloseTo(
+      37.575,
+      4
+    );
+  });
+
+  it('marks where the profile’s cursor was released', async () => {
+    const { map } = await openLink();
+    await openProfile();
+
+    await dragProfileCursor(0.9, 0.25);
+    await pressButton('Back');
+
+    expect(map.getMarkerPosition('cursor').lat).toBeCloseTo(37.525, 4);
+  });
+});

@@ -1,0 +1,216 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import VERSION_1 from '../fixtures/preferences-v1.json';
+import { launchApp, perform, tapMap } from '../support/app-harness';
+import { VALLEY } from '../support/preferences-fixtures';
+import { startServer } from '../support/test-host';
+import {
+  chooseOption,
+  getButton,
+  getToast,
+  pressButton,
+  typeText,
+} from '../support/user-actions';
+
+async function openSettings(options) {
+  const app = await launchApp(options);
+  await pressButton('Settings');
+  return app;
+}
+
+describe('the server URL', () => {
+  it('starts as the built-in one', async () => {
+    const { server } = await openSettings();
+
+    expect(screen.getByLabelText('Server URL')).toHaveDisplayValue(server.url);
+  });
+
+  it('is rejected without http or https', async () => {
+    const { readStored } = await openSettings();
+    await typeText('Server URL', 'ftp://127.0.0.1');
+
+    fireEvent(screen.getByLabelText('Server URL'), 'blur');
+
+    expect(
+      screen.getByText('Start the address with https:// or http://.')
+    ).toBeOnTheScreen();
+    expect(readStored().settings.serverUrl).toBeNull();
+  });
+
+  it('is not dropped silently when it is invalid on leaving', async () => {
+    await openSettings();
+    await typeText('Server URL', 'myhost:8080');
+
+    await pressButton('Back');
+
+    expect(getToast()).toHaveTextContent(/The server address was not changed/);
+  });
+
+  it('is reset to the built-in one', async () => {
+    const { url: serverUrl } = await startServer();
+    const { server, readStored } = await openSettings({
+      settings: { serverUrl },
+    });
+
+    await pressButton('Reset to default');
+
+    expect(screen.getByLabelText('Server URL')).toHaveDisplayValue(server.url);
+    expect(readStored().settings.serverUrl).toBeNull();
+  });
+});
+
+describe('Test connection', () => {
+  it.each([
+    ['a 5xx', { error: { status: 500 } }, 'Server error, try again'],
+    ['a web page', { rawBody: '<html></html>' }, /not a propagation server/],
+  ])('reports %s', async (_, behaviour, expectedText) => {
+    const { server } = await openSettings();
+    server.configure(behaviour);
+
+    await pressButton('Test connection');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('times out after exactly 10 s', async () => {
+    const timeoutText = 'The server did not answer within 10 seconds.';
+    const { transport } = await openSettings();
+    transport.holdResponses();
+    await pressButton('Test connection');
+
+    await perform(() => jest.advanceTimersByTime(9999));
+    expect(screen.queryByText(timeoutText)).toBeNull();
+    await perform(() => jest.advanceTimersByTime(1));
+
+    expect(screen.getByText(timeoutText)).toBeOnTheScreen();
+  });
+
+  it('drops its outcome when the URL is edited meanwhile', async () => {
+    const { transport } = await openSettings();
+    transport.holdResponses();
+    await pressButton('Test connection');
+
+    await typeText('Server URL', 'http://');
+    await perform(transport.releaseResponses);
+
+    expect(screen.queryByText(/^Connected/)).toBeNull();
+  });
+});
+
+describe('colours', () => {
+  it('update the ramp at once', async () => {
+    await openSettings();
+    await pressButton('Strong signal');
+
+    await chooseOption('Yellow');
+
+    expect(screen.getAllByTestId('heat-band').at(-1)).toHaveStyle({
+      backgroundColor: '#FDE047',
+    });
+  });
+
+  it('recolour the outline on the map', async () => {
+    const { map } = await openSettings();
+    await pressButton('Coverage outline');
+
+    await chooseOption('Pink');
+
+    expect(map.getLayer('outline-line').color).toBe('#E0339B');
+  });
+
+  it('are reset to the defaults', async () => {
+    const { readStored } = await openSettings({
+      settings: { heatLowColor: '#000000' },
+    });
+
+    await pressButton('Reset colours');
+
+    expect(readStored().settings.heatLowColor).toBe('#3DD6F5');
+  });
+});
+
+describe('default units', () => {
+  it('show lengths in metres and kilometres', async () => {
+    await openSettings();
+    await chooseOption('m · km');
+    await pressButton('Back');
+
+    await tapMap(VALLEY);
+
+    expect(screen.getByLabelText('Distance: 11.1 km')).toBeOnTheScreen();
+  });
+
+  it('leave stored lengths in feet and miles', async () => {
+    const { readStored } = await openSettings();
+    await chooseOption('m · km');
+    await pressButton('Back');
+
+    await pressButton('Parameters');
+    await pressButton('Apply');
+
+    expect(readStored().radio.transmitter).toMatchObject({
+      heightFt: 50,
+      rangeMi: 15,
+    });
+  });
+
+  it('show the power in the chosen unit', async () => {
+    await openSettings();
+
+    await chooseOption('dBm');
+    await pressButton('Back');
+
+    expect(
+      getButton(/^Edit parameters: 450 MHz, 36\.99 dBm/)
+    ).toBeOnTheScreen();
+  });
+
+  it('do not drift the power when switched back and forth', async () => {
+    const { readStored } = await openSettings();
+
+    for (const unit of ['dBm', 'dBW', 'W']) await chooseOption(unit);
+
+    expect(readStored().radio.transmitter.power).toBe(5);
+  });
+});
+
+describe('about', () => {
+  it('notes that results are estimates', async () => {
+    await openSettings();
+
+    expect(
+      screen.getByText(/planning estimates, not guarantees/)
+    ).toBeOnTheScreen();
+  });
+
+  it('leads to privacy and credits', async () => {
+    await openSettings();
+
+    await pressButton('Privacy and data credits');
+
+    expect(screen.getByText(/never asks for your location/)).toBeOnTheScreen();
+    expect(screen.getByText(/GeoNames/)).toBeOnTheScreen();
+  });
+});
+
+describe('stored data', () => {
+  it('of version 1 keeps every value through the Parameters sheet', async () => {
+    // The fixture names a remote server, so no request may leave the test.
+    const fetch = () => Promise.reject(new TypeError('Network request failed'));
+    const { readStored } = await launchApp({
+      storedText: JSON.stringify(VERSION_1),
+      services: { fetch },
+    });
+
+    await pressButton('Parameters');
+    await pressButton('Apply');
+
+    expect(readStored()).toMatchObject({ ...VERSION_1, version: 2 });
+  });
+
+  it('that is truncated opens as a first launch', async () => {
+    await launchApp({ storedText: '{"version":2,"transmitterPos' });
+
+    expect(screen.getByText('Place your transmitter')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,105 @@
+import { STORAGE_KEY } from '@/features/preferences/data/preferences-repository';
+import { encodePreferences } from '@/features/preferences/data/stored-format';
+
+import { startStandInServer } from '../../dev/stand-in-server/stand-in-server';
+import { createFakeGazetteer } from './fake-gazetteer';
+import { createLoopbackTransport } from './loopback-transport';
+import { createPreferences } from './preferences-fixtures';
+
+export const PUEBLO = {
+  id: 'pueblo',
+  name: 'Pueblo',
+  region: 'Colorado, United States',
+  position: { lat: 38.25445, lon: -104.60914 },
+};
+
+const openServers = [];
+
+// Toasts, timeouts and back-off advance only when a test advances them.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});
+
+afterEach(async () => {
+  jest.clearAllTimers();
+  await Promise.all(openServers.splice(0).map((server) => server.close()));
+});
+
+/** A stand-in server that closes after the test. */
+export async function startServer() {
+  const server = await startStandInServer();
+  openServers.push(server);
+  return {
+    ...server,
+    listBodies: (path) =>
+      server.requests
+        .filter((request) => request.path === path)
+        .map((request) => request.body),
+  };
+}
+
+function createFakeStorage(storedText) {
+  const values = new Map([[STORAGE_KEY, storedText]]);
+  return {
+    getString: (key) => values.get(key),
+    setString: jest.fn((key, value) => void values.set(key, value)),
+  };
+}
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+/**
+ * Fake services around a running stand-in server. Storage holds `storedText`, or else
+ * `createPreferences(preferenceChanges)`; with `isFreshInstall` it is empty.
+ */
+export async function createTestHost({
+  isFreshInstall = false,
+  storedText,
+  services: serviceChanges,
+  ...preferenceChanges
+} = {}) {
+  const server = await startServer();
+  const transport = createLoopbackTransport();
+  const services = {
+    storage: createFakeStorage(
+      isFreshInstall
+        ? undefined
+        : (storedText ??
+            encodePreferences(createPreferences(preferenceChanges)))
+    ),
+    network: createFakeNetwork(),
+    fetch: transport.fetch,
+    gazetteer: createFakeGazetteer([PUEBLO]),
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+    },
+    haptics: { playImpact: jest.fn(), playNotification: jest.fn() },
+    builtInServerUrl: server.url,
+    appVersion: '1.2.3',
+    decimalSeparator: '.',
+    ...serviceChanges,
+  };
+  return {
+    server,
+    transport,
+    services,
+    readStored: () => JSON.parse(services.storage.getString(STORAGE_KEY)),
+  };
+}

@@ -1,0 +1,102 @@
+import { versionResponseSchema } from '@ridgelink/protocol';
+import { waitFor } from '@testing-library/react-native';
+
+import { requestJson } from '@/core/http/request-json';
+import { createRequestSlot } from '@/core/http/request-slot';
+
+import { startStandInServer } from '../../../dev/stand-in-server/stand-in-server';
+
+const HOUR_MS = 3_600_000;
+
+let server;
+
+beforeEach(async () => {
+  server = await startStandInServer();
+});
+
+afterEach(() => server.close());
+
+function requestVersion(changes, fetchResource = globalThis.nodeFetch) {
+  return requestJson(fetchResource, {
+    url: `${server.url}/version`,
+    responseSchema: versionResponseSchema,
+    timeoutMs: HOUR_MS,
+    signal: new AbortController().signal,
+    ...changes,
+  });
+}
+
+function waitUntil(condition) {
+  return waitFor(() => expect(condition()).toBe(true), { timeout: 30_000 });
+}
+
+describe('requestJson', () => {
+  it('ignores unknown fields', async () => {
+    server.configure({ rawBody: '{"version":"2","build":7}' });
+
+    expect((await requestVersion()).value).toEqual({ version: '2' });
+  });
+
+  it('closes the connection when its signal aborts', async () => {
+    server.configure({ delayMs: HOUR_MS });
+    const controller = new AbortController();
+    const reply = requestVersion({ signal: controller.signal });
+    await waitUntil(() => server.requests.length === 1);
+
+    controller.abort();
+
+    expect((await reply).error.code).toBe('cancelled');
+    await waitUntil(() => server.requests[0].isAborted);
+  });
+
+  it('reports a timeout when no response arrives', async () => {
+    server.configure({ delayMs: HOUR_MS });
+
+    expect((await requestVersion({ timeoutMs: 10 })).error.code).toBe(
+      'timeout'
+    );
+  });
+
+  it('reports a timeout when the body stalls after the headers', async () => {
+    const fetchStalledBody = async (_, { signal }) => ({
+      status: 200,
+      text: () =>
+        new Promise((_, reject) => signal.addEventListener('abort', reject)),
+    });
+
+    const reply = await requestVersion({ timeoutMs: 10 }, fetchStalledBody);
+
+    expect(reply.error.code).toBe('timeout');
+  });
+
+  it('reports a dropped connection as unreachable', async () => {
+    server.configure({ delayMs: HOUR_MS });
+    const reply = requestVersion();
+    await waitUntil(() => server.requests.length === 1);
+
+    await server.close();
+
+    expect((await reply).error.code).toBe('unreachable');
+  });
+
+  it('reports an interrupted body as an invalid response', async () => {
+    const fetchInterruptedBody = async () => ({
+      status: 200,
+      text: () => Promise.reject(new Error('Connection reset')),
+    });
+
+    const reply = await requestVersion({}, fetchInterruptedBody);
+
+    expect(reply.error.code).toBe('invalidResponse');
+  });
+});
+
+describe('createRequestSlot', () => {
+  it('aborts only the earlier of two requests', () => {
+    const slot = createRequestSlot();
+
+    const signals = [slot.startRequest(), slot.startRequest()];
+
+    expect(signals.map((signal) => signal.aborted)).toEqual([true, false]);
+  });
+});

@@ -1,0 +1,140 @@
+import * as fc from 'fast-check';
+
+import { listBudgetRows } from '@/features/link/domain/budget-rows';
+import {
+  describeBudgetRow,
+  describeLevel,
+  describeMargin,
+} from '@/features/link/presentation/link-texts';
+
+import { createLink } from '../../support/link-fixtures';
+
+const RECEIVER = { sensitivityDbm: -95 };
+
+function listRowTexts(link) {
+  return listBudgetRows(link)
+    .map(describeBudgetRow)
+    .map(({ label, value }) => `${label} ${value}`.replace(/\s/g, ' '));
+}
+
+describe('the verdict', () => {
+  it.each([
+    [-85, 'closes', '+10.0'],
+    [-85.04, 'marginal', '+9.9'],
+    [-95, 'marginal', '0.0'],
+    [-95.01, 'fails', '−0.1'],
+  ])('for %d dBm against −95 dBm is %s at %s dB', (rxDbm, verdict, figure) => {
+    const link = createLink({ rxDbm, radio: { receiver: RECEIVER } });
+
+    expect([link.verdict, describeMargin(link).figure]).toEqual([
+      verdict,
+      figure,
+    ]);
+  });
+
+  it('closes at exactly 10 dB despite floating-point error', () => {
+    const receiver = { sensitivityDbm: -128.2 };
+
+    expect(createLink({ rxDbm: -118.2, radio: { receiver } }).verdict).toBe(
+      'closes'
+    );
+  });
+
+  it('closes over an obstructed path that has the margin', () => {
+    expect(createLink({ rxDbm: -80, pathClass: 'terrain' }).verdict).toBe(
+      'closes'
+    );
+  });
+
+  it('ignores the margin and verdict of the server', () => {
+    expect(
+      createLink({ rxDbm: -120, marginDb: 30, verdict: 'closes' })
+    ).toMatchObject({
+      marginDb: -10,
+      verdict: 'fails',
+    });
+  });
+});
+
+describe('budget rows', () => {
+  it('list the power, each cable, the gains and the server’s losses', () => {
+    const link = createLink({
+      radio: {
+        transmitter: { power: 10, txCableLossDb: 2, txGainDbi: 6 },
+        receiver: { rxCableLossDb: 0.5, rxGainDbi: 1 },
+      },
+      losses: [
+        { name: 'Free-space loss', db: 110 },
+        { name: 'Ground reflection', db: -3 },
+      ],
+      rxDbm: -62.5,
+    });
+
+    expect(listRowTexts(link)).toEqual([
+      'Transmit power +40.0 dBm',
+      'Transmitter cable −2.0 dB',
+      'Receiver cable −0.5 dB',
+      'Antenna gains +7.0 dB',
+      'Free-space loss −110.0 dB',
+      'Ground reflection +3.0 dB',
+    ]);
+  });
+
+  it('leave out a cable without loss', () => {
+    expect(listRowTexts(createLink()).join()).not.toMatch(/cable/);
+  });
+
+  it('show the loss that the server leaves unexplained', () => {
+    const link = createLink({
+      radio: { transmitter: { power: 10 } },
+      rxDbm: -84,
+    });
+
+    expect(listRowTexts(link).at(-1)).toBe('Other −7.0 dB');
+  });
+
+  it('add up, as displayed, to the displayed received power', () => {
+    const generateDb = (min, max) =>
+      fc
+        .integer({ min: min * 1000, max: max * 1000 })
+        .map((value) => value / 1000);
+    const readTenths = (text) =>
+      Math.round(10 * parseFloat(text.replace('−', '-').replace(',', '')));
+    const inputs = fc.record({
+      radio: fc.record({
+        transmitter: fc.record({
+          power: generateDb(0.001, 100),
+          txGainDbi: generateDb(-20, 60),
+          txCableLossDb: generateDb(0, 10),
+        }),
+        receiver: fc.record({
+          rxGainDbi: generateDb(-20, 60),
+          rxCableLossDb: generateDb(0, 10),
+        }),
+      }),
+      losses: fc.array(
+        fc.record({ name: fc.constant('Loss'), db: generateDb(-6, 150) }),
+        { maxLength: 5 }
+      ),
+      residualDb: fc.oneof(fc.constant(0), generateDb(-1, 1)),
+    });
+
+    fc.assert(
+      fc.property(inputs, ({ radio, losses, residualDb }) => {
+        const { transmitter, receiver } = radio;
+        const rxDbm =
+          10 * Math.log10(transmitter.power * 1000) +
+          (transmitter.txGainDbi - transmitter.txCableLossDb) +
+          (receiver.rxGainDbi - receiver.rxCableLossDb) -
+          losses.reduce((sum, loss) => sum + loss.db, residualDb);
+
+        const sumTenths = listBudgetRows(createLink({ radio, losses, rxDbm }))
+          .map((row) => readTenths(describeBudgetRow(row).value))
+          .reduce((sum, tenths) => sum + tenths);
+
+        expect(sumTenths).toBe(readTenths(describeLevel(rxDbm).figure));
+      }),
+      { seed: 450, numRuns: 300 }
+    );
+  });
+});
