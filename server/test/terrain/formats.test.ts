@@ -4,8 +4,11 @@ import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { writeArrayBuffer } from 'geotiff';
+
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt, SIDE_SAMPLE_COUNT_1_ARC_SECOND } from '../../fixtures/hgt';
+import { readRasterElevations } from '../../src/terrain/formats';
 import { scanDirectory } from '../../src/terrain/scan-directory';
 import {
   assertWithin,
@@ -130,6 +133,41 @@ describe('GeoTIFF files', () => {
       await readElevationM(overrides, { lat: 37.25, lon: -105 }),
       300,
       0.05
+    );
+  });
+
+  it('reads a big-endian file in strips', async () => {
+    // geotiff.js writes this layout.
+    const bytes = writeArrayBuffer(Float32Array.of(100, 200, 300, 400), {
+      width: 2,
+      height: 2,
+      ModelPixelScale: [0.1, 0.1, 0],
+      ModelTiepoint: [0, 0, 0, -105.85, 37.35, 0],
+      GTModelTypeGeoKey: 2,
+      GeographicTypeGeoKey: 4326,
+    });
+    const terrain = await openTerrain({ 'dem.tif': Buffer.from(bytes) });
+    assertWithin(await terrain.getElevationM(POINT), 250, 0.01);
+  });
+
+  it('decimates a window that spans several blocks', async () => {
+    const bytes = encodeRaster({
+      columnCount: 600,
+      rowCount: 600,
+      getValue: (column, row) => 1000 * column + row,
+    });
+    const directory = writeTerrainDirectory({ 'dem.tif': bytes });
+    const [source] = (await scanDirectory(directory)).sources;
+    const window = {
+      firstColumn: 250,
+      firstRow: 412,
+      columnCount: 3,
+      rowCount: 2,
+      stride: 150,
+    };
+    assert.deepEqual(
+      [...(await readRasterElevations(source, window))],
+      [250_412, 400_412, 550_412, 250_562, 400_562, 550_562]
     );
   });
 

@@ -9,6 +9,7 @@ import {
   wrapLongitude,
 } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
+import proj4 from 'proj4';
 
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';
@@ -148,6 +149,34 @@ describe('profile geometry', async () => {
         0.01
       )
     );
+  });
+
+  it('follows a path through a UTM file across a tile edge', async () => {
+    // The elevation is a hundredth of the easting beyond 470 km.
+    const utm = await openTerrain({
+      'utm.tif': encodeCrop((column) => 10 * column, {
+        projectedEpsgCode: 32613,
+        originX: 470_000,
+        originY: 4_200_000,
+        cellWidth: 1000,
+        cellHeight: 1000,
+      }),
+    });
+    const [start, end] = [
+      { lat: 37.3, lon: -105.2 },
+      { lat: 37.7, lon: -104.5 },
+    ];
+    const { elevationsM, distanceM } = await utm.sampleProfile(start, end);
+    const converter = proj4('+proj=utm +zone=13 +datum=WGS84');
+    elevationsM.forEach((elevationM, index) => {
+      const { lat, lon } = computeDestination(
+        start,
+        computeBearingDeg(start, end),
+        (distanceM * index) / (elevationsM.length - 1)
+      );
+      const [eastingM] = converter.forward([lon, lat]);
+      assertWithin(elevationM, (eastingM - 470_000) / 100, 0.01);
+    });
   });
 
   it('crosses the North Pole', async () => {
