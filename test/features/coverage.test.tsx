@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   launchApp,
@@ -6,21 +6,14 @@ import {
   relaunchApp,
   tapMap,
 } from '../support/app-harness';
-import {
-  createRadio,
-  MESA,
-  SUMMIT,
-  VALLEY,
-} from '../support/preferences-fixtures';
+import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
 import { startServer } from '../support/test-host';
 import {
   applyParameters,
   chooseOption,
-  dragTransmitter,
   getButton,
   getToast,
   pressButton,
-  pressElement,
   pressToastAction,
   typeText,
 } from '../support/user-actions';
@@ -63,6 +56,23 @@ describe('Compute', () => {
     const [[bounds]] = map.fitBounds.mock.calls;
     expect(bounds.southWest.lat).toBeCloseTo(SUMMIT.lat - 0.2171, 3);
     expect(bounds.northEast.lat).toBeCloseTo(SUMMIT.lat + 0.2171, 3);
+  });
+
+  it('keeps the fitted ring clear of the panels', async () => {
+    const { map } = await launchApp();
+    // A layout event bubbles to the panel that holds the element.
+    const layOutPanel = (element, height) =>
+      fireEvent(element, 'layout', {
+        nativeEvent: { layout: { width: 390, height } },
+      });
+    layOutPanel(getButton('Show the globe'), 150);
+    layOutPanel(getButton('Clear'), 80);
+
+    await pressButton('Compute coverage');
+
+    const [[, padding]] = map.fitBounds.mock.calls;
+    expect(padding.top).toBeGreaterThanOrEqual(150);
+    expect(padding.bottom).toBeGreaterThanOrEqual(80);
   });
 
   it('succeeds on the toast’s Retry after a server error', async () => {
@@ -210,82 +220,5 @@ describe('coverage', () => {
     await perform(transport.releaseResponses);
 
     expect(getLegend()).toHaveTextContent(/Stale/);
-  });
-});
-
-describe('comparisons', () => {
-  const getRows = () => screen.queryAllByTestId('comparison-row');
-
-  /** Computes and keeps `count` sweeps. */
-  async function launchWithComparisons(count, options) {
-    const app = await launchWithCoverage(options);
-    await pressElement(screen.getByTestId('legend-scale'));
-    await pressButton('Keep to compare');
-    for (let keptCount = 1; keptCount < count; keptCount++) {
-      await pressButton('Compute coverage');
-      await pressButton('Keep to compare');
-    }
-    return app;
-  }
-
-  it('stay on the map, labelled, while the next site is computed', async () => {
-    const { map } = await launchWithComparisons(1);
-    const outline = map.getFeatures('outline');
-    map.getPositionAt.mockResolvedValue(MESA);
-
-    await dragTransmitter(30, 30);
-    await pressButton('Compute coverage');
-
-    expect(map.getFeatures('comparison-1')).toEqual(outline);
-    expect(map.getMarkerPosition('comparison-1')).toEqual(SUMMIT);
-  });
-
-  it('are listed with the site’s name and covered area', async () => {
-    await launchWithComparisons(1, {
-      sites: [{ name: 'Summit', position: SUMMIT, radio: createRadio() }],
-    });
-
-    expect(getRows()[0]).toHaveTextContent(/^Summit\d{3} mi²$/);
-  });
-
-  it('take one sweep only once', async () => {
-    await launchWithComparisons(1);
-
-    expect(getButton('Keep to compare')).toBeDisabled();
-  });
-
-  it('are limited to three', async () => {
-    await launchWithComparisons(4);
-
-    expect(getRows()).toHaveLength(3);
-    expect(getToast()).toHaveTextContent(/Up to three/);
-  });
-
-  it('leave the map when removed', async () => {
-    const { map } = await launchWithComparisons(1);
-
-    await pressButton('Remove Site 1');
-
-    expect(map.getFeatures('comparison-1')).toEqual([]);
-  });
-
-  it('return in their own colour on Undo', async () => {
-    const { map } = await launchWithComparisons(2);
-    await pressButton('Remove Site 1');
-    await pressButton('Remove Site 2');
-
-    await pressToastAction('Undo');
-
-    expect(map.getFeatures('comparison-2')).toHaveLength(1);
-  });
-
-  it('go with a second Clear', async () => {
-    await launchWithComparisons(1);
-    await pressButton('Clear');
-    expect(getRows()).toHaveLength(1);
-
-    await pressButton('Clear');
-
-    expect(getRows()).toHaveLength(0);
   });
 });

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   launchApp,
@@ -106,6 +107,16 @@ describe('the link panel', () => {
     await perform(transport.releaseResponses);
 
     expect(getPanel()).not.toHaveTextContent(/Stale/);
+  });
+
+  it('is dimmed while a moved receiver is budgeted', async () => {
+    const { transport } = await openLink();
+    transport.holdResponses();
+
+    await tapMap(MESA);
+
+    const { style } = screen.getByTestId('verdict-badge').props;
+    expect(StyleSheet.flatten(style).opacity).toBeLessThan(1);
   });
 
   it('shows a failure, and the result after its Retry', async () => {
