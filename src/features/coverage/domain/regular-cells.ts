@@ -145,7 +145,7 @@ function copyCells(cells: readonly GridCell[], raster: Raster): void {
     let column = (cell.lon - westLon) / widthDeg;
     if (column < 0 || column >= columnCount) {
       column = (unwrapLongitude(cell.lon, centerLon) - westLon) / widthDeg;
-      if (column < 0 || column >= columnCount) continue;
+      if (!(column >= 0 && column < columnCount)) continue;
     }
     rxDbm[rowStartIndex + (column | 0)] = cell.rxDbm;
   }
