@@ -1,11 +1,14 @@
 import type { Message } from '@/core/i18n/translate';
-import { floorToTenth } from '@/core/units/format-number';
+import { floorToTenth, roundTo } from '@/core/units/format-number';
 import { convertPower } from '@/core/units/power';
 
 import type { LinkResult } from './link-result';
 
 /** A server's own rounding may leave this much unexplained without a row for it. */
 const MAX_HIDDEN_RESIDUAL_DB = 0.05;
+
+/** A smaller row could change its sign when it takes the rounding error. */
+const MIN_ADJUSTED_ROW_DB = 1;
 
 export interface BudgetRow {
   /** A string is the server's name for a loss. */
@@ -64,18 +67,18 @@ function sumRows(rows: readonly BudgetRow[]): number {
   return rows.reduce((sum, row) => sum + row.db, 0);
 }
 
-/** Rounds each row to 0.1 dB. The largest path row absorbs the rounding, so the user's own values stay as entered. */
+/**
+ * Rounds each row to 0.1 dB, and puts the rounding error in one path row. That is a later one where
+ * possible, because users check their own values and the free-space loss by hand.
+ */
 function roundRows(rows: readonly BudgetRow[], totalDb: number): BudgetRow[] {
-  const roundedRows = rows.map((row) => ({
-    ...row,
-    db: Math.round(row.db * 10) / 10,
-  }));
-  const largestRow = roundedRows
-    .filter((row) => row.kind === 'path')
-    .reduce((largest, row) =>
-      Math.abs(row.db) > Math.abs(largest.db) ? row : largest
-    );
-  largestRow.db =
-    Math.round((largestRow.db + totalDb - sumRows(roundedRows)) * 10) / 10;
+  const roundedRows = rows.map((row) => ({ ...row, db: roundTo(row.db, 1) }));
+  const [firstRow, ...laterRows] = roundedRows.filter(
+    (row) => row.kind === 'path'
+  );
+  const adjustedRow =
+    laterRows.find((row) => Math.abs(row.db) >= MIN_ADJUSTED_ROW_DB) ??
+    firstRow!;
+  adjustedRow.db = roundTo(adjustedRow.db + totalDb - sumRows(roundedRows), 1);
   return roundedRows;
 }
