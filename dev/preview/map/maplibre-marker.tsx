@@ -34,5 +34,10 @@ export function MapLibreMarker({ map, marker, zIndex }: MapLibreMarkerProps) {
     domMarker.getElement().style.setProperty('z-index', String(zIndex));
   }, [domMarker, zIndex]);
 
-  return createPortal(marker.element, domMarker.getElement());
+  // MapLibre centres the element on the position.
+  const transform = `translateY(${(0.5 - (marker.anchorY ?? 0.5)) * 100}%)`;
+  return createPortal(
+    <div style={{ transform }}>{marker.element}</div>,
+    domMarker.getElement()
+  );
 }

@@ -1,4 +1,12 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { AppText } from './app-text';
@@ -24,6 +32,15 @@ export function InlineMessage({
   style,
 }: InlineMessageProps) {
   const { icon, color } = TONES[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+        queue: true,
+      });
+  }, [text]);
+
   return (
     <View aria-live="polite" style={[styles.message, style]}>
       <View style={styles.icon}>

@@ -166,6 +166,7 @@ export const en = {
     'Place a transmitter, then tap the map to see the terrain between the two.',
   profileEmptyAction: 'Back to the map',
   profileChart: 'Path profile chart',
+  cursorAnnouncement: 'At {distance}, clearance {clearance}',
   terrain: 'Terrain',
   lineOfSight: 'Line of sight',
   fresnelZone: 'Fresnel',

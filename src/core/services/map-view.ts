@@ -32,11 +32,13 @@ export interface MapLineLayer extends MapLayerBase {
 
 export type MapLayer = MapFillLayer | MapLineLayer;
 
-/** A view centred on a position. Later markers draw above earlier ones. */
+/** A view at a position. It takes the taps that land on it. Later markers draw above earlier ones. */
 export interface MapMarker {
   readonly id: string;
   readonly position: GeoPoint;
   readonly element: ReactElement;
+  /** The fraction of the view's height, from its top, that lies on `position`. The default is 0.5. */
+  readonly anchorY?: number;
 }
 
 export interface EdgeInsets {

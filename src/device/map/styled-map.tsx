@@ -115,10 +115,11 @@ export function StyledMap({
       {layers.map((layer) => (
         <OverlayLayer key={layer.id} layer={layer} />
       ))}
-      {markers.map(({ id, position, element }, index) => (
+      {markers.map(({ id, position, element, anchorY = 0.5 }, index) => (
         <MarkerView
           key={id}
           coordinate={toCoordinate(position)}
+          anchor={{ x: 0.5, y: anchorY }}
           allowOverlap
           // The selected marker draws on top, whatever the order of mounting.
           isSelected={index === markers.length - 1}

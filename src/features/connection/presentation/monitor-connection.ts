@@ -14,7 +14,9 @@ export function monitorConnection(
   const appStateSubscription = AppState.addEventListener(
     'change',
     (appState) => {
-      if (appState === 'active') void probeServer();
+      // A new probe would cancel Test connection when the iOS local network prompt closes.
+      if (appState === 'active' && !store.getState().isProbing)
+        void probeServer();
     }
   );
   void probeServer();

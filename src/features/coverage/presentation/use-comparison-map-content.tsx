@@ -19,6 +19,11 @@ import { createThemedStyles, usePalette } from '@/core/theme/use-theme';
 import { type Comparison, COMPARISON_SLOTS } from '../domain/coverage-result';
 import { useCoverage } from './coverage-store';
 
+/** Keeps the label clear of a transmitter pin on the same site. */
+const LABEL_GAP = spacing.lg;
+const LABEL_HEIGHT = spacing.xl;
+const DOT_ANCHOR_Y = sizes.dot / 2 / (sizes.dot + LABEL_GAP + LABEL_HEIGHT);
+
 /** One outline and one label for each kept coverage. */
 export function useComparisonMapContent(): MapContent {
   const palette = usePalette();
@@ -60,12 +65,12 @@ export function useComparisonMapContent(): MapContent {
     markers: comparisons.map((comparison) => ({
       id: `comparison-${comparison.slot}`,
       position: comparison.plan.transmitterPosition,
+      anchorY: DOT_ANCHOR_Y,
       element: <ComparisonLabel comparison={comparison} />,
     })),
   };
 }
 
-/** A marker is centred on its position, so an empty mirror of the label keeps the dot at the centre. */
 function ComparisonLabel({
   comparison: { name, slot },
 }: {
@@ -75,9 +80,8 @@ function ComparisonLabel({
   const color = `comparison${slot}` as const;
   return (
     <View style={styles.marker}>
-      <View style={styles.labelFrame} />
       <MapDot color={color} />
-      <View style={[styles.labelFrame, styles.label]}>
+      <View style={styles.label}>
         <AppText
           variant="captionStrong"
           color={color}
@@ -92,9 +96,10 @@ function ComparisonLabel({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  marker: { alignItems: 'center', gap: spacing.lg, pointerEvents: 'none' },
-  labelFrame: { height: spacing.xl, maxWidth: sizes.pinLabelMaxWidth },
+  marker: { alignItems: 'center', gap: LABEL_GAP },
   label: {
+    height: LABEL_HEIGHT,
+    maxWidth: sizes.pinLabelMaxWidth,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,

@@ -27,7 +27,12 @@ export function Legend({ actions }: LegendProps) {
 
   return (
     <FloatingPanel testID="legend" style={styles.panel}>
-      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      {/* Otherwise it takes the first tap in a dialog that one of its buttons opens. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+      >
         {result && (
           <Touchable
             testID="legend-scale"

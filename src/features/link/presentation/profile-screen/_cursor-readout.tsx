@@ -38,33 +38,35 @@ export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
       ? styles.wideCell
       : styles.cell;
   return (
-    <View style={styles.grid}>
-      <Stat
-        style={cell}
-        label={t('distance')}
-        quantity={describeDistance(point.distanceM, system)}
-      />
-      <Stat
-        style={cell}
-        label={t('terrain')}
-        quantity={describeHeight(point.terrainM, system)}
-      />
-      <Stat
-        style={cell}
-        label={t('lineOfSight')}
-        quantity={describeHeight(point.losM, system)}
-      />
-      <Stat
-        style={cell}
-        label={t('clearance')}
-        quantity={describeHeight(point.clearanceM, system, formatSigned)}
-        color={selectClearanceColor(point)}
-      />
-      <Stat
-        style={cell}
-        label={t('fresnelRadius')}
-        quantity={describeHeight(point.fresnelRadiusM, system)}
-      />
+    <View style={styles.frame}>
+      <View style={styles.grid}>
+        <Stat
+          style={cell}
+          label={t('distance')}
+          quantity={describeDistance(point.distanceM, system)}
+        />
+        <Stat
+          style={cell}
+          label={t('terrain')}
+          quantity={describeHeight(point.terrainM, system)}
+        />
+        <Stat
+          style={cell}
+          label={t('lineOfSight')}
+          quantity={describeHeight(point.losM, system)}
+        />
+        <Stat
+          style={cell}
+          label={t('clearance')}
+          quantity={describeHeight(point.clearanceM, system, formatSigned)}
+          color={selectClearanceColor(point)}
+        />
+        <Stat
+          style={cell}
+          label={t('fresnelRadius')}
+          quantity={describeHeight(point.fresnelRadiusM, system)}
+        />
+      </View>
     </View>
   );
 }
@@ -74,9 +76,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.md,
-    paddingVertical: spacing.md + spacing.xxs,
-    paddingLeft: spacing.lg,
   },
+  // Yoga resolves a percentage against the grid's parent, so the grid itself has no padding.
+  frame: { paddingVertical: spacing.md + spacing.xxs, paddingLeft: spacing.lg },
   cell: { minWidth: '33%', paddingRight: spacing.sm },
   wideCell: { minWidth: '50%', paddingRight: spacing.sm },
 });

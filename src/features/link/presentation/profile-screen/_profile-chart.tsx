@@ -1,6 +1,11 @@
 import { clampToRange } from '@ridgelink/protocol';
 import { useMemo } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,10 +13,12 @@ import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
 import { chart, sizes, spacing, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
+import { formatDistance, formatHeight } from '@/core/units/length';
+import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
 
 import { buildChartGeometry } from '../../domain/chart-geometry';
 import type { LinkResult } from '../../domain/link-result';
-import { findNearestIndex } from '../../domain/path-analysis';
+import { findNearestIndex, getPathPoint } from '../../domain/path-analysis';
 import { PathDrawing } from '../components/path-drawing';
 import { useLink } from '../link-store';
 import { ChartAxes } from './_chart-axes';
@@ -32,6 +39,7 @@ export function ProfileChart({
   cursor,
 }: ProfileChartProps) {
   const palette = usePalette();
+  const system = useLengthSystem();
   const setCursorIndex = useLink((state) => state.setCursorIndex);
   const [{ width }, handleLayout] = useLayoutSize();
   const frame = useMemo(() => {
@@ -73,6 +81,13 @@ export function ProfileChart({
     });
     cursor.setState({ index });
     setCursorIndex(index);
+    const { distanceM, clearanceM } = getPathPoint(analysis, index);
+    AccessibilityInfo.announceForAccessibility(
+      t('cursorAnnouncement', {
+        distance: formatDistance(distanceM, system),
+        clearance: formatHeight(clearanceM, system),
+      })
+    );
   }
 
   // A vertical drag fails the pan, so that the page still scrolls.

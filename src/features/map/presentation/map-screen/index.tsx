@@ -42,7 +42,12 @@ export function MapScreen() {
     <View style={styles.screen}>
       {/* Screen readers skip what a panel covers. */}
       <View aria-hidden={panel === 'parameters'} style={styles.screen}>
-        <View aria-hidden={panel === 'search'} style={StyleSheet.absoluteFill}>
+        <View
+          // Otherwise a change of aria-hidden ends view flattening, which remounts the native map.
+          collapsable={false}
+          aria-hidden={panel === 'search'}
+          style={StyleSheet.absoluteFill}
+        >
           <PlanMap camera={camera} ornamentBottom={bottomHeight} />
           <LinearGradient
             colors={[palette.statusBarScrim, palette.statusBarScrimEnd]}
