@@ -64,6 +64,21 @@ describe('a link request', () => {
     expect(getLastSignal(app).aborted).toBe(true);
   });
 
+  it('opens no link when the transmitter is removed during its Retry', async () => {
+    const app = await startStores();
+    app.transport.setReachable(false);
+    await app.changeAppState('active');
+    await app.placeReceiver(VALLEY);
+    app.transport.setReachable(true);
+    app.transport.holdResponses();
+    await app.runToastAction();
+
+    await app.moveTransmitter(null);
+    await app.releaseResponses();
+
+    expect(app.getLink().receiverPosition).toBeNull();
+  });
+
   it('never replaces a newer result with its late answer', async () => {
     const app = await startStores();
     app.transport.holdResponses({ ignoresAbort: true });

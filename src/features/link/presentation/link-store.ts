@@ -136,6 +136,9 @@ export function createLinkStore({
   }
 
   function placeReceiver(position: GeoPoint) {
+    // A Retry that waited for a probe can arrive after Clear.
+    if (!preferences.getState().transmitterPosition) return;
+
     if (!isAvailable())
       return connection
         .getState()
