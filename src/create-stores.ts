@@ -23,7 +23,12 @@ export function createStores(services: AppServices, showToast: ShowToast) {
   return {
     preferences,
     connection,
-    coverage: createCoverageStore({ client, preferences, connection }),
+    coverage: createCoverageStore({
+      client,
+      preferences,
+      connection,
+      showToast,
+    }),
     link: createLinkStore({
       client,
       preferences,

@@ -78,6 +78,27 @@ describe('comparisons', () => {
     expect(map.getFeatures('comparison-2')).toHaveLength(1);
   });
 
+  it('are not duplicated by Undo after the sweep is kept again', async () => {
+    await launchWithComparisons(1);
+    await pressButton('Remove Site 1');
+    await pressButton('Keep to compare');
+
+    await pressToastAction('Undo');
+
+    expect(getRows()).toHaveLength(1);
+  });
+
+  it('report the limit when Undo finds no free slot', async () => {
+    await launchWithComparisons(3);
+    await pressButton('Compute coverage');
+    await pressButton('Remove Site 1');
+    await pressButton('Keep to compare');
+
+    await pressToastAction('Undo');
+
+    expect(getToast()).toHaveTextContent(/Up to three/);
+  });
+
   it('go with a second Clear', async () => {
     await launchWithComparisons(1);
     await pressButton('Clear');

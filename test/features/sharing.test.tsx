@@ -56,6 +56,23 @@ describe('the report', () => {
     ]);
   });
 
+  it('names the site whose parameters are in use, among sites at one position', async () => {
+    const vhfRadio = createRadio({ transmitter: { freqMHz: 146.52 } });
+    const { services } = await launchApp({
+      sites: [
+        { name: 'Summit VHF', position: SUMMIT, radio: vhfRadio },
+        { name: 'Summit UHF', position: SUMMIT, radio: createRadio() },
+      ],
+    });
+    await tapMap(VALLEY);
+
+    await pressButton('Share report');
+
+    expect(services.sharing.shareText.mock.lastCall[0]).toMatch(
+      /^Ridgelink link report: Summit UHF\n/
+    );
+  });
+
   it('is unavailable while the link is stale', async () => {
     const { network } = await launchWithResults();
     await perform(() => network.setOnline(false));

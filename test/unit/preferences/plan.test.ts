@@ -118,6 +118,15 @@ describe('isSamePlan', () => {
     ).toBe(false);
   });
 
+  it('is false when more power offsets more cable loss', () => {
+    const createPowerPlan = (power, txCableLossDb) =>
+      createPlan({ transmitter: { power, powerUnit: 'dBm', txCableLossDb } });
+
+    expect(isSamePlan(createPowerPlan(37, 0), createPowerPlan(40, 3))).toBe(
+      false
+    );
+  });
+
   it('is true for the same power in another unit', () => {
     const transmitter = { power: 10 * Math.log10(5000), powerUnit: 'dBm' };
 

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
+import type { ShowToast, Toast } from '@/core/toasts/toast';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
 import {
@@ -23,6 +24,11 @@ import {
   findFreeSlot,
 } from '../domain/coverage-result';
 
+export const COMPARISON_LIMIT_TOAST: Toast = {
+  tone: 'error',
+  message: { key: 'comparisonLimit' },
+};
+
 export interface CoverageState {
   readonly status: 'idle' | 'computing';
   /** The last result. It stays while a later sweep runs or fails. */
@@ -31,10 +37,8 @@ export interface CoverageState {
   readonly computeCoverage: () => Promise<void>;
   readonly cancelCoverage: () => void;
   readonly setResult: (result: CoverageResult | null) => void;
-  /** Takes `comparison.slot` if that is free, else the first free slot. With none free, it does nothing. */
-  readonly addComparison: (
-    comparison: Omit<Comparison, 'slot'> & Partial<Pick<Comparison, 'slot'>>
-  ) => void;
+  /** Adds a sweep at most once: in `comparison.slot` if that is free, else in the first free slot. */
+  readonly addComparison: (comparison: Comparison) => void;
   readonly removeComparison: (slot: ComparisonSlot) => void;
 }
 
@@ -44,12 +48,14 @@ interface Dependencies {
   readonly client: PropagationClient;
   readonly preferences: PreferencesStore;
   readonly connection: ConnectionStore;
+  readonly showToast: ShowToast;
 }
 
 export function createCoverageStore({
   client,
   preferences,
   connection,
+  showToast,
 }: Dependencies): CoverageStore {
   const requestSlot = createRequestSlot();
 
@@ -81,6 +87,18 @@ export function createCoverageStore({
     store.setState({ status: 'idle' });
   }
 
+  function addComparison(comparison: Comparison) {
+    const { comparisons } = store.getState();
+    if (comparisons.some(({ plan }) => plan === comparison.plan)) return;
+
+    const isSlotTaken = comparisons.some(
+      ({ slot }) => slot === comparison.slot
+    );
+    const slot = isSlotTaken ? findFreeSlot(comparisons) : comparison.slot;
+    if (!slot) return showToast(COMPARISON_LIMIT_TOAST);
+    store.setState({ comparisons: [...comparisons, { ...comparison, slot }] });
+  }
+
   const store = createStore<CoverageState>()((set, get) => ({
     status: 'idle',
     result: null,
@@ -88,14 +106,7 @@ export function createCoverageStore({
     computeCoverage,
     cancelCoverage,
     setResult: (result) => set({ result }),
-    addComparison: (comparison) => {
-      const { comparisons } = get();
-      const isOwnSlotFree =
-        comparison.slot &&
-        comparisons.every(({ slot }) => slot !== comparison.slot);
-      const slot = isOwnSlotFree ? comparison.slot : findFreeSlot(comparisons);
-      if (slot) set({ comparisons: [...comparisons, { ...comparison, slot }] });
-    },
+    addComparison,
     removeComparison: (slot) =>
       set({
         comparisons: get().comparisons.filter(

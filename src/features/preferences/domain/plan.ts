@@ -67,10 +67,11 @@ export function buildCoverageRequest({
 }
 
 function serializePlan(plan: Plan): string {
-  // Moving cable loss between the ends keeps the request but changes the budget's rows.
+  // The request holds only the power net of cable loss, but the budget has a row for each loss.
   return JSON.stringify([
     plan.serverUrl,
     buildCoverageRequest(plan),
+    plan.radio.transmitter.txCableLossDb,
     plan.radio.receiver.rxCableLossDb,
   ]);
 }
@@ -89,10 +90,16 @@ export function isSamePosition(
   );
 }
 
-/** The saved site that stands at `position`, which gives a plan its name. */
-export function findSiteAt(
+/** The name of a saved site at the plan's position. A site with the plan's parameters has priority. */
+export function findSiteName(
   sites: readonly SavedSite[],
-  position: GeoPoint | null
-): SavedSite | undefined {
-  return sites.find((site) => isSamePosition(site.position, position));
+  plan: Plan
+): string | undefined {
+  const candidates = sites.filter(({ position }) =>
+    isSamePosition(position, plan.transmitterPosition)
+  );
+  const exactMatch = candidates.find(({ radio }) =>
+    isSamePlan(plan, { ...plan, radio })
+  );
+  return (exactMatch ?? candidates[0])?.name;
 }

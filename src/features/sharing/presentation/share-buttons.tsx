@@ -10,8 +10,9 @@ import {
   useIsLinkStale,
   useLink,
 } from '@/features/link/presentation/link-store';
-import { findSiteAt } from '@/features/preferences/domain/plan';
+import { findSiteName } from '@/features/preferences/domain/plan';
 import {
+  selectPlan,
   useLengthSystem,
   usePreferences,
   usePreferencesApi,
@@ -32,9 +33,10 @@ function showShareFailure() {
 }
 
 function useSiteName(): string | undefined {
-  return usePreferences(
-    (state) => findSiteAt(state.sites, state.transmitterPosition)?.name
-  );
+  return usePreferences((state) => {
+    const plan = selectPlan(state);
+    return plan ? findSiteName(state.sites, plan) : undefined;
+  });
 }
 
 export function ShareReportButton() {

@@ -1,14 +1,14 @@
 import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
 import { showToast } from '@/core/toasts/toast-host';
-import { findSiteAt } from '@/features/preferences/domain/plan';
+import { findSiteName } from '@/features/preferences/domain/plan';
 import { usePreferences } from '@/features/preferences/presentation/preferences-store';
 
 import {
   type CoverageResult,
   findFreeSlot,
 } from '../../domain/coverage-result';
-import { useCoverage } from '../coverage-store';
+import { COMPARISON_LIMIT_TOAST, useCoverage } from '../coverage-store';
 
 export function KeepButton({ result }: { readonly result: CoverageResult }) {
   const sites = usePreferences((state) => state.sites);
@@ -18,14 +18,13 @@ export function KeepButton({ result }: { readonly result: CoverageResult }) {
 
   function keepCoverage() {
     const slot = findFreeSlot(comparisons);
-    if (!slot)
-      return showToast({ tone: 'error', message: { key: 'comparisonLimit' } });
+    if (!slot) return showToast(COMPARISON_LIMIT_TOAST);
 
-    const siteName = findSiteAt(sites, plan.transmitterPosition)?.name;
+    const siteName = findSiteName(sites, plan);
     const isNameFree =
       siteName && comparisons.every(({ name }) => name !== siteName);
     const name = isNameFree ? siteName : t('comparisonName', { number: slot });
-    addComparison({ name, plan, outline, coveredAreaM2 });
+    addComparison({ slot, name, plan, outline, coveredAreaM2 });
   }
 
   const isKept = comparisons.some((comparison) => comparison.plan === plan);
