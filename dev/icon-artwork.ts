@@ -1,6 +1,6 @@
 // Ridgelink's mark on a 1024-unit square: two masts on a ridge, with a radio link between them.
 
-const ACCENT_COLOR = '#1565F0';
+import { lightPalette } from '@/core/theme/palettes';
 
 /** Both ridges run past the square, so that a scaled-down mark still reaches its edges. */
 const FAR_RIDGE_PATH =
@@ -34,7 +34,7 @@ const MONOCHROME_MARK = `${drawLink('#000000')}<path d="${NEAR_RIDGE_PATH}"/>`;
 const SKY = `
   <linearGradient id="sky" x2="0" y2="1">
     <stop stop-color="#0D52D6"/>
-    <stop offset="0.35" stop-color="${ACCENT_COLOR}"/>
+    <stop offset="0.35" stop-color="${lightPalette.accent}"/>
     <stop offset="0.8" stop-color="#3DB4F5"/>
   </linearGradient>
   <rect width="1024" height="1024" fill="url(#sky)"/>`;

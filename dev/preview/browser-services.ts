@@ -4,6 +4,7 @@ import type {
   NetworkMonitor,
   Sharing,
 } from '@/core/services/app-services';
+import type { DecimalSeparator } from '@/core/units/parse-number';
 
 export const browserStorage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(key) ?? undefined,
@@ -40,6 +41,6 @@ export const silentHaptics: Haptics = {
   playNotification() {},
 };
 
-export function getBrowserDecimalSeparator(): '.' | ',' {
+export function getBrowserDecimalSeparator(): DecimalSeparator {
   return (0.5).toLocaleString().includes(',') ? ',' : '.';
 }

@@ -9,7 +9,7 @@ import {
 import { REPOSITORY_DIRECTORY } from '../project-paths';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
-/** Longer than any sheet or camera animation. */
+/** Longer than a sheet's animation. */
 const SETTLE_MS = 600;
 
 /**

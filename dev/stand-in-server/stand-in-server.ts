@@ -16,9 +16,9 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Headers': 'Content-Type',
 };
 
-export type StandInPath = '/version' | '/link' | '/coverage';
+type StandInPath = '/version' | '/link' | '/coverage';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   readonly method: string;
   readonly path: string;
   /** The parsed JSON, or undefined when the body is empty or malformed. */
@@ -35,7 +35,7 @@ export interface StandInOptions {
   readonly behaviour?: StandInBehaviour;
 }
 
-export interface StandInServer {
+interface StandInServer {
   readonly url: string;
   /** Every request but CORS preflights, in order of arrival. */
   readonly requests: readonly RecordedRequest[];

@@ -41,10 +41,10 @@ export interface ModelOptions {
   readonly rainRateMmH: number;
 }
 
-export type ModelOptionName = keyof ModelOptions;
+type ModelOptionName = keyof ModelOptions;
 
 /** A model with any of its options absent or null. */
-export type ModelSelection = { readonly model: ModelId } & {
+type ModelSelection = { readonly model: ModelId } & {
   readonly [Name in ModelOptionName]?: ModelOptions[Name] | null;
 };
 

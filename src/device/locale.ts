@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
-export function getDecimalSeparator(): '.' | ',' {
+import type { DecimalSeparator } from '@/core/units/parse-number';
+
+export function getDecimalSeparator(): DecimalSeparator {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 }

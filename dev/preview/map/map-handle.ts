@@ -1,8 +1,7 @@
 import type { MapLibreMap } from 'maplibre-gl';
 
 import type { MapHandle } from '@/core/services/map-view';
-
-const CAMERA_DURATION_MS = 600;
+import { durationsMs } from '@/core/theme/tokens';
 
 /** MapLibre skips the animations itself under `prefers-reduced-motion`. */
 export function createMapHandle(map: MapLibreMap): MapHandle {
@@ -16,13 +15,13 @@ export function createMapHandle(map: MapLibreMap): MapHandle {
           (padding.left - padding.right) / 2,
           (padding.top - padding.bottom) / 2,
         ],
-        duration: CAMERA_DURATION_MS,
+        duration: durationsMs.camera,
       });
     },
     fitBounds({ southWest, northEast }, padding) {
       map.fitBounds(
         [southWest.lon, southWest.lat, northEast.lon, northEast.lat],
-        { padding, linear: true, duration: CAMERA_DURATION_MS }
+        { padding, linear: true, duration: durationsMs.camera }
       );
     },
     async getPositionAt({ x, y }) {

@@ -22,7 +22,7 @@ const WOODLAND_START_M = 2300;
 const WOODLAND_FULL_M = 3300;
 const EDGE_FADE_DEG = 0.06;
 
-export interface TileAddress {
+interface TileAddress {
   readonly zoom: number;
   readonly x: number;
   readonly y: number;

@@ -1,6 +1,6 @@
 import type { Message } from '../i18n/translate';
 
-export type FailureCode =
+type FailureCode =
   | 'cancelled'
   | 'unreachable'
   | 'timeout'

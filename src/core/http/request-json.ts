@@ -1,11 +1,12 @@
 import { errorResponseSchema, MAX_GRID_CELL_COUNT } from '@ridgelink/protocol';
-import { err, fromThrowable, ok, type Result } from 'neverthrow';
+import { err, ok, type Result } from 'neverthrow';
 import type { ZodType } from 'zod';
 
 import { type Failure, UNREACHABLE_FAILURE } from '../errors/failure';
+import { parseJson } from '../helpers/parse-json';
 import { formatNumber } from '../units/format-number';
 
-export interface JsonRequest<Body> {
+interface JsonRequest<Body> {
   readonly url: string;
   /** Sent with POST. Without it the method is GET. */
   readonly body?: object;
@@ -16,8 +17,6 @@ export interface JsonRequest<Body> {
 }
 
 const TOO_MANY_REQUESTS_STATUS = 429;
-
-const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
 
 /** Sends one request and validates its response. It never rejects. */
 export async function requestJson<Body>(
@@ -51,7 +50,7 @@ export async function requestJson<Body>(
   }
   if (!response) return err(UNREACHABLE_FAILURE);
 
-  const json = parseJson(response.text).unwrapOr(undefined);
+  const json = parseJson(response.text);
   if (response.status >= 400)
     return err(createStatusFailure(response.status, json));
   return validateBody(json, responseSchema);

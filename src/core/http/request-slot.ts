@@ -1,5 +1,5 @@
 /** Holds at most one pending request, so that a late response never replaces a newer one. */
-export interface RequestSlot {
+interface RequestSlot {
   /** Aborts the pending request and returns the signal for the next. */
   readonly startRequest: () => AbortSignal;
   readonly abortRequest: () => void;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DecimalSeparator } from '../units/parse-number';
 import type { Gazetteer } from './gazetteer';
 import type { MapViewProps } from './map-view';
 
@@ -14,7 +15,7 @@ export interface NetworkMonitor {
   readonly subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   /** A file name without any directory part. */
   readonly name: string;
   readonly mimeType: string;
@@ -47,5 +48,5 @@ export interface AppServices {
   readonly builtInServerUrl: string | null;
   readonly appVersion: string;
   /** The decimal separator of the device's locale. */
-  readonly decimalSeparator: '.' | ',';
+  readonly decimalSeparator: DecimalSeparator;
 }

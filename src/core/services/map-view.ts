@@ -19,11 +19,11 @@ interface MapLayerBase {
   readonly opacity: number;
 }
 
-export interface MapFillLayer extends MapLayerBase {
+interface MapFillLayer extends MapLayerBase {
   readonly type: 'fill';
 }
 
-export interface MapLineLayer extends MapLayerBase {
+interface MapLineLayer extends MapLayerBase {
   readonly type: 'line';
   readonly width: number;
   /** Dash and gap lengths, in line widths. A layer keeps or omits it for life. */

@@ -1,7 +1,7 @@
 import { createContext, type Provider, useContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-export interface StoreContext<State> {
+interface StoreContext<State> {
   readonly Provider: Provider<StoreApi<State> | null>;
   /** The store itself, for event handlers. It causes no render. */
   readonly useApi: () => StoreApi<State>;

@@ -66,6 +66,7 @@ export const opacities = {
 export const durationsMs = {
   fade: 160,
   slide: 280,
+  camera: 700,
   longPress: 300,
   toast: 5000,
   actionToast: 8000,

@@ -2,13 +2,13 @@ import { err, ok, type Result } from 'neverthrow';
 
 export type DecimalSeparator = '.' | ',';
 
-export interface ParsedNumber {
+interface ParsedNumber {
   readonly value: number;
   /** The lower-case text after the digits, or an empty string. */
   readonly unit: string;
 }
 
-export type NumberProblem = 'malformed' | 'ambiguous';
+type NumberProblem = 'malformed' | 'ambiguous';
 
 const MAX_TEXT_LENGTH = 40;
 const NUMBER_WITH_UNIT = /^([+-]?)([\d.,]*\d[.,]?)([^\d.,+-]*)$/;

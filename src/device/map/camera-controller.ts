@@ -6,10 +6,10 @@ import type {
   MapHandle,
   MapViewport,
 } from '@/core/services/map-view';
+import { durationsMs } from '@/core/theme/tokens';
 
 import { toCoordinate } from './coordinates';
 
-const ANIMATION_DURATION_MS = 700;
 /** Not 0: on Android, a move without an animation can leave the camera at latitude 0. */
 const INSTANT_DURATION_MS = 1;
 const NO_PADDING: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -42,7 +42,7 @@ export function createCameraController(
       ...stop,
       animationDuration: isMotionReduced
         ? INSTANT_DURATION_MS
-        : ANIMATION_DURATION_MS,
+        : durationsMs.camera,
     });
   }
 

@@ -14,7 +14,7 @@ const SERVER_PORT = process.env.E2E_SERVER_PORT ?? '8792';
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** The real propagation server, which is the preview's built-in one. */
-export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
+const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 
 /** Starts the server and an export of the preview, and opens pages at phone size. */
 export const previewConfig: PlaywrightTestConfig = {

@@ -44,10 +44,7 @@ export async function jumpMapTo(
 }
 
 /** The page coordinates of a position. */
-export function projectPosition(
-  page: Page,
-  position: GeoPoint
-): Promise<ScreenPoint> {
+function projectPosition(page: Page, position: GeoPoint): Promise<ScreenPoint> {
   return page.evaluate(({ lat, lon }) => {
     const { x, y } = window.previewMap.project([lon, lat]);
     const { left, top } = window.previewMap.getCanvas().getBoundingClientRect();

@@ -16,10 +16,9 @@ import type { PropagationClient } from '../data/propagation-client';
 const FIRST_PROBE_DELAY_MS = 2000;
 const MAX_PROBE_DELAY_MS = 60_000;
 
-export type Availability =
-  'available' | 'offline' | 'unreachable' | 'unconfigured';
+type Availability = 'available' | 'offline' | 'unreachable' | 'unconfigured';
 
-export interface ConnectionState {
+interface ConnectionState {
   readonly availability: Availability;
   readonly isProbing: boolean;
   readonly setOnline: (isOnline: boolean) => void;

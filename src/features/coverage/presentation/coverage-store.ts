@@ -29,7 +29,7 @@ export const COMPARISON_LIMIT_TOAST: Toast = {
   message: { key: 'comparisonLimit' },
 };
 
-export interface CoverageState {
+interface CoverageState {
   readonly status: 'idle' | 'computing';
   /** The last result. It stays while a later sweep runs or fails. */
   readonly result: CoverageResult | null;
@@ -42,7 +42,7 @@ export interface CoverageState {
   readonly removeComparison: (slot: ComparisonSlot) => void;
 }
 
-export type CoverageStore = StoreApi<CoverageState>;
+type CoverageStore = StoreApi<CoverageState>;
 
 interface Dependencies {
   readonly client: PropagationClient;

@@ -8,7 +8,7 @@ import {
 import type { LinkResult } from './link-result';
 import type { LinkEnd } from './path-analysis';
 
-export interface Aiming {
+interface Aiming {
   readonly position: GeoPoint;
   readonly groundElevationM: number;
   readonly antennaHeightM: number;

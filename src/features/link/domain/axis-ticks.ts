@@ -1,4 +1,4 @@
-import { floorToRoundStep } from '@/core/units/length';
+import { floorToRoundStep } from '@/core/units/round-step';
 
 /** The largest ratio between neighbouring round steps (2 to 5). */
 const MAX_STEP_RATIO = 2.5;

@@ -28,7 +28,7 @@ const VERDICT_HAPTICS = {
   fails: 'error',
 } as const;
 
-export type LinkRequestState =
+type LinkRequestState =
   | { readonly status: 'idle' }
   | { readonly status: 'loading'; readonly input: LinkInput }
   | {
@@ -37,7 +37,7 @@ export type LinkRequestState =
       readonly failure: Failure;
     };
 
-export interface LinkSnapshot {
+interface LinkSnapshot {
   /** Null while no link is open. */
   readonly receiverPosition: GeoPoint | null;
   /** The last result. It stays while a later request loads or fails. */
@@ -46,7 +46,7 @@ export interface LinkSnapshot {
   readonly cursorIndex: number | null;
 }
 
-export interface LinkState extends LinkSnapshot {
+interface LinkState extends LinkSnapshot {
   readonly request: LinkRequestState;
   readonly placeReceiver: (position: GeoPoint) => void;
   readonly retryLink: () => void;
@@ -56,7 +56,7 @@ export interface LinkState extends LinkSnapshot {
   readonly restoreLink: (snapshot: LinkSnapshot) => void;
 }
 
-export type LinkStore = StoreApi<LinkState>;
+type LinkStore = StoreApi<LinkState>;
 
 interface Dependencies {
   readonly client: PropagationClient;

@@ -70,6 +70,23 @@ export function describeBudgetRow({
   };
 }
 
+/** The two rows that follow the budget's gains and losses. */
+export function describeBudgetTotals({
+  rxDbm,
+  plan,
+}: LinkResult): Record<'received' | 'sensitivity', LabelledValue> {
+  return {
+    received: {
+      label: t('budgetReceived'),
+      value: formatQuantity(describeLevel(rxDbm)),
+    },
+    sensitivity: {
+      label: t('field.sensitivityDbm'),
+      value: formatQuantity(describeLevel(plan.radio.receiver.sensitivityDbm)),
+    },
+  };
+}
+
 function formatTilt(tiltDeg: number): string {
   const degrees = formatNumber(Math.abs(tiltDeg), 1);
   if (Number(degrees) === 0) return t('tiltLevel');

@@ -9,12 +9,9 @@ import {
 
 import type { MapViewport } from '@/core/services/map-view';
 import { formatTrimmed } from '@/core/units/format-number';
-import {
-  floorToRoundStep,
-  type LengthSystem,
-  selectDistanceUnit,
-} from '@/core/units/length';
+import { type LengthSystem, selectDistanceUnit } from '@/core/units/length';
 import type { Quantity } from '@/core/units/quantity';
+import { floorToRoundStep } from '@/core/units/round-step';
 
 const TILE_SIZE = 512;
 /** Web Mercator ends at this latitude. */

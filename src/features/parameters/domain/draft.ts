@@ -48,12 +48,12 @@ export interface Draft {
   readonly typedTexts: Readonly<Partial<Record<NumberFieldName, string>>>;
 }
 
-export interface ParameterValues {
+interface ParameterValues {
   readonly transmitterPosition: GeoPoint | null;
   readonly radio: RadioConfig;
 }
 
-export interface DraftEvaluation {
+interface DraftEvaluation {
   readonly numbers: DraftNumbers;
   readonly errors: Partial<Record<NumberFieldName, Message>>;
 }

@@ -16,7 +16,7 @@ export interface GazetteerData {
   readonly regionKeywords: string;
 }
 
-export interface PlaceRecord {
+interface PlaceRecord {
   readonly name: string;
   readonly regionIndex: number;
   readonly position: GeoPoint;

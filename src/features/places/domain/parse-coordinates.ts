@@ -17,7 +17,7 @@ export type CoordinateProblem =
   | 'incomplete';
 
 /** `text` means that the input is not an attempt at coordinates. */
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { readonly kind: 'position'; readonly position: GeoPoint }
   | { readonly kind: 'invalid'; readonly reason: CoordinateProblem }
   | { readonly kind: 'text' };

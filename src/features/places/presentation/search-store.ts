@@ -11,7 +11,7 @@ import {
   parseCoordinates,
 } from '../domain/parse-coordinates';
 
-export type SearchOutcome =
+type SearchOutcome =
   | { readonly status: 'blank' }
   | { readonly status: 'loading' }
   | { readonly status: 'failed' }
@@ -21,7 +21,7 @@ export type SearchOutcome =
       readonly places: readonly Place[];
     };
 
-export interface SearchState {
+interface SearchState {
   readonly query: string;
   readonly outcome: SearchOutcome;
   readonly setQuery: (query: string) => Promise<void>;

@@ -7,9 +7,9 @@ import {
   MODEL_IDS,
   POLARIZATIONS,
 } from '@ridgelink/protocol';
-import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
+import { parseJson } from '@/core/helpers/parse-json';
 import { formatPosition } from '@/core/units/format-number';
 import { LENGTH_SYSTEMS } from '@/core/units/length';
 import { POWER_UNITS } from '@/core/units/power';
@@ -137,10 +137,8 @@ const preferencesSchema = z
   })
   .catch(DEFAULT_PREFERENCES);
 
-const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
-
 export function decodePreferences(text: string): Preferences {
-  return preferencesSchema.parse(parseJson(text).unwrapOr(null));
+  return preferencesSchema.parse(parseJson(text));
 }
 
 export function encodePreferences({

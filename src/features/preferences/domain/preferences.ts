@@ -10,7 +10,7 @@ import { defaultMapColors } from '@/core/theme/palettes';
 import type { LengthSystem } from '@/core/units/length';
 import type { PowerUnit } from '@/core/units/power';
 
-export interface TransmitterConfig {
+interface TransmitterConfig {
   readonly heightFt: number;
   readonly heightRef: HeightReference;
   readonly freqMHz: number;
@@ -22,7 +22,7 @@ export interface TransmitterConfig {
   readonly rangeMi: number;
 }
 
-export interface ReceiverConfig {
+interface ReceiverConfig {
   readonly altitudeFt: number;
   readonly altitudeRef: HeightReference;
   readonly rxGainDbi: number;

@@ -8,7 +8,7 @@ import type { PreferencesRepository } from '../data/preferences-repository';
 import type { Plan } from '../domain/plan';
 import type { AppSettings, Preferences } from '../domain/preferences';
 
-export interface PreferencesState extends Preferences {
+interface PreferencesState extends Preferences {
   readonly builtInServerUrl: string | null;
   /** Applies `changes` in one update and stores the result. */
   readonly updatePreferences: (changes: Partial<Preferences>) => void;
@@ -77,4 +77,8 @@ export const {
 
 export function useLengthSystem(): LengthSystem {
   return usePreferences((state) => state.settings.lengthSystem);
+}
+
+export function useHasTransmitter(): boolean {
+  return usePreferences((state) => state.transmitterPosition !== null);
 }

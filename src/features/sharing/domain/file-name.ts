@@ -1,8 +1,9 @@
+import { t } from '@/core/i18n/translate';
+
 import { removeNonTextCharacters } from './plain-text';
 
 /** Well below the 255 bytes of most file systems, which leaves room for a suffix such as " (2)". */
 const MAX_STEM_BYTE_COUNT = 120;
-const FALLBACK_STEM = 'Ridgelink';
 
 /** Reserved on Windows or Android, or with a meaning in the `file:` URI that is shared. */
 const RESERVED_CHARACTERS = /[<>:"/\\|?*%#]/g;
@@ -23,7 +24,7 @@ export function createFileName(name: string, extension: string): string {
   const stem = truncateUtf8(readableName, MAX_STEM_BYTE_COUNT)
     .replace(/[. ]+$/, '')
     .replace(DEVICE_NAME, '$&_');
-  return `${stem || FALLBACK_STEM}.${extension}`;
+  return `${stem || t('appName')}.${extension}`;
 }
 
 /** The longest prefix of whole code points that fits `maxByteCount`. */

@@ -23,7 +23,7 @@ import type { AppSettings } from '@/features/preferences/domain/preferences';
 import type { KmlPlan } from '../domain/kml';
 
 /** What is on the map. `link` and `coverage` are null when absent or stale. */
-export interface MapPlan {
+interface MapPlan {
   readonly siteName: string | undefined;
   readonly transmitterPosition: GeoPoint;
   readonly link: LinkResult | null;

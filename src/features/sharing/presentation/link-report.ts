@@ -11,7 +11,7 @@ import { LINK_ENDS } from '@/features/link/domain/path-analysis';
 import {
   describeBlockage,
   describeBudgetRow,
-  describeLevel,
+  describeBudgetTotals,
   describeMargin,
   type LabelledValue,
   listAimingValues,
@@ -55,7 +55,7 @@ export function buildLinkReport(
   siteName: string | undefined,
   system: LengthSystem
 ): string {
-  const { transmitter, receiver, model } = result.plan.radio;
+  const { transmitter, model } = result.plan.radio;
   const pathLine = [
     t(`pathClass.${result.pathClass}`),
     describeBlockage(result, system),
@@ -75,16 +75,11 @@ export function buildLinkReport(
     ...listModelValues(model),
     ...listClearanceValues(result.analysis, system),
   ];
+  const { received, sensitivity } = describeBudgetTotals(result);
   const budget = [
     ...listBudgetRows(result).map(describeBudgetRow),
-    {
-      label: t('budgetReceived'),
-      value: formatQuantity(describeLevel(result.rxDbm)),
-    },
-    {
-      label: t('field.sensitivityDbm'),
-      value: formatQuantity(describeLevel(receiver.sensitivityDbm)),
-    },
+    received,
+    sensitivity,
   ];
 
   const paragraphs = [

@@ -4,16 +4,16 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import { formatQuantity } from '@/core/units/quantity';
 
 import { listBudgetRows } from '../../domain/budget-rows';
 import type { LinkResult } from '../../domain/link-result';
 import { ValueRow } from '../components/value-row';
-import { describeBudgetRow, describeLevel } from '../link-texts';
+import { describeBudgetRow, describeBudgetTotals } from '../link-texts';
 
 export function BudgetTable({ result }: { readonly result: LinkResult }) {
   const styles = useStyles();
   const rows = listBudgetRows(result);
+  const { received, sensitivity } = describeBudgetTotals(result);
   const largestLossDb = Math.max(1, ...rows.map((row) => -row.db));
 
   return (
@@ -33,17 +33,8 @@ export function BudgetTable({ result }: { readonly result: LinkResult }) {
           )}
         </View>
       ))}
-      <ValueRow
-        isTotal
-        label={t('budgetReceived')}
-        value={formatQuantity(describeLevel(result.rxDbm))}
-      />
-      <ValueRow
-        label={t('field.sensitivityDbm')}
-        value={formatQuantity(
-          describeLevel(result.plan.radio.receiver.sensitivityDbm)
-        )}
-      />
+      <ValueRow isTotal {...received} />
+      <ValueRow {...sensitivity} />
     </Section>
   );
 }

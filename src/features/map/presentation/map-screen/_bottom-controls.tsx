@@ -10,7 +10,7 @@ import { slideEasing } from '@/core/theme/easing';
 import { durationsMs, spacing } from '@/core/theme/tokens';
 import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import { Legend } from '@/features/coverage/presentation/legend';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { useHasTransmitter } from '@/features/preferences/presentation/preferences-store';
 import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
 import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
 
@@ -39,9 +39,7 @@ export function BottomControls({
   onToolbarLayout,
   onOpenParameters,
 }: BottomControlsProps) {
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
   const hasLegend = useCoverage(
     (state) => state.result !== null || state.comparisons.length > 0
   );

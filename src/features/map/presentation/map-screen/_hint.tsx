@@ -7,6 +7,7 @@ import { t } from '@/core/i18n/translate';
 import { formatDistance } from '@/core/units/length';
 import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import {
+  useHasTransmitter,
   useLengthSystem,
   usePreferences,
 } from '@/features/preferences/presentation/preferences-store';
@@ -14,9 +15,7 @@ import {
 /** The next step, shown in the legend's place until there is coverage. */
 export function Hint() {
   const system = useLengthSystem();
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
   const rangeMi = usePreferences((state) => state.radio.transmitter.rangeMi);
   const isComputing = useCoverage((state) => state.status === 'computing');
 

@@ -12,7 +12,10 @@ import { useLink } from '@/features/link/presentation/link-store';
 import { normalizeText } from '@/features/places/domain/search-key';
 import { PlaceResults } from '@/features/places/presentation/place-results';
 import { useSearch } from '@/features/places/presentation/search-store';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import {
+  useHasTransmitter,
+  usePreferences,
+} from '@/features/preferences/presentation/preferences-store';
 import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
 import { SiteList } from '@/features/sites/presentation/site-list';
 
@@ -39,9 +42,7 @@ export function SearchResults({
   const sites = usePreferences((state) => state.sites).filter((site) =>
     matchesQuery(site.name, query)
   );
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
   const updatePreferences = usePreferences((state) => state.updatePreferences);
   const placeReceiver = useLink((state) => state.placeReceiver);
   useBackButton(onClose);

@@ -9,7 +9,10 @@ import {
   useCoverage,
   useIsCoverageStale,
 } from '@/features/coverage/presentation/coverage-store';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import {
+  useHasTransmitter,
+  usePreferences,
+} from '@/features/preferences/presentation/preferences-store';
 
 import { ToolbarButton } from './_toolbar-button';
 import { useClearMap } from './_use-clear-map';
@@ -63,9 +66,7 @@ function HeatModeButton() {
 }
 
 function ComputeButton() {
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
   const isAvailable = useConnection(
     (state) => state.availability === 'available'
   );

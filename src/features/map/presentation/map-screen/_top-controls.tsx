@@ -8,7 +8,10 @@ import { ConnectionBanner } from '@/features/connection/presentation/connection-
 import { SummaryChip } from '@/features/parameters/presentation/summary-chip';
 import { SearchField } from '@/features/places/presentation/search-field';
 import { useSearch } from '@/features/places/presentation/search-store';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import {
+  useHasTransmitter,
+  usePreferences,
+} from '@/features/preferences/presentation/preferences-store';
 
 import { FloatingButton } from './_floating-button';
 import { overlayStyles } from './_overlay-styles';
@@ -36,9 +39,7 @@ export function TopControls({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const setQuery = useSearch((state) => state.setQuery);
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
 
   function closeSearch(subject?: CameraSubject) {
     Keyboard.dismiss();

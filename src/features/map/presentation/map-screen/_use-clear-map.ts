@@ -6,7 +6,7 @@ import {
 } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
 import {
-  usePreferences,
+  useHasTransmitter,
   usePreferencesApi,
 } from '@/features/preferences/presentation/preferences-store';
 
@@ -18,9 +18,7 @@ export function useClearMap(): (() => void) | null {
   const preferences = usePreferencesApi();
   const coverage = useCoverageApi();
   const link = useLinkApi();
-  const hasTransmitter = usePreferences(
-    (state) => state.transmitterPosition !== null
-  );
+  const hasTransmitter = useHasTransmitter();
   const hasComparisons = useCoverage((state) => state.comparisons.length > 0);
 
   function clearPins() {
