@@ -2,18 +2,13 @@ import {
   computeCoverage,
   DEMO_RECEIVER,
   DEMO_TRANSMITTER,
+  placeReceiver,
   pressButton,
-  searchFor,
   tapReceiver,
   waitForLink,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
-
-async function placeReceiver(page, coordinates) {
-  await searchFor(page, coordinates);
-  await waitForLink(page, () => pressButton(page, 'Place receiver'));
-}
 
 test('link and profile', async ({ page, capture }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);

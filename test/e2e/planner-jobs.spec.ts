@@ -6,6 +6,7 @@ import {
   applyParameter,
   computeCoverage,
   getButton,
+  placeReceiver,
   pressButton,
   saveSite,
   searchFor,
@@ -16,11 +17,6 @@ import { openPreview, queryLayerFeatures } from './support/preview-page';
 async function placeTransmitter(page, coordinates) {
   await searchFor(page, coordinates);
   await pressButton(page, 'Place transmitter');
-}
-
-async function placeReceiver(page, coordinates) {
-  await searchFor(page, coordinates);
-  return waitForLink(page, () => pressButton(page, 'Place receiver'));
 }
 
 test.beforeEach(async ({ page }) => {

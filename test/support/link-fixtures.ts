@@ -2,7 +2,7 @@ import { createLinkResult } from '@/features/link/domain/link-result';
 
 import { createPlan, VALLEY } from './preferences-fixtures';
 
-const EFFECTIVE_RADIUS_M = (4 / 3) * 6_371_000;
+export const EFFECTIVE_RADIUS_M = (4 / 3) * 6_371_000;
 
 export function computeBulgeM(dM, distanceM) {
   return (dM * (distanceM - dM)) / (2 * EFFECTIVE_RADIUS_M);

@@ -43,6 +43,11 @@ export async function waitForLink(page: Page, action: () => Promise<unknown>) {
   return (await response).json();
 }
 
+export async function placeReceiver(page: Page, coordinates: string) {
+  await searchFor(page, coordinates);
+  return waitForLink(page, () => pressButton(page, 'Place receiver'));
+}
+
 export function tapReceiver(page: Page, position = DEMO_RECEIVER) {
   return waitForLink(page, () => tapMapAt(page, position));
 }

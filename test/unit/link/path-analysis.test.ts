@@ -8,7 +8,11 @@ import {
   isFresnelZoneBlocked,
 } from '@/features/link/domain/path-analysis';
 
-import { createLink, createProfile } from '../../support/link-fixtures';
+import {
+  createLink,
+  createProfile,
+  EFFECTIVE_RADIUS_M,
+} from '../../support/link-fixtures';
 
 /** Its wavelength is 1 m. */
 const FREQ_MHZ = 299.792458;
@@ -95,7 +99,6 @@ describe('findNearestIndex', () => {
 });
 
 describe('suggestAntennaHeight', () => {
-  const EFFECTIVE_RADIUS_M = (4 / 3) * 6_371_000;
   const HEIGHT_KEYS = { transmitter: 'txHeightM', receiver: 'rxHeightM' };
   /** Covers the difference between a circular earth and the protocol's parabolic bulge. */
   const TOLERANCE_M = 0.05;
