@@ -9,23 +9,23 @@ interface Bundle {
 }
 
 /** Returns one message for each rule that a native bundle breaks. */
-export function findBundleProblems({
+export function findBundleViolations({
   sizeBytes,
   sourcePaths,
 }: Bundle): string[] {
-  const problems = sourcePaths
+  const violations = sourcePaths
     .filter((sourcePath) =>
       FORBIDDEN_DIRECTORIES.some((prefix) => sourcePath.startsWith(prefix))
     )
     .map((sourcePath) => `the bundle contains ${sourcePath}`);
   // If Metro changed its path format, the directory rule would match nothing.
   if (!sourcePaths.includes(APP_ROOT_PATH)) {
-    problems.push(`the source map does not list ${APP_ROOT_PATH}`);
+    violations.push(`the source map does not list ${APP_ROOT_PATH}`);
   }
   if (sizeBytes > MAX_BUNDLE_SIZE_BYTES) {
-    problems.push(
+    violations.push(
       `${sizeBytes} bytes exceeds the limit of ${MAX_BUNDLE_SIZE_BYTES}`
     );
   }
-  return problems;
+  return violations;
 }

@@ -4,7 +4,7 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { findBundleProblems } from './bundle-rules';
+import { findBundleViolations } from './bundle-rules';
 import { runExpoExport } from './expo-cli';
 import { REPOSITORY_DIRECTORY } from './project-paths';
 
@@ -14,7 +14,7 @@ function readJson(filePath: string) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-/** Prints the size of a platform's bundle and returns its problems. */
+/** Prints the size of a platform's bundle and returns its violations. */
 function checkBundle(outputDirectory: string, platform: string): string[] {
   const { fileMetadata } = readJson(
     path.join(outputDirectory, 'metadata.json')
@@ -25,8 +25,8 @@ function checkBundle(outputDirectory: string, platform: string): string[] {
   console.log(
     `${platform}: ${sizeBytes.toLocaleString('en-US')} bytes, ${sourcePaths.length} modules`
   );
-  return findBundleProblems({ sizeBytes, sourcePaths }).map(
-    (problem) => `${platform}: ${problem}`
+  return findBundleViolations({ sizeBytes, sourcePaths }).map(
+    (violation) => `${platform}: ${violation}`
   );
 }
 
@@ -37,11 +37,11 @@ try {
     '--source-maps',
     `--output-dir=${outputDirectory}`,
   ]);
-  const problems = PLATFORMS.flatMap((platform) =>
+  const violations = PLATFORMS.flatMap((platform) =>
     checkBundle(outputDirectory, platform)
   );
-  if (problems.length > 0) {
-    console.error(problems.join('\n'));
+  if (violations.length > 0) {
+    console.error(violations.join('\n'));
     process.exitCode = 1;
   }
 } finally {

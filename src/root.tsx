@@ -25,7 +25,7 @@ void SplashScreen.preventAutoHideAsync();
 /** The whole app. An entry point passes the services of its host. */
 export function Root({ services }: { readonly services: AppServices }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  // Without its fonts the app still works, in the system's.
+  // If the fonts fail to load, the app uses the system font.
   const isReady = areFontsLoaded || fontError !== null;
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { REPOSITORY_DIRECTORY } from '../project-paths';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 /** Longer than a sheet's animation. */
-const SETTLE_MS = 600;
+const ANIMATION_WAIT_MS = 600;
 
 /**
  * Browsers have no system font scale, so this enlarges each text as a phone would: up to the
@@ -54,7 +54,7 @@ export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
     if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
     await openPreview(page);
     await provide(async (name) => {
-      await page.waitForTimeout(SETTLE_MS);
+      await page.waitForTimeout(ANIMATION_WAIT_MS);
       await page.waitForFunction(
         () =>
           !window.previewMap ||

@@ -2,9 +2,9 @@ import {
   applyParameter,
   computeCoverage,
   DEMO_TRANSMITTER,
+  fillSearchField,
   pressButton,
   saveSite,
-  searchFor,
 } from '../../test/e2e/support/planner';
 import { jumpMapTo, tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, test } from './capture';
@@ -61,15 +61,15 @@ test('coverage', async ({ page, context, capture }) => {
 });
 
 test('sites and search', async ({ page, capture }) => {
-  await searchFor(page, '');
+  await fillSearchField(page, '');
   await capture('search-01-blank');
-  await searchFor(page, 'spring');
+  await fillSearchField(page, 'spring');
   await capture('search-02-places');
-  await searchFor(page, 'qqqzz');
+  await fillSearchField(page, 'qqqzz');
   await capture('search-03-no-results');
-  await searchFor(page, '137.5, -105.2');
+  await fillSearchField(page, '137.5, -105.2');
   await capture('search-04-invalid');
-  await searchFor(page, '37.5842, -105.2217');
+  await fillSearchField(page, '37.5842, -105.2217');
   await pressButton(page, 'Place transmitter');
 
   await computeCoverage(page);
@@ -82,7 +82,7 @@ test('sites and search', async ({ page, capture }) => {
   await dismissToast(page);
   await pressButton(page, 'Keep to compare');
 
-  await searchFor(page, `37°30'30"N 105°00'30"W`);
+  await fillSearchField(page, `37°30'30"N 105°00'30"W`);
   await capture('search-05-coordinates');
   await pressButton(page, 'Place transmitter');
   await computeCoverage(page);
@@ -92,7 +92,7 @@ test('sites and search', async ({ page, capture }) => {
   await jumpMapTo(page, { lat: 37.53, lon: -105.12 }, 8.2);
   await capture('sites-03-comparison');
 
-  await searchFor(page, '');
+  await fillSearchField(page, '');
   await pressButton(page, 'Actions for La Veta Pass summit');
   await capture('sites-04-list');
   await pressButton(page, 'Delete');

@@ -1,6 +1,6 @@
 import type { PathClass } from '@ridgelink/protocol';
 
-/** How the stand-in answers. With no field set, it answers at once with a clear, closing link. */
+/** How the stand-in responds. With no field set, it responds immediately with a clear, closing link. */
 export interface StandInBehaviour {
   /** The received power of a link, and of a sweep's centre cell. */
   readonly rxDbm?: number;
@@ -9,7 +9,7 @@ export interface StandInBehaviour {
   /** Leaves `fresnelM` out of the profile samples. */
   readonly omitFresnel?: boolean;
   readonly delayMs?: number;
-  /** Answers with this status and a `{ message }` body. */
+  /** Responds with this status and a `{ message }` body. */
   readonly error?: { readonly status: number; readonly message: string };
   /** Replaces the response body verbatim, for example with HTML or truncated JSON. */
   readonly rawBody?: string;

@@ -26,19 +26,23 @@ export function createCannedResponse(
     case 'GET /version':
       return { status: 200, body: { version: STAND_IN_VERSION } };
     case 'POST /link':
-      return answerIfValid(linkRequestSchema, requestBody, (request) =>
-        createCannedLink(request, behaviour)
+      return createValidatedResponse(
+        linkRequestSchema,
+        requestBody,
+        (request) => createCannedLink(request, behaviour)
       );
     case 'POST /coverage':
-      return answerIfValid(coverageRequestSchema, requestBody, (request) =>
-        createCannedCoverage(request, behaviour)
+      return createValidatedResponse(
+        coverageRequestSchema,
+        requestBody,
+        (request) => createCannedCoverage(request, behaviour)
       );
     default:
       return { status: 404, body: { message: `Unknown route ${route}` } };
   }
 }
 
-function answerIfValid<Request>(
+function createValidatedResponse<Request>(
   schema: z.ZodType<Request>,
   requestBody: unknown,
   createBody: (request: Request) => object

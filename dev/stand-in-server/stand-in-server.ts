@@ -48,7 +48,7 @@ interface StandInServer {
   readonly close: () => Promise<void>;
 }
 
-/** Starts a server that speaks the propagation protocol with canned answers. */
+/** Starts a server that implements the propagation protocol with canned responses. */
 export async function startStandInServer({
   host = '127.0.0.1',
   port = 0,

@@ -2,22 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import {
   launchApp,
-  perform,
   relaunchApp,
+  runUntilIdle,
   tapMap,
 } from '../support/app-harness';
 import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
 import { startServer } from '../support/test-host';
 import {
   applyParameters,
-  chooseOption,
   dragProfileCursor,
   getButton,
   openProfile,
-  pickOption,
   pressButton,
   pressElement,
+  pressRadioOption,
   readFigure,
+  selectPickerOption,
   typeText,
 } from '../support/user-actions';
 
@@ -41,7 +41,7 @@ test('2. 10 W reads 40 after a switch to dBm', async () => {
   await pressButton('Parameters');
   await typeText('Transmitter: Power', '10');
 
-  await chooseOption('dBm');
+  await pressRadioOption('dBm');
 
   expect(screen.getByLabelText('Transmitter: Power')).toHaveDisplayValue('40');
 });
@@ -123,7 +123,7 @@ test('8. Hata shows the area type and no rain option', async () => {
   await pressButton('Parameters');
   expect(screen.queryByText('Area type')).toBeNull();
 
-  await pickOption('Model', 'Hata');
+  await selectPickerOption('Model', 'Hata');
 
   expect(getButton('Area type')).toBeOnTheScreen();
   expect(screen.queryByText('Rain rate')).toBeNull();
@@ -132,7 +132,7 @@ test('8. Hata shows the area type and no rain option', async () => {
 test('9. airplane mode disables Compute and shows the banner', async () => {
   const { services } = await launchApp();
 
-  await perform(() => services.network.setOnline(false));
+  await runUntilIdle(() => services.network.setOnline(false));
 
   expect(getButton('Compute coverage')).toBeDisabled();
   expect(screen.getByTestId('connection-banner')).toHaveTextContent(/offline/);
@@ -155,9 +155,9 @@ test('10. a relaunch restores every field and the transmitter', async () => {
   const { map } = await launchApp({ isFreshInstall: true });
   await tapMap(SUMMIT);
   await pressButton('Parameters');
-  await pickOption('Model', 'ITU-R P.530');
-  await chooseOption('dBm');
-  await chooseOption('Horizontal');
+  await selectPickerOption('Model', 'ITU-R P.530');
+  await pressRadioOption('dBm');
+  await pressRadioOption('Horizontal');
   for (const option of screen.getAllByRole('radio', { name: 'Sea level' }))
     await pressElement(option);
   for (const [label, text] of Object.entries(textsByLabel))

@@ -1,4 +1,4 @@
-import { findBundleProblems } from '../../dev/bundle-rules';
+import { findBundleViolations } from '../../dev/bundle-rules';
 
 const VALID_BUNDLE = {
   sizeBytes: 7_000_000,
@@ -6,13 +6,13 @@ const VALID_BUNDLE = {
 };
 
 it('accepts a bundle of app code at the size limit', () => {
-  expect(findBundleProblems(VALID_BUNDLE)).toEqual([]);
+  expect(findBundleViolations(VALID_BUNDLE)).toEqual([]);
 });
 
 it('rejects a bundle over the size limit', () => {
-  expect(findBundleProblems({ ...VALID_BUNDLE, sizeBytes: 7_000_001 })).toEqual(
-    [expect.stringContaining('7000001')]
-  );
+  expect(
+    findBundleViolations({ ...VALID_BUNDLE, sizeBytes: 7_000_001 })
+  ).toEqual([expect.stringContaining('7000001')]);
 });
 
 it.each(['/dev/start.ts', '/test/fakes.ts', '/server/src/main.ts'])(
@@ -20,7 +20,7 @@ it.each(['/dev/start.ts', '/test/fakes.ts', '/server/src/main.ts'])(
   (sourcePath) => {
     const sourcePaths = [...VALID_BUNDLE.sourcePaths, sourcePath];
 
-    expect(findBundleProblems({ ...VALID_BUNDLE, sourcePaths })).toEqual([
+    expect(findBundleViolations({ ...VALID_BUNDLE, sourcePaths })).toEqual([
       expect.stringContaining(sourcePath),
     ]);
   }
@@ -29,5 +29,7 @@ it.each(['/dev/start.ts', '/test/fakes.ts', '/server/src/main.ts'])(
 it('rejects a source map in an unknown path format', () => {
   const sourcePaths = ['src/root.tsx'];
 
-  expect(findBundleProblems({ ...VALID_BUNDLE, sourcePaths })).toHaveLength(1);
+  expect(findBundleViolations({ ...VALID_BUNDLE, sourcePaths })).toHaveLength(
+    1
+  );
 });

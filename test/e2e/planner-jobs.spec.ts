@@ -5,17 +5,17 @@ import { expect, test } from '@playwright/test';
 import {
   applyParameter,
   computeCoverage,
+  fillSearchField,
   getButton,
   placeReceiver,
   pressButton,
   saveSite,
-  searchFor,
   waitForLink,
 } from './support/planner';
 import { openPreview, queryLayerFeatures } from './support/preview-page';
 
 async function placeTransmitter(page, coordinates) {
-  await searchFor(page, coordinates);
+  await fillSearchField(page, coordinates);
   await pressButton(page, 'Place transmitter');
 }
 

@@ -99,7 +99,7 @@ describe('comparisons', () => {
     expect(getToast()).toHaveTextContent(/Up to three/);
   });
 
-  it('go with a second Clear', async () => {
+  it('are removed by a second Clear', async () => {
     await launchWithComparisons(1);
     await pressButton('Clear');
     expect(getRows()).toHaveLength(1);

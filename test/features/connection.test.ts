@@ -49,18 +49,18 @@ describe.each([
       return app.changeAppState('active');
     },
   ],
-])('when %s', (_, disconnect) => {
+])('when %s', (_, disconnectServer) => {
   it('the toast says that nothing can be computed', async () => {
     const app = await startStores();
 
-    await disconnect(app);
+    await disconnectServer(app);
 
     expect(app.toasts.map((toast) => toast.text)).toEqual([UNREACHABLE_TEXT]);
   });
 
   it('a link tap sends nothing and shows the toast', async () => {
     const app = await startStores();
-    await disconnect(app);
+    await disconnectServer(app);
     app.services.fetch.mockClear();
 
     await app.placeReceiver(VALLEY);
@@ -76,7 +76,7 @@ describe.each([
     await app.computeCoverage();
     await app.placeReceiver(VALLEY);
     const [coverage, link] = [app.getCoverage(), app.getLink()];
-    await disconnect(app);
+    await disconnectServer(app);
 
     await app.placeReceiver(MESA);
 

@@ -2,18 +2,18 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   launchApp,
-  perform,
   relaunchApp,
+  runUntilIdle,
   tapMap,
 } from '../support/app-harness';
 import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
 import { startServer } from '../support/test-host';
 import {
   applyParameters,
-  chooseOption,
   getButton,
   getToast,
   pressButton,
+  pressRadioOption,
   pressToastAction,
   typeText,
 } from '../support/user-actions';
@@ -43,7 +43,7 @@ describe('Compute', () => {
     await pressButton('Compute coverage');
 
     await pressButton('Cancel computing');
-    await perform(transport.releaseResponses);
+    await runUntilIdle(transport.releaseResponses);
 
     expect(map.getFeatures('ring')).toEqual([]);
     expect(getButton('Compute coverage')).toBeEnabled();
@@ -141,7 +141,7 @@ describe('the legend', () => {
     expect(getLegend()).toHaveTextContent(/The mast is too low\./);
   });
 
-  it('gives way to the link panel', async () => {
+  it('is hidden while the link panel is open', async () => {
     await launchWithCoverage();
 
     await tapMap(VALLEY);
@@ -165,7 +165,7 @@ describe('the heat map', () => {
   it('stays visible offline', async () => {
     const { map, services } = await launchWithCoverage();
 
-    await perform(() => services.network.setOnline(false));
+    await runUntilIdle(() => services.network.setOnline(false));
 
     expect(map.getFeatures('heat')).not.toEqual([]);
   });
@@ -176,7 +176,7 @@ describe('coverage', () => {
     await launchWithCoverage();
 
     await pressButton('Parameters');
-    await chooseOption('dBW');
+    await pressRadioOption('dBW');
     await pressButton('Apply');
 
     expect(getLegend()).not.toHaveTextContent(/Stale/);
@@ -217,7 +217,7 @@ describe('coverage', () => {
     await pressButton('Compute coverage');
     await applyParameters({ 'Transmitter: Height': '80' });
 
-    await perform(transport.releaseResponses);
+    await runUntilIdle(transport.releaseResponses);
 
     expect(getLegend()).toHaveTextContent(/Stale/);
   });

@@ -20,8 +20,8 @@ describe.each([
     timeoutMs: 20_000,
     requiredField: 'rxDbm',
     validBody: JSON.stringify(createLinkResponse()),
-    sendFirst: (app) => app.placeReceiver(MESA),
-    send: (app) => app.placeReceiver(VALLEY),
+    sendFirstRequest: (app) => app.placeReceiver(MESA),
+    sendRequest: (app) => app.placeReceiver(VALLEY),
     getResult: (app) => app.getLink().result,
   },
   {
@@ -29,8 +29,8 @@ describe.each([
     timeoutMs: 60_000,
     requiredField: 'outline',
     validBody: createCoverageBody(),
-    sendFirst: (app) => app.computeCoverage(),
-    send: (app) => app.computeCoverage(),
+    sendFirstRequest: (app) => app.computeCoverage(),
+    sendRequest: (app) => app.computeCoverage(),
     getResult: (app) => app.getCoverage().result,
   },
 ])(
@@ -40,8 +40,8 @@ describe.each([
     timeoutMs,
     requiredField,
     validBody,
-    sendFirst,
-    send,
+    sendFirstRequest,
+    sendRequest,
     getResult,
   }) => {
     const FAILURES = [
@@ -84,7 +84,7 @@ describe.each([
       const app = await startStores();
       app.server.configure(behaviour);
 
-      await send(app);
+      await sendRequest(app);
 
       expect(app.toasts.map((toast) => toast.text)).toEqual([
         expect.stringMatching(expectedText),
@@ -95,11 +95,11 @@ describe.each([
       'keeps the existing result after %s',
       async (_, behaviour) => {
         const app = await startStores();
-        await sendFirst(app);
+        await sendFirstRequest(app);
         const result = getResult(app);
         app.server.configure(behaviour);
 
-        await send(app);
+        await sendRequest(app);
 
         expect(result).not.toBeNull();
         expect(getResult(app)).toBe(result);
@@ -116,7 +116,7 @@ describe.each([
         const app = await startStores();
         app.server.configure({ error: { status, message: 'Refused' } });
 
-        await send(app);
+        await sendRequest(app);
 
         expect(app.toasts[0].action?.labelKey).toBe(labelKey);
       }
@@ -125,7 +125,7 @@ describe.each([
     it(`times out after exactly ${timeoutMs} ms`, async () => {
       const app = await startStores();
       app.transport.holdResponses();
-      await send(app);
+      await sendRequest(app);
 
       await app.advanceTime(timeoutMs - 1);
       expect(app.toasts).toEqual([]);
@@ -139,7 +139,7 @@ describe.each([
     it('leaves the server available after a timeout', async () => {
       const app = await startStores();
       app.transport.holdResponses();
-      await send(app);
+      await sendRequest(app);
 
       await app.advanceTime(timeoutMs);
 
@@ -149,7 +149,7 @@ describe.each([
     it('sends the same request on Retry after a timeout', async () => {
       const app = await startStores();
       app.transport.holdResponses();
-      await send(app);
+      await sendRequest(app);
       await app.advanceTime(timeoutMs);
       app.transport.stopHolding();
 
@@ -164,7 +164,7 @@ describe.each([
       const app = await startStores();
       app.transport.setReachable(false);
 
-      await send(app);
+      await sendRequest(app);
 
       expect(app.getAvailability()).toBe('unreachable');
       expect(app.toasts.at(-1).text).toBe(
@@ -175,7 +175,7 @@ describe.each([
     it('computes on Retry once the server is back', async () => {
       const app = await startStores();
       app.transport.setReachable(false);
-      await send(app);
+      await sendRequest(app);
       app.transport.setReachable(true);
 
       await app.runToastAction();

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import {
   launchApp,
-  perform,
   pressAndroidBack,
+  runUntilIdle,
   tapMap,
 } from '../support/app-harness';
 import { createTerrainBehaviour } from '../support/link-fixtures';
@@ -104,7 +104,7 @@ describe('the link panel', () => {
 
     await applyParameters({ 'Transmitter: Height': '80' });
     expect(getPanel()).toHaveTextContent(/LINK CLOSESStale/);
-    await perform(transport.releaseResponses);
+    await runUntilIdle(transport.releaseResponses);
 
     expect(getPanel()).not.toHaveTextContent(/Stale/);
   });
@@ -133,7 +133,7 @@ describe('the link panel', () => {
     expect(getPanel()).toHaveTextContent(/LINK CLOSES/);
   });
 
-  it('takes the receiver and the line with it when it closes', async () => {
+  it('removes the receiver and the line when it closes', async () => {
     const { map } = await openLink();
 
     await pressButton('Close link');

@@ -3,8 +3,8 @@ import { useColorScheme } from 'react-native';
 
 import {
   launchApp,
-  perform,
   relaunchApp,
+  runUntilIdle,
   tapMap,
 } from '../support/app-harness';
 import { MESA, SUMMIT, VALLEY } from '../support/preferences-fixtures';
@@ -82,7 +82,7 @@ describe('the map', () => {
   it('has a scale bar that follows the camera', async () => {
     const { map } = await launchApp({ settings: { lengthSystem: 'metric' } });
 
-    await perform(() =>
+    await runUntilIdle(() =>
       map.getProps().onViewportChange({ center: { lat: 0, lon: 0 }, zoom: 15 })
     );
 

@@ -4,10 +4,10 @@ import { launchApp, pressAndroidBack, tapMap } from '../support/app-harness';
 import { MESA, VALLEY } from '../support/preferences-fixtures';
 import {
   applyParameters,
-  chooseOption,
   getButton,
-  pickOption,
   pressButton,
+  pressRadioOption,
+  selectPickerOption,
   typeText,
 } from '../support/user-actions';
 
@@ -156,8 +156,8 @@ describe('models', () => {
 
   it('send the chosen option and no other', async () => {
     const { server } = await openSheet();
-    await pickOption('Model', 'Hata');
-    await pickOption('Area type', 'Rural');
+    await selectPickerOption('Model', 'Hata');
+    await selectPickerOption('Area type', 'Rural');
     await pressButton('Apply');
 
     await pressButton('Compute coverage');
@@ -193,7 +193,7 @@ describe('fields', () => {
       'decimal-pad'
     );
 
-    await chooseOption('dBm');
+    await pressRadioOption('dBm');
 
     expect(getField('Transmitter: Power')).toHaveProp(
       'keyboardType',
@@ -234,7 +234,7 @@ describe('a preset', () => {
   it('fills the form', async () => {
     await openSheet();
 
-    await pickOption('Radio preset', '5.8 GHz point-to-point');
+    await selectPickerOption('Radio preset', '5.8 GHz point-to-point');
 
     expect(getField('Transmitter: Frequency')).toHaveDisplayValue('5800');
     expect(getButton('Radio preset')).toHaveTextContent(
@@ -244,7 +244,7 @@ describe('a preset', () => {
 
   it('becomes Custom after an edit', async () => {
     await openSheet();
-    await pickOption('Radio preset', 'GMRS');
+    await selectPickerOption('Radio preset', 'GMRS');
 
     await typeText('Transmitter: Power', '2');
 

@@ -79,7 +79,7 @@ describe('a link request', () => {
     expect(app.getLink().receiverPosition).toBeNull();
   });
 
-  it('never replaces a newer result with its late answer', async () => {
+  it('never replaces a newer result with its late response', async () => {
     const app = await startStores();
     app.transport.holdResponses({ ignoresAbort: true });
     await app.placeReceiver(VALLEY);
@@ -164,7 +164,7 @@ describe('a sweep', () => {
     expect(app.getCoverage()).toMatchObject({ status: 'idle', result: null });
   });
 
-  it('never replaces a newer result with its late answer', async () => {
+  it('never replaces a newer result with its late response', async () => {
     const app = await startStores();
     app.transport.holdResponses({ ignoresAbort: true });
     await app.computeCoverage();

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import {
   launchApp,
-  perform,
   pressAndroidBack,
   relaunchApp,
+  runUntilIdle,
 } from '../support/app-harness';
 import {
   createRadio,
@@ -67,7 +67,7 @@ describe('place search', () => {
     expect(screen.getByText('The place list did not load')).toBeOnTheScreen();
   });
 
-  it('ignores a late answer to an earlier query', async () => {
+  it('ignores a late response to an earlier query', async () => {
     const resolveByQuery = {};
     const searchPlaces = (query) =>
       new Promise((resolve) => (resolveByQuery[query] = resolve));
@@ -75,8 +75,8 @@ describe('place search', () => {
     await openSearch('Pue');
     await openSearch('Atlantis');
 
-    await perform(() => resolveByQuery.Atlantis([]));
-    await perform(() => resolveByQuery.Pue([PUEBLO]));
+    await runUntilIdle(() => resolveByQuery.Atlantis([]));
+    await runUntilIdle(() => resolveByQuery.Pue([PUEBLO]));
 
     expect(screen.getByText('No places found')).toBeOnTheScreen();
   });
@@ -210,7 +210,7 @@ describe('saved sites', () => {
     });
   });
 
-  it('give back the previous plan when a load is undone', async () => {
+  it('restore the previous plan when a load is undone', async () => {
     const { readStored } = await openSites({ sites });
     await pressButton('Load Mesa');
 

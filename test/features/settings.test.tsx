@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import VERSION_1 from '../fixtures/preferences-v1.json';
-import { launchApp, perform, tapMap } from '../support/app-harness';
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { VALLEY } from '../support/preferences-fixtures';
 import { startServer } from '../support/test-host';
 import {
-  chooseOption,
   getButton,
   getToast,
   pressButton,
+  pressRadioOption,
   typeText,
 } from '../support/user-actions';
 
@@ -78,9 +78,9 @@ describe('Test connection', () => {
     transport.holdResponses();
     await pressButton('Test connection');
 
-    await perform(() => jest.advanceTimersByTime(9999));
+    await runUntilIdle(() => jest.advanceTimersByTime(9999));
     expect(screen.queryByText(timeoutText)).toBeNull();
-    await perform(() => jest.advanceTimersByTime(1));
+    await runUntilIdle(() => jest.advanceTimersByTime(1));
 
     expect(screen.getByText(timeoutText)).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('Test connection', () => {
     await pressButton('Test connection');
 
     await typeText('Server URL', 'http://');
-    await perform(transport.releaseResponses);
+    await runUntilIdle(transport.releaseResponses);
 
     expect(screen.queryByText(/^Connected/)).toBeNull();
   });
@@ -102,7 +102,7 @@ describe('colours', () => {
     await openSettings();
     await pressButton('Strong signal');
 
-    await chooseOption('Yellow');
+    await pressRadioOption('Yellow');
 
     expect(screen.getAllByTestId('heat-band').at(-1)).toHaveStyle({
       backgroundColor: '#FDE047',
@@ -113,7 +113,7 @@ describe('colours', () => {
     const { map } = await openSettings();
     await pressButton('Coverage outline');
 
-    await chooseOption('Pink');
+    await pressRadioOption('Pink');
 
     expect(map.getLayer('outline-line').color).toBe('#E0339B');
   });
@@ -132,7 +132,7 @@ describe('colours', () => {
 describe('default units', () => {
   it('show lengths in metres and kilometres', async () => {
     await openSettings();
-    await chooseOption('m · km');
+    await pressRadioOption('m · km');
     await pressButton('Back');
 
     await tapMap(VALLEY);
@@ -142,7 +142,7 @@ describe('default units', () => {
 
   it('leave stored lengths in feet and miles', async () => {
     const { readStored } = await openSettings();
-    await chooseOption('m · km');
+    await pressRadioOption('m · km');
     await pressButton('Back');
 
     await pressButton('Parameters');
@@ -157,7 +157,7 @@ describe('default units', () => {
   it('show the power in the chosen unit', async () => {
     await openSettings();
 
-    await chooseOption('dBm');
+    await pressRadioOption('dBm');
     await pressButton('Back');
 
     expect(
@@ -168,7 +168,7 @@ describe('default units', () => {
   it('do not drift the power when switched back and forth', async () => {
     const { readStored } = await openSettings();
 
-    for (const unit of ['dBm', 'dBW', 'W']) await chooseOption(unit);
+    for (const unit of ['dBm', 'dBW', 'W']) await pressRadioOption(unit);
 
     expect(readStored().radio.transmitter.power).toBe(5);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 
-import { launchApp, perform, tapMap } from '../support/app-harness';
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { createRadio, SUMMIT, VALLEY } from '../support/preferences-fixtures';
 import {
   applyParameters,
@@ -75,7 +75,7 @@ describe('the report', () => {
 
   it('is unavailable while the link is stale', async () => {
     const { network } = await launchWithResults();
-    await perform(() => network.setOnline(false));
+    await runUntilIdle(() => network.setOnline(false));
 
     await applyParameters({ 'Transmitter: Height': '80' });
 

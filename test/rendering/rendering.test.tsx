@@ -14,14 +14,14 @@ import {
   getNativeMap,
   layOutMap,
 } from '../device/support/mapbox-harness';
-import { launchApp, perform, tapMap } from '../support/app-harness';
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { VALLEY } from '../support/preferences-fixtures';
 import {
   applyParameters,
-  chooseOption,
   openProfile,
   openSearch,
   pressButton,
+  pressRadioOption,
   typeText,
 } from '../support/user-actions';
 
@@ -31,7 +31,7 @@ describe('the heat shapes on the Mapbox map', () => {
 
   async function tapNativeMap({ lat, lon }) {
     const payload = { geometry: { type: 'Point', coordinates: [lon, lat] } };
-    await perform(() =>
+    await runUntilIdle(() =>
       getNativeMap().props.onPress({ nativeEvent: { payload } })
     );
   }
@@ -61,7 +61,7 @@ describe('the heat shapes on the Mapbox map', () => {
       async () => {
         await pressButton('Settings');
         await pressButton('Strong signal');
-        await chooseOption('Yellow');
+        await pressRadioOption('Yellow');
         await pressButton('Back');
       },
     ],
@@ -77,8 +77,8 @@ describe('the heat shapes on the Mapbox map', () => {
       async () => {
         await tapNativeMap(VALLEY);
         const { ref } = screen.UNSAFE_getByType(Sheet).props;
-        await perform(() => ref.current.snapToIndex(1));
-        await perform(() => ref.current.close());
+        await runUntilIdle(() => ref.current.snapToIndex(1));
+        await runUntilIdle(() => ref.current.close());
       },
     ],
     [
@@ -93,11 +93,14 @@ describe('the heat shapes on the Mapbox map', () => {
       'becoming stale',
       () => applyParameters({ 'Transmitter: Frequency': '900' }),
     ],
-  ])('are built and serialised only once after %s', async (_, interact) => {
-    await interact();
+  ])(
+    'are built and serialised only once after %s',
+    async (_, runInteraction) => {
+      await runInteraction();
 
-    expect(workCounts).toEqual({ builds: 1, serializations: 1 });
-  });
+      expect(workCounts).toEqual({ builds: 1, serializations: 1 });
+    }
+  );
 
   it('are built and serialised again for the other heat mode', async () => {
     await pressButton('Heat-map mode: Margin');
@@ -119,7 +122,7 @@ describe('a drag of the profile’s cursor', () => {
     );
 
     // fireGestureHandler would also release the cursor, which moves its dot on the map.
-    await perform(() =>
+    await runUntilIdle(() =>
       getByGestureTestId('profile-drag').handlers.onUpdate({ x: 100 })
     );
 

@@ -48,7 +48,7 @@ beforeEach(() => {
 afterEach(() => expect(consoleMessages).toEqual([]));
 
 /** Runs `action`, then waits until the requests that it started are handled or held. */
-export async function perform(action) {
+export async function runUntilIdle(action) {
   await act(async () => {
     action();
     await currentApp.transport.waitUntilIdle();
@@ -85,10 +85,10 @@ export async function relaunchApp() {
 }
 
 export function tapMap(position) {
-  return perform(() => currentApp.map.getProps().onPress(position));
+  return runUntilIdle(() => currentApp.map.getProps().onPress(position));
 }
 
 /** Offers the press to the newest handler first, as Android does. */
 export function pressAndroidBack() {
-  return perform(() => backHandlers.some((handler) => handler()));
+  return runUntilIdle(() => backHandlers.some((handler) => handler()));
 }

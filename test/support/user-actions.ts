@@ -7,7 +7,7 @@ import {
 
 import { chart } from '@/core/theme/tokens';
 
-import { perform } from './app-harness';
+import { runUntilIdle } from './app-harness';
 
 const CHART_WIDTH = 358;
 
@@ -21,7 +21,7 @@ export function getToast() {
 
 export async function pressElement(element) {
   expect(element).toBeEnabled();
-  await perform(() => fireEvent.press(element));
+  await runUntilIdle(() => fireEvent.press(element));
 }
 
 export function pressButton(name) {
@@ -32,19 +32,19 @@ export function pressToastAction(label) {
   return pressElement(within(getToast()).getByRole('button', { name: label }));
 }
 
-export function chooseOption(name) {
+export function pressRadioOption(name) {
   return pressElement(screen.getByRole('radio', { name }));
 }
 
 /** Opens the picker row `label` and chooses an option. */
-export async function pickOption(label, optionName) {
+export async function selectPickerOption(label, optionName) {
   await pressButton(label);
-  await chooseOption(optionName);
+  await pressRadioOption(optionName);
 }
 
 export function typeText(label, text) {
   const input = screen.getByLabelText(label);
-  return perform(() => fireEvent.changeText(input, text));
+  return runUntilIdle(() => fireEvent.changeText(input, text));
 }
 
 /** Opens the Parameters sheet, types each text into the field with that label, and applies. */
@@ -58,7 +58,7 @@ export async function applyParameters(textsByLabel) {
 export async function openSearch(query = '') {
   const label = 'Search a place or coordinates';
   const input = screen.getByLabelText(label);
-  await perform(() => fireEvent(input, 'focus'));
+  await runUntilIdle(() => fireEvent(input, 'focus'));
   await typeText(label, query);
 }
 
@@ -66,7 +66,7 @@ export async function openProfile() {
   await pressButton('Profile');
   const chartView = screen.getByLabelText('Path profile chart');
   const layout = { width: CHART_WIDTH, height: 260 };
-  await perform(() =>
+  await runUntilIdle(() =>
     fireEvent(chartView, 'layout', { nativeEvent: { layout } })
   );
 }
@@ -78,7 +78,7 @@ export function dragProfileCursor(...pathFractions) {
     state: State.ACTIVE,
     x: left + fraction * (CHART_WIDTH - left - right),
   }));
-  return perform(() =>
+  return runUntilIdle(() =>
     fireGestureHandler(getByGestureTestId('profile-drag'), [
       { state: State.BEGAN },
       moves[0],
@@ -91,7 +91,7 @@ export function dragProfileCursor(...pathFractions) {
 /** Picks the pin up by its centre at (100, 200), and releases it after the translation. */
 export function dragTransmitter(translationX, translationY) {
   const touch = { absoluteX: 100, absoluteY: 200, x: 22, y: 22 };
-  return perform(() =>
+  return runUntilIdle(() =>
     fireGestureHandler(getByGestureTestId('transmitter-drag'), [
       { state: State.BEGAN, ...touch },
       { state: State.ACTIVE, ...touch, translationX: 0, translationY: 0 },

@@ -81,8 +81,12 @@ export function renderReliefTile(
 
       const offset = 4 * ((row - 1) * TILE_SIZE_PX + column - 1);
       for (let channel = 0; channel < 3; channel++) {
-        image.data[offset + channel] = interpolate(
-          interpolate(land[channel]!, woodland[channel]!, woodlandFraction),
+        image.data[offset + channel] = interpolateLinearly(
+          interpolateLinearly(
+            land[channel]!,
+            woodland[channel]!,
+            woodlandFraction
+          ),
           shade[channel]!,
           shadeOpacity
         );
@@ -119,14 +123,26 @@ function sampleElevationM(
   });
   const northIndex = Math.floor(y) * columnCount + Math.floor(x);
   const southIndex = northIndex + columnCount;
-  return interpolate(
-    interpolate(elevationsM[northIndex]!, elevationsM[northIndex + 1]!, x % 1),
-    interpolate(elevationsM[southIndex]!, elevationsM[southIndex + 1]!, x % 1),
+  return interpolateLinearly(
+    interpolateLinearly(
+      elevationsM[northIndex]!,
+      elevationsM[northIndex + 1]!,
+      x % 1
+    ),
+    interpolateLinearly(
+      elevationsM[southIndex]!,
+      elevationsM[southIndex + 1]!,
+      x % 1
+    ),
     y % 1
   );
 }
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateLinearly(
+  start: number,
+  end: number,
+  fraction: number
+): number {
   return start + (end - start) * fraction;
 }
 

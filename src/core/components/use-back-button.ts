@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler } from 'react-native';
 
 /**
- * Takes over Android's Back button while the caller is mounted on the focused route. The caller
+ * Handles Android's Back button while the caller is mounted on the focused route. The caller
  * that mounted last has priority.
  */
 export function useBackButton(onPress: () => void): void {

@@ -1,7 +1,7 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 
 /** A collection of the one geometry, or an empty collection. */
-export function toFeatureCollection(
+export function createFeatureCollection(
   geometry: Geometry | null | undefined
 ): FeatureCollection {
   return {

@@ -56,7 +56,7 @@ export async function requestJson<Body>(
   return validateBody(json, responseSchema);
 }
 
-/** Rejects when no response arrives. An interrupted body is read as empty, since the server did answer. */
+/** Rejects when no response arrives. An interrupted body is read as empty, since the server did respond. */
 async function readResponse(
   fetchResource: typeof fetch,
   url: string,

@@ -4,7 +4,7 @@ import type { DecimalSeparator } from '../units/parse-number';
 import type { Gazetteer } from './gazetteer';
 import type { MapViewProps } from './map-view';
 
-/** Synchronous storage that survives a relaunch. `setString` throws when the write fails. */
+/** Synchronous storage that persists across launches. `setString` throws when the write fails. */
 export interface KeyValueStorage {
   readonly getString: (key: string) => string | undefined;
   readonly setString: (key: string, value: string) => void;

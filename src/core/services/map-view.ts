@@ -26,13 +26,13 @@ interface MapFillLayer extends MapLayerBase {
 interface MapLineLayer extends MapLayerBase {
   readonly type: 'line';
   readonly width: number;
-  /** Dash and gap lengths, in line widths. A layer keeps or omits it for life. */
+  /** Dash and gap lengths, in line widths. It is either always present or always absent for a layer id. */
   readonly dashPattern?: readonly number[];
 }
 
 export type MapLayer = MapFillLayer | MapLineLayer;
 
-/** A view at a position. It takes the taps that land on it. Later markers draw above earlier ones. */
+/** A view at a position. It consumes taps inside its bounds. Later markers draw above earlier ones. */
 export interface MapMarker {
   readonly id: string;
   readonly position: GeoPoint;
@@ -88,7 +88,7 @@ export interface MapViewProps {
   readonly backgroundColor: string;
   /** Read once. With null, the component chooses the first view. */
   readonly initialViewport: MapViewport | null;
-  /** False while a pin is dragged, so that the map stays still. */
+  /** False while a pin is dragged, so that the drag does not pan the map. */
   readonly isPanEnabled: boolean;
   /** Distance from the view's bottom edge to the bottom of the provider's logo and attribution. */
   readonly ornamentBottom: number;

@@ -1,4 +1,4 @@
 import { Easing } from 'react-native-reanimated';
 
-/** Shared by the sheets and the controls that ride on them, so that they move as one. */
+/** Shared by the sheets and the controls above them, so that their animations stay synchronised. */
 export const slideEasing = Easing.out(Easing.cubic);

@@ -10,7 +10,7 @@ export function usePalette(): Palette {
   return useColorSchemeName() === 'dark' ? darkPalette : lightPalette;
 }
 
-/** Returns a hook that gives the styles of the system's colour scheme. */
+/** Returns a hook that selects the styles for the system's colour scheme. */
 export function createThemedStyles<
   Styles extends StyleSheet.NamedStyles<Styles>,
 >(buildStyles: (palette: Palette) => Styles): () => Styles {

@@ -2,13 +2,13 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 const MINUS_SIGN = '−';
 
-export function roundTo(value: number, decimalCount: number): number {
+export function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 
 /** Rounds toward −∞ to 0.1, so that a level never reads higher than it is. */
 export function floorToTenth(value: number): number {
-  return Math.floor(roundTo(value * 10, 8)) / 10;
+  return Math.floor(roundToDecimals(value * 10, 8)) / 10;
 }
 
 /** Fixed decimals, grouped thousands and a true minus sign: `−1,234.50`. */
@@ -16,7 +16,7 @@ export function formatNumber(value: number, decimalCount: number): string {
   const [integerPart = '', fractionPart] = Math.abs(value)
     .toFixed(decimalCount)
     .split('.');
-  const sign = roundTo(value, decimalCount) < 0 ? MINUS_SIGN : '';
+  const sign = roundToDecimals(value, decimalCount) < 0 ? MINUS_SIGN : '';
   const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
   return fractionPart
     ? `${sign}${grouped}.${fractionPart}`
@@ -25,7 +25,7 @@ export function formatNumber(value: number, decimalCount: number): string {
 
 /** As {@link formatNumber}, with a plus sign on positive values. */
 export function formatSigned(value: number, decimalCount: number): string {
-  const sign = roundTo(value, decimalCount) > 0 ? '+' : '';
+  const sign = roundToDecimals(value, decimalCount) > 0 ? '+' : '';
   return sign + formatNumber(value, decimalCount);
 }
 

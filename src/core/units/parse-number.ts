@@ -8,7 +8,7 @@ interface ParsedNumber {
   readonly unit: string;
 }
 
-type NumberProblem = 'malformed' | 'ambiguous';
+type NumberParseError = 'malformed' | 'ambiguous';
 
 const MAX_TEXT_LENGTH = 40;
 const NUMBER_WITH_UNIT = /^([+-]?)([\d.,]*\d[.,]?)([^\d.,+-]*)$/;
@@ -16,11 +16,11 @@ const UNGROUPED = /^\d*[.,]?\d*$/;
 const COMMA_GROUPED = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 
-/** Reads a number as people type or paste it: with spaces, either decimal separator, any minus sign and a unit. */
+/** Parses a typed or pasted number with spaces, either decimal separator, any minus sign and a unit. */
 export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator
-): Result<ParsedNumber, NumberProblem> {
+): Result<ParsedNumber, NumberParseError> {
   const compactText = text
     .replace(/[\s\u200B-\u200F\u202A-\u202E]/g, '')
     .replace(/[−‐‑‒–—]/g, '-');
@@ -39,7 +39,7 @@ export function parseNumber(
 function normalizeDigits(
   digits: string,
   decimalSeparator: DecimalSeparator
-): Result<string, NumberProblem> {
+): Result<string, NumberParseError> {
   const isUngrouped = UNGROUPED.test(digits);
   if (
     COMMA_GROUPED.test(digits) &&

@@ -1,6 +1,6 @@
 import { clampToRange } from '@ridgelink/protocol';
 
-import { formatTrimmed, roundTo } from './format-number';
+import { formatTrimmed, roundToDecimals } from './format-number';
 import type { Quantity } from './quantity';
 
 export const POWER_UNITS = ['dBm', 'dBW', 'W'] as const;
@@ -16,7 +16,7 @@ function removeConversionError(value: number, unit: PowerUnit): number {
   // Adding 0 turns −0 into 0.
   const shortValue = isWatts
     ? Number(value.toPrecision(8))
-    : roundTo(value, 6) + 0;
+    : roundToDecimals(value, 6) + 0;
   const tolerance = MAX_CONVERSION_ERROR * (isWatts ? value : 1);
   return Math.abs(shortValue - value) <= tolerance ? shortValue : value;
 }

@@ -8,7 +8,7 @@ import type {
 } from '@/core/services/map-view';
 import { durationsMs } from '@/core/theme/tokens';
 
-import { toCoordinate } from './coordinates';
+import { convertToCoordinate } from './coordinates';
 
 /** Not 0: on Android, a move without an animation can leave the camera at latitude 0. */
 const INSTANT_DURATION_MS = 1;
@@ -31,8 +31,8 @@ export function createCameraController(
 ): CameraController {
   let attachedCamera: Camera | null = null;
   let target: CameraStop = {
-    ...toCameraStop(initialViewport),
-    padding: toCameraPadding(NO_PADDING),
+    ...createCameraStop(initialViewport),
+    padding: createCameraPadding(NO_PADDING),
   };
 
   async function moveCamera(stop: CameraStop): Promise<void> {
@@ -49,19 +49,22 @@ export function createCameraController(
   return {
     showViewport: (viewport, padding) =>
       moveCamera({
-        ...toCameraStop(viewport),
-        padding: toCameraPadding(padding),
+        ...createCameraStop(viewport),
+        padding: createCameraPadding(padding),
         animationMode: 'flyTo',
       }),
     fitBounds: ({ northEast, southWest }, padding) =>
       moveCamera({
-        bounds: { ne: toCoordinate(northEast), sw: toCoordinate(southWest) },
-        padding: toCameraPadding(padding),
+        bounds: {
+          ne: convertToCoordinate(northEast),
+          sw: convertToCoordinate(southWest),
+        },
+        padding: createCameraPadding(padding),
         animationMode: 'easeTo',
       }),
     getTarget: () => target,
     recordViewport(viewport) {
-      target = { ...toCameraStop(viewport), padding: target.padding };
+      target = { ...createCameraStop(viewport), padding: target.padding };
     },
     attachCamera(camera) {
       attachedCamera = camera;
@@ -77,12 +80,12 @@ export function createCameraController(
   };
 }
 
-function toCameraStop({ center, zoom }: MapViewport): CameraStop {
-  return { centerCoordinate: toCoordinate(center), zoomLevel: zoom };
+function createCameraStop({ center, zoom }: MapViewport): CameraStop {
+  return { centerCoordinate: convertToCoordinate(center), zoomLevel: zoom };
 }
 
 /** Always all four edges: an omitted one resets on iOS but persists on Android. */
-function toCameraPadding(padding: EdgeInsets): CameraPadding {
+function createCameraPadding(padding: EdgeInsets): CameraPadding {
   return {
     paddingTop: padding.top,
     paddingRight: padding.right,

@@ -15,7 +15,7 @@ import { getMapboxAccessToken } from '../build-settings';
 import { BASE_MAP_PALETTES } from './base-map-palette';
 import { createBlankStyleJson, createReliefStyleJson } from './base-map-style';
 import { createCameraController } from './camera-controller';
-import { toGeoPoint } from './coordinates';
+import { convertToGeoPoint } from './coordinates';
 import { initializeMapbox } from './initialize-mapbox';
 import { StyledMap } from './styled-map';
 import { useStyleFallback } from './use-style-fallback';
@@ -63,7 +63,9 @@ export function MapboxMapView({
         if (!mapRef.current) {
           throw new Error(`getPositionAt(${x}, ${y}) needs a mounted map`);
         }
-        return toGeoPoint(await mapRef.current.getCoordinateFromView([x, y]));
+        return convertToGeoPoint(
+          await mapRef.current.getCoordinateFromView([x, y])
+        );
       },
     }),
     [cameraController]

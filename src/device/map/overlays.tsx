@@ -7,7 +7,7 @@ import { OVERLAY_ANCHOR_LAYER_ID } from './base-map-style';
 
 /**
  * `ShapeSource` serialises its shape on every render. Its layers are therefore its siblings, not
- * its children, and restyling them leaves it alone.
+ * its children, and restyling them does not render it again.
  */
 export const OverlaySource = memo(function OverlaySource({
   id,

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapViewProps } from '@/core/services/map-view';
 
 import type { CameraController } from './camera-controller';
-import { toCoordinate, toGeoPoint } from './coordinates';
+import { convertToCoordinate, convertToGeoPoint } from './coordinates';
 import { OverlayLayer, OverlaySource } from './overlays';
 
 const LOGO_LEFT = 12;
@@ -26,7 +26,7 @@ interface StyledMapProps extends Omit<
 > {
   readonly mapRef: Ref<MapView>;
   readonly cameraController: CameraController;
-  /** Fixed for the life of the component, because a style change hides the markers on iOS. */
+  /** Constant while the component is mounted, because a style change hides the markers on iOS. */
   readonly styleJson: string;
   readonly styleTimeoutMs: number;
   /** Android reports no loading error, so a timeout is the only sign of failure. */
@@ -71,7 +71,7 @@ export function StyledMap({
       // Until the style loads, the native camera may not be at the target.
       if (!isStyleLoaded) return;
       const viewport = {
-        center: toGeoPoint(properties.center),
+        center: convertToGeoPoint(properties.center),
         zoom: properties.zoom,
       };
       cameraController.recordViewport(viewport);
@@ -105,8 +105,10 @@ export function StyledMap({
       attributionPosition={{ left: ATTRIBUTION_LEFT, bottom }}
       onDidFinishLoadingStyle={handleStyleLoad}
       onCameraChanged={handleCameraChange}
-      // Both platforms withhold a tap that lands on a marker.
-      onPress={({ geometry }) => onPress(toGeoPoint(geometry.coordinates))}
+      // Neither platform calls this for a tap on a marker.
+      onPress={({ geometry }) =>
+        onPress(convertToGeoPoint(geometry.coordinates))
+      }
     >
       <Camera ref={cameraRef} defaultSettings={initialCameraStop} />
       {sources.map(({ id, shape }) => (
@@ -118,7 +120,7 @@ export function StyledMap({
       {markers.map(({ id, position, element, anchorY = 0.5 }, index) => (
         <MarkerView
           key={id}
-          coordinate={toCoordinate(position)}
+          coordinate={convertToCoordinate(position)}
           anchor={{ x: 0.5, y: anchorY }}
           allowOverlap
           // The selected marker draws on top, whatever the order of mounting.

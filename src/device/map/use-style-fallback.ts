@@ -15,7 +15,7 @@ interface StyleFallback {
 
 /**
  * Tracks whether the relief style can be used. Retrying the style hides the markers until it
- * loads, so the fallback ends only once Mapbox has answered a probe request.
+ * loads, so the fallback ends only once Mapbox has responded to a probe request.
  */
 export function useStyleFallback(accessToken: string | null): StyleFallback {
   const [isFallbackActive, setIsFallbackActive] = useState(!accessToken);

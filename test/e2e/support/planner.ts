@@ -14,7 +14,7 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
-export async function searchFor(page: Page, query: string) {
+export async function fillSearchField(page: Page, query: string) {
   const field = page.getByLabel('Search a place or coordinates');
   await field.click();
   await field.fill(query);
@@ -44,7 +44,7 @@ export async function waitForLink(page: Page, action: () => Promise<unknown>) {
 }
 
 export async function placeReceiver(page: Page, coordinates: string) {
-  await searchFor(page, coordinates);
+  await fillSearchField(page, coordinates);
   return waitForLink(page, () => pressButton(page, 'Place receiver'));
 }
 
@@ -52,7 +52,7 @@ export function tapReceiver(page: Page, position = DEMO_RECEIVER) {
   return waitForLink(page, () => tapMapAt(page, position));
 }
 
-/** Waits for the sheet to rise, since a click on a part that is still off screen would scroll the page. */
+/** Waits for the sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
 export async function openParameters(page: Page) {
   await pressButton(page, 'Parameters');
   await expect(getButton(page, 'Apply')).toBeInViewport({ ratio: 1 });

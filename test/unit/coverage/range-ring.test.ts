@@ -37,15 +37,15 @@ describe.each([
   });
 
   test('touches its bounds on all four sides', () => {
-    const closeTo = (value) => expect.closeTo(value, 2);
+    const createCloseMatcher = (value) => expect.closeTo(value, 2);
     expect(computeRingBounds(center, RADIUS_M)).toEqual({
       southWest: {
-        lat: closeTo(Math.min(...lats)),
-        lon: closeTo(Math.min(...lons)),
+        lat: createCloseMatcher(Math.min(...lats)),
+        lon: createCloseMatcher(Math.min(...lons)),
       },
       northEast: {
-        lat: closeTo(Math.max(...lats)),
-        lon: closeTo(Math.max(...lons)),
+        lat: createCloseMatcher(Math.max(...lats)),
+        lon: createCloseMatcher(Math.max(...lons)),
       },
     });
   });

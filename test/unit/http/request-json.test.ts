@@ -40,12 +40,12 @@ describe('requestJson', () => {
   it('closes the connection when its signal aborts', async () => {
     server.configure({ delayMs: HOUR_MS });
     const controller = new AbortController();
-    const reply = requestVersion({ signal: controller.signal });
+    const result = requestVersion({ signal: controller.signal });
     await waitUntil(() => server.requests.length === 1);
 
     controller.abort();
 
-    expect((await reply).error.code).toBe('cancelled');
+    expect((await result).error.code).toBe('cancelled');
     await waitUntil(() => server.requests[0].isAborted);
   });
 
@@ -64,19 +64,19 @@ describe('requestJson', () => {
         new Promise((_, reject) => signal.addEventListener('abort', reject)),
     });
 
-    const reply = await requestVersion({ timeoutMs: 10 }, fetchStalledBody);
+    const result = await requestVersion({ timeoutMs: 10 }, fetchStalledBody);
 
-    expect(reply.error.code).toBe('timeout');
+    expect(result.error.code).toBe('timeout');
   });
 
   it('reports a dropped connection as unreachable', async () => {
     server.configure({ delayMs: HOUR_MS });
-    const reply = requestVersion();
+    const result = requestVersion();
     await waitUntil(() => server.requests.length === 1);
 
     await server.close();
 
-    expect((await reply).error.code).toBe('unreachable');
+    expect((await result).error.code).toBe('unreachable');
   });
 
   it('reports an interrupted body as an invalid response', async () => {
@@ -85,9 +85,9 @@ describe('requestJson', () => {
       text: () => Promise.reject(new Error('Connection reset')),
     });
 
-    const reply = await requestVersion({}, fetchInterruptedBody);
+    const result = await requestVersion({}, fetchInterruptedBody);
 
-    expect(reply.error.code).toBe('invalidResponse');
+    expect(result.error.code).toBe('invalidResponse');
   });
 });
 

@@ -99,7 +99,7 @@ describe('the Fresnel zone', () => {
   });
 });
 
-describe('thinning', () => {
+describe('decimation', () => {
   function drawPeak(peakIndex) {
     const elevationsM = Array.from({ length: 4001 }, (_, index) =>
       index === peakIndex ? 500 : 0

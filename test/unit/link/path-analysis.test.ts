@@ -30,7 +30,7 @@ function analyzeTerrain(elevationsM) {
 }
 
 describe('analyzePath', () => {
-  it('tells the first obstruction from the worst', () => {
+  it('distinguishes the first obstruction from the worst', () => {
     expect(analyzeTerrain([90, 105, 50, 140, 90])).toMatchObject({
       firstObstruction: { distanceM: 1000, clearanceM: -5 },
       worstObstruction: { distanceM: 3000, clearanceM: -40 },

@@ -266,7 +266,7 @@ describe('presets', () => {
     expect(findMatchingPreset(draft)).toBe(presetId);
   });
 
-  it('leaves the heights, range and model alone', () => {
+  it('does not change the heights, range or model', () => {
     const site = {
       transmitter: { heightFt: 120, rangeMi: 40 },
       receiver: { altitudeFt: 20 },

@@ -7,7 +7,7 @@ const SEED = { seed: 450 };
 function readNumber(text, separator = '.') {
   return parseNumber(text, separator).match(
     ({ value }) => value,
-    (problem) => problem
+    (error) => error
   );
 }
 
@@ -83,7 +83,7 @@ describe('parseNumber', () => {
     );
   });
 
-  it('gives a finite number or a problem for any text', () => {
+  it('gives a finite number or an error for any text', () => {
     const text = fc.string({ unit: fc.constantFrom(...'0159.,-−+ eW') });
     fc.assert(
       fc.property(text, fc.constantFrom('.', ','), (typed, separator) => {

@@ -17,24 +17,24 @@ const VERSION_TIMEOUT_MS = 10_000;
 const LINK_TIMEOUT_MS = 20_000;
 const COVERAGE_TIMEOUT_MS = 60_000;
 
-type Reply<Body> = Promise<Result<Body, Failure>>;
+type ResponseResult<Body> = Promise<Result<Body, Failure>>;
 
 /** `serverUrl` has no trailing slash. */
 export interface PropagationClient {
   readonly getVersion: (
     serverUrl: string,
     signal: AbortSignal
-  ) => Reply<VersionResponse>;
+  ) => ResponseResult<VersionResponse>;
   readonly postLink: (
     serverUrl: string,
     body: LinkRequest,
     signal: AbortSignal
-  ) => Reply<LinkResponse>;
+  ) => ResponseResult<LinkResponse>;
   readonly postCoverage: (
     serverUrl: string,
     body: CoverageRequest,
     signal: AbortSignal
-  ) => Reply<CoverageResponse>;
+  ) => ResponseResult<CoverageResponse>;
 }
 
 export function createPropagationClient(

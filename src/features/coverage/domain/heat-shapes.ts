@@ -89,7 +89,7 @@ function classifyBlock(
     for (let index = startIndex; index < endIndex; index++) {
       const cellDbm = rxDbm[index]!;
       if (cellDbm >= minVisibleDbm) {
-        // The store truncates. Calls to Math would be slow on an interpreter.
+        // Assignment to the Uint8Array truncates. Calls to Math would be slow on an interpreter.
         const label = (cellDbm - labelZeroDbm) / bandWidthDb;
         labels[index + labelOffset] =
           label > maxLabel ? maxLabel : label < 1 ? 1 : label;

@@ -64,21 +64,21 @@ export function createCoverageStore({
     if (!plan) return;
 
     store.setState({ status: 'computing' });
-    const reply = await client.postCoverage(
+    const response = await client.postCoverage(
       plan.serverUrl,
       buildCoverageRequest(plan),
       requestSlot.startRequest()
     );
-    if (reply.isOk()) {
+    if (response.isOk()) {
       store.setState({
         status: 'idle',
-        result: createCoverageResult(plan, reply.value),
+        result: createCoverageResult(plan, response.value),
       });
-    } else if (reply.error.code !== 'cancelled') {
+    } else if (response.error.code !== 'cancelled') {
       store.setState({ status: 'idle' });
       connection
         .getState()
-        .reportFailure(reply.error, plan.serverUrl, computeCoverage);
+        .reportFailure(response.error, plan.serverUrl, computeCoverage);
     }
   }
 

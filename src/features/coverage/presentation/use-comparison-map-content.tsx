@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { MapDot } from '@/core/components/map-dot';
-import { toFeatureCollection } from '@/core/helpers/geojson';
+import { createFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapLayer } from '@/core/services/map-view';
 import { shadows } from '@/core/theme/palettes';
@@ -19,7 +19,7 @@ import { createThemedStyles, usePalette } from '@/core/theme/use-theme';
 import { type Comparison, COMPARISON_SLOTS } from '../domain/coverage-result';
 import { useCoverage } from './coverage-store';
 
-/** Keeps the label clear of a transmitter pin on the same site. */
+/** Prevents the label from overlapping a transmitter pin at the same position. */
 const LABEL_GAP = spacing.lg;
 const LABEL_HEIGHT = spacing.xl;
 const DOT_ANCHOR_Y = sizes.dot / 2 / (sizes.dot + LABEL_GAP + LABEL_HEIGHT);
@@ -32,7 +32,7 @@ export function useComparisonMapContent(): MapContent {
     () =>
       COMPARISON_SLOTS.map((slot) => ({
         id: `comparison-${slot}`,
-        shape: toFeatureCollection(
+        shape: createFeatureCollection(
           comparisons.find((comparison) => comparison.slot === slot)?.outline
         ),
       })),

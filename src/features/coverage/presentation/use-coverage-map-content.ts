@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { toFeatureCollection } from '@/core/helpers/geojson';
+import { createFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapColor } from '@/core/services/map-view';
 import { defaultMapColors } from '@/core/theme/palettes';
@@ -14,7 +14,7 @@ import { buildRangeRing } from '../domain/range-ring';
 import { useCoverage, useIsCoverageStale } from './coverage-store';
 import { useHeatColors } from './use-heat-colors';
 
-/** The heat map, outline and range ring. Colours and dimming live in the layers, so they never rebuild a shape. */
+/** The heat map, outline and range ring. Colours and opacity are layer properties, so they never rebuild a shape. */
 export function useCoverageMapContent(): MapContent {
   const palette = usePalette();
   const colorScheme = useColorSchemeName();
@@ -31,13 +31,16 @@ export function useCoverageMapContent(): MapContent {
             result.grid,
             createHeatScale(heatMode, result.plan.radio.receiver.sensitivityDbm)
           )
-        : toFeatureCollection(null),
+        : createFeatureCollection(null),
     [result, heatMode]
   );
-  const outline = useMemo(() => toFeatureCollection(result?.outline), [result]);
+  const outline = useMemo(
+    () => createFeatureCollection(result?.outline),
+    [result]
+  );
   const ring = useMemo(
     () =>
-      toFeatureCollection(
+      createFeatureCollection(
         result &&
           buildRangeRing(result.plan.transmitterPosition, result.rangeRingM)
       ),

@@ -1,5 +1,5 @@
 import type { Message } from '@/core/i18n/translate';
-import { floorToTenth, roundTo } from '@/core/units/format-number';
+import { floorToTenth, roundToDecimals } from '@/core/units/format-number';
 import { convertPower } from '@/core/units/power';
 
 import type { LinkResult } from './link-result';
@@ -72,13 +72,19 @@ function sumRows(rows: readonly BudgetRow[]): number {
  * possible, because users check their own values and the free-space loss by hand.
  */
 function roundRows(rows: readonly BudgetRow[], totalDb: number): BudgetRow[] {
-  const roundedRows = rows.map((row) => ({ ...row, db: roundTo(row.db, 1) }));
+  const roundedRows = rows.map((row) => ({
+    ...row,
+    db: roundToDecimals(row.db, 1),
+  }));
   const [firstRow, ...laterRows] = roundedRows.filter(
     (row) => row.kind === 'path'
   );
   const adjustedRow =
     laterRows.find((row) => Math.abs(row.db) >= MIN_ADJUSTED_ROW_DB) ??
     firstRow!;
-  adjustedRow.db = roundTo(adjustedRow.db + totalDb - sumRows(roundedRows), 1);
+  adjustedRow.db = roundToDecimals(
+    adjustedRow.db + totalDb - sumRows(roundedRows),
+    1
+  );
   return roundedRows;
 }

@@ -38,7 +38,7 @@ export interface ChartGeometry {
 }
 
 /**
- * Draws the ray straight and hangs the terrain from it by its clearance. That applies the earth's
+ * Draws the ray straight and offsets the terrain from it by its clearance. That applies the earth's
  * curvature exactly once, whether the server put it in `losM` or in `terrainM`.
  */
 export function buildChartGeometry(
@@ -50,7 +50,12 @@ export function buildChartGeometry(
   const raySlope =
     (profile[profile.length - 1]!.losM - startAltitudeM) / analysis.distanceM;
 
-  const terrain = thinTerrain(analysis, startAltitudeM, raySlope, frame.width);
+  const terrain = decimateTerrain(
+    analysis,
+    startAltitudeM,
+    raySlope,
+    frame.width
+  );
   const buildZoneEdge = (radiusFactor: number) =>
     sampleFresnelEdge(analysis, startAltitudeM, raySlope, radiusFactor);
   const upperEdge = buildZoneEdge(1);
@@ -91,8 +96,8 @@ export function buildChartGeometry(
   };
 }
 
-/** Keeps both ends and the highest sample of each of about `columnCount` runs, so no peak is lost. */
-function thinTerrain(
+/** Keeps both ends and the highest sample of each of about `columnCount` runs, which preserves every peak. */
+function decimateTerrain(
   { profile, clearancesM }: PathAnalysis,
   startAltitudeM: number,
   raySlope: number,

@@ -23,7 +23,7 @@ export interface PathPoint {
   readonly fresnelRadiusM: number;
 }
 
-/** The one clearance calculation behind the chart, the advice and the map. */
+/** The clearance calculation shared by the chart, the advice and the map. */
 export interface PathAnalysis {
   readonly profile: readonly ProfileSample[];
   readonly distanceM: number;
@@ -31,7 +31,7 @@ export interface PathAnalysis {
   /** The clearance at each sample of `profile`. */
   readonly clearancesM: Float64Array;
   readonly firstObstruction: PathPoint | null;
-  /** The sample that stands highest above the ray. */
+  /** The sample with the most negative clearance. */
   readonly worstObstruction: PathPoint | null;
   /** The length beside each antenna that the Fresnel figures leave out. */
   readonly foregroundM: number;
@@ -108,7 +108,7 @@ export function analyzePath(
         worstClearanceM = clearanceM;
         worstIndex = index;
       }
-      includeDeficit(rayRiseM, -clearanceM, dM / distanceM);
+      updateRequiredRise(rayRiseM, -clearanceM, dM / distanceM);
     }
 
     if (dM < foregroundM || distanceM - dM < foregroundM) continue;
@@ -119,7 +119,7 @@ export function analyzePath(
       leastIndex = index;
     }
     if (ratio < FRESNEL_CLEARANCE_RATIO) {
-      includeDeficit(
+      updateRequiredRise(
         fresnelRiseM,
         FRESNEL_CLEARANCE_RATIO * radiusM - clearanceM,
         dM / distanceM
@@ -147,8 +147,11 @@ export function analyzePath(
   };
 }
 
-/** Raising one antenna pivots the ray about the other, so a deficit needs a rise in inverse proportion to its lever. */
-function includeDeficit(
+/**
+ * Raising one antenna rotates the ray about the other, so the rise is `deficitM` divided by the path
+ * fraction from that other end.
+ */
+function updateRequiredRise(
   riseM: Record<LinkEnd, number>,
   deficitM: number,
   pathFraction: number

@@ -90,23 +90,23 @@ export function createLinkStore({
       rxLat: receiverPosition.lat,
       rxLon: receiverPosition.lon,
     };
-    const reply = await client.postLink(
+    const response = await client.postLink(
       plan.serverUrl,
       body,
       requestSlot.startRequest()
     );
 
-    if (reply.isOk()) {
-      const result = createLinkResult(input, reply.value);
+    if (response.isOk()) {
+      const result = createLinkResult(input, response.value);
       store.setState({ request: IDLE, result, cursorIndex: null });
       haptics.playNotification(VERDICT_HAPTICS[result.verdict]);
-    } else if (reply.error.code !== 'cancelled') {
+    } else if (response.error.code !== 'cancelled') {
       store.setState({
-        request: { status: 'failed', input, failure: reply.error },
+        request: { status: 'failed', input, failure: response.error },
       });
       connection
         .getState()
-        .reportFailure(reply.error, plan.serverUrl, retryLink);
+        .reportFailure(response.error, plan.serverUrl, retryLink);
     }
   }
 

@@ -25,7 +25,7 @@ import {
   type PathPoint,
 } from '../domain/path-analysis';
 
-// The panel, the profile screen and the shared report word a link through these functions.
+// The panel, the profile screen and the shared report format a link with these functions.
 
 export interface LabelledValue {
   readonly label: string;

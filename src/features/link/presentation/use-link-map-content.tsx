@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MapDot } from '@/core/components/map-dot';
 import { MapPin } from '@/core/components/map-pin';
-import { toFeatureCollection } from '@/core/helpers/geojson';
+import { createFeatureCollection } from '@/core/helpers/geojson';
 import { t } from '@/core/i18n/translate';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapMarker } from '@/core/services/map-view';
@@ -35,7 +35,7 @@ export function useLinkMapContent(): MapContent {
 
   const line = useMemo(
     () =>
-      toFeatureCollection(
+      createFeatureCollection(
         transmitterPosition &&
           receiverPosition &&
           buildLinkLine(transmitterPosition, receiverPosition)

@@ -5,7 +5,7 @@ import {
   wrapLongitude,
 } from '@ridgelink/protocol';
 
-import { roundTo } from '@/core/units/format-number';
+import { roundToDecimals } from '@/core/units/format-number';
 
 /** About 0.1 m, and the precision of the coordinate fields. */
 const COORDINATE_DECIMAL_COUNT = 6;
@@ -13,7 +13,10 @@ const COORDINATE_DECIMAL_COUNT = 6;
 /** A position from the map, whose world repeats past ±180°, as one that can be stored and sent. */
 export function normalizePosition({ lat, lon }: GeoPoint): GeoPoint {
   return {
-    lat: roundTo(clampToRange(lat, LIMITS.lat), COORDINATE_DECIMAL_COUNT),
-    lon: roundTo(wrapLongitude(lon), COORDINATE_DECIMAL_COUNT),
+    lat: roundToDecimals(
+      clampToRange(lat, LIMITS.lat),
+      COORDINATE_DECIMAL_COUNT
+    ),
+    lon: roundToDecimals(wrapLongitude(lon), COORDINATE_DECIMAL_COUNT),
   };
 }

@@ -26,8 +26,8 @@ export function parseFieldText(
   decimalSeparator: DecimalSeparator
 ): Result<number, Message> {
   return parseNumber(text, decimalSeparator)
-    .mapErr((problem): Message => ({
-      key: problem === 'ambiguous' ? 'errorAmbiguousNumber' : 'errorNotANumber',
+    .mapErr((error): Message => ({
+      key: error === 'ambiguous' ? 'errorAmbiguousNumber' : 'errorNotANumber',
     }))
     .andThen(({ value, unit }): Result<number, Message> => {
       const convertToStored = field.typedUnits.get(

@@ -54,7 +54,7 @@ export interface NumberField {
 
 const DIPOLE_GAIN_DBI = 2.15;
 
-const keepValue: Conversion = (value) => value;
+const returnUnchanged: Conversion = (value) => value;
 
 const METRES_PER_TYPED_UNIT = {
   ft: METRES_PER_FOOT,
@@ -81,7 +81,7 @@ function createField(
     rangeErrorKey,
     countDecimals: () => decimalCount,
     typedUnits: new Map(
-      Object.entries({ ...otherUnits, [unit.toLowerCase()]: keepValue })
+      Object.entries({ ...otherUnits, [unit.toLowerCase()]: returnUnchanged })
     ),
   };
 }
@@ -155,7 +155,7 @@ export function createNumberFields(
     'errorHeight'
   );
   const gain = createField('dBi', CONFIG_LIMITS.gainDbi, 'errorGain', 2, {
-    db: keepValue,
+    db: returnUnchanged,
     dbd: (value) => value + DIPOLE_GAIN_DBI,
   });
   const cableLoss = createField(
@@ -195,7 +195,7 @@ export function createNumberFields(
       CONFIG_LIMITS.rainRateMmH,
       'errorRainRate',
       2,
-      { 'mm/hr': keepValue }
+      { 'mm/hr': returnUnchanged }
     ),
   };
 }

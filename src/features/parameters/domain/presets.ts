@@ -23,7 +23,7 @@ interface RadioPreset {
   readonly sensitivityDbm: number;
 }
 
-/** Typical equipment. Heights, range and model belong to the site, so a preset leaves them alone. */
+/** Typical equipment. Heights, range and model belong to the site, so a preset does not change them. */
 export const PRESETS: Record<PresetId, RadioPreset> = {
   repeater2m: {
     freqMHz: 146.94,

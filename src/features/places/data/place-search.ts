@@ -20,12 +20,12 @@ interface QualifiedName {
 /** Returns the best matches first: by the order of the searches below, then by population. */
 export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  // One scan rules a key out of all the searches below.
-  const occursInNames = (key: string) =>
+  // One scan excludes a key from all the searches below.
+  const isSubstringOfAnyName = (key: string) =>
     index.findPlaces(key, 'substring', 1).length > 0;
-  const keys = createQueryKeys(query).filter(occursInNames);
+  const keys = createQueryKeys(query).filter(isSubstringOfAnyName);
   const qualifiedNames = listQualifiedNames(query).filter(({ key }) =>
-    occursInNames(key)
+    isSubstringOfAnyName(key)
   );
   const results = new Set<number>();
 

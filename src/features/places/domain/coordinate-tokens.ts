@@ -10,7 +10,7 @@ export interface Angle {
   readonly hasUnitSymbol: boolean;
 }
 
-/** Rewrites the variants that people paste, in lower case and in this order. */
+/** Maps typographic variants to plain characters. The order is significant. */
 const CHARACTER_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Zero-width and bidirectional formatting characters.
   [/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, ''],

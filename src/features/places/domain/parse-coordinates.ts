@@ -8,7 +8,7 @@ import {
 } from './coordinate-tokens';
 import { parseMaidenheadLocator } from './maidenhead';
 
-export type CoordinateProblem =
+export type CoordinateParseError =
   | 'latitudeOutOfRange'
   | 'longitudeOutOfRange'
   | 'minutesOutOfRange'
@@ -19,7 +19,7 @@ export type CoordinateProblem =
 /** `text` means that the input is not an attempt at coordinates. */
 type ParsedCoordinates =
   | { readonly kind: 'position'; readonly position: GeoPoint }
-  | { readonly kind: 'invalid'; readonly reason: CoordinateProblem }
+  | { readonly kind: 'invalid'; readonly reason: CoordinateParseError }
   | { readonly kind: 'text' };
 
 type Axis = 'lat' | 'lon';
@@ -45,13 +45,15 @@ export function parseCoordinates(input: string): ParsedCoordinates {
 
 /** RFC 5870, and Android's `geo:0,0?q=…`, in which the query holds the destination. */
 function parseGeoUri(uri: string): ParsedCoordinates {
-  if (/;crs=(?!wgs84)/.test(uri)) return reject('ambiguous');
+  if (/;crs=(?!wgs84)/.test(uri)) return createInvalidResult('ambiguous');
   const match = /^geo:0(?:\.0+)?,0(?:\.0+)?\?(?:.*&)?q=/.test(uri)
     ? /[?&]q=(-?[\d.]+)(?:,|%2c)(-?[\d.]+)/.exec(uri)
     : /^geo:\s*([+-]?[\d.]+),\s*([+-]?[\d.]+)(?:,-?[\d.]+)?(?:[;?]|$)/.exec(
         uri
       );
-  return match ? parsePair(`${match[1]} , ${match[2]}`) : reject('incomplete');
+  return match
+    ? parsePair(`${match[1]} , ${match[2]}`)
+    : createInvalidResult('incomplete');
 }
 
 function parseWithDecimalCommas(text: string): ParsedCoordinates {
@@ -61,7 +63,7 @@ function parseWithDecimalCommas(text: string): ParsedCoordinates {
   // "37,105" is one number or two; in "37,5,105" either comma may be the separator.
   const hasSecondReading =
     parsePair(text).kind === 'position' || /\d,\d+(?![\d.])/.test(decimalText);
-  return hasSecondReading ? reject('ambiguous') : decimalReading;
+  return hasSecondReading ? createInvalidResult('ambiguous') : decimalReading;
 }
 
 /** Tries every split of `text` into two angles, and accepts it when exactly one gives a position. */
@@ -72,50 +74,55 @@ function parsePair(text: string): ParsedCoordinates {
   // A single angle with a mark, such as "N37 35", is not two bare numbers.
   const single = parseAngle(tokens);
   if (single && (single.hasUnitSymbol || getAxis(single))) {
-    return reject('incomplete');
+    return createInvalidResult('incomplete');
   }
 
   const readings = tokens.flatMap((token, index): ParsedCoordinates[] => {
     const first = parseAngle(tokens.slice(0, index));
     const rest = tokens.slice(token === ',' ? index + 1 : index);
     if (!first) return [];
-    if (!/\d/.test(rest.join(''))) return [reject('incomplete')];
+    if (!/\d/.test(rest.join(''))) return [createInvalidResult('incomplete')];
     const second = parseAngle(rest);
     return second ? [combineAngles(first, second)] : [];
   });
   const positions = readings.filter(({ kind }) => kind === 'position');
-  if (positions.length > 1) return reject('ambiguous');
+  if (positions.length > 1) return createInvalidResult('ambiguous');
   return (
     positions[0] ??
     readings.find(
       (reading) => reading.kind === 'invalid' && reading.reason !== 'incomplete'
     ) ??
-    reject(single || readings.length > 0 ? 'incomplete' : 'ambiguous')
+    createInvalidResult(
+      single || readings.length > 0 ? 'incomplete' : 'ambiguous'
+    )
   );
 }
 
 function combineAngles(first: Angle, second: Angle): ParsedCoordinates {
-  if (!areNotationsConsistent(first, second)) return reject('incomplete');
+  if (!areNotationsConsistent(first, second))
+    return createInvalidResult('incomplete');
   const firstAxis = getAxis(first);
   const secondAxis = getAxis(second);
   if (
     [first, second].some(contradictsHemisphere) ||
     (firstAxis && firstAxis === secondAxis)
   ) {
-    return reject('conflictingHemispheres');
+    return createInvalidResult('conflictingHemispheres');
   }
   const subdivisions = [first, second].flatMap((angle) =>
     angle.components.slice(1)
   );
   if (subdivisions.some((value) => value >= 60)) {
-    return reject('minutesOutOfRange');
+    return createInvalidResult('minutesOutOfRange');
   }
 
   const isLongitudeFirst = firstAxis === 'lon' || secondAxis === 'lat';
   const lat = convertToDegrees(isLongitudeFirst ? second : first);
   const lon = convertToDegrees(isLongitudeFirst ? first : second);
-  if (!isInRange(lat, LIMITS.lat)) return reject('latitudeOutOfRange');
-  if (!isInRange(lon, LIMITS.lon)) return reject('longitudeOutOfRange');
+  if (!isInRange(lat, LIMITS.lat))
+    return createInvalidResult('latitudeOutOfRange');
+  if (!isInRange(lon, LIMITS.lon))
+    return createInvalidResult('longitudeOutOfRange');
   return { kind: 'position', position: { lat, lon } };
 }
 
@@ -154,6 +161,6 @@ function convertToDegrees(angle: Angle): number {
   return isNegative(angle) && magnitude > 0 ? -magnitude : magnitude;
 }
 
-function reject(reason: CoordinateProblem): ParsedCoordinates {
+function createInvalidResult(reason: CoordinateParseError): ParsedCoordinates {
   return { kind: 'invalid', reason };
 }

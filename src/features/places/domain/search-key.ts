@@ -40,7 +40,7 @@ export function createSearchKey(text: string): string {
   );
 }
 
-/** The keys that a partly typed name may stand for: a final "st" can be "Saint" or begin "Stockholm". */
+/** The keys that a partly typed name may match: a final "st" can be "Saint" or begin "Stockholm". */
 export function createQueryKeys(query: string): string[] {
   const key = createSearchKey(query);
   const words = normalizeText(query).split(' ');

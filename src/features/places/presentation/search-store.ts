@@ -7,7 +7,7 @@ import { createStoreContext } from '@/core/stores/create-store-context';
 import { formatPosition } from '@/core/units/format-number';
 
 import {
-  type CoordinateProblem,
+  type CoordinateParseError,
   parseCoordinates,
 } from '../domain/parse-coordinates';
 
@@ -15,7 +15,7 @@ type SearchOutcome =
   | { readonly status: 'blank' }
   | { readonly status: 'loading' }
   | { readonly status: 'failed' }
-  | { readonly status: 'invalid'; readonly reason: CoordinateProblem }
+  | { readonly status: 'invalid'; readonly reason: CoordinateParseError }
   | {
       readonly status: 'places' | 'coordinates';
       readonly places: readonly Place[];

@@ -24,14 +24,14 @@ const FORMAT_VERSION = 2;
 const { transmitter, receiver, model } = DEFAULT_PREFERENCES.radio;
 const { settings } = DEFAULT_PREFERENCES;
 
-// Each field has its own `catch`, so a damaged one takes its default and the others survive.
+// Each field has its own `catch`, so an invalid one takes its default and the others are preserved.
 
 const positionSchema = z.object({
   lat: createRangeSchema(CONFIG_LIMITS.lat),
   lon: createRangeSchema(CONFIG_LIMITS.lon),
 });
 
-/** A power means nothing without its unit, so the two fall back together. */
+/** `power` depends on `powerUnit`, so the two fall back together. */
 const powerSchema = z
   .object({ power: z.number(), powerUnit: z.enum(POWER_UNITS) })
   .refine(({ power, powerUnit }) => isValidPower(power, powerUnit))

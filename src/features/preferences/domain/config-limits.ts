@@ -6,13 +6,13 @@ import {
   type NumberRange,
 } from '@ridgelink/protocol';
 
-import { roundTo } from '@/core/units/format-number';
+import { roundToDecimals } from '@/core/units/format-number';
 import { convertPower, type PowerUnit } from '@/core/units/power';
 
 function convertRange(rangeM: NumberRange, metresPerUnit: number): NumberRange {
   return {
-    min: roundTo(rangeM.min / metresPerUnit, 6),
-    max: roundTo(rangeM.max / metresPerUnit, 6),
+    min: roundToDecimals(rangeM.min / metresPerUnit, 6),
+    max: roundToDecimals(rangeM.max / metresPerUnit, 6),
   };
 }
 
@@ -28,7 +28,7 @@ export const CONFIG_LIMITS = {
 
 export function isValidPower(power: number, unit: PowerUnit): boolean {
   return isInRange(
-    roundTo(convertPower(power, unit, 'dBm'), 6),
+    roundToDecimals(convertPower(power, unit, 'dBm'), 6),
     CONFIG_LIMITS.powerDbm
   );
 }

@@ -9,7 +9,7 @@ import {
   selectSupportedOptions,
 } from '@ridgelink/protocol';
 
-import { roundTo } from '@/core/units/format-number';
+import { roundToDecimals } from '@/core/units/format-number';
 import { convertPower } from '@/core/units/power';
 
 import type { RadioConfig, SavedSite } from './preferences';
@@ -23,7 +23,7 @@ export interface Plan {
 
 /** Removes the floating-point error of a unit conversion, which could otherwise cross a limit. */
 function roundIntoRange(value: number, range: NumberRange): number {
-  return clampToRange(roundTo(value, 6), range);
+  return clampToRange(roundToDecimals(value, 6), range);
 }
 
 /** The protocol has no cable loss, so both ends' losses are subtracted from the power. */

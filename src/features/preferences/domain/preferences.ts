@@ -30,7 +30,7 @@ interface ReceiverConfig {
   readonly sensitivityDbm: number;
 }
 
-/** Holds every option, so that a value survives a switch to a model that does not support it. */
+/** Holds every option, so that a value is preserved across a switch to a model that does not support it. */
 export interface ModelConfig extends ModelOptions {
   readonly model: ModelId;
 }

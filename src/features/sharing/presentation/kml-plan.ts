@@ -32,7 +32,7 @@ interface MapPlan {
   readonly settings: AppSettings;
 }
 
-function nameBand({ levels, unit }: BandLevels, band: number): string {
+function formatBandName({ levels, unit }: BandLevels, band: number): string {
   const level = formatNumber(levels[band]!, 0);
   const nextLevel = levels[band + 1];
   return nextLevel === undefined
@@ -75,7 +75,7 @@ function describeCoverage(
       coverage.grid,
       createHeatScale(heatMode, sensitivityDbm)
     ).features.map(({ geometry, properties: { band } }) => ({
-      name: nameBand(bandLevels, band),
+      name: formatBandName(bandLevels, band),
       geometry,
       color: colors[band]!,
     })),

@@ -57,7 +57,7 @@ export function LinkSummary() {
   );
 }
 
-/** The outline of a summary, at its height, so that the sheet keeps still when the result arrives. */
+/** A placeholder with the summary's height, so that the sheet does not resize when the result arrives. */
 function SummarySkeleton() {
   const styles = useStyles();
   return (

@@ -46,7 +46,7 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
           />
         </Svg>
       )}
-      {/* The label sits over the lower end of the ray, where the drawing leaves room. */}
+      {/* The label is above the lower end of the ray, where it overlaps no path. */}
       <View
         style={[
           styles.label,

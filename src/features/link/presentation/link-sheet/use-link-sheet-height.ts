@@ -12,7 +12,7 @@ export function getSummaryGap(bottomInset: number): number {
   return Math.max(bottomInset, spacing.md);
 }
 
-/** The height of the collapsed link sheet, which the map's controls and camera keep clear of. */
+/** The height of the collapsed link sheet, which offsets the map's controls and camera padding. */
 export function useLinkSheetHeight() {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();

@@ -10,7 +10,7 @@ import {
 /** The cursor's sample index during a drag. Only the cursor and the readout subscribe to it. */
 export type CursorStore = StoreApi<{ readonly index: number }>;
 
-/** Starts at `lastIndex`, else at the point that matters most on this path. */
+/** Starts at `lastIndex`, else at the worst obstruction, the least Fresnel clearance or mid-path. */
 export function createCursorStore(
   analysis: PathAnalysis,
   lastIndex: number | null

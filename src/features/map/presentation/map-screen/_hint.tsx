@@ -12,7 +12,7 @@ import {
   usePreferences,
 } from '@/features/preferences/presentation/preferences-store';
 
-/** The next step, shown in the legend's place until there is coverage. */
+/** The next step, shown instead of the legend until there is coverage. */
 export function Hint() {
   const system = useLengthSystem();
   const hasTransmitter = useHasTransmitter();

@@ -8,7 +8,7 @@ import { opacities, sizes } from '@/core/theme/tokens';
 
 import type { PinDrag } from './_use-pin-drag';
 
-const LIFTED_SCALE = 1.3;
+const DRAGGED_SCALE = 1.3;
 
 const pin = <MapPin icon="tower" size="medium" fill="pin" onFill="pinBorder" />;
 
@@ -33,7 +33,7 @@ export function DraggedPin({ drag: { center } }: { readonly drag: PinDrag }) {
     transform: [
       { translateX: center.get().x },
       { translateY: center.get().y },
-      { scale: LIFTED_SCALE },
+      { scale: DRAGGED_SCALE },
     ],
   }));
   return (

@@ -12,7 +12,7 @@ import {
 
 /**
  * Returns the Clear action, or null when the map is empty. It removes the pins and their results.
- * Kept comparisons stay for the next site, and go with a second Clear.
+ * Kept comparisons stay for the next site, and a second Clear removes them.
  */
 export function useClearMap(): (() => void) | null {
   const preferences = usePreferencesApi();

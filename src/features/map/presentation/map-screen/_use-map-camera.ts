@@ -23,7 +23,7 @@ import {
 const PLACE_ZOOM = 11;
 const GLOBE_ZOOM = 1.5;
 const MIN_LINK_SPAN_M = 300;
-/** The panels never claim more of the height than this, so that a fit stays possible with large text. */
+/** The maximum padding as a fraction of the window height, so that bounds still fit with large text. */
 const MAX_PADDING_FRACTION = 0.8;
 
 /** The camera's last reported viewport. Only the scale bar renders on each change. */
@@ -33,7 +33,7 @@ export type MapCamera = ReturnType<typeof useMapCamera>;
 
 export type CameraSubject =
   | { readonly type: 'place'; readonly position: GeoPoint }
-  /** The whole earth, since a globe looks flat from close by. */
+  /** The whole earth, since the globe projection looks flat at high zoom. */
   | { readonly type: 'globe' }
   /** The sweep range around the transmitter. */
   | { readonly type: 'range' }
@@ -115,7 +115,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
 
   const [initialViewport] = useState(() => findViewport({ type: 'range' }));
 
-  // The moves run as effects, so that they see the panels of the render that requested them.
+  // The moves run as effects, so that they use the panel heights of the render that requested them.
   const moveToSubject = useEffectEvent(() => {
     const viewport = subject && findViewport(subject);
     if (viewport) mapRef.current?.showViewport(viewport, padding);

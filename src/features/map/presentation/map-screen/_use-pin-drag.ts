@@ -7,7 +7,7 @@ import type { ScreenPoint } from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
 import { durationsMs, sizes } from '@/core/theme/tokens';
 
-/** A release closer than this to the start leaves the pin, and its coverage, as they are. */
+/** In points. A shorter drag does not move the transmitter. */
 const MIN_DRAG_DISTANCE = 4;
 
 export interface PinDrag {

@@ -30,7 +30,7 @@ export function MapScreen() {
   const [toolbarSize, handleToolbarLayout] = useLayoutSize();
   const [legendSize, handleLegendLayout] = useLayoutSize();
   const bottomOffset = isLinkOpen ? collapsedHeight : insets.bottom;
-  // The legend gives way to the link sheet.
+  // The legend is hidden while the link sheet is open.
   const bottomHeight =
     bottomOffset + toolbarSize.height + (isLinkOpen ? 0 : legendSize.height);
   const camera = useMapCamera({ top: topSize.height, bottom: bottomHeight });

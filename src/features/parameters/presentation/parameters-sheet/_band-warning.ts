@@ -5,7 +5,7 @@ import { formatNumber } from '@/core/units/format-number';
 
 import { type Draft, isFrequencyOutsideBand } from '../../domain/draft';
 
-/** Shown at both the frequency and the model, since either can cause it and they are a screen apart. */
+/** Shown at both the frequency and the model, since either can cause it and they are not visible together. */
 export function describeBandWarning(draft: Draft): string | undefined {
   if (!isFrequencyOutsideBand(draft)) return undefined;
   const { model } = draft.choices;

@@ -29,7 +29,7 @@ export function FormScrollView({ children }: { readonly children: ReactNode }) {
   const contentRef = useRef<View>(null);
   const focusedRowRef = useRef<View>(null);
 
-  const revealFocusedRow = useCallback(() => {
+  const scrollToFocusedRow = useCallback(() => {
     if (!contentRef.current || !Keyboard.isVisible()) return;
     focusedRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
       scrollViewRef.current?.scrollTo({
@@ -42,25 +42,25 @@ export function FormScrollView({ children }: { readonly children: ReactNode }) {
   const handleRowFocus = useCallback(
     (row: View | null) => {
       focusedRowRef.current = row;
-      revealFocusedRow();
+      scrollToFocusedRow();
     },
-    [revealFocusedRow]
+    [scrollToFocusedRow]
   );
 
   useEffect(() => {
     const subscription = Keyboard.addListener(
       'keyboardDidShow',
-      revealFocusedRow
+      scrollToFocusedRow
     );
     return () => subscription.remove();
-  }, [revealFocusedRow]);
+  }, [scrollToFocusedRow]);
 
   return (
     <BottomSheetScrollView
       ref={scrollViewRef}
       testID="parameters-form"
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedRow}
+      onLayout={scrollToFocusedRow}
     >
       <View
         ref={contentRef}

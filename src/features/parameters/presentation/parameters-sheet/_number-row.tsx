@@ -48,7 +48,7 @@ export function NumberRow({
           placeholder={
             Number.isNaN(draft.numbers[name]) ? t('fieldNotSet') : ''
           }
-          // The power's unit switch stands beside its input.
+          // The power row shows its unit in the adjacent segmented control.
           unit={name === 'power' ? null : field.unit}
           isSigned={field.range.min < 0}
           isInvalid={error !== undefined}

@@ -71,7 +71,7 @@ export function useServerForm() {
     updateSettings({ serverUrl: null });
   }
 
-  const saveOnLeaving = useEffectEvent(() => {
+  const saveUrlOnUnmount = useEffectEvent(() => {
     const reason = saveUrl();
     if (reason)
       showToast({
@@ -82,7 +82,7 @@ export function useServerForm() {
         },
       });
   });
-  useEffect(() => () => saveOnLeaving(), []);
+  useEffect(() => () => saveUrlOnUnmount(), []);
 
   return {
     text: typedText ?? serverUrl ?? '',
