@@ -125,10 +125,15 @@ describe('the legend', () => {
     );
   });
 
-  it('says when nothing is covered, and the ring is drawn', async () => {
-    const { map } = await launchWithCoverage({ behaviour: { rxDbm: -150 } });
+  it('says when nothing is covered', async () => {
+    await launchWithCoverage({ behaviour: { rxDbm: -150 } });
 
     expect(getLegend()).toHaveTextContent(/Nothing covered/);
+  });
+
+  it('accompanies only the ring when nothing is covered', async () => {
+    const { map } = await launchWithCoverage({ behaviour: { rxDbm: -150 } });
+
     expect(map.getFeatures('heat')).toEqual([]);
     expect(map.getFeatures('ring')).toHaveLength(1);
   });

@@ -241,10 +241,15 @@ describe('a failed write to storage', () => {
     return app;
   }
 
-  it('is shown, and the value stays in use', async () => {
+  it('is shown', async () => {
     const app = await failWrite();
 
     expect(app.toasts[0].text).toMatch(/could not be saved/);
+  });
+
+  it('keeps the value in memory', async () => {
+    const app = await failWrite();
+
     expect(app.getPreferences().transmitterPosition).toEqual(MESA);
   });
 

@@ -18,10 +18,15 @@ import {
 } from '../support/user-actions';
 
 describe('the first launch', () => {
-  it('shows the hint and no transmitter', async () => {
+  it('shows the hint', async () => {
     await launchApp({ isFreshInstall: true });
 
     expect(screen.getByText('Place your transmitter')).toBeOnTheScreen();
+  });
+
+  it('has no transmitter', async () => {
+    await launchApp({ isFreshInstall: true });
+
     expect(screen.queryByLabelText('Transmitter pin')).toBeNull();
   });
 
@@ -231,12 +236,17 @@ describe('an unreachable server', () => {
     return app;
   }
 
-  it('shows the toast and the banner, and disables Compute', async () => {
+  it('shows the toast', async () => {
     await launchUnreachable();
 
     expect(getToast()).toHaveTextContent(
       'Server unreachable — nothing can be computed'
     );
+  });
+
+  it('shows the banner while Compute is disabled', async () => {
+    await launchUnreachable();
+
     expect(getBanner()).toHaveTextContent(/cannot be reached/);
     expect(getButton('Compute coverage')).toBeDisabled();
   });

@@ -21,16 +21,23 @@ async function openSheet(options) {
 }
 
 describe('Apply', () => {
-  it('stores the values and returns to the map', async () => {
+  it('stores the values', async () => {
     const { readStored } = await launchApp();
 
     await applyParameters({ 'Receiver: Sensitivity': '−95,5 dBm' });
 
     expect(readStored().radio.receiver.sensitivityDbm).toBe(-95.5);
+  });
+
+  it('returns to the map', async () => {
+    await launchApp();
+
+    await applyParameters({ 'Receiver: Sensitivity': '−95,5 dBm' });
+
     expect(queryForm()).toBeNull();
   });
 
-  it('moves the transmitter and the camera to typed coordinates', async () => {
+  it('moves the transmitter to typed coordinates', async () => {
     const { map } = await launchApp({ isFreshInstall: true });
 
     await applyParameters({
@@ -39,6 +46,16 @@ describe('Apply', () => {
     });
 
     expect(map.getMarkerPosition('transmitter')).toEqual(MESA);
+  });
+
+  it('moves the camera to typed coordinates', async () => {
+    const { map } = await launchApp({ isFreshInstall: true });
+
+    await applyParameters({
+      'Transmitter: Latitude': '37.4',
+      'Transmitter: Longitude': '-105.1',
+    });
+
     expect(map.showViewport.mock.lastCall[0].center).toEqual(MESA);
   });
 

@@ -42,10 +42,15 @@ describe('the profile screen', () => {
       expect(screen.getByTestId(testId)).toBeOnTheScreen();
   });
 
-  it('has no obstruction marker and no advice on a clear path', async () => {
+  it('says that a clear path is clear', async () => {
     await openLinkProfile();
 
     expect(screen.getByText('The path is clear')).toBeOnTheScreen();
+  });
+
+  it('has no obstruction marker or height advice on a clear path', async () => {
+    await openLinkProfile();
+
     expect(screen.queryByTestId('obstruction-flag')).toBeNull();
     expect(screen.queryByText(/^Try /)).toBeNull();
   });

@@ -110,13 +110,21 @@ describe('the KML', () => {
     );
   });
 
-  it('leaves stale coverage out, and says so', async () => {
+  it('omits stale coverage', async () => {
     const services = await launchWithResults();
     await applyParameters({ 'Transmitter: Height': '80' });
 
     const { names } = await shareKml(services);
 
     expect(names).not.toContain('Covered area');
+  });
+
+  it('shows a toast when it omits stale coverage', async () => {
+    const services = await launchWithResults();
+    await applyParameters({ 'Transmitter: Height': '80' });
+
+    await shareKml(services);
+
     expect(
       screen.getByText('Stale results are left out of the file.')
     ).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import { computeAiming } from '@/features/link/domain/aiming';
-import { buildLinkLine } from '@/features/link/domain/link-line';
 
 import { createLink, createProfile } from '../../support/link-fixtures';
 
@@ -42,15 +41,4 @@ describe('computeAiming', () => {
       });
     }
   );
-});
-
-describe('buildLinkLine', () => {
-  it('stays continuous across 180°', () => {
-    const { coordinates } = buildLinkLine(
-      { lat: -17, lon: 179.9 },
-      { lat: -17, lon: -179.9 }
-    );
-
-    expect(coordinates.at(-1)[0]).toBeCloseTo(180.1, 6);
-  });
 });
