@@ -10,6 +10,14 @@ import { interpolateLattice } from './projection-lattice';
 /** A layer reaches one cell beyond its file's outermost cell centres, plus rounding error. */
 const EDGE_CELL_COUNT = APRON_CELL_COUNT - 1.001;
 
+/** A span in fractional columns and rows. */
+interface CellLine {
+  readonly x: number;
+  readonly y: number;
+  readonly xStep: number;
+  readonly yStep: number;
+}
+
 export class LayerSampler {
   readonly layer: TerrainLayer;
   readonly #samples: Int16Array;
@@ -21,48 +29,84 @@ export class LayerSampler {
 
   /**
    * Interpolates `elevationsM` bilinearly along `span` until a sample is void or outside the layer, and
-   * returns the number of samples written. This is the innermost loop of a sweep.
+   * returns the number of samples written.
    */
   fillSpan(span: Span, elevationsM: Float64Array): number {
-    const samples = this.#samples;
-    const { geometry, hasVoids, scaleM, offsetM } = this.layer;
-    const { columnCount, rowCount } = geometry;
-    const { startIndex } = span;
-    let { x, y, xStep, yStep } = this.#convertToCells(span);
-    const maxX = columnCount - 1 - EDGE_CELL_COUNT;
-    const maxY = rowCount - 1 - EDGE_CELL_COUNT;
-    const count =
-      Math.min(
-        span.endIndex - startIndex,
-        countStepsInRange(x, xStep, EDGE_CELL_COUNT, maxX),
-        countStepsInRange(y, yStep, EDGE_CELL_COUNT, maxY)
-      ) | 0;
-
-    for (let step = 0; step < count; step++, x += xStep, y += yStep) {
-      const column = x | 0;
-      const row = y | 0;
-      const topIndex = Math.imul(row, columnCount) + column;
-      const bottomIndex = topIndex + columnCount;
-      const topLeft = samples[topIndex]!;
-      const topRight = samples[topIndex + 1]!;
-      const bottomLeft = samples[bottomIndex]!;
-      const bottomRight = samples[bottomIndex + 1]!;
-      if (
-        hasVoids &&
-        Math.min(topLeft, topRight, bottomLeft, bottomRight) === VOID_SAMPLE
-      ) {
-        return step;
-      }
-      const top = topLeft + (topRight - topLeft) * (x - column);
-      const bottom = bottomLeft + (bottomRight - bottomLeft) * (x - column);
-      elevationsM[startIndex + step] =
-        offsetM + scaleM * (top + (bottom - top) * (y - row));
-    }
+    const { geometry, hasVoids } = this.layer;
+    const line = this.#convertToCells(span);
+    const maxX = geometry.columnCount - 1 - EDGE_CELL_COUNT;
+    const maxY = geometry.rowCount - 1 - EDGE_CELL_COUNT;
+    const insideCount = Math.min(
+      span.endIndex - span.startIndex,
+      countStepsInRange(line.x, line.xStep, EDGE_CELL_COUNT, maxX),
+      countStepsInRange(line.y, line.yStep, EDGE_CELL_COUNT, maxY)
+    );
+    const count = hasVoids
+      ? this.#countStepsBeforeVoid(line, insideCount)
+      : insideCount;
+    this.#interpolateLine(line, elevationsM, span.startIndex, count);
     return count;
   }
 
-  /** The span in fractional columns and rows. */
-  #convertToCells({ startIndex, endIndex, lat, lon, latStep, lonStep }: Span) {
+  #countStepsBeforeVoid(line: CellLine, maxCount: number): number {
+    const samples = this.#samples;
+    const { columnCount } = this.layer.geometry;
+    let { x, y } = line;
+    for (let step = 0; step < maxCount; step++) {
+      const topIndex = (y | 0) * columnCount + (x | 0);
+      const bottomIndex = topIndex + columnCount;
+      const lowestSample = Math.min(
+        samples[topIndex]!,
+        samples[topIndex + 1]!,
+        samples[bottomIndex]!,
+        samples[bottomIndex + 1]!
+      );
+      if (lowestSample === VOID_SAMPLE) return step;
+      x += line.xStep;
+      y += line.yStep;
+    }
+    return maxCount;
+  }
+
+  /** The innermost loop of a sweep. `| 0` keeps each index a 32-bit integer without an overflow check. */
+  #interpolateLine(
+    line: CellLine,
+    elevationsM: Float64Array,
+    startIndex: number,
+    count: number
+  ): void {
+    const samples = this.#samples;
+    const columnCount = this.layer.geometry.columnCount | 0;
+    const endIndex = (startIndex + count) | 0;
+    const { scaleM, offsetM } = this.layer;
+    const { xStep, yStep } = line;
+    let { x, y } = line;
+    for (let index = startIndex | 0; index < endIndex; index++) {
+      const column = x | 0;
+      const row = y | 0;
+      const topIndex = (Math.imul(row, columnCount) + column) | 0;
+      const bottomIndex = (topIndex + columnCount) | 0;
+      const topLeft = samples[topIndex]!;
+      const topRight = samples[(topIndex + 1) | 0]!;
+      const bottomLeft = samples[bottomIndex]!;
+      const bottomRight = samples[(bottomIndex + 1) | 0]!;
+      const top = topLeft + (topRight - topLeft) * (x - column);
+      const bottom = bottomLeft + (bottomRight - bottomLeft) * (x - column);
+      elevationsM[index] =
+        offsetM + scaleM * (top + (bottom - top) * (y - row));
+      x += xStep;
+      y += yStep;
+    }
+  }
+
+  #convertToCells({
+    startIndex,
+    endIndex,
+    lat,
+    lon,
+    latStep,
+    lonStep,
+  }: Span): CellLine {
     const { geometry, lattice } = this.layer;
     let x = lon;
     let y = lat;

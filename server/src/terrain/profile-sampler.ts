@@ -147,6 +147,10 @@ function forEachTileSpan(
 ): void {
   for (const span of spans) {
     const { latStep, lonStep } = span;
+    if (isInsideOneTile(span)) {
+      visitSpan(getTileId(Math.floor(span.lat), Math.floor(span.lon)), span);
+      continue;
+    }
     for (let index = span.startIndex; index < span.endIndex;) {
       const lat = span.lat + (index - span.startIndex) * latStep;
       const lon = span.lon + (index - span.startIndex) * lonStep;
@@ -175,5 +179,23 @@ function countStepsInDegree(startDeg: number, stepDeg: number, minDeg: number) {
     stepDeg,
     minDeg - BOUNDS_TOLERANCE_DEG,
     minDeg + 1 + BOUNDS_TOLERANCE_DEG
+  );
+}
+
+/** True for most spans, which then need no cutting. It counts the step after the last sample too. */
+function isInsideOneTile({
+  startIndex,
+  endIndex,
+  lat,
+  lon,
+  latStep,
+  lonStep,
+}: Span): boolean {
+  const stepCount = endIndex - startIndex;
+  return (
+    Math.floor(lat) === Math.floor(lat + stepCount * latStep) &&
+    Math.floor(lon) === Math.floor(lon + stepCount * lonStep) &&
+    lon >= -180 &&
+    lon < 180
   );
 }
