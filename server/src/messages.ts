@@ -48,27 +48,34 @@ export function describePowerTooLow(minPowerDbm: number): string {
   return `The transmit power is too low to compute. Use at least ${formatNumber(minPowerDbm)} dBm.`;
 }
 
-export function describeMissingTerrainOnPath(tileIds: readonly TileId[]) {
-  return `This server lacks terrain along this path (${formatTileList(tileIds)}). Move the transmitter or receiver, or use a server that covers the area.`;
+export function describeMissingTerrainOnPath(
+  tileIds: readonly TileId[]
+): string {
+  return `Move the transmitter or receiver, or use a server that covers this path. ${describeMissingTiles(tileIds)}`;
 }
 
 export function describeMissingTerrainInRange(
   tileIds: readonly TileId[],
   availableRangeM: number
 ): string {
-  return `This server lacks terrain within this range (${formatTileList(tileIds)}). ${adviseOnRange(availableRangeM)}`;
+  return `${formatRangeAdvice(availableRangeM)} ${describeMissingTiles(tileIds)}`;
 }
 
 export function describePoleInRange(poleDistanceM: number): string {
-  return `Coverage cannot be computed across a pole. ${adviseOnRange(poleDistanceM)}`;
+  return `Coverage cannot be computed across a pole. ${formatRangeAdvice(poleDistanceM)}`;
 }
 
-export function describeTooMuchTerrainInRange(availableRangeM: number) {
-  return `This range covers more terrain than this server has memory for. ${adviseOnRange(availableRangeM)}`;
+export function describeTooMuchTerrainInRange(availableRangeM: number): string {
+  return `This range covers more terrain than this server has memory for. ${formatRangeAdvice(availableRangeM)}`;
 }
 
 export const TOO_MUCH_TERRAIN_ON_PATH =
   'This link crosses more terrain than this server has memory for. Move the receiver closer.';
+
+/** Comes last in a message, because the list can be long and the app may truncate it. */
+function describeMissingTiles(tileIds: readonly TileId[]): string {
+  return `This server lacks terrain in ${formatTileList(tileIds)}.`;
+}
 
 function formatTileList(tileIds: readonly TileId[]): string {
   const names = [...new Set(tileIds)].map(formatTileName);
@@ -79,7 +86,7 @@ function formatTileList(tileIds: readonly TileId[]): string {
 }
 
 /** Rounds each unit down separately, so that either figure works when typed in. */
-function adviseOnRange(availableRangeM: number): string {
+function formatRangeAdvice(availableRangeM: number): string {
   const miles = Math.floor((availableRangeM / METRES_PER_MILE) * 10) / 10;
   const kilometres =
     Math.floor((availableRangeM / METRES_PER_KILOMETRE) * 10) / 10;

@@ -139,13 +139,13 @@ describe('a sweep beyond the terrain', async () => {
     transmitter: { rangeM: 35 * METRES_PER_MILE },
   });
 
-  it('names the missing tiles', () => {
-    assertError(response, 422, /tiles N38W106, N38W105\)/);
+  it('ends with the missing tiles', () => {
+    assertError(response, 422, /tiles N38W106, N38W105\.$/);
   });
 
-  it('names the largest range', () => {
+  it('begins with the largest range', () => {
     // The terrain ends at 38° N, 0.4158° or 46.23 km from the site.
-    assertError(response, 422, /28\.7 mi \(46\.2 km\)/);
+    assertError(response, 422, /^Reduce the range to 28\.7 mi \(46\.2 km\)/);
   });
 
   it('succeeds at that range', async () => {
@@ -161,7 +161,7 @@ describe('a sweep that cannot be computed answers 422', () => {
     [
       'with no terrain at the transmitter',
       { lat: 46.5, lon: 8.5 },
-      /N46E008.*no range works/,
+      /no range works.*N46E008/,
     ],
     ['around a pole', { lat: 89.9, lon: 0 }, /pole.*6\.9 mi \(11\.1 km\)/],
     [

@@ -198,7 +198,7 @@ describe('a link that cannot be computed answers 422', () => {
       'over missing terrain',
       { lat: 37.5, lon: -102.5 },
       {},
-      /tiles N37W104, N37W103/,
+      /^Move the transmitter or receiver.*tiles N37W104, N37W103\.$/,
     ],
     ['under 1 m', DEMONSTRATION_SITE, {}, /3\.3 ft \(1 m\)/],
     ['over 1,000 km', OPEN_SEA, {}, /limit is 621\.4 mi \(1,000 km\)/],

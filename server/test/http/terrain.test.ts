@@ -65,7 +65,7 @@ describe('voids', () => {
       lon: -100.5,
       rangeM: 45_000,
     });
-    assertError(response, 422, /N44W101.*6\.8 mi \(11(\.1)? km\)/);
+    assertError(response, 422, /6\.8 mi \(11(\.1)? km\).*N44W101/);
   });
 });
 
