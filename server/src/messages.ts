@@ -1,30 +1,15 @@
 import {
   LIMITS,
-  METRES_PER_FOOT,
   METRES_PER_KILOMETRE,
   METRES_PER_MILE,
 } from '@ridgelink/protocol';
 
+import { formatDistance, formatHeight, formatNumber } from './format-quantity';
 import { formatTileName, type TileId } from './terrain/tile';
 
 // The text of 422 responses, which the app shows to its user.
 
 const MAX_LISTED_TILE_COUNT = 64;
-
-export function formatNumber(value: number, decimalCount = 1): string {
-  return (value + 0).toLocaleString('en-US', {
-    maximumFractionDigits: decimalCount,
-  });
-}
-
-export function formatHeight(heightM: number): string {
-  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
-}
-
-export function formatDistance(distanceM: number): string {
-  const miles = formatNumber(distanceM / METRES_PER_MILE);
-  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE, 2)} km)`;
-}
 
 export function describeAntennaBelowGround(
   antenna: 'transmitter' | 'receiver',

@@ -1,7 +1,7 @@
 import { MODEL_IDS, SUPPORTED_OPTIONS } from '@ridgelink/protocol';
 import * as z from 'zod';
 
-import { formatDistance, formatHeight, formatNumber } from '../messages';
+import { formatDistance, formatHeight, formatNumber } from '../format-quantity';
 
 /** The server answers 400 with `message`, which names the field. */
 export class InvalidRequestError extends Error {

@@ -7,16 +7,12 @@ import {
   type NumberRange,
 } from '@ridgelink/protocol';
 
+import { formatDistance, formatHeight } from '../format-quantity';
 import type { PathLossFunction, PropagationModel, RadioPath } from './model';
 import { computeDeygoutLossDb } from './physics/deygout';
 import { computeFreeSpaceRow } from './physics/free-space';
 import { buildSampledPath, flattenPath } from './physics/sampled-path';
-import {
-  formatDistance,
-  formatHeight,
-  getModelName,
-  listBandWarnings,
-} from './validity';
+import { getModelName, listBandWarnings } from './validity';
 
 const BASE_HEIGHTS_M = { min: 30, max: 200 };
 const MOBILE_HEIGHTS_M = { min: 1, max: 10 };

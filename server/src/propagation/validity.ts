@@ -2,14 +2,12 @@
 
 import {
   isInRange,
-  METRES_PER_FOOT,
-  METRES_PER_KILOMETRE,
-  METRES_PER_MILE,
   MODEL_BANDS_MHZ,
   type ModelId,
   type NumberRange,
 } from '@ridgelink/protocol';
 
+import { formatHeight, formatNumber } from '../format-quantity';
 import { UncomputableError } from '../uncomputable-error';
 import type { RadioPath } from './model';
 
@@ -25,23 +23,6 @@ const MODEL_NAMES: Record<ModelId, string> = {
 
 export function getModelName(model: ModelId): string {
   return MODEL_NAMES[model];
-}
-
-/** Two significant digits below 10, and a whole number from there. */
-function formatNumber(value: number): string {
-  const rounded = value < 10 ? Number(value.toPrecision(2)) : Math.round(value);
-  return rounded.toLocaleString('en-US');
-}
-
-/** For example `9,843 ft (3,000 m)`. */
-export function formatHeight(heightM: number): string {
-  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
-}
-
-/** For example `12 mi (20 km)`. */
-export function formatDistance(distanceM: number): string {
-  const miles = formatNumber(distanceM / METRES_PER_MILE);
-  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE)} km)`;
 }
 
 function describeBand(model: ModelId): string {

@@ -88,7 +88,7 @@ describe('a warning names the limit for', () => {
     it(`an airborne receiver in ${model}`, () => {
       assert.match(
         listWarnings(model, { rxHeightM: 10_668 }).join(),
-        /up to 9,843 ft \(3,000 m\)/
+        /up to 9,842\.5 ft \(3,000 m\)/
       );
     });
   }
@@ -96,21 +96,21 @@ describe('a warning names the limit for', () => {
   it('a low base station in hata', () => {
     assert.match(
       listWarnings('hata', { txHeightM: 15 }).join(),
-      /higher antenna 98 ft \(30 m\) to 656 ft \(200 m\)/
+      /higher antenna 98\.4 ft \(30 m\) to 656\.2 ft \(200 m\)/
     );
   });
 
   it('a high mobile in hata', () => {
     assert.match(
       listWarnings('hata', { rxHeightM: 20 }).join(),
-      /lower antenna 3\.3 ft \(1 m\) to 33 ft \(10 m\)/
+      /lower antenna 3\.3 ft \(1 m\) to 32\.8 ft \(10 m\)/
     );
   });
 
   it('a long path in hata', () => {
     assert.match(
       listWarnings('hata', { distanceM: 21_000 }).join(),
-      /up to 12 mi \(20 km\)/
+      /up to 12\.4 mi \(20 km\)/
     );
   });
 
@@ -126,7 +126,7 @@ describe('a warning names the limit for', () => {
     const longPath = { distanceM: 61_000, txHeightM: 300, rxHeightM: 300 };
     assert.match(
       listWarnings('p530', longPath, { rainRateMmH: 10 }).join(),
-      /up to 37 mi \(60 km\)/
+      /up to 37\.3 mi \(60 km\)/
     );
   });
 });

@@ -4,6 +4,7 @@ import {
   METRES_PER_KILOMETRE,
 } from '@ridgelink/protocol';
 
+import { formatDistance } from '../../format-quantity';
 import type { PropagationModel, RadioParameters, RadioPath } from '../model';
 import { computeFreeSpaceRow } from '../physics/free-space';
 import { createGasRow } from '../physics/gas';
@@ -21,11 +22,7 @@ import {
   computeSphericalEarthLossDb,
   SPHERICAL_EARTH_HEIGHTS_M,
 } from '../physics/spherical-earth';
-import {
-  createHeightCheck,
-  formatDistance,
-  listBandWarnings,
-} from '../validity';
+import { createHeightCheck, listBandWarnings } from '../validity';
 import { computeAverageTerrainLossDb } from './diffraction';
 import { computeRainLossDb } from './rain';
 import { createRainCoefficients } from './rain-coefficients';

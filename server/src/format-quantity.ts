@@ -1,0 +1,24 @@
+import {
+  METRES_PER_FOOT,
+  METRES_PER_KILOMETRE,
+  METRES_PER_MILE,
+} from '@ridgelink/protocol';
+
+import { roundToDecimals } from './round';
+
+export function formatNumber(value: number, decimalCount = 1): string {
+  return roundToDecimals(value, decimalCount).toLocaleString('en-US', {
+    maximumFractionDigits: decimalCount,
+  });
+}
+
+/** For example `98.4 ft (30 m)`. */
+export function formatHeight(heightM: number): string {
+  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
+}
+
+/** For example `12.4 mi (20 km)`. */
+export function formatDistance(distanceM: number): string {
+  const miles = formatNumber(distanceM / METRES_PER_MILE);
+  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE, 2)} km)`;
+}
