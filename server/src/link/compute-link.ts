@@ -14,6 +14,7 @@ import {
   describeMissingTerrainOnPath,
   TOO_MUCH_TERRAIN_ON_PATH,
 } from '../messages';
+import { listShortPathWarnings } from '../propagation/validity';
 import { roundToDecimals } from '../round';
 import {
   listTilesOnPath,
@@ -92,7 +93,7 @@ function assertDistanceInRange(distanceM: number): void {
 }
 
 function createResponse(
-  { transmitter, receiver, rxLat, rxLon }: LinkRequest,
+  { transmitter, receiver, model, rxLat, rxLon }: LinkRequest,
   profile: SampledProfile,
   { rxDbm, losses, warnings, txHeightM, rxHeightM }: LinkBudget
 ): FullLinkResponse {
@@ -111,7 +112,10 @@ function createResponse(
     pathClass: classifyPath(samples),
     losses: [...losses],
     firstObstructionM: findFirstObstructionM(samples),
-    warnings: [...warnings],
+    warnings: [
+      ...warnings,
+      ...listShortPathWarnings(model.model, profile.distanceM),
+    ],
     profile: samples,
   };
 }

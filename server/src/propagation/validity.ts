@@ -7,7 +7,7 @@ import {
   type NumberRange,
 } from '@ridgelink/protocol';
 
-import { formatHeight, formatNumber } from '../format-quantity';
+import { formatDistance, formatHeight, formatNumber } from '../format-quantity';
 import { UncomputableError } from '../uncomputable-error';
 import type { RadioPath } from './model';
 
@@ -19,6 +19,14 @@ const MODEL_NAMES: Record<ModelId, string> = {
   hata: 'Hata',
   cost231: 'COST-231',
   p530: 'P.530',
+};
+
+/** A model that is absent has no minimum. */
+const MIN_DISTANCES_M: Partial<Record<ModelId, number>> = {
+  itm: 1000,
+  p1812: 250,
+  hata: 1000,
+  cost231: 1000,
 };
 
 export function getModelName(model: ModelId): string {
@@ -43,6 +51,18 @@ export function listBandWarnings(model: ModelId, freqMHz: number): string[] {
   return isInRange(freqMHz, MODEL_BANDS_MHZ[model])
     ? []
     : [`${describeBand(model)} At this frequency the result is rough.`];
+}
+
+/** For a single link. The models do not call it, because every sweep contains short paths. */
+export function listShortPathWarnings(
+  model: ModelId,
+  distanceM: number
+): string[] {
+  const minDistanceM = MIN_DISTANCES_M[model] ?? 0;
+  if (distanceM >= minDistanceM) return [];
+  return [
+    `${MODEL_NAMES[model]} covers paths of ${formatDistance(minDistanceM)} or more. Closer in, the result is rough.`,
+  ];
 }
 
 /** For the models that raise an antenna below `heightsM.min` and keep the true height of one above `heightsM.max`. */

@@ -48,8 +48,11 @@ describe('the demonstration sweep', async () => {
     assertWithin(gridCells.length / GRID_SIZE ** 2, Math.PI / 4, 0.01);
   });
 
-  it('has no cell outside the range ring', () => {
+  it('has the requested range as its range ring', () => {
     assert.equal(coverage.rangeRingM, 24_140);
+  });
+
+  it('has no cell outside the range ring', () => {
     assert.ok(
       gridCells.every(
         (cell) => computeDistanceM(DEMONSTRATION_SITE, cell) <= 24_140
@@ -66,8 +69,11 @@ describe('the demonstration sweep', async () => {
     }
   });
 
-  it('has a UUID and a timestamp', () => {
+  it('has a UUID', () => {
     assert.match(coverage.id, /^[0-9a-f-]{36}$/);
+  });
+
+  it('has an ISO 8601 timestamp', () => {
     assert.equal(
       new Date(coverage.computedAt).toISOString(),
       coverage.computedAt
@@ -114,6 +120,11 @@ describe('a sweep', () => {
       warnings.filter((warning) => warning.includes('MHz')).length,
       1
     );
+  });
+
+  it('has no warning about its short paths', async () => {
+    const { warnings } = await getCoverage({ transmitter: { rangeM: 500 } });
+    assert.deepEqual(warnings, []);
   });
 
   describe('across the 180° meridian', async () => {
