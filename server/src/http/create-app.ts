@@ -33,6 +33,8 @@ export function createApp(
     });
   });
 
+  // Fastify accepts text/plain as a string, which would be reported as an invalid JSON value.
+  app.removeContentTypeParser('text/plain');
   closeConnectionsWhenDrained(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_, reply) =>

@@ -8,7 +8,7 @@ export const BODY_LIMIT_KB = 16;
 
 const RETRY_AFTER_SECONDS = 5;
 
-/** The conventional log status of a request whose client has gone. Nobody receives it. */
+/** The conventional log status of a request whose client has disconnected. */
 const CLIENT_CLOSED_REQUEST = 499;
 
 /** Answers `{ message }`. Only unexpected errors are logged: the other messages describe the user's site. */
@@ -37,6 +37,9 @@ export function handleError(
       413,
       `The request body must be at most ${BODY_LIMIT_KB} kB.`
     );
+  }
+  if (error.code === 'FST_ERR_BAD_URL') {
+    return sendMessage(400, 'The URL is not valid. Check the server address.');
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return sendMessage(

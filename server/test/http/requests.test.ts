@@ -117,16 +117,29 @@ describe('a malformed request answers 400', () => {
     assertError(await server.postLink('{'), 400, /valid JSON/);
   });
 
-  it('for another content type', async () => {
-    const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  for (const contentType of [
+    'application/x-www-form-urlencoded',
+    'text/plain',
+  ]) {
+    it(`for valid JSON sent as ${contentType}`, async () => {
+      const headers = { 'content-type': contentType };
+      assertError(
+        await server.postLink(createLinkRequest(RX_POINT), { headers }),
+        400,
+        /application\/json/
+      );
+    });
+  }
+
+  it('for an invalid percent-encoding in the URL', async () => {
     assertError(
-      await server.postLink('a=1', { headers }),
+      await postJson(`${server.url}/%zz/link`, {}),
       400,
-      /application\/json/
+      /URL is not valid/
     );
   });
 
-  it('for any JSON value in place of a part', async () => {
+  it('for any JSON value as transmitter, receiver or model', async () => {
     const parts = fc.constantFrom('transmitter', 'receiver', 'model');
     await fc.assert(
       fc.asyncProperty(
