@@ -100,7 +100,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     );
   }
 
-  // npm runs a workspace's script in that workspace, and records where it was called in INIT_CWD.
+  // `npm run server` changes to the repository's root, and keeps the caller's directory in INIT_CWD.
   const terrainDirectory = resolve(
     environment.INIT_CWD ?? '',
     data.TERRAIN_DIRECTORY
