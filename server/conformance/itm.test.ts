@@ -7,7 +7,7 @@ import { PROPAGATION_MODELS } from '../src/propagation';
 import { createItmPredictor } from '../src/propagation/itm/prediction';
 import { UncomputableError } from '../src/uncomputable-error';
 import { assertClose } from '../test/propagation/assertions';
-import { readVectors } from './read-vectors';
+import { readVectors } from './reference-data';
 
 const vectors = readVectors('itm');
 

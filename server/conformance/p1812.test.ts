@@ -4,7 +4,7 @@ import { computeBearingDeg, computeDestination } from '@ridgelink/protocol';
 
 import { createP1812Predictor } from '../src/propagation/p1812/prediction';
 import { assertClose } from '../test/propagation/assertions';
-import { readVectors } from './read-vectors';
+import { readVectors } from './reference-data';
 
 const vectors = readVectors('p1812');
 

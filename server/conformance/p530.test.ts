@@ -6,7 +6,7 @@ import { computeAverageTerrainLossDb } from '../src/propagation/p530/diffraction
 import { computeRainLossDb } from '../src/propagation/p530/rain';
 import { createRainCoefficients } from '../src/propagation/p530/rain-coefficients';
 import { assertClose } from '../test/propagation/assertions';
-import { readVectors } from './read-vectors';
+import { readVectors } from './reference-data';
 
 const vectors = readVectors('p530');
 

@@ -2,7 +2,7 @@ import { describe, it } from 'node:test';
 
 import { computeGasAttenuation } from '../src/propagation/physics/gas';
 import { assertClose } from '../test/propagation/assertions';
-import { readVectors } from './read-vectors';
+import { readVectors } from './reference-data';
 
 const vectors = readVectors('p676');
 

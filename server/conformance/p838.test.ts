@@ -4,7 +4,7 @@ import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 
 import { createRainCoefficients } from '../src/propagation/p530/rain-coefficients';
 import { assertClose } from '../test/propagation/assertions';
-import { readVectors } from './read-vectors';
+import { readVectors } from './reference-data';
 
 const vectors = readVectors('p838');
 

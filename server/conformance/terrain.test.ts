@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { describe, it } from 'node:test';
 
 import {
@@ -9,14 +9,9 @@ import {
   readRasterHeaders,
 } from '../src/terrain/formats';
 import { assertWithin, createTerrainReader } from '../test/support/terrain';
+import { resolveReferencePath } from './reference-data';
 
-const referenceDirectory = process.env.REFERENCE_DATA_DIRECTORY;
-assert.ok(referenceDirectory, 'REFERENCE_DATA_DIRECTORY is unset');
-const directory = resolve(
-  process.env.INIT_CWD ?? '',
-  referenceDirectory,
-  'terrain'
-);
+const directory = resolveReferencePath('terrain');
 const files = JSON.parse(
   readFileSync(join(directory, 'expected.json'), 'utf8')
 );
