@@ -3,7 +3,12 @@ import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 import { doBoundsContain, METRES_PER_DEGREE } from './bounds';
 import { fillSmallVoids } from './fill-voids';
 import { readRasterElevations } from './formats';
-import { getLayerSamples, type TerrainLayer, type TerrainTile } from './layer';
+import {
+  getLayerSamples,
+  type TerrainLayer,
+  type TerrainTile,
+  VOID_SAMPLE,
+} from './layer';
 import { createProjectionLattice } from './projection';
 import { quantizeElevations } from './quantize';
 import { getResolutionM } from './raster';
@@ -40,14 +45,7 @@ export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
     }
   }
 
-  layers.forEach((layer, index) => {
-    // Measured elevations in a later layer are better than interpolated ones.
-    const hasFallback = layers
-      .slice(index + 1)
-      .some(({ bounds }) => doBoundsContain(bounds, layer.bounds));
-    if (layer.hasVoids && !hasFallback)
-      fillLayerVoids(layer, getLayerSamples(buffer, layer));
-  });
+  fillVoidsWithoutFallback(layers, buffer);
 
   // An unreadable file may hold an island that the land mask lacks.
   const isSea = !plan.hasLand && failures.length === 0;
@@ -85,6 +83,23 @@ function hidesLaterLayers(layer: TerrainLayer, plan: TilePlan): boolean {
     doBoundsContain(layer.bounds, getTileBounds(plan.id)) &&
     !layer.hasVoids
   );
+}
+
+/** Interpolates a layer's small voids, unless a later layer has an elevation for every point of it. */
+function fillVoidsWithoutFallback(
+  layers: readonly TerrainLayer[],
+  buffer: SharedArrayBuffer
+): void {
+  const voidFreeLayers: TerrainLayer[] = [];
+  for (const layer of layers.toReversed()) {
+    const samples = getLayerSamples(buffer, layer);
+    const hasFallback = voidFreeLayers.some(({ bounds }) =>
+      doBoundsContain(bounds, layer.bounds)
+    );
+    if (layer.hasVoids && !hasFallback) fillLayerVoids(layer, samples);
+    const hasRemainingVoids = layer.hasVoids && samples.includes(VOID_SAMPLE);
+    if (!hasRemainingVoids) voidFreeLayers.push(layer);
+  }
 }
 
 function fillLayerVoids(layer: TerrainLayer, samples: Int16Array): void {

@@ -214,6 +214,18 @@ describe('overlapping files', () => {
     assert.equal(await terrain.getElevationM({ lat: 37.5, lon: -105.5 }), 2000);
   });
 
+  it('interpolate a small void of the finer file over a large void of the coarser one', async () => {
+    const terrain = await openTerrain({
+      'N37W106.hgt': encodeHgt('N37W106', ({ lat }) =>
+        lat > 37.4 ? VOID : 2000
+      ),
+      'crop.tif': encodeCrop((column) =>
+        Math.abs(column - 50) < 5 ? NaN : 2500
+      ),
+    });
+    assert.equal(await terrain.getElevationM({ lat: 37.5, lon: -105.5 }), 2500);
+  });
+
   it('leave no gap between adjacent files', async () => {
     const terrain = await openTerrain({
       'west.tif': encodeCrop(() => 2500),
