@@ -1,7 +1,7 @@
 import { ConfigError, readConfig } from './config';
 import { startServer } from './start-server';
 
-/** The app gives up on a sweep after 60 s, so nobody is waiting beyond this. */
+/** Equal to the app's timeout for a sweep, after which no response is read. */
 const DRAIN_TIMEOUT_MS = 60_000;
 
 try {

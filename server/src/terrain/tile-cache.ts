@@ -127,7 +127,7 @@ export class TileCache {
       byteOffset,
     }).then(
       ({ tile, failures }) => {
-        // With no layer decoded, nobody reads this space, and the next request can try again.
+        // With no layer decoded, no thread reads this byte range, and the next request can retry.
         if (tile.layers.length === 0 && failures.length > 0) delete entry.tile;
         return tile;
       },

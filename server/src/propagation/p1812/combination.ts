@@ -30,8 +30,8 @@ export function combineMechanismsDb(
   const diffractionOrDuctingDb =
     enhancedDb > losses.diffractionDb
       ? losses.diffractionDb
-      : interpolate(enhancedDb, losses.diffractionDb, shortPathWeight);
-  const modifiedDb = interpolate(
+      : interpolateLinearly(enhancedDb, losses.diffractionDb, shortPathWeight);
+  const modifiedDb = interpolateLinearly(
     diffractionOrDuctingDb,
     losses.minLineOfSightDb,
     smallAngleWeight
@@ -44,7 +44,7 @@ export function combineMechanismsDb(
   );
 }
 
-export function interpolate(
+export function interpolateLinearly(
   start: number,
   end: number,
   fraction: number

@@ -7,7 +7,7 @@ import { getPathLengthM, type SampledPath } from '../physics/sampled-path';
 import { computeImpedanceMagnitude } from '../physics/spherical-earth';
 import {
   combineMechanismsDb,
-  interpolate,
+  interpolateLinearly,
   type MechanismLosses,
 } from './combination';
 import {
@@ -62,7 +62,7 @@ export function createP1812Predictor(
     const excessDiffractionDb =
       timePercent === 50
         ? medianDb
-        : interpolate(
+        : interpolateLinearly(
             medianDb,
             computeDeltaBullingtonDb(diffractionPath, BETA0_EARTH_RADIUS_M),
             beta0Weight
@@ -76,7 +76,7 @@ export function createP1812Predictor(
       (1 - seaFraction) * excessDiffractionDb;
     const mechanisms = {
       lineOfSightDb,
-      minLineOfSightDb: interpolate(
+      minLineOfSightDb: interpolateLinearly(
         freeSpaceDb + medianDb,
         enhancedLineOfSightDb,
         beta0Weight

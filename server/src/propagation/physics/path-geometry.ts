@@ -4,11 +4,11 @@ export function getSpacingM(profile: TerrainProfile): number {
   return profile.distanceM / (profile.elevationsM.length - 1);
 }
 
-export function getTxGroundM({ elevationsM }: TerrainProfile): number {
+function getTxGroundM({ elevationsM }: TerrainProfile): number {
   return elevationsM[0]!;
 }
 
-export function getRxGroundM({ elevationsM }: TerrainProfile): number {
+function getRxGroundM({ elevationsM }: TerrainProfile): number {
   return elevationsM[elevationsM.length - 1]!;
 }
 
