@@ -373,7 +373,7 @@ export const en = {
   credits: 'Credits',
   creditMapbox: 'Map © Mapbox',
   creditOpenStreetMap: 'Map data © OpenStreetMap',
-  creditGeoNames: 'Places from GeoNames, CC BY 4.0',
+  creditGeoNames: 'GeoNames places, CC BY 4.0',
   creditInter: 'Inter typeface, SIL OFL',
   creditLucide: 'Lucide icons, ISC',
   creditsFooter:
