@@ -9,7 +9,10 @@ import {
 import type { RadioPath } from '../propagation/model';
 import { roundToDecimals } from '../round';
 
-/** The profile as sent, in centimetres' precision. Classify this one, so that clients reach the same class. */
+/** A client's height advice multiplies the rounding error of a sample beside an antenna by up to 4,000. */
+const ALTITUDE_DECIMAL_COUNT = 4;
+
+/** The profile as sent, rounded. Classify this one, so that clients reach the same class. */
 export function createProfileSamples(
   { profile, txHeightM, rxHeightM }: Omit<RadioPath, 'centreLatDeg'>,
   freqMHz: number
@@ -30,8 +33,8 @@ export function createProfileSamples(
       computeEarthBulgeM(txDistanceM, rxDistanceM);
     return {
       dM: roundToDecimals(txDistanceM, 3),
-      terrainM: roundToDecimals(terrainM, 2),
-      losM: roundToDecimals(losM, 2),
+      terrainM: roundToDecimals(terrainM, ALTITUDE_DECIMAL_COUNT),
+      losM: roundToDecimals(losM, ALTITUDE_DECIMAL_COUNT),
       // Significant digits, because the radius is under a centimetre on short paths at 100 GHz.
       fresnelM: Number(
         computeFresnelRadiusM(

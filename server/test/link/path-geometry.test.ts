@@ -47,3 +47,15 @@ describe('classifyPath', () => {
     );
   });
 });
+
+describe('createProfileSamples', () => {
+  it('resolves a 0.1 m rise of one antenna in the sample beside the other', () => {
+    const profile = { elevationsM: new Float64Array(401), distanceM: 36_000 };
+    const [lowM, highM] = [10, 10.1].map(
+      (txHeightM) =>
+        createProfileSamples({ profile, txHeightM, rxHeightM: 2 }, 450)[399]
+          .losM
+    );
+    assert.ok(highM > lowM);
+  });
+});
