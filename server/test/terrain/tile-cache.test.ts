@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 
 import { TileCache } from '../../src/terrain/tile-cache';
 
-const { signal } = new AbortController();
+const createSignal = () => new AbortController().signal;
 const createPlan = (id, byteCount = 10) => ({ id, byteCount });
 const [A, B, C] = [1, 2, 3].map((id) => createPlan(id));
 
@@ -24,7 +24,7 @@ function createCache(byteCount) {
     }
   );
   async function loadTiles(...plans) {
-    const lease = await cache.acquireLease(plans, signal);
+    const lease = await cache.acquireLease(plans, createSignal());
     const tiles = await Promise.all(plans.map(lease.loadTile));
     return { tiles, release: lease.release };
   }
@@ -69,7 +69,7 @@ describe('TileCache', () => {
       if (++attemptCount === 1) throw new Error('worker exited');
       return { tile: { id: 1, layers: [] }, failures: [] };
     });
-    const lease = await cache.acquireLease([A], signal);
+    const lease = await cache.acquireLease([A], createSignal());
     await assert.rejects(lease.loadTile(A));
     assert.equal((await lease.loadTile(A)).id, 1);
   });
