@@ -9,6 +9,9 @@ import { ProfileSampler } from '../terrain/profile-sampler';
 import type { TileId } from '../terrain/tile';
 import { type CoverageGrid, getCellCentre } from './grid';
 
+/** No model raises a receiver that is at least this high above the ground. */
+const MIN_WARNING_HEIGHT_M = 1;
+
 export interface CellsTask {
   readonly request: CoverageRequest;
   readonly snapshot: TerrainSnapshot;
@@ -36,6 +39,7 @@ export function computeCells({
   const rxDbms = new Float64Array(cellIndices.length).fill(NaN);
   const warnings = new Set<string>();
   const missingTileIds = new Set<TileId>();
+  const isReceiverAmsl = request.receiver.altitudeRef === 'AMSL';
   let availableRangeM = Infinity;
 
   for (let index = 0; index < cellIndices.length; index++) {
@@ -52,6 +56,8 @@ export function computeCells({
     const budget = computeBudget(profile);
     if (!budget) continue;
     rxDbms[index] = budget.rxDbm;
+    // Ground that rises almost to a sea-level altitude says nothing about the antenna that the user entered.
+    if (isReceiverAmsl && budget.rxHeightM < MIN_WARNING_HEIGHT_M) continue;
     for (const warning of budget.warnings) warnings.add(warning);
   }
   return { rxDbms, warnings, missingTileIds, availableRangeM };

@@ -111,6 +111,13 @@ describe('a sweep', () => {
     assert.ok(fraction > 0.1 && fraction < 0.9, `fraction ${fraction}`);
   });
 
+  it('does not warn of a low antenna where the ground rises to an aircraft', async () => {
+    const { warnings } = await getCoverage({
+      receiver: { altitudeM: 2600, altitudeRef: 'AMSL' },
+    });
+    assert.deepEqual(warnings, []);
+  });
+
   it('reports each warning once', async () => {
     const { warnings } = await getCoverage({
       transmitter: { freqMHz: 5000 },
