@@ -98,6 +98,9 @@ export const en = {
   siteNameTaken: 'Another site has this name.',
   siteNameEmpty: 'Enter a name.',
   save: 'Save',
+  replace: 'Replace',
+  siteWillBeReplaced: 'This replaces the saved site “{name}”.',
+  siteReplaced: 'Replaced “{name}”',
   rename: 'Rename',
   renameSite: 'Rename site',
   delete: 'Delete',
@@ -118,6 +121,7 @@ export const en = {
   keepForComparison: 'Keep to compare',
   comparisonLimit: 'Up to three can be compared. Remove one to keep another.',
   comparisonName: 'Site {number}',
+  comparisonHint: 'Returns the transmitter to this site and its parameters.',
   removeComparison: 'Remove {name}',
   comparisonRemoved: 'Removed “{name}”',
 
@@ -137,6 +141,7 @@ export const en = {
   linkShowDetails: 'Show link details',
   linkHideDetails: 'Hide link details',
   margin: 'Margin',
+  linkMargin: 'Link margin',
   received: 'Received',
   distance: 'Distance',
   profile: 'Profile',
@@ -158,6 +163,8 @@ export const en = {
   tiltDown: '{degrees}° down',
   tiltLevel: 'Level',
   swapEnds: 'Swap ends',
+  endsSwapped: 'Ends swapped. Power and sensitivity are unchanged.',
+  previousResult: 'Previous result',
 
   // Profile
   profileTitle: 'Path profile',
@@ -173,6 +180,7 @@ export const en = {
   fresnelLimit: '60 %',
   clearance: 'Clearance',
   fresnelRadius: 'Fresnel radius',
+  earthBulge: 'Earth’s bulge',
   firstObstruction: 'First obstruction',
   worstObstruction: 'Worst obstruction',
   obstructionValue: '{distance} · {height} above',
@@ -256,6 +264,10 @@ export const en = {
   errorSensitivity: 'Enter a sensitivity from {min} to {max} {unit}.',
   errorRainRate: 'Enter a rain rate from {min} to {max} {unit}.',
   errorNotANumber: 'Enter a number.',
+  errorNotDecimalDegrees:
+    'Enter decimal degrees. Search takes other coordinate forms.',
+  errorAmbiguousComma:
+    'This comma reads as a thousands separator. For decimals, use a point.',
   errorAmbiguousNumber:
     'The point could mark decimals or thousands. Use a comma for decimals, or leave it out.',
   errorUnknownUnit:

@@ -287,3 +287,17 @@ describe('presets', () => {
     expect(getFieldText(draft, 'freqMHz')).toBe('915');
   });
 });
+
+describe('text that is nearly valid', () => {
+  it('names the comma when only its decimal reading is in range', () => {
+    expect(evaluateText('freqMHz', '433,920').error).toMatch(/comma/);
+  });
+
+  it('points to search for a latitude in minutes and seconds', () => {
+    expect(evaluateText('lat', `37°35'03"N`).error).toMatch(/Search/);
+  });
+
+  it('converts a height in spelled-out metres', () => {
+    expect(evaluateText('heightFt', '30.48 metres').value).toBeCloseTo(100);
+  });
+});

@@ -25,9 +25,24 @@ export function parseFieldText(
   text: string,
   decimalSeparator: DecimalSeparator
 ): Result<number, Message> {
+  const value = readValue(field, text, decimalSeparator);
+  // `433,920` is out of range with a group separator, but may be meant with a decimal comma.
+  const isCommaAmbiguous =
+    value.isErr() &&
+    decimalSeparator === '.' &&
+    readValue(field, text, ',').isOk();
+  return isCommaAmbiguous ? err({ key: 'errorAmbiguousComma' }) : value;
+}
+
+function readValue(
+  field: NumberField,
+  text: string,
+  decimalSeparator: DecimalSeparator
+): Result<number, Message> {
   return parseNumber(text, decimalSeparator)
     .mapErr((error): Message => ({
-      key: error === 'ambiguous' ? 'errorAmbiguousNumber' : 'errorNotANumber',
+      key:
+        error === 'ambiguous' ? 'errorAmbiguousNumber' : field.syntaxErrorKey,
     }))
     .andThen(({ value, unit }): Result<number, Message> => {
       const convertToStored = field.typedUnits.get(

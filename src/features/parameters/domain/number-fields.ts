@@ -47,6 +47,7 @@ export interface NumberField {
   /** In stored units. */
   readonly range: NumberRange;
   readonly rangeErrorKey: TextKey;
+  readonly syntaxErrorKey: TextKey;
   readonly countDecimals: (value: number) => number;
   /** Converts to stored units from each lower-case unit that may be typed after the number. */
   readonly typedUnits: ReadonlyMap<string, Conversion>;
@@ -61,9 +62,13 @@ const METRES_PER_TYPED_UNIT = {
   feet: METRES_PER_FOOT,
   "'": METRES_PER_FOOT,
   '’': METRES_PER_FOOT,
+  '′': METRES_PER_FOOT,
   m: 1,
+  meters: 1,
+  metres: 1,
   km: METRES_PER_KILOMETRE,
   mi: METRES_PER_MILE,
+  mile: METRES_PER_MILE,
   miles: METRES_PER_MILE,
 };
 
@@ -79,6 +84,7 @@ function createField(
     storedPerShown: 1,
     range,
     rangeErrorKey,
+    syntaxErrorKey: 'errorNotANumber',
     countDecimals: () => decimalCount,
     typedUnits: new Map(
       Object.entries({ ...otherUnits, [unit.toLowerCase()]: returnUnchanged })
@@ -100,10 +106,13 @@ function createCoordinateField(
     const applySign: Conversion = (value) => (value < 0 ? NaN : sign * value);
     return { [letter]: applySign, [`°${letter}`]: applySign };
   };
-  return createField('°', range, rangeErrorKey, 6, {
-    ...createHemisphere(positiveLetter, 1),
-    ...createHemisphere(negativeLetter, -1),
-  });
+  return {
+    ...createField('°', range, rangeErrorKey, 6, {
+      ...createHemisphere(positiveLetter, 1),
+      ...createHemisphere(negativeLetter, -1),
+    }),
+    syntaxErrorKey: 'errorNotDecimalDegrees',
+  };
 }
 
 function createLengthField(
@@ -136,6 +145,7 @@ function createPowerField(unit: PowerUnit): NumberField {
       dbw: (value) => convertPower(value, 'dBW', unit),
       mw: (value) => convertPower(value / 1000, 'W', unit),
       w: (value) => convertPower(value, 'W', unit),
+      watt: (value) => convertPower(value, 'W', unit),
       watts: (value) => convertPower(value, 'W', unit),
       kw: (value) => convertPower(value * 1000, 'W', unit),
     }),
