@@ -62,9 +62,34 @@ describe('saved sites', () => {
     expect(screen.getByText('<b>A & B</b>')).toBeOnTheScreen();
   });
 
-  it('refuse a name that is taken', async () => {
-    await openSites({ sites });
+  it('are replaced by a save under the same name', async () => {
+    const { readStored } = await openSites({ sites });
     await pressButton('Save site');
+    await typeText('Site name', 'mesa');
+
+    await pressButton('Replace');
+
+    expect(readStored().sites).toEqual([
+      { name: 'Mesa', position: SUMMIT, radio: createRadio() },
+      VALLEY_SITE,
+    ]);
+  });
+
+  it('return when a replacement is undone', async () => {
+    const { readStored } = await openSites({ sites });
+    await pressButton('Save site');
+    await typeText('Site name', 'Mesa');
+    await pressButton('Replace');
+
+    await pressToastAction('Undo');
+
+    expect(readStored().sites).toEqual(sites);
+  });
+
+  it('cannot be renamed to a name that is taken', async () => {
+    await openSites({ sites });
+    await pressButton('Actions for Valley');
+    await pressButton('Rename');
 
     await typeText('Site name', 'mesa');
 

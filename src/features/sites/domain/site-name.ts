@@ -4,10 +4,12 @@ import type { Message } from '@/core/i18n/translate';
 
 const MAX_NAME_LENGTH = 60;
 
+export function isSameName(name: string, otherName: string): boolean {
+  return name.toLowerCase() === otherName.toLowerCase();
+}
+
 function isNameTaken(name: string, takenNames: readonly string[]): boolean {
-  return takenNames.some(
-    (takenName) => takenName.toLowerCase() === name.toLowerCase()
-  );
+  return takenNames.some((takenName) => isSameName(takenName, name));
 }
 
 /** Collapses white space, and rejects an empty name, an oversized one, or one of `takenNames` in any letter case. */

@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/core/theme/use-theme';
 import type { SavedSite } from '@/features/preferences/domain/preferences';
 import { usePreferences } from '@/features/preferences/presentation/preferences-store';
 
-import { validateSiteName } from '../domain/site-name';
+import { isSameName, validateSiteName } from '../domain/site-name';
 import { useSiteActions } from './use-site-actions';
 
 interface SiteNameDialogProps {
@@ -23,16 +23,21 @@ interface SiteNameDialogProps {
 export function SiteNameDialog({ site, onClose }: SiteNameDialogProps) {
   const styles = useStyles();
   const sites = usePreferences((state) => state.sites);
-  const { saveSite, renameSite } = useSiteActions();
+  const { saveSite, replaceSite, renameSite } = useSiteActions();
   const [text, setText] = useState(site?.name ?? '');
-  const name = validateSiteName(
-    text,
-    sites.filter((other) => other !== site).map((other) => other.name)
-  );
+  // Saving under a name in use replaces that site. Renaming to one is an error.
+  const takenNames = site
+    ? sites.filter((other) => other !== site).map((other) => other.name)
+    : [];
+  const name = validateSiteName(text, takenNames);
+  const replacedSite = site
+    ? undefined
+    : sites.find((other) => isSameName(other.name, name.unwrapOr('')));
 
   function submitName() {
     if (name.isErr()) return;
     if (site) renameSite(site, name.value);
+    else if (replacedSite) replaceSite(replacedSite);
     else saveSite(name.value);
     onClose();
   }
@@ -46,7 +51,7 @@ export function SiteNameDialog({ site, onClose }: SiteNameDialogProps) {
           <Button appearance="neutral" label={t('cancel')} onPress={onClose} />
           <Button
             appearance="filled"
-            label={t('save')}
+            label={t(replacedSite ? 'replace' : 'save')}
             isDisabled={name.isErr()}
             onPress={submitName}
           />
@@ -69,6 +74,12 @@ export function SiteNameDialog({ site, onClose }: SiteNameDialogProps) {
         onSubmitEditing={submitName}
         style={styles.input}
       />
+      {replacedSite && (
+        <InlineMessage
+          tone="warning"
+          text={t('siteWillBeReplaced', { name: replacedSite.name })}
+        />
+      )}
       {name.isErr() && text !== '' && (
         <InlineMessage tone="error" text={translateMessage(name.error)} />
       )}

@@ -11,6 +11,10 @@ export function useSiteActions() {
   const setSites = (sites: readonly SavedSite[]) =>
     preferences.getState().updatePreferences({ sites });
 
+  function exchangeSite(oldSite: SavedSite, newSite: SavedSite) {
+    setSites(getSites().map((site) => (site === oldSite ? newSite : site)));
+  }
+
   function saveSite(name: string) {
     const { transmitterPosition, radio } = preferences.getState();
     if (!transmitterPosition) return;
@@ -20,6 +24,19 @@ export function useSiteActions() {
       message: { key: 'siteSaved', values: { name } },
     });
     setSites([{ name, position: transmitterPosition, radio }, ...getSites()]);
+  }
+
+  function replaceSite(site: SavedSite) {
+    const { transmitterPosition, radio } = preferences.getState();
+    if (!transmitterPosition) return;
+    const newSite = { ...site, position: transmitterPosition, radio };
+    showToast(
+      createUndoToast(
+        { key: 'siteReplaced', values: { name: site.name } },
+        () => exchangeSite(newSite, site)
+      )
+    );
+    exchangeSite(site, newSite);
   }
 
   function loadSite({ name, position, radio }: SavedSite) {
@@ -36,9 +53,7 @@ export function useSiteActions() {
   }
 
   function renameSite(site: SavedSite, name: string) {
-    setSites(
-      getSites().map((other) => (other === site ? { ...site, name } : other))
-    );
+    exchangeSite(site, { ...site, name });
   }
 
   function deleteSite(site: SavedSite) {
@@ -64,5 +79,5 @@ export function useSiteActions() {
     setSites(getSites().filter((other) => other !== site));
   }
 
-  return { saveSite, loadSite, renameSite, deleteSite };
+  return { saveSite, replaceSite, loadSite, renameSite, deleteSite };
 }
