@@ -39,14 +39,13 @@ export function AppProviders({ services, children }: AppProvidersProps) {
               <CoverageProvider value={stores.coverage}>
                 <LinkProvider value={stores.link}>
                   <SearchProvider value={stores.search}>
-                    {children}
+                    <ToastHost>{children}</ToastHost>
                   </SearchProvider>
                 </LinkProvider>
               </CoverageProvider>
             </ConnectionProvider>
           </PreferencesProvider>
         </ServicesContext>
-        <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '../components/app-text';
@@ -23,16 +24,21 @@ interface ToastCardProps {
   readonly onDismiss: () => void;
 }
 
-/**
- * The whole message runs the action: toastify merges a toast into one screen-reader element, whose
- * activation taps its centre.
- */
 export function ToastCard({ toast, onDismiss }: ToastCardProps) {
   const styles = useStyles();
 
-  function handlePress() {
+  function runAction() {
     onDismiss();
     toast.action?.run();
+  }
+
+  // toastify makes a toast one element for VoiceOver, whose activation taps the message.
+  async function handleMessagePress() {
+    const isVoiceOverOn =
+      Platform.OS === 'ios' &&
+      (await AccessibilityInfo.isScreenReaderEnabled());
+    if (isVoiceOverOn) runAction();
+    else onDismiss();
   }
 
   return (
@@ -41,7 +47,7 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps) {
       style={styles.frame}
       testID="toast"
     >
-      <Touchable onPress={handlePress} style={styles.content}>
+      <Touchable onPress={handleMessagePress} style={styles.content}>
         <Icon
           name={toast.tone === 'error' ? 'alert' : 'checkCircle'}
           color="onInverse"
@@ -55,7 +61,9 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps) {
         >
           {translateMessage(toast.message)}
         </AppText>
-        {toast.action && (
+      </Touchable>
+      {toast.action && (
+        <Touchable onPress={runAction} style={styles.action}>
           <AppText
             variant="detailStrong"
             color="inverseAccent"
@@ -63,8 +71,8 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps) {
           >
             {t(toast.action.labelKey)}
           </AppText>
-        )}
-      </Touchable>
+        </Touchable>
+      )}
       <IconButton
         icon="close"
         color="onInverse"
@@ -95,4 +103,9 @@ const useStyles = createThemedStyles((palette) => ({
     paddingVertical: spacing.md,
   },
   message: { flex: 1 },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+  },
 }));

@@ -1,4 +1,13 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import {
+  type ComponentType,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +29,7 @@ interface ToastifyModule {
     readonly topOffset: number;
   }>;
   readonly Toast: {
+    readonly hide: () => void;
     readonly show: (options: { props: Toast; visibilityTime: number }) => void;
   };
 }
@@ -29,7 +39,7 @@ interface ToastifyModule {
 const toastify: ToastifyModule = require('toastify-react-native');
 const ToastManager = toastify.default;
 
-/** A toast stays below the search bar and the page header, whose buttons remain usable. */
+/** By default a toast stays below the search bar and the page header, whose buttons remain usable. */
 const TOP_BAR_HEIGHT = sizes.searchBar + 2 * spacing.sm;
 
 const RENDERERS = {
@@ -38,12 +48,20 @@ const RENDERERS = {
   ),
 };
 
+/** toastify shows one toast for the whole process, and does not say which. */
+let lastToast: Toast | undefined;
+
+export function hideRequestFailureToast(): void {
+  if (lastToast?.isRequestFailure) toastify.Toast.hide();
+}
+
 /** Replaces the visible toast. {@link ToastHost} must be mounted. */
 export function showToast(toast: Toast): void {
   const text = translateMessage(toast.message);
   const minDurationMs = toast.action
     ? durationsMs.actionToast
     : durationsMs.toast;
+  lastToast = toast;
   toastify.Toast.show({
     props: toast,
     visibilityTime: Math.max(
@@ -54,15 +72,35 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function ToastHost() {
+const SetToastTopContext = createContext<(top: number | null) => void>(
+  () => {}
+);
+
+/** While the caller's route is focused, toasts appear `top` points from the window's top edge. Null is the default. */
+export function useToastTop(top: number | null): void {
+  const setToastTop = use(SetToastTopContext);
+  useFocusEffect(
+    useCallback(() => {
+      setToastTop(top);
+      return () => setToastTop(null);
+    }, [setToastTop, top])
+  );
+}
+
+/** Shows toasts above `children`. */
+export function ToastHost({ children }: { readonly children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const [top, setTop] = useState<number | null>(null);
   return (
-    // A modal toast would block touches on the screen beneath it.
-    <ToastManager
-      config={RENDERERS}
-      useModal={false}
-      showProgressBar={false}
-      topOffset={insets.top + TOP_BAR_HEIGHT}
-    />
+    <SetToastTopContext value={setTop}>
+      {children}
+      <ToastManager
+        config={RENDERERS}
+        // A modal toast would block touches on the screen beneath it.
+        useModal={false}
+        showProgressBar={false}
+        topOffset={top ?? insets.top + TOP_BAR_HEIGHT}
+      />
+    </SetToastTopContext>
   );
 }

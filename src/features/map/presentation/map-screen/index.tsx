@@ -1,10 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutSize } from '@/core/components/use-layout-size';
+import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
+import { hideRequestFailureToast, useToastTop } from '@/core/toasts/toast-host';
+import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import { LinkSheet } from '@/features/link/presentation/link-sheet';
 import { useLinkSheetHeight } from '@/features/link/presentation/link-sheet/use-link-sheet-height';
 import { useLink } from '@/features/link/presentation/link-store';
@@ -34,6 +37,14 @@ export function MapScreen() {
   const bottomHeight =
     bottomOffset + toolbarSize.height + (isLinkOpen ? 0 : legendSize.height);
   const camera = useMapCamera({ top: topSize.height, bottom: bottomHeight });
+
+  useToastTop(
+    panel === null && topSize.height > 0 ? topSize.height + spacing.xs : null
+  );
+
+  const linkResult = useLink((state) => state.result);
+  const coverageResult = useCoverage((state) => state.result);
+  useEffect(hideRequestFailureToast, [linkResult, coverageResult]);
 
   const openParameters = () => setPanel('parameters');
   const closePanel = () => setPanel(null);
