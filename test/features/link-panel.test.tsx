@@ -16,6 +16,7 @@ import {
   openProfile,
   pressButton,
   pressElement,
+  pressToastAction,
   readFigure,
 } from '../support/user-actions';
 
@@ -228,5 +229,47 @@ describe('the link on the map', () => {
     await pressButton('Back');
 
     expect(map.getMarkerPosition('cursor').lat).toBeCloseTo(37.525, 4);
+  });
+
+  it('undoes a swap, also after the panel is closed', async () => {
+    const { readStored } = await openLink();
+    await pressButton('Swap ends');
+    await pressButton('Close link');
+
+    await pressToastAction('Undo');
+
+    expect(readStored()).toMatchObject({
+      transmitterPosition: SUMMIT,
+      radio: { transmitter: { heightFt: 50 } },
+    });
+  });
+
+  it('keeps a swap when the toast’s text is pressed', async () => {
+    const { readStored } = await openLink();
+    await pressButton('Swap ends');
+
+    await pressToastAction(/^Ends swapped/);
+
+    expect(readStored().transmitterPosition).toEqual(VALLEY);
+  });
+
+  it('labels the result of an earlier receiver after a refusal', async () => {
+    const { server } = await openLink();
+    server.configure({ error: { status: 422, message: 'No terrain.' } });
+
+    await tapMap({ lat: 38.2, lon: -105.2 });
+
+    expect(screen.getByText(/^Previous result: /)).toBeOnTheScreen();
+  });
+
+  it('hides the failure toast when the next link arrives', async () => {
+    const { server } = await openLink();
+    server.configure({ error: { status: 422, message: 'No terrain.' } });
+    await tapMap({ lat: 38.2, lon: -105.2 });
+    server.configure({});
+
+    await tapMap({ lat: 37.5, lon: -105.2 });
+
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 });

@@ -188,3 +188,13 @@ export function findNearestIndex(
     ? lowIndex
     : highIndex;
 }
+
+/** How far the chart lifts `point` to draw the ray straight: the earth's bulge, unless the server applied it. */
+export function computeCurvatureLiftM(
+  { profile, distanceM }: PathAnalysis,
+  point: PathPoint
+): number {
+  const startM = profile[0]!.losM;
+  const endM = profile[profile.length - 1]!.losM;
+  return startM + ((endM - startM) * point.distanceM) / distanceM - point.losM;
+}

@@ -6,12 +6,17 @@ import { ButtonGroup } from '@/core/components/button-group';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { opacities, spacing } from '@/core/theme/tokens';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { createUndoToast } from '@/core/toasts/toast';
+import { showToast } from '@/core/toasts/toast-host';
+import {
+  useLengthSystem,
+  usePreferencesApi,
+} from '@/features/preferences/presentation/preferences-store';
 
 import type { LinkResult } from '../../domain/link-result';
 import { LINK_ENDS } from '../../domain/path-analysis';
 import { ValueRow } from '../components/value-row';
-import { useIsLinkStale, useLink } from '../link-store';
+import { useIsLinkStale, useLinkApi } from '../link-store';
 import { listAimingValues } from '../link-texts';
 import { BudgetTable } from './_budget-table';
 
@@ -22,8 +27,22 @@ interface LinkDetailsProps {
 
 export function LinkDetails({ result, actions }: LinkDetailsProps) {
   const system = useLengthSystem();
-  const swapEnds = useLink((state) => state.swapEnds);
+  const link = useLinkApi();
+  const preferences = usePreferencesApi();
   const isStale = useIsLinkStale();
+
+  function swapEnds() {
+    const { transmitterPosition, radio, updatePreferences } =
+      preferences.getState();
+    const linkSnapshot = link.getState();
+    showToast(
+      createUndoToast({ key: 'endsSwapped' }, () => {
+        updatePreferences({ transmitterPosition, radio });
+        linkSnapshot.restoreLink(linkSnapshot);
+      })
+    );
+    linkSnapshot.swapEnds();
+  }
 
   return (
     <View style={styles.column}>

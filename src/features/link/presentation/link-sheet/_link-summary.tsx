@@ -27,6 +27,7 @@ export function LinkSummary() {
   return (
     <View style={[styles.summary, isStale && styles.stale]}>
       <AppText variant="detail">
+        {status === 'failed' && `${t('previousResult')}: `}
         <AppText variant="detailStrong">
           {t(`pathClass.${result.pathClass}`)}
         </AppText>

@@ -1,13 +1,17 @@
+import { AppText } from '@/core/components/app-text';
 import { Callout } from '@/core/components/callout';
+import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { formatDistance, formatHeight } from '@/core/units/length';
+import { formatQuantity } from '@/core/units/quantity';
 import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
 
 import type { LinkResult } from '../../domain/link-result';
 import { isFresnelZoneBlocked } from '../../domain/path-analysis';
 import { ValueRow } from '../components/value-row';
-import { listClearanceValues } from '../link-texts';
+import { describeMargin, listClearanceValues } from '../link-texts';
+import { VERDICT_STYLES } from '../verdict-style';
 
 export function ClearanceAdvice({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
@@ -22,6 +26,14 @@ export function ClearanceAdvice({ result }: { readonly result: LinkResult }) {
       {listClearanceValues(analysis, system).map((value) => (
         <ValueRow key={value.label} {...value} />
       ))}
+      <Row label={t('linkMargin')}>
+        <AppText
+          variant="bodyStrong"
+          color={VERDICT_STYLES[result.verdict].text}
+        >
+          {formatQuantity(describeMargin(result))}
+        </AppText>
+      </Row>
     </Section>
   );
 }

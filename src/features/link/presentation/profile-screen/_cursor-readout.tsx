@@ -9,6 +9,7 @@ import { describeDistance, describeHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
 
 import {
+  computeCurvatureLiftM,
   FRESNEL_CLEARANCE_RATIO,
   type PathAnalysis,
   type PathPoint,
@@ -65,6 +66,15 @@ export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
           style={cell}
           label={t('fresnelRadius')}
           quantity={describeHeight(point.fresnelRadiusM, system)}
+        />
+        <Stat
+          style={cell}
+          label={t('earthBulge')}
+          quantity={describeHeight(
+            computeCurvatureLiftM(analysis, point),
+            system
+          )}
+          color="textSecondary"
         />
       </View>
     </View>

@@ -122,6 +122,18 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
   useEffect(() => moveToSubject(), [subject]);
 
+  // A result with warnings, or large text, makes the link sheet taller after the link was framed.
+  const previousBottomRef = useRef(panelHeights.bottom);
+  const reframeLink = useEffectEvent(() => {
+    const hasGrown =
+      panelHeights.bottom > previousBottomRef.current + sizes.receiverPin / 2;
+    previousBottomRef.current = panelHeights.bottom;
+    const isLinkSubject =
+      subject?.type === 'link' || subject?.type === 'tappedLink';
+    if (hasGrown && isLinkSubject) moveToSubject();
+  });
+  useEffect(() => reframeLink(), [panelHeights.bottom]);
+
   const fitRing = useEffectEvent(() => {
     if (coverage)
       mapRef.current?.fitBounds(
