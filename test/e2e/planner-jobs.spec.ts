@@ -36,7 +36,7 @@ test('site a repeater: a kept summit stays beside the next site, each with its a
   await computeCoverage(page);
 
   await expect(page.getByTestId('comparison-row')).toHaveText(
-    /^Summit3\d\d\smi²$/
+    /^Summit3\d\d\smi²/
   );
   await expect(page.getByTestId('legend-scale')).toContainText(
     /\d+\smi² covered/

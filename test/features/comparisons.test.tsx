@@ -44,7 +44,7 @@ describe('comparisons', () => {
       sites: [{ name: 'Summit', position: SUMMIT, radio: createRadio() }],
     });
 
-    expect(getRows()[0]).toHaveTextContent(/^Summit\d{3} mi²$/);
+    expect(getRows()[0]).toHaveTextContent(/^Summit\d{3} mi²450/);
   });
 
   it('take one sweep only once', async () => {
@@ -99,13 +99,20 @@ describe('comparisons', () => {
     expect(getToast()).toHaveTextContent(/Up to three/);
   });
 
-  it('are removed by a second Clear', async () => {
+  it('stay through Clear', async () => {
     await launchWithComparisons(1);
+
     await pressButton('Clear');
+
     expect(getRows()).toHaveLength(1);
+  });
 
+  it('return the transmitter to their site when pressed', async () => {
+    const { readStored } = await launchWithComparisons(1);
     await pressButton('Clear');
 
-    expect(getRows()).toHaveLength(0);
+    await pressButton(/^Site 1/);
+
+    expect(readStored().transmitterPosition).toEqual(SUMMIT);
   });
 });

@@ -15,6 +15,7 @@ import {
   spacing,
 } from '@/core/theme/tokens';
 import { createThemedStyles, usePalette } from '@/core/theme/use-theme';
+import { isSamePosition } from '@/features/preferences/domain/plan';
 
 import { type Comparison, COMPARISON_SLOTS } from '../domain/coverage-result';
 import { useCoverage } from './coverage-store';
@@ -22,7 +23,6 @@ import { useCoverage } from './coverage-store';
 /** Prevents the label from overlapping a transmitter pin at the same position. */
 const LABEL_GAP = spacing.lg;
 const LABEL_HEIGHT = spacing.xl;
-const DOT_ANCHOR_Y = sizes.dot / 2 / (sizes.dot + LABEL_GAP + LABEL_HEIGHT);
 
 /** One outline and one label for each kept coverage. */
 export function useComparisonMapContent(): MapContent {
@@ -62,24 +62,36 @@ export function useComparisonMapContent(): MapContent {
         },
       ];
     }),
-    markers: comparisons.map((comparison) => ({
-      id: `comparison-${comparison.slot}`,
-      position: comparison.plan.transmitterPosition,
-      anchorY: DOT_ANCHOR_Y,
-      element: <ComparisonLabel comparison={comparison} />,
-    })),
+    markers: comparisons.map((comparison, index) => {
+      const position = comparison.plan.transmitterPosition;
+      // The labels of one site stack below each other.
+      const stackIndex = comparisons
+        .slice(0, index)
+        .filter(({ plan }) =>
+          isSamePosition(plan.transmitterPosition, position)
+        ).length;
+      const gap = LABEL_GAP + stackIndex * (LABEL_HEIGHT + spacing.xxs);
+      return {
+        id: `comparison-${comparison.slot}`,
+        position,
+        anchorY: sizes.dot / 2 / (sizes.dot + gap + LABEL_HEIGHT),
+        element: <ComparisonLabel comparison={comparison} gap={gap} />,
+      };
+    }),
   };
 }
 
 function ComparisonLabel({
   comparison: { name, slot },
+  gap,
 }: {
   readonly comparison: Comparison;
+  readonly gap: number;
 }) {
   const styles = useStyles();
   const color = `comparison${slot}` as const;
   return (
-    <View style={styles.marker}>
+    <View style={[styles.marker, { gap }]}>
       <MapDot color={color} />
       <View style={styles.label}>
         <AppText
@@ -96,7 +108,7 @@ function ComparisonLabel({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  marker: { alignItems: 'center', gap: LABEL_GAP },
+  marker: { alignItems: 'center' },
   label: {
     height: LABEL_HEIGHT,
     maxWidth: sizes.pinLabelMaxWidth,

@@ -8,6 +8,7 @@ import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 
+import type { Comparison } from '../../domain/coverage-result';
 import { useCoverage } from '../coverage-store';
 import { ComparisonList } from './_comparison-list';
 import { KeepButton } from './_keep-button';
@@ -18,9 +19,10 @@ const MAX_HEIGHT_FRACTION = 0.4;
 interface LegendProps {
   /** Further buttons, shown when the legend is expanded. */
   readonly actions: ReactNode;
+  readonly onSelectComparison: (comparison: Comparison) => void;
 }
 
-export function Legend({ actions }: LegendProps) {
+export function Legend({ actions, onSelectComparison }: LegendProps) {
   const result = useCoverage((state) => state.result);
   const [isExpanded, setIsExpanded] = useState(false);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
@@ -58,7 +60,7 @@ export function Legend({ actions }: LegendProps) {
             {actions}
           </ButtonGroup>
         )}
-        <ComparisonList />
+        <ComparisonList onSelect={onSelectComparison} />
       </ScrollView>
     </FloatingPanel>
   );

@@ -13,6 +13,7 @@ import { Legend } from '@/features/coverage/presentation/legend';
 import { useHasTransmitter } from '@/features/preferences/presentation/preferences-store';
 import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
 import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
+import { useSiteActions } from '@/features/sites/presentation/use-site-actions';
 
 import { FloatingButton } from './_floating-button';
 import { Hint } from './_hint';
@@ -40,6 +41,7 @@ export function BottomControls({
   onOpenParameters,
 }: BottomControlsProps) {
   const hasTransmitter = useHasTransmitter();
+  const { loadSite } = useSiteActions();
   const hasLegend = useCoverage(
     (state) => state.result !== null || state.comparisons.length > 0
   );
@@ -60,6 +62,13 @@ export function BottomControls({
         >
           {hasLegend ? (
             <Legend
+              onSelectComparison={({ name, plan }) =>
+                loadSite({
+                  name,
+                  position: plan.transmitterPosition,
+                  radio: plan.radio,
+                })
+              }
               actions={
                 <>
                   <SaveSiteButton />
