@@ -1,0 +1,42 @@
+import {
+  buildParameterValues,
+  getFieldText,
+  setFieldText,
+  setPowerUnit,
+} from '@/features/parameters/domain/draft';
+import {
+  applyPreset,
+  findMatchingPreset,
+  PRESET_IDS,
+} from '@/features/parameters/domain/presets';
+
+import { openDraft } from './open-draft';
+
+describe('presets', () => {
+  it.each(PRESET_IDS)('%s is recognised in another power unit', (presetId) => {
+    const draft = setPowerUnit(applyPreset(openDraft(), presetId), 'dBm');
+
+    expect(findMatchingPreset(draft)).toBe(presetId);
+  });
+
+  it('does not change the heights, range or model', () => {
+    const site = {
+      transmitter: { heightFt: 120, rangeMi: 40 },
+      receiver: { altitudeFt: 20 },
+      model: { model: 'deygout' },
+    };
+
+    expect(
+      buildParameterValues(applyPreset(openDraft(site), 'gmrs')).radio
+    ).toMatchObject(site);
+  });
+
+  it('replaces invalid text', () => {
+    const draft = applyPreset(
+      setFieldText(openDraft(), 'freqMHz', 'x'),
+      'lora915'
+    );
+
+    expect(getFieldText(draft, 'freqMHz')).toBe('915');
+  });
+});
