@@ -107,10 +107,10 @@ export function useMapCamera(panelHeights: PanelHeights) {
 
     const { zoom } = viewport;
     const spanPoints = spanM / computeMetresPerPoint(viewport);
+    const visibleSpanPoints = freeSize - sizes.receiverPin;
     // Centred on the transmitter, its coverage stays in view too.
-    if (2 * spanPoints <= freeSize - sizes.receiverPin)
-      return { center: start, zoom };
-    return { center: spanPoints <= maxSpanPoints ? center : end, zoom };
+    if (2 * spanPoints <= visibleSpanPoints) return { center: start, zoom };
+    return { center: spanPoints <= visibleSpanPoints ? center : end, zoom };
   }
 
   const [initialViewport] = useState(() => findViewport({ type: 'range' }));
