@@ -1,0 +1,16 @@
+export const sharingTexts = {
+  shareReport: 'Share report',
+  shareReportShort: 'Report',
+  shareKml: 'Share KML',
+  shareKmlShort: 'KML',
+  shareFailed: 'The share sheet could not be opened.',
+  shareStale: 'Stale results are left out of the file.',
+  planName: 'Ridgelink plan',
+  reportTitle: 'Ridgelink link report',
+  reportTitleWithSite: 'Ridgelink link report: {name}',
+  reportWarnings: 'Warnings',
+  kmlCoverage: 'Covered area',
+  kmlRangeRing: 'Sweep range',
+  kmlLink: '{verdict}, margin {margin} dB',
+  kmlBand: '{from} to {to} {unit}',
+} as const;
