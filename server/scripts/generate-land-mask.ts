@@ -1,4 +1,4 @@
-// Writes src/terrain/land-mask.txt from Natural Earth (public domain) and GeoNames (CC BY 4.0).
+// Writes src/terrain/catalog/land-mask.txt from Natural Earth (public domain) and GeoNames (CC BY 4.0).
 
 import { readFileSync, writeFileSync } from 'node:fs';
 
@@ -121,4 +121,4 @@ for (let lat = 89; lat >= -90; lat--) {
   }
   mask += '\n';
 }
-writeFileSync(new URL('../src/terrain/land-mask.txt', import.meta.url), mask);
+writeFileSync(new URL('../src/terrain/catalog/land-mask.txt', import.meta.url), mask);

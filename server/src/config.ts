@@ -5,8 +5,8 @@ import { resolve } from 'node:path';
 import { MAX_GRID_CELL_COUNT } from '@ridgelink/protocol';
 import * as z from 'zod';
 
+import { expandUrlTemplate } from './terrain/catalog/tile-downloader';
 import { findRasterExtension, RASTER_EXTENSIONS } from './terrain/formats';
-import { expandUrlTemplate } from './terrain/tile-downloader';
 
 export interface ServerConfig {
   readonly host: string;

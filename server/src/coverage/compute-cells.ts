@@ -4,8 +4,8 @@ import {
   createLinkBudgetFunction,
   MIN_LINK_DISTANCE_M,
 } from '../link/link-budget';
-import type { TerrainSnapshot } from '../terrain/layer';
-import { ProfileSampler } from '../terrain/profile-sampler';
+import type { TerrainSnapshot } from '../terrain/cache/layer';
+import { ProfileSampler } from '../terrain/sampling/profile-sampler';
 import type { TileId } from '../terrain/tile';
 import { type CoverageGrid, getCellCentre } from './grid';
 

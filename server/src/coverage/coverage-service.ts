@@ -17,8 +17,11 @@ import {
   describeTooMuchTerrainInRange,
 } from '../messages';
 import { METRES_PER_DEGREE } from '../terrain/bounds';
-import type { TerrainSnapshot } from '../terrain/layer';
-import { listTilesAtPoint, ProfileSampler } from '../terrain/profile-sampler';
+import type { TerrainSnapshot } from '../terrain/cache/layer';
+import {
+  listTilesAtPoint,
+  ProfileSampler,
+} from '../terrain/sampling/profile-sampler';
 import type { TerrainStore } from '../terrain/terrain-store';
 import { listTilesInDisc, type TileAtDistance } from '../terrain/tile';
 import { UncomputableError } from '../uncomputable-error';

@@ -20,7 +20,7 @@ import {
   listTilesOnPath,
   ProfileSampler,
   type SampledProfile,
-} from '../terrain/profile-sampler';
+} from '../terrain/sampling/profile-sampler';
 import type { TerrainStore } from '../terrain/terrain-store';
 import { UncomputableError } from '../uncomputable-error';
 import {

@@ -9,7 +9,7 @@ import {
 import { describeAntennaBelowGround, describePowerTooLow } from '../messages';
 import { PROPAGATION_MODELS } from '../propagation';
 import { roundToDecimals } from '../round';
-import type { SampledProfile } from '../terrain/profile-sampler';
+import type { SampledProfile } from '../terrain/sampling/profile-sampler';
 import { UncomputableError } from '../uncomputable-error';
 
 export const MIN_LINK_DISTANCE_M = 1;

@@ -2,11 +2,11 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import { ConfigError, type ServerConfig } from '../config';
 import type { WorkerPool } from '../workers/worker-pool';
-import { TerrainCatalog } from './catalog';
-import { type FileFailure, scanDirectory } from './scan-directory';
+import { TileCache } from './cache/tile-cache';
+import { TerrainCatalog } from './catalog/catalog';
+import { type FileFailure, scanDirectory } from './catalog/scan-directory';
+import { TileDownloader } from './catalog/tile-downloader';
 import { TerrainStore } from './terrain-store';
-import { TileCache } from './tile-cache';
-import { TileDownloader } from './tile-downloader';
 
 /** Indexes `config.terrainDirectory` and connects the cache and the downloader to it. */
 export async function openTerrainStore(

@@ -1,10 +1,10 @@
 import { forEachConcurrently } from '../concurrency/for-each-concurrently';
 import { doBoundsContain } from './bounds';
-import type { TerrainCatalog } from './catalog';
-import type { TerrainSnapshot, TerrainTile } from './layer';
+import type { TerrainSnapshot, TerrainTile } from './cache/layer';
+import type { TileCache } from './cache/tile-cache';
+import type { TerrainCatalog } from './catalog/catalog';
+import type { TileDownloader } from './catalog/tile-downloader';
 import { getTileBounds, type TileId } from './tile';
-import type { TileCache } from './tile-cache';
-import type { TileDownloader } from './tile-downloader';
 
 export interface TerrainStoreParts {
   readonly catalog: TerrainCatalog;

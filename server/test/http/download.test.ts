@@ -10,8 +10,8 @@ import {
   createCoverageRequest,
   createLinkRequest,
 } from '../../fixtures/requests';
+import { TileDownloader } from '../../src/terrain/catalog/tile-downloader';
 import { parseTileName } from '../../src/terrain/tile';
-import { TileDownloader } from '../../src/terrain/tile-downloader';
 import { assertError, startTestServer } from '../support/server';
 import { writeTerrainDirectory } from '../support/terrain';
 

@@ -5,16 +5,16 @@ import { dirname, join } from 'node:path';
 
 import { computeDistanceM } from '@ridgelink/protocol';
 
-import { TerrainCatalog } from '../../src/terrain/catalog';
-import { decodeTile } from '../../src/terrain/decode-tile';
+import { decodeTile } from '../../src/terrain/cache/decode-tile';
+import { TileCache } from '../../src/terrain/cache/tile-cache';
+import { TerrainCatalog } from '../../src/terrain/catalog/catalog';
+import { scanDirectory } from '../../src/terrain/catalog/scan-directory';
 import {
   listTilesAtPoint,
   listTilesOnPath,
   ProfileSampler,
-} from '../../src/terrain/profile-sampler';
-import { scanDirectory } from '../../src/terrain/scan-directory';
+} from '../../src/terrain/sampling/profile-sampler';
 import { TerrainStore } from '../../src/terrain/terrain-store';
-import { TileCache } from '../../src/terrain/tile-cache';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'ridgelink-test-'));
 process.on('exit', () =>

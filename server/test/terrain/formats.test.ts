@@ -8,8 +8,8 @@ import { writeArrayBuffer } from 'geotiff';
 
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt, SIDE_SAMPLE_COUNT_1_ARC_SECOND } from '../../fixtures/hgt';
+import { scanDirectory } from '../../src/terrain/catalog/scan-directory';
 import { readRasterElevations } from '../../src/terrain/formats';
-import { scanDirectory } from '../../src/terrain/scan-directory';
 import {
   assertWithin,
   openTerrain,

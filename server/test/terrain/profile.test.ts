@@ -13,7 +13,10 @@ import proj4 from 'proj4';
 
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';
-import { sliceSpan, traceGreatCircle } from '../../src/terrain/great-circle';
+import {
+  sliceSpan,
+  traceGreatCircle,
+} from '../../src/terrain/sampling/great-circle';
 import { formatTileName } from '../../src/terrain/tile';
 import { assertWithin, openTerrain } from '../support/terrain';
 

@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import * as fc from 'fast-check';
 
-import { TileCache } from '../../src/terrain/tile-cache';
+import { TileCache } from '../../src/terrain/cache/tile-cache';
 
 const createSignal = () => new AbortController().signal;
 const createPlan = (id, byteCount = 10) => ({ id, byteCount });

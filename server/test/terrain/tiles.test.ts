@@ -4,14 +4,14 @@ import { describe, it } from 'node:test';
 import { computeDestination } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
 
-import { hasLand } from '../../src/terrain/land-mask';
+import { hasLand } from '../../src/terrain/catalog/land-mask';
+import { planTile } from '../../src/terrain/catalog/tile-plan';
 import {
   formatTileName,
   getTileId,
   listTilesInDisc,
   parseTileName,
 } from '../../src/terrain/tile';
-import { planTile } from '../../src/terrain/tile-plan';
 
 describe('tiles', () => {
   it('parses every name that it formats', () => {

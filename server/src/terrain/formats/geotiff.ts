@@ -3,9 +3,9 @@ import { stat } from 'node:fs/promises';
 import { METRES_PER_FOOT } from '@ridgelink/protocol';
 import { fromFile, type GeoTIFFImage, type TypedArray } from 'geotiff';
 
-import { findUtmProjection } from '../projection';
-import type { RasterGeometry, RasterSource, RasterWindow } from '../raster';
 import { createBlockReader } from './geotiff-blocks';
+import { findUtmProjection } from './projection';
+import type { RasterGeometry, RasterSource, RasterWindow } from './raster';
 
 // Values of GeoTIFF 1.1 keys.
 const MODEL_TYPE_GEOGRAPHIC = 2;

@@ -2,8 +2,8 @@ import { open, readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import type { RasterGeometry, RasterSource } from '../raster';
 import { getTileBounds, parseTileName } from '../tile';
+import type { RasterGeometry, RasterSource } from './raster';
 import { listZipEntries, readZipEntry } from './zip';
 
 /** Samples along one side of a tile at 3 and 1 arc-seconds. */

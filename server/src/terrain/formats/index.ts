@@ -1,11 +1,5 @@
 import { basename } from 'node:path';
 
-import {
-  computeSourceBounds,
-  type RasterElevations,
-  type RasterSource,
-  type RasterWindow,
-} from '../raster';
 import { readGeoTiffElevations, readGeoTiffHeader } from './geotiff';
 import {
   readGzipHgtHeader,
@@ -13,6 +7,12 @@ import {
   readHgtHeader,
   readZipHeader,
 } from './hgt';
+import {
+  computeSourceBounds,
+  type RasterElevations,
+  type RasterSource,
+  type RasterWindow,
+} from './raster';
 
 type HeaderReader = (path: string, fileName: string) => Promise<RasterSource[]>;
 

@@ -1,20 +1,24 @@
 import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 
-import { doBoundsContain, METRES_PER_DEGREE } from './bounds';
+import { doBoundsContain, METRES_PER_DEGREE } from '../bounds';
+import { createFileFailure, type FileFailure } from '../catalog/scan-directory';
+import {
+  getStoredGeometry,
+  type LayerPlan,
+  type TilePlan,
+} from '../catalog/tile-plan';
+import { readRasterElevations } from '../formats';
+import { createProjectionLattice } from '../formats/projection';
+import { getResolutionM } from '../formats/raster';
+import { getTileBounds } from '../tile';
 import { fillSmallVoids } from './fill-voids';
-import { readRasterElevations } from './formats';
 import {
   getLayerSamples,
   type TerrainLayer,
   type TerrainTile,
   VOID_SAMPLE,
 } from './layer';
-import { createProjectionLattice } from './projection';
 import { quantizeElevations } from './quantize';
-import { getResolutionM } from './raster';
-import { createFileFailure, type FileFailure } from './scan-directory';
-import { getTileBounds } from './tile';
-import { getStoredGeometry, type LayerPlan, type TilePlan } from './tile-plan';
 
 export interface DecodeTask {
   readonly plan: TilePlan;

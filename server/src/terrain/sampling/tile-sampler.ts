@@ -1,6 +1,6 @@
-import { type Bounds, doBoundsOverlap } from './bounds';
+import { type Bounds, doBoundsOverlap } from '../bounds';
+import type { TerrainTile } from '../cache/layer';
 import { sliceSpan, type Span } from './great-circle';
-import type { TerrainTile } from './layer';
 import { LayerSampler } from './layer-sampler';
 
 /** Samples the layers of one tile in order of precedence. Every span must lie inside the tile. */

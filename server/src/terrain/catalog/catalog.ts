@@ -1,6 +1,6 @@
-import { BOUNDS_TOLERANCE_DEG, padBounds } from './bounds';
-import { computeSourceBounds, type RasterSource } from './raster';
-import { listTilesInBounds, type TileId } from './tile';
+import { BOUNDS_TOLERANCE_DEG, padBounds } from '../bounds';
+import { computeSourceBounds, type RasterSource } from '../formats/raster';
+import { listTilesInBounds, type TileId } from '../tile';
 import { planTile, type TilePlan } from './tile-plan';
 
 /** Indexes the elevation files by the tiles that they overlap. */

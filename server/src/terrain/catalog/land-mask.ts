@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { TileId } from './tile';
+import type { TileId } from '../tile';
 
 /** One character for each tile, with north at the top. Written by `scripts/generate-land-mask.ts`. */
 const CHARACTER_BY_TILE_ID = readFileSync(

@@ -1,15 +1,20 @@
 import { computeDistanceM, type GeoPoint } from '@ridgelink/protocol';
 
-import type { TerrainProfile } from '../propagation/model';
-import { BOUNDS_TOLERANCE_DEG } from './bounds';
+import type { TerrainProfile } from '../../propagation/model';
+import { BOUNDS_TOLERANCE_DEG } from '../bounds';
+import { ARC_SECOND_M, type TerrainSnapshot } from '../cache/layer';
+import {
+  getTileBounds,
+  getTileId,
+  listTilesInDisc,
+  type TileId,
+} from '../tile';
 import {
   countStepsInRange,
   sliceSpan,
   type Span,
   traceGreatCircle,
 } from './great-circle';
-import { ARC_SECOND_M, type TerrainSnapshot } from './layer';
-import { getTileBounds, getTileId, listTilesInDisc, type TileId } from './tile';
 import { TileSampler } from './tile-sampler';
 
 const MIN_INTERVAL_COUNT = 16;

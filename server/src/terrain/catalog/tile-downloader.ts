@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import { LRUCache } from 'lru-cache';
 
-import { findRasterExtension, readRasterHeaders } from './formats';
-import type { RasterSource } from './raster';
-import { formatTileName, type TileId } from './tile';
+import { findRasterExtension, readRasterHeaders } from '../formats';
+import type { RasterSource } from '../formats/raster';
+import { formatTileName, type TileId } from '../tile';
 
 export interface DownloadOptions {
   readonly urlTemplate: string;

@@ -5,18 +5,18 @@ import {
   computeBoundsArea,
   intersectBounds,
   shiftBounds,
-} from './bounds';
-import { hasLand } from './land-mask';
-import { APRON_CELL_COUNT, ARC_SECOND_M } from './layer';
-import { projectBounds } from './projection';
+} from '../bounds';
+import { APRON_CELL_COUNT, ARC_SECOND_M } from '../cache/layer';
+import { projectBounds } from '../formats/projection';
 import {
   computeSourceBounds,
   getResolutionM,
   type RasterGeometry,
   type RasterSource,
   type RasterWindow,
-} from './raster';
-import { getTileBounds, type TileId } from './tile';
+} from '../formats/raster';
+import { getTileBounds, type TileId } from '../tile';
+import { hasLand } from './land-mask';
 
 /** The part of one file that lies in one tile. */
 export interface LayerPlan {

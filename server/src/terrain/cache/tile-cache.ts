@@ -1,8 +1,8 @@
 import { EventEmitter, once } from 'node:events';
 
+import type { TilePlan } from '../catalog/tile-plan';
 import type { DecodeResult, DecodeTask } from './decode-tile';
 import type { TerrainTile } from './layer';
-import type { TilePlan } from './tile-plan';
 
 interface CacheEntry {
   readonly plan: TilePlan;

@@ -1,11 +1,11 @@
-import { countStepsInRange, type Span } from './great-circle';
 import {
   APRON_CELL_COUNT,
   getLayerSamples,
   type TerrainLayer,
   VOID_SAMPLE,
-} from './layer';
-import { interpolateLattice } from './projection-lattice';
+} from '../cache/layer';
+import { interpolateLattice } from '../formats/projection-lattice';
+import { countStepsInRange, type Span } from './great-circle';
 
 /** A layer reaches one cell beyond its file's outermost cell centres, plus rounding error. */
 const EDGE_CELL_COUNT = APRON_CELL_COUNT - 1.001;

@@ -1,9 +1,9 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { forEachConcurrently } from '../concurrency/for-each-concurrently';
-import { readRasterHeaders } from './formats';
-import type { RasterSource } from './raster';
+import { forEachConcurrently } from '../../concurrency/for-each-concurrently';
+import { readRasterHeaders } from '../formats';
+import type { RasterSource } from '../formats/raster';
 
 export interface FileFailure {
   readonly path: string;

@@ -1,5 +1,5 @@
+import type { RasterElevations } from '../formats/raster';
 import { APRON_CELL_COUNT, VOID_SAMPLE } from './layer';
-import type { RasterElevations } from './raster';
 
 // No ground lies outside this range, so it also masks no-data values that a file does not declare.
 const MIN_ELEVATION_M = -1000;

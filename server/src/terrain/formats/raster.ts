@@ -3,7 +3,7 @@ import {
   computePointBounds,
   METRES_PER_DEGREE,
   padBounds,
-} from './bounds';
+} from '../bounds';
 import { unprojectBounds } from './projection';
 
 /** Cell centres at `originX + column·stepX`, `originY + row·stepY`: degrees, or metres if projected. */

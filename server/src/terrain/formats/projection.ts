@@ -1,7 +1,7 @@
 import { unwrapLongitude } from '@ridgelink/protocol';
 import proj4 from 'proj4';
 
-import { type Bounds, computePointBounds } from './bounds';
+import { type Bounds, computePointBounds } from '../bounds';
 import type { ProjectionLattice } from './projection-lattice';
 
 /** EPSG code ranges of UTM zones on datums within about 2 m of WGS 84. */

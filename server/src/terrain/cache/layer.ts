@@ -1,7 +1,7 @@
-import { type Bounds, METRES_PER_DEGREE } from './bounds';
-import type { ProjectionLattice } from './projection-lattice';
-import type { RasterGeometry } from './raster';
-import type { TileId } from './tile';
+import { type Bounds, METRES_PER_DEGREE } from '../bounds';
+import type { ProjectionLattice } from '../formats/projection-lattice';
+import type { RasterGeometry } from '../formats/raster';
+import type { TileId } from '../tile';
 
 export const ARC_SECOND_M = METRES_PER_DEGREE / 3600;
 

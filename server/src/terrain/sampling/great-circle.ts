@@ -6,7 +6,7 @@ import {
   unwrapLongitude,
 } from '@ridgelink/protocol';
 
-import { METRES_PER_DEGREE } from './bounds';
+import { METRES_PER_DEGREE } from '../bounds';
 
 /**
  * The samples `startIndex` to `endIndex − 1` of a path, over which latitude and longitude are linear in
