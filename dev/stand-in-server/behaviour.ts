@@ -1,4 +1,4 @@
-import type { PathClass } from '@ridgelink/protocol';
+import type { Capability, PathClass } from '@ridgelink/protocol';
 
 /** How the stand-in responds. With no field set, it responds immediately with a clear, closing link. */
 export interface StandInBehaviour {
@@ -8,6 +8,11 @@ export interface StandInBehaviour {
   readonly warnings?: string[];
   /** Leaves `fresnelM` out of the profile samples. */
   readonly omitFresnel?: boolean;
+  /** Replaces the default list, which is every capability that the stand-in implements. */
+  readonly capabilities?: readonly Capability[];
+  readonly omittedCapabilities?: readonly Capability[];
+  /** Null stands for a link outside the measured range. By default it rises with the margin. */
+  readonly successProbability?: number | null;
   readonly delayMs?: number;
   /** Responds with this status and a `{ message }` body. */
   readonly error?: { readonly status: number; readonly message: string };

@@ -10,6 +10,10 @@ import {
 } from '@ridgelink/protocol';
 
 import type { StandInBehaviour } from './behaviour';
+import {
+  createExtensionRows,
+  createSuccessProbability,
+} from './canned-extensions';
 
 const DEFAULT_RX_DBM = -80;
 const INTERVAL_COUNT = 64;
@@ -37,6 +41,8 @@ export function createCannedLink(
     20 * Math.log10((4 * Math.PI * distanceM) / wavelengthM);
   const totalLossDb =
     transmitter.powerDbm + transmitter.txGainDbi + receiver.rxGainDbi - rxDbm;
+  const extensionRows = createExtensionRows(request, behaviour);
+  const extensionLossDb = extensionRows.reduce((sum, { db }) => sum + db, 0);
 
   return {
     rxDbm,
@@ -45,9 +51,11 @@ export function createCannedLink(
       { name: 'Free-space loss', db: freeSpaceLossDb },
       {
         name: pathClass === 'los' ? 'Ground reflection' : 'Diffraction',
-        db: totalLossDb - freeSpaceLossDb,
+        db: totalLossDb - freeSpaceLossDb - extensionLossDb,
       },
+      ...extensionRows,
     ],
+    successProbability: createSuccessProbability(request, rxDbm, behaviour),
     profile: createProfile(distanceM, pathClass).map((sample) => ({
       ...sample,
       fresnelM: behaviour.omitFresnel

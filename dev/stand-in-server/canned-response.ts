@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { StandInBehaviour } from './behaviour';
 import { createCannedCoverage } from './canned-coverage';
 import { createCannedLink } from './canned-link';
+import { listCapabilities } from './capabilities';
 
 export const STAND_IN_VERSION = '1.0.0-stand-in';
 
@@ -24,7 +25,13 @@ export function createCannedResponse(
   }
   switch (route) {
     case 'GET /version':
-      return { status: 200, body: { version: STAND_IN_VERSION } };
+      return {
+        status: 200,
+        body: {
+          version: STAND_IN_VERSION,
+          capabilities: listCapabilities(behaviour),
+        },
+      };
     case 'POST /link':
       return createValidatedResponse(
         linkRequestSchema,

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { PATH_CLASSES } from '@ridgelink/protocol';
+import { CAPABILITIES, PATH_CLASSES } from '@ridgelink/protocol';
 import * as z from 'zod';
 
 import type { StandInOptions } from './stand-in-server';
@@ -13,6 +13,10 @@ export const USAGE = `Usage: npm run stand-in -- [flags]
   --path-class <class>   ${PATH_CLASSES.join(', ')}
   --warning <text>       repeatable
   --omit-fresnel         leave fresnelM out of the profile
+  --capability <name>    list only these; repeatable; one of
+                         ${CAPABILITIES.join(', ')}
+  --omit <name>          leave a capability out; repeatable
+  --no-capabilities      list none
   --delay-ms <number>    wait before each response
   --status <400..599>    answer with this error status
   --message <text>       the error's message
@@ -25,6 +29,9 @@ const flagsSchema = z.object({
   'path-class': z.enum(PATH_CLASSES).optional(),
   warning: z.array(z.string()).optional(),
   'omit-fresnel': z.boolean().optional(),
+  capability: z.array(z.enum(CAPABILITIES)).optional(),
+  omit: z.array(z.enum(CAPABILITIES)).optional(),
+  'no-capabilities': z.boolean().optional(),
   'delay-ms': z.coerce.number().min(0).optional(),
   status: z.coerce.number().int().min(400).max(599).optional(),
   message: z.string().default('The stand-in server refused this request.'),
@@ -42,6 +49,9 @@ export function parseCommandLine(args: string[]): StandInOptions {
       'path-class': { type: 'string' },
       warning: { type: 'string', multiple: true },
       'omit-fresnel': { type: 'boolean' },
+      capability: { type: 'string', multiple: true },
+      omit: { type: 'string', multiple: true },
+      'no-capabilities': { type: 'boolean' },
       'delay-ms': { type: 'string' },
       status: { type: 'string' },
       message: { type: 'string' },
@@ -60,6 +70,8 @@ export function parseCommandLine(args: string[]): StandInOptions {
       pathClass: flags['path-class'],
       warnings: flags.warning,
       omitFresnel: flags['omit-fresnel'],
+      capabilities: flags['no-capabilities'] ? [] : flags.capability,
+      omittedCapabilities: flags.omit,
       delayMs: flags['delay-ms'],
       error: status === undefined ? undefined : { status, message },
       rawBody: flags['raw-body'],

@@ -16,6 +16,7 @@ export const LIMITS = {
   gainDbi: { min: -20, max: 60 },
   rangeM: { min: 0.1 * METRES_PER_MILE, max: 200 * METRES_PER_MILE },
   sensitivityDbm: { min: -160, max: 0 },
+  reliabilityPercent: { min: 50, max: 99 },
   rainRateMmH: { min: 0, max: 250 },
 } as const satisfies Record<string, NumberRange>;
 

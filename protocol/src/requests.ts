@@ -8,6 +8,7 @@ import {
   MODEL_IDS,
   POLARIZATIONS,
 } from './models';
+import { SURROUNDINGS } from './surroundings';
 
 export const HEIGHT_REFERENCES = ['AGL', 'AMSL'] as const;
 export type HeightReference = (typeof HEIGHT_REFERENCES)[number];
@@ -26,12 +27,14 @@ export const coverageRequestSchema = z.object({
     powerDbm: createRangeSchema(LIMITS.powerDbm),
     txGainDbi: createRangeSchema(LIMITS.gainDbi),
     rangeM: createRangeSchema(LIMITS.rangeM),
+    surroundings: z.enum(SURROUNDINGS).nullish(),
   }),
   receiver: z.object({
     altitudeM: createRangeSchema(LIMITS.heightM),
     altitudeRef: z.enum(HEIGHT_REFERENCES),
     rxGainDbi: createRangeSchema(LIMITS.gainDbi),
     sensitivityDbm: createRangeSchema(LIMITS.sensitivityDbm),
+    surroundings: z.enum(SURROUNDINGS).nullish(),
   }),
   model: z.object({
     model: z.enum(MODEL_IDS),
@@ -41,6 +44,7 @@ export const coverageRequestSchema = z.object({
     areaType: z.enum(AREA_TYPES).nullish(),
     rainRateMmH: createRangeSchema(LIMITS.rainRateMmH).nullish(),
   }),
+  reliabilityPercent: createRangeSchema(LIMITS.reliabilityPercent).nullish(),
 });
 
 export const linkRequestSchema = coverageRequestSchema.extend({

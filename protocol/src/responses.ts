@@ -17,6 +17,8 @@ export interface ProfileSample {
   readonly terrainM: number;
   readonly losM: number;
   readonly fresnelM?: number | null;
+  /** The height above `terrainM` of the ground cover that the model assumes. */
+  readonly clutterM?: number | null;
 }
 
 export interface GridCell {
@@ -53,7 +55,8 @@ function isProfile(value: unknown): value is ProfileSample[] {
       sample.dM >= previousDistanceM &&
       Number.isFinite(sample.terrainM) &&
       Number.isFinite(sample.losM) &&
-      Number.isFinite(sample.fresnelM ?? 0);
+      Number.isFinite(sample.fresnelM ?? 0) &&
+      Number.isFinite(sample.clutterM ?? 0);
     if (!isValid) return false;
     previousDistanceM = sample.dM;
   }
@@ -92,7 +95,11 @@ const outlineSchema: z.ZodType<Polygon | MultiPolygon> = z.discriminatedUnion(
 
 const warningsSchema = z.array(z.string()).nullish();
 
-export const versionResponseSchema = z.object({ version: z.string() });
+export const versionResponseSchema = z.object({
+  version: z.string(),
+  /** Strings, because a newer server may list names that this version does not know. */
+  capabilities: z.array(z.string()).nullish(),
+});
 
 export const errorResponseSchema = z.object({ message: z.string().min(1) });
 
@@ -102,6 +109,8 @@ export const linkResponseSchema = z.object({
   losses: z.array(z.object({ name: z.string(), db: z.number() })),
   pathClass: z.enum(PATH_CLASSES),
   profile: z.custom<ProfileSample[]>(isProfile),
+  /** The chance that the real signal reaches the sensitivity. Absent where no measurements support a figure. */
+  successProbability: z.number().min(0).max(1).nullish(),
   warnings: warningsSchema,
 });
 

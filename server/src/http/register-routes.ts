@@ -8,6 +8,7 @@ import {
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import packageJson from '../../package.json' with { type: 'json' };
+import { SERVER_CAPABILITIES } from '../capabilities';
 import { RequestLimiter } from '../concurrency/request-limiter';
 import type { CoverageService } from '../coverage/coverage-service';
 import { computeLink } from '../link/compute-link';
@@ -43,6 +44,7 @@ export async function registerRoutes(
 
   app.get('/version', (): VersionResponse => ({
     version: packageJson.version,
+    capabilities: [...SERVER_CAPABILITIES],
   }));
 
   app.post('/link', async ({ body }, reply) => {

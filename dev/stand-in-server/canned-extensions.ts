@@ -1,0 +1,60 @@
+import {
+  computeMarginDb,
+  type LinkRequest,
+  LOSS_NAMES,
+  type LossRow,
+  type Surroundings,
+} from '@ridgelink/protocol';
+
+import type { StandInBehaviour } from './behaviour';
+import { hasCapability } from './capabilities';
+
+const SURROUNDINGS_LOSS_DB: Record<Surroundings, number> = {
+  open: 0,
+  mixed: 6,
+  dense: 9,
+};
+const ALLOWANCE_DB_PER_PERCENT = 0.4;
+const LOGISTIC_SCALE_DB = 7;
+
+/** The rows that the request's optional fields ask for. They are part of the canned `rxDbm`, and do not change it. */
+export function createExtensionRows(
+  { transmitter, receiver, reliabilityPercent }: LinkRequest,
+  behaviour: StandInBehaviour
+): LossRow[] {
+  const rows: LossRow[] = [];
+  if (hasCapability(behaviour, 'surroundings')) {
+    rows.push({
+      name: LOSS_NAMES.surroundings,
+      db:
+        SURROUNDINGS_LOSS_DB[transmitter.surroundings ?? 'open'] +
+        SURROUNDINGS_LOSS_DB[receiver.surroundings ?? 'open'],
+    });
+  }
+  if (hasCapability(behaviour, 'reliability')) {
+    rows.push({
+      name: LOSS_NAMES.reliability,
+      db: ((reliabilityPercent ?? 50) - 50) * ALLOWANCE_DB_PER_PERCENT,
+    });
+  }
+  return rows.filter(({ db }) => db > 0);
+}
+
+/** Rises with the margin, unless `behaviour.successProbability` fixes it. */
+export function createSuccessProbability(
+  { transmitter, receiver }: LinkRequest,
+  rxDbm: number,
+  behaviour: StandInBehaviour
+): number | null | undefined {
+  const isRequested = Boolean(
+    transmitter.surroundings ?? receiver.surroundings
+  );
+  if (!isRequested || !hasCapability(behaviour, 'surroundings')) {
+    return undefined;
+  }
+  if (behaviour.successProbability !== undefined) {
+    return behaviour.successProbability;
+  }
+  const marginDb = computeMarginDb(rxDbm, receiver.sensitivityDbm);
+  return 1 / (1 + Math.exp(-marginDb / LOGISTIC_SCALE_DB));
+}

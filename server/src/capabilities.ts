@@ -1,0 +1,4 @@
+import type { Capability } from '@ridgelink/protocol';
+
+/** What `GET /version` lists. */
+export const SERVER_CAPABILITIES: readonly Capability[] = [];
