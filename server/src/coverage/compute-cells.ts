@@ -1,16 +1,14 @@
-import { computeDistanceM, type CoverageRequest } from '@ridgelink/protocol';
-
 import {
-  createLinkBudgetFunction,
-  MIN_LINK_DISTANCE_M,
-} from '../link/link-budget';
+  computeBearingDeg,
+  computeDistanceM,
+  type CoverageRequest,
+} from '@ridgelink/protocol';
+
+import { LinkBudgetCalculator, MIN_LINK_DISTANCE_M } from '../link/link-budget';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { ProfileSampler } from '../terrain/sampling/profile-sampler';
 import type { TileId } from '../terrain/tile';
 import { type CoverageGrid, getCellCentre } from './grid';
-
-/** No model raises a receiver that is at least this high above the ground. */
-const MIN_WARNING_HEIGHT_M = 1;
 
 export interface CellsTask {
   readonly request: CoverageRequest;
@@ -34,12 +32,10 @@ export function computeCells({
   grid,
   cellIndices,
 }: CellsTask): CellsResult {
-  const computeBudget = createLinkBudgetFunction(request);
+  const calculator = new LinkBudgetCalculator(request);
   const sampler = new ProfileSampler(snapshot, grid.centre);
   const rxDbms = new Float64Array(cellIndices.length).fill(NaN);
-  const warnings = new Set<string>();
   const missingTileIds = new Set<TileId>();
-  const isReceiverAmsl = request.receiver.altitudeRef === 'AMSL';
   let availableRangeM = Infinity;
 
   for (let index = 0; index < cellIndices.length; index++) {
@@ -53,12 +49,17 @@ export function computeCells({
       availableRangeM = Math.min(availableRangeM, profile.availableDistanceM);
       continue;
     }
-    const budget = computeBudget(profile);
-    if (!budget) continue;
-    rxDbms[index] = budget.rxDbm;
-    // Ground that rises almost to a sea-level altitude says nothing about the antenna that the user entered.
-    if (isReceiverAmsl && budget.rxHeightM < MIN_WARNING_HEIGHT_M) continue;
-    for (const warning of budget.warnings) warnings.add(warning);
+    calculator.loadRadial({
+      bearingDeg: computeBearingDeg(grid.centre, cellCentre),
+      spacingM: distanceM / (profile.elevationsM.length - 1),
+      elevationsM: profile.elevationsM,
+    });
+    rxDbms[index] = calculator.computeRxDbm(profile.elevationsM.length - 1);
   }
-  return { rxDbms, warnings, missingTileIds, availableRangeM };
+  return {
+    rxDbms,
+    warnings: calculator.warnings,
+    missingTileIds,
+    availableRangeM,
+  };
 }

@@ -7,10 +7,7 @@ import {
 
 import { forEachConcurrently } from '../concurrency/for-each-concurrently';
 import { Mutex } from '../concurrency/mutex';
-import {
-  computeTxHeightM,
-  createLinkBudgetFunction,
-} from '../link/link-budget';
+import { computeTxHeightM, LinkBudgetCalculator } from '../link/link-budget';
 import {
   describeMissingTerrainInRange,
   describePoleInRange,
@@ -61,7 +58,7 @@ export class CoverageService {
   ): Promise<string> {
     const { transmitter } = request;
     // An UncomputableError loses its class between threads, so every check runs on this one first.
-    createLinkBudgetFunction(request);
+    new LinkBudgetCalculator(request);
     assertNoPoleInRange(transmitter);
 
     const tiles = listTilesInDisc(transmitter, transmitter.rangeM);

@@ -1,5 +1,6 @@
 import {
   classifyMargin,
+  computeBearingDeg,
   computeDistanceM,
   computeMarginDb,
   type LinkRequest,
@@ -24,8 +25,8 @@ import {
 import type { TerrainStore } from '../terrain/terrain-store';
 import { UncomputableError } from '../uncomputable-error';
 import {
-  createLinkBudgetFunction,
   type LinkBudget,
+  LinkBudgetCalculator,
   MIN_LINK_DISTANCE_M,
 } from './link-budget';
 import {
@@ -51,7 +52,7 @@ export async function computeLink(
   terrain: TerrainStore,
   signal: AbortSignal
 ): Promise<FullLinkResponse> {
-  const computeBudget = createLinkBudgetFunction(request);
+  const calculator = new LinkBudgetCalculator(request);
   const txPoint = request.transmitter;
   const rxPoint = { lat: request.rxLat, lon: request.rxLon };
   const distanceM = computeDistanceM(txPoint, rxPoint);
@@ -71,7 +72,12 @@ export async function computeLink(
         describeMissingTerrainOnPath(profile.tileIds)
       );
     }
-    const budget = computeBudget(profile);
+    calculator.loadRadial({
+      bearingDeg: computeBearingDeg(txPoint, rxPoint),
+      spacingM: distanceM / (profile.elevationsM.length - 1),
+      elevationsM: profile.elevationsM,
+    });
+    const budget = calculator.computeBudget();
     if (!budget) {
       throw new UncomputableError(
         describeAntennaBelowGround('receiver', profile.elevationsM.at(-1)!)

@@ -1,16 +1,16 @@
 import {
+  computeDestination,
   type CoverageRequest,
-  DEFAULT_MODEL_OPTIONS,
   type HeightReference,
   type LossRow,
-  selectSupportedOptions,
 } from '@ridgelink/protocol';
 
 import { describeAntennaBelowGround, describePowerTooLow } from '../messages';
-import { PROPAGATION_MODELS } from '../propagation';
 import { roundToDecimals } from '../round';
-import type { SampledProfile } from '../terrain/sampling/profile-sampler';
 import { UncomputableError } from '../uncomputable-error';
+import type { LinkPath, LossTerm, Radial } from './loss-term';
+import { createLossTerms } from './loss-terms';
+import { ItemizedLossTotal, LossTotal } from './loss-total';
 
 export const MIN_LINK_DISTANCE_M = 1;
 
@@ -19,6 +19,9 @@ const MIN_POWER_DBM = -10_000;
 
 /** Interpolation error must not put an antenna that is exactly on the ground below it. */
 const GROUND_TOLERANCE_M = 0.05;
+
+/** No model raises a receiver that is at least this high above the ground. */
+const MIN_WARNING_HEIGHT_M = 1;
 
 export interface LinkBudget {
   readonly rxDbm: number;
@@ -30,64 +33,114 @@ export interface LinkBudget {
   readonly rxHeightM: number;
 }
 
-/** Returns undefined if the receiver is below the ground. */
-export type LinkBudgetFunction = (
-  profile: SampledProfile
-) => LinkBudget | undefined;
-
 /**
- * The one function behind both a link and a coverage cell.
- *
- * @throws {UncomputableError} The power or frequency cannot be computed. The returned function throws it
- * if the transmitter is below the ground.
+ * The one calculation behind both a link and a coverage cell. The receiver of a link is at the last
+ * sample of a radial, and that of a cell at any sample from index 2 on.
  */
-export function createLinkBudgetFunction({
-  transmitter,
-  receiver,
-  model,
-}: CoverageRequest): LinkBudgetFunction {
-  if (transmitter.powerDbm < MIN_POWER_DBM) {
-    throw new UncomputableError(describePowerTooLow(MIN_POWER_DBM));
-  }
-  const computePathLoss = PROPAGATION_MODELS[model.model]({
-    ...DEFAULT_MODEL_OPTIONS,
-    ...selectSupportedOptions(model),
-    freqMHz: transmitter.freqMHz,
-  });
-  const losslessRxDbm =
-    transmitter.powerDbm + transmitter.txGainDbi + receiver.rxGainDbi;
+export class LinkBudgetCalculator {
+  readonly #request: CoverageRequest;
+  readonly #terms: readonly LossTerm[];
+  readonly #cellTotal = new LossTotal();
+  readonly #unreportedCellTotal = new LossTotal();
+  #radial: Radial = {
+    bearingDeg: 0,
+    spacingM: 0,
+    elevationsM: new Float64Array(),
+  };
+  #txHeightM = 0;
 
-  return (profile) => {
-    const { elevationsM, centreLatDeg } = profile;
-    const txHeightM = computeTxHeightM(transmitter, elevationsM[0]!);
+  /** @throws {UncomputableError} The power or frequency cannot be computed. */
+  constructor(request: CoverageRequest) {
+    if (request.transmitter.powerDbm < MIN_POWER_DBM) {
+      throw new UncomputableError(describePowerTooLow(MIN_POWER_DBM));
+    }
+    this.#request = request;
+    this.#terms = createLossTerms(request);
+  }
+
+  /** The warnings of all calls to {@link computeRxDbm}. */
+  get warnings(): ReadonlySet<string> {
+    return this.#cellTotal.warnings;
+  }
+
+  /**
+   * Replaces the radial. Its `elevationsM` must not change until the next call.
+   *
+   * @throws {UncomputableError} The transmitter is below the ground.
+   */
+  loadRadial(radial: Radial): void {
+    this.#txHeightM = computeTxHeightM(
+      this.#request.transmitter,
+      radial.elevationsM[0]!
+    );
+    this.#radial = radial;
+  }
+
+  /** The level at sample `rxIndex`, or NaN if the receiver is below the ground. Ascending indices are fastest. */
+  computeRxDbm(rxIndex: number): number {
+    const path = this.#createPath(rxIndex);
+    if (!path) return NaN;
+    // Ground that rises almost to a sea-level altitude says nothing about the antenna that the user entered.
+    const isUnreported =
+      this.#request.receiver.altitudeRef === 'AMSL' &&
+      path.rxHeightM < MIN_WARNING_HEIGHT_M;
+    return this.#applyTerms(
+      path,
+      isUnreported ? this.#unreportedCellTotal : this.#cellTotal
+    );
+  }
+
+  /** The budget at the radial's last sample, or undefined if the receiver is below the ground. */
+  computeBudget(): LinkBudget | undefined {
+    const path = this.#createPath(this.#radial.elevationsM.length - 1);
+    if (!path) return undefined;
+    const total = new ItemizedLossTotal();
+    return {
+      rxDbm: this.#applyTerms(path, total),
+      losses: total.rows,
+      warnings: [...total.warnings],
+      txHeightM: path.txHeightM,
+      rxHeightM: path.rxHeightM,
+    };
+  }
+
+  #createPath(rxIndex: number): LinkPath | undefined {
+    const { transmitter, receiver } = this.#request;
+    const { bearingDeg, spacingM, elevationsM } = this.#radial;
     const rxHeightM = computeHeightAboveGroundM(
       receiver.altitudeM,
       receiver.altitudeRef,
-      elevationsM[elevationsM.length - 1]!
+      elevationsM[rxIndex]!
     );
     if (rxHeightM === undefined) return undefined;
-
-    const pathLoss = computePathLoss({
-      profile,
-      txHeightM,
+    const distanceM = rxIndex * spacingM;
+    return {
+      origin: transmitter,
+      bearingDeg,
+      distanceM,
+      profile: { elevationsM: elevationsM.subarray(0, rxIndex + 1), distanceM },
+      txHeightM: this.#txHeightM,
       rxHeightM,
-      centreLatDeg,
-    });
-    // The rows are rounded before they are summed, so that they add up as sent.
-    const losses = pathLoss.losses.map(roundLossRow);
-    let rxDbm = losslessRxDbm;
-    for (const { db } of losses) rxDbm -= db;
+      centreLatDeg: computeDestination(transmitter, bearingDeg, distanceM / 2)
+        .lat,
+    };
+  }
+
+  /** Returns the received level. */
+  #applyTerms(path: LinkPath, total: LossTotal): number {
+    const { transmitter, receiver, model } = this.#request;
+    total.totalDb = 0;
+    for (const recordLoss of this.#terms) recordLoss(path, total);
+    const rxDbm =
+      transmitter.powerDbm +
+      transmitter.txGainDbi +
+      receiver.rxGainDbi -
+      total.totalDb;
     if (!Number.isFinite(rxDbm)) {
       throw new RangeError(`model ${model.model} gave rxDbm = ${rxDbm}`);
     }
-    return {
-      rxDbm: roundToDecimals(rxDbm, 7),
-      losses,
-      warnings: pathLoss.warnings,
-      txHeightM,
-      rxHeightM,
-    };
-  };
+    return roundToDecimals(rxDbm, 7);
+  }
 }
 
 /** @throws {UncomputableError} The transmitter is below the ground. */
@@ -116,8 +169,4 @@ function computeHeightAboveGroundM(
   if (reference === 'AGL') return heightM;
   const clearanceM = heightM - groundElevationM;
   return clearanceM < -GROUND_TOLERANCE_M ? undefined : Math.max(clearanceM, 0);
-}
-
-function roundLossRow({ name, db }: LossRow): LossRow {
-  return { name, db: roundToDecimals(db, 2) };
 }

@@ -40,3 +40,11 @@ export type PathLossFunction = (path: RadioPath) => PathLoss;
 export type PropagationModel = (
   parameters: RadioParameters
 ) => PathLossFunction;
+
+/** Receives the losses and warnings of one path. A link keeps them as rows, and a sweep only sums them. */
+export interface LossRecorder {
+  /** `db` is finite. A negative value is a gain. */
+  addLoss(name: string, db: number): void;
+  /** `text` is a constant string without per-path values, so that a sweep can deduplicate it. */
+  addWarning(text: string): void;
+}

@@ -1,0 +1,30 @@
+import {
+  type CoverageRequest,
+  DEFAULT_MODEL_OPTIONS,
+  selectSupportedOptions,
+} from '@ridgelink/protocol';
+
+import { PROPAGATION_MODELS } from '../propagation';
+import type { LossTerm } from './loss-term';
+
+/**
+ * The terms of a request's link budget, in the order of their rows.
+ *
+ * @throws {UncomputableError} The model is undefined at the request's frequency.
+ */
+export function createLossTerms(request: CoverageRequest): LossTerm[] {
+  return [createModelTerm(request)];
+}
+
+function createModelTerm({ transmitter, model }: CoverageRequest): LossTerm {
+  const computePathLoss = PROPAGATION_MODELS[model.model]({
+    ...DEFAULT_MODEL_OPTIONS,
+    ...selectSupportedOptions(model),
+    freqMHz: transmitter.freqMHz,
+  });
+  return (path, recorder) => {
+    const { losses, warnings } = computePathLoss(path);
+    for (const { name, db } of losses) recorder.addLoss(name, db);
+    for (const warning of warnings) recorder.addWarning(warning);
+  };
+}
