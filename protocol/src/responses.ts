@@ -125,6 +125,8 @@ export const coverageResponseSchema = z.object({
     .object({ lat: z.number().positive(), lon: z.number().positive() })
     .nullish(),
   outline: outlineSchema,
+  /** The area in range that has no value because its paths cross missing terrain. */
+  missingTerrain: outlineSchema.nullish(),
   warnings: warningsSchema,
 });
 
