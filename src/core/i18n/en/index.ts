@@ -1,6 +1,7 @@
 import { commonTexts } from './common';
 import { connectionTexts } from './connection';
 import { coverageTexts } from './coverage';
+import { importTexts } from './import';
 import { infoTexts } from './info';
 import { linkTexts } from './link';
 import { mapTexts } from './map';
@@ -10,12 +11,14 @@ import { profileTexts } from './profile';
 import { projectTexts } from './project';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
+import { unitsTexts } from './units';
 
 /** Every text that users see. `{name}` marks a value that `t` fills in. */
 export const en = {
   ...commonTexts,
   ...connectionTexts,
   ...coverageTexts,
+  ...importTexts,
   ...infoTexts,
   ...linkTexts,
   ...mapTexts,
@@ -25,4 +28,5 @@ export const en = {
   ...projectTexts,
   ...settingsTexts,
   ...sharingTexts,
+  ...unitsTexts,
 } as const;
