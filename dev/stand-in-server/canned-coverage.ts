@@ -3,71 +3,129 @@ import { randomUUID } from 'node:crypto';
 import {
   computeDestination,
   computeDistanceM,
-  type CoverageRequest,
   type CoverageResponse,
+  createRasterGrid,
   EARTH_RADIUS_M,
   type GeoPoint,
-  type GridCell,
+  getCellCenter,
+  type GridBounds,
   RADIANS_PER_DEGREE,
-  wrapLongitude,
+  type RasterResponse,
+  type SweepRequest,
+  unwrapLongitude,
 } from '@ridgelink/protocol';
-import type { Position } from 'geojson';
+import type { MultiPolygon, Position } from 'geojson';
 
 import type { StandInBehaviour } from './behaviour';
 
 const CELLS_PER_RADIUS = 10;
+const DEFAULT_GRID_SIZE = 2 * CELLS_PER_RADIUS + 1;
 const OUTLINE_VERTEX_COUNT = 36;
 const DEFAULT_PEAK_MARGIN_DB = 45;
 const FALL_OFF_OVER_RANGE_DB = 60;
+const MISSING_TERRAIN_WARNING =
+  'Part of this range has no terrain data, and is left out.';
 
-/** A `/coverage` response whose power falls linearly from the transmitter, so that it covers a disc. */
+/** A `/coverage` response in the format that `request` asks for. */
 export function createCannedCoverage(
-  { transmitter, receiver }: CoverageRequest,
+  request: SweepRequest,
   behaviour: StandInBehaviour
-): CoverageResponse {
+): CoverageResponse | RasterResponse {
+  const { raster, ...summary } = createCannedSweep(request, behaviour);
+  if (request.format === 'raster') {
+    const rxDbm = raster.rxDbm.map((value) =>
+      value === null ? null : Math.floor(value * 10) / 10
+    );
+    return { ...summary, raster: { ...raster, rxDbm } };
+  }
+  const gridCells = raster.rxDbm.flatMap((rxDbm, cellIndex) =>
+    rxDbm === null ? [] : [{ ...getCellCenter(raster, cellIndex), rxDbm }]
+  );
+  return { ...summary, gridCells, cellSizeDeg: raster.cellSizeDeg };
+}
+
+/** A sweep whose power falls linearly from the transmitter, so that it covers a disc. */
+export function createCannedSweep(
+  { transmitter, receiver, bounds, gridSize }: SweepRequest,
+  behaviour: StandInBehaviour
+): RasterResponse {
   const { rangeM } = transmitter;
   const peakDbm =
     behaviour.rxDbm ?? receiver.sensitivityDbm + DEFAULT_PEAK_MARGIN_DB;
   const fallOffDbPerM = FALL_OFF_OVER_RANGE_DB / rangeM;
-  const cellHeightDeg =
-    rangeM / CELLS_PER_RADIUS / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-  const cellSizeDeg = {
-    lat: cellHeightDeg,
-    lon: cellHeightDeg / Math.cos(transmitter.lat * RADIANS_PER_DEGREE),
-  };
+  const discBounds = computeBounds(
+    transmitter,
+    (rangeM * DEFAULT_GRID_SIZE) / (2 * CELLS_PER_RADIUS)
+  );
+  const grid = createRasterGrid(
+    bounds ?? discBounds,
+    gridSize ?? DEFAULT_GRID_SIZE
+  );
+  const terrainEastLon = behaviour.hasMissingTerrain
+    ? computeBounds(transmitter, rangeM / 2).east
+    : Infinity;
 
-  const gridCells: GridCell[] = [];
-  for (let row = -CELLS_PER_RADIUS; row <= CELLS_PER_RADIUS; row++) {
-    for (let column = -CELLS_PER_RADIUS; column <= CELLS_PER_RADIUS; column++) {
-      const center = {
-        lat: transmitter.lat + row * cellSizeDeg.lat,
-        lon: wrapLongitude(transmitter.lon + column * cellSizeDeg.lon),
-      };
+  const rxDbm = Array.from(
+    { length: grid.rowCount * grid.columnCount },
+    (_, cellIndex) => {
+      const center = getCellCenter(grid, cellIndex);
       const distanceM = computeDistanceM(transmitter, center);
-      if (distanceM <= rangeM && Math.abs(center.lat) <= 90) {
-        gridCells.push({
-          ...center,
-          rxDbm: peakDbm - fallOffDbPerM * distanceM,
-        });
-      }
+      const hasValue =
+        distanceM <= rangeM &&
+        Math.abs(center.lat) <= 90 &&
+        unwrapLongitude(center.lon, transmitter.lon) <= terrainEastLon;
+      return hasValue ? peakDbm - fallOffDbPerM * distanceM : null;
     }
-  }
+  );
 
   const coveredRadiusM = Math.min(
     rangeM,
     (peakDbm - receiver.sensitivityDbm) / fallOffDbPerM
   );
-  return {
+  const coveredRing = createRing(transmitter, coveredRadiusM).map(
+    ([lon, lat]) => [Math.min(lon!, terrainEastLon), lat!]
+  );
+  const sweep: RasterResponse = {
     id: randomUUID(),
     rangeRingM: rangeM,
-    gridCells,
-    cellSizeDeg,
+    raster: { ...grid, rxDbm },
     outline: {
       type: 'MultiPolygon',
-      coordinates:
-        coveredRadiusM > 0 ? [[createRing(transmitter, coveredRadiusM)]] : [],
+      coordinates: coveredRadiusM > 0 ? [[coveredRing]] : [],
     },
     warnings: behaviour.warnings,
+  };
+  if (!behaviour.hasMissingTerrain) return sweep;
+  return {
+    ...sweep,
+    missingTerrain: createEasternSegment(transmitter, rangeM, terrainEastLon),
+    warnings: [...(behaviour.warnings ?? []), MISSING_TERRAIN_WARNING],
+  };
+}
+
+function computeBounds({ lat, lon }: GeoPoint, radiusM: number): GridBounds {
+  const halfHeightDeg = radiusM / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
+  const halfWidthDeg = halfHeightDeg / Math.cos(lat * RADIANS_PER_DEGREE);
+  return {
+    south: lat - halfHeightDeg,
+    north: lat + halfHeightDeg,
+    west: lon - halfWidthDeg,
+    east: lon + halfWidthDeg,
+  };
+}
+
+/** The part of a disc that lies east of `westLon`. */
+function createEasternSegment(
+  center: GeoPoint,
+  radiusM: number,
+  westLon: number
+): MultiPolygon {
+  const arc = createRing(center, radiusM).filter(([lon]) => lon! > westLon);
+  const northEnd = [westLon, arc.at(-1)![1]!];
+  const southEnd = [westLon, arc[0]![1]!];
+  return {
+    type: 'MultiPolygon',
+    coordinates: [[[southEnd, ...arc, northEnd, southEnd]]],
   };
 }
 

@@ -1,10 +1,21 @@
-import { coverageRequestSchema, linkRequestSchema } from '@ridgelink/protocol';
+import {
+  coverageRequestSchema,
+  highPointRequestSchema,
+  linkRequestSchema,
+  linksRequestSchema,
+  siteSearchRequestSchema,
+  sweepRequestSchema,
+} from '@ridgelink/protocol';
 import * as z from 'zod';
 
 import type { StandInBehaviour } from './behaviour';
 import { createCannedCoverage } from './canned-coverage';
-import { createCannedLink } from './canned-link';
-import { listCapabilities } from './capabilities';
+import { createCannedLinks, createCannedResult } from './canned-links';
+import {
+  createCannedHighPoint,
+  createCannedSiteSearch,
+} from './canned-site-search';
+import { hasCapability, listCapabilities } from './capabilities';
 
 export const STAND_IN_VERSION = '1.0.0-stand-in';
 
@@ -23,6 +34,19 @@ export function createCannedResponse(
     const { status, message } = behaviour.error;
     return { status, body: { message } };
   }
+
+  function createValidatedResponse<Request>(
+    schema: z.ZodType<Request>,
+    createBody: (request: Request, behaviour: StandInBehaviour) => object
+  ): CannedResponse {
+    const { data, error } = schema.safeParse(requestBody);
+    if (error)
+      return { status: 400, body: { message: z.prettifyError(error) } };
+    const body = createBody(data, behaviour);
+    return { status: 'cause' in body ? 422 : 200, body };
+  }
+
+  const notFound = { status: 404, body: { message: `Unknown route ${route}` } };
   switch (route) {
     case 'GET /version':
       return {
@@ -33,29 +57,30 @@ export function createCannedResponse(
         },
       };
     case 'POST /link':
-      return createValidatedResponse(
-        linkRequestSchema,
-        requestBody,
-        (request) => createCannedLink(request, behaviour)
-      );
+      return createValidatedResponse(linkRequestSchema, createCannedResult);
     case 'POST /coverage':
       return createValidatedResponse(
-        coverageRequestSchema,
-        requestBody,
-        (request) => createCannedCoverage(request, behaviour)
+        hasCapability(behaviour, 'raster')
+          ? sweepRequestSchema
+          : coverageRequestSchema,
+        createCannedCoverage
       );
+    case 'POST /links':
+      return hasCapability(behaviour, 'links')
+        ? createValidatedResponse(linksRequestSchema, createCannedLinks)
+        : notFound;
+    case 'POST /site-search':
+      return hasCapability(behaviour, 'site-search')
+        ? createValidatedResponse(
+            siteSearchRequestSchema,
+            createCannedSiteSearch
+          )
+        : notFound;
+    case 'POST /high-point':
+      return hasCapability(behaviour, 'site-search')
+        ? createValidatedResponse(highPointRequestSchema, createCannedHighPoint)
+        : notFound;
     default:
-      return { status: 404, body: { message: `Unknown route ${route}` } };
+      return notFound;
   }
-}
-
-function createValidatedResponse<Request>(
-  schema: z.ZodType<Request>,
-  requestBody: unknown,
-  createBody: (request: Request) => object
-): CannedResponse {
-  const parsed = schema.safeParse(requestBody);
-  return parsed.success
-    ? { status: 200, body: createBody(parsed.data) }
-    : { status: 400, body: { message: z.prettifyError(parsed.error) } };
 }

@@ -6,6 +6,9 @@ import type { StandInBehaviour } from './behaviour';
 const IMPLEMENTED_CAPABILITIES: readonly Capability[] = [
   'surroundings',
   'reliability',
+  'raster',
+  'links',
+  'site-search',
 ];
 
 export function listCapabilities({

@@ -17,6 +17,7 @@ export const USAGE = `Usage: npm run stand-in -- [flags]
                          ${CAPABILITIES.join(', ')}
   --omit <name>          leave a capability out; repeatable
   --no-capabilities      list none
+  --missing-terrain      leave the east of a sweep without terrain
   --delay-ms <number>    wait before each response
   --status <400..599>    answer with this error status
   --message <text>       the error's message
@@ -32,6 +33,7 @@ const flagsSchema = z.object({
   capability: z.array(z.enum(CAPABILITIES)).optional(),
   omit: z.array(z.enum(CAPABILITIES)).optional(),
   'no-capabilities': z.boolean().optional(),
+  'missing-terrain': z.boolean().optional(),
   'delay-ms': z.coerce.number().min(0).optional(),
   status: z.coerce.number().int().min(400).max(599).optional(),
   message: z.string().default('The stand-in server refused this request.'),
@@ -52,6 +54,7 @@ export function parseCommandLine(args: string[]): StandInOptions {
       capability: { type: 'string', multiple: true },
       omit: { type: 'string', multiple: true },
       'no-capabilities': { type: 'boolean' },
+      'missing-terrain': { type: 'boolean' },
       'delay-ms': { type: 'string' },
       status: { type: 'string' },
       message: { type: 'string' },
@@ -72,6 +75,7 @@ export function parseCommandLine(args: string[]): StandInOptions {
       omitFresnel: flags['omit-fresnel'],
       capabilities: flags['no-capabilities'] ? [] : flags.capability,
       omittedCapabilities: flags.omit,
+      hasMissingTerrain: flags['missing-terrain'],
       delayMs: flags['delay-ms'],
       error: status === undefined ? undefined : { status, message },
       rawBody: flags['raw-body'],

@@ -16,7 +16,13 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Headers': 'Content-Type',
 };
 
-type StandInPath = '/version' | '/link' | '/coverage';
+type StandInPath =
+  | '/version'
+  | '/link'
+  | '/coverage'
+  | '/links'
+  | '/site-search'
+  | '/high-point';
 
 interface RecordedRequest {
   readonly method: string;

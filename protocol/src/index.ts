@@ -9,6 +9,7 @@ export * from './radio';
 export * from './raster';
 export * from './requests';
 export * from './responses';
+export * from './site-margins';
 export * from './site-search';
 export * from './surroundings';
 export * from './units';

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
 import { LIMITS } from './limits';
-import { coverageRequestSchema, createRangeSchema } from './requests';
+import {
+  type CoverageRequest,
+  coverageRequestSchema,
+  createRangeSchema,
+  type LinkRequest,
+} from './requests';
 import type { LossRow } from './responses';
 
 /** The most pairs, and the most `receivers`, in one `/links` request. */
@@ -89,6 +94,40 @@ export function listLinkPairs({
         receiverIndex,
       ])
     )
+  );
+}
+
+/** The `/link` request from the transmitter of `request` to `site`. */
+export function createLinkToSite(
+  request: CoverageRequest,
+  { lat, lon, receiver, cableLossDb }: ReceiverSite
+): LinkRequest {
+  const { transmitter } = request;
+  return {
+    ...request,
+    transmitter: {
+      ...transmitter,
+      powerDbm: transmitter.powerDbm - (cableLossDb ?? 0),
+    },
+    receiver: receiver ?? request.receiver,
+    rxLat: lat,
+    rxLon: lon,
+  };
+}
+
+/** The `/link` request that one pair of a valid `/links` request stands for. */
+export function createPairLink(
+  { transmitters, receivers, receiver, pairs, ...sharedFields }: LinksRequest,
+  [transmitterIndex, receiverIndex]: LinkPair
+): LinkRequest {
+  const site = receivers[receiverIndex]!;
+  return createLinkToSite(
+    {
+      ...sharedFields,
+      ...transmitters[transmitterIndex]!,
+      receiver: site.receiver ?? receiver!,
+    },
+    site
   );
 }
 
