@@ -1,5 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
+import { getNumberFormat } from './number-format';
+
 const MINUS_SIGN = '−';
 
 export function roundToDecimals(value: number, decimalCount: number): number {
@@ -11,16 +13,12 @@ export function floorToTenth(value: number): number {
   return Math.floor(roundToDecimals(value * 10, 8)) / 10;
 }
 
-/** Fixed decimals, grouped thousands and a true minus sign: `−1,234.50`. */
+/** Fixed decimals, the locale's separators and a true minus sign: `−1,234.50`. */
 export function formatNumber(value: number, decimalCount: number): string {
-  const [integerPart = '', fractionPart] = Math.abs(value)
-    .toFixed(decimalCount)
-    .split('.');
-  const sign = roundToDecimals(value, decimalCount) < 0 ? MINUS_SIGN : '';
-  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
-  return fractionPart
-    ? `${sign}${grouped}.${fractionPart}`
-    : `${sign}${grouped}`;
+  return localizeDecimal(
+    value.toFixed(decimalCount),
+    getNumberFormat().groupSeparator
+  );
 }
 
 /** As {@link formatNumber}, with a plus sign on positive values. */
@@ -31,11 +29,40 @@ export function formatSigned(value: number, decimalCount: number): string {
 
 /** As {@link formatNumber}, without trailing zeros. */
 export function formatTrimmed(value: number, maxDecimalCount: number): string {
-  const text = formatNumber(value, maxDecimalCount);
+  return localizeDecimal(
+    formatInvariant(value, maxDecimalCount),
+    getNumberFormat().groupSeparator
+  );
+}
+
+/** As {@link formatTrimmed}, without group separators: the text of an input field. */
+export function formatEditable(value: number, maxDecimalCount: number): string {
+  return localizeDecimal(formatInvariant(value, maxDecimalCount), '');
+}
+
+/** The same in every locale, for files that programs read: `-1234.5`. */
+export function formatInvariant(
+  value: number,
+  maxDecimalCount: number
+): string {
+  const text = roundToDecimals(value, maxDecimalCount).toFixed(maxDecimalCount);
   return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
 }
 
-/** Decimal degrees to about 1 m: `37.5842, −105.2217`. */
+/** Decimal degrees to about 1 m: `37.5842, −105.2217`, or `37,5842; −105,2217` with a decimal comma. */
 export function formatPosition({ lat, lon }: GeoPoint): string {
-  return `${formatTrimmed(lat, 5)}, ${formatTrimmed(lon, 5)}`;
+  const separator = getNumberFormat().decimalSeparator === ',' ? ';' : ',';
+  return `${formatTrimmed(lat, 5)}${separator} ${formatTrimmed(lon, 5)}`;
+}
+
+/** Rewrites `decimalText`, the output of `toFixed`, in the locale's notation. */
+function localizeDecimal(decimalText: string, groupSeparator: string): string {
+  const [integerPart = '', fractionPart] = decimalText
+    .replace('-', '')
+    .split('.');
+  const sign = Number(decimalText) < 0 ? MINUS_SIGN : '';
+  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+  return fractionPart
+    ? sign + grouped + getNumberFormat().decimalSeparator + fractionPart
+    : sign + grouped;
 }
