@@ -5,6 +5,8 @@ export * from './limits';
 export * from './links';
 export * from './loss-names';
 export * from './models';
+export * from './obstacle-profile';
+export * from './obstacles';
 export * from './radio';
 export * from './raster';
 export * from './requests';

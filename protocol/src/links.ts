@@ -25,7 +25,10 @@ export const receiverSiteSchema = z.object({
   cableLossDb: createRangeSchema(CABLE_LOSS_RANGE_DB).nullish(),
 });
 
-const linksTransmitterSchema = coverageRequestSchema.omit({ receiver: true });
+const linksTransmitterSchema = coverageRequestSchema.omit({
+  receiver: true,
+  obstacles: true,
+});
 
 const indexSchema = z.int().min(0);
 
@@ -36,6 +39,7 @@ const uncheckedLinksRequestSchema = z.object({
     .max(MAX_LINK_TRANSMITTER_COUNT),
   receivers: z.array(receiverSiteSchema).min(1).max(MAX_LINK_PAIR_COUNT),
   receiver: coverageRequestSchema.shape.receiver.nullish(),
+  obstacles: coverageRequestSchema.shape.obstacles,
   /** `[transmitterIndex, receiverIndex]`. Defaults to every transmitter with every receiver. */
   pairs: z
     .array(z.tuple([indexSchema, indexSchema]))

@@ -8,6 +8,7 @@ import {
   MODEL_IDS,
   POLARIZATIONS,
 } from './models';
+import { MAX_OBSTACLE_COUNT, OBSTACLE_LIMITS } from './obstacles';
 import { SURROUNDINGS } from './surroundings';
 
 export const HEIGHT_REFERENCES = ['AGL', 'AMSL'] as const;
@@ -16,6 +17,13 @@ export type HeightReference = (typeof HEIGHT_REFERENCES)[number];
 export function createRangeSchema(range: NumberRange): z.ZodNumber {
   return z.number().min(range.min).max(range.max);
 }
+
+export const obstacleSchema = z.object({
+  lat: createRangeSchema(LIMITS.lat),
+  lon: createRangeSchema(LIMITS.lon),
+  radiusM: createRangeSchema(OBSTACLE_LIMITS.radiusM),
+  heightM: createRangeSchema(OBSTACLE_LIMITS.heightM),
+});
 
 export const coverageRequestSchema = z.object({
   transmitter: z.object({
@@ -45,6 +53,7 @@ export const coverageRequestSchema = z.object({
     rainRateMmH: createRangeSchema(LIMITS.rainRateMmH).nullish(),
   }),
   reliabilityPercent: createRangeSchema(LIMITS.reliabilityPercent).nullish(),
+  obstacles: z.array(obstacleSchema).max(MAX_OBSTACLE_COUNT).nullish(),
 });
 
 export const linkRequestSchema = coverageRequestSchema.extend({

@@ -19,6 +19,8 @@ export interface ProfileSample {
   readonly fresnelM?: number | null;
   /** The height above `terrainM` of the ground cover that the model assumes. */
   readonly clutterM?: number | null;
+  /** The height above `terrainM` of the request's tallest obstacle at this sample. */
+  readonly obstacleM?: number | null;
 }
 
 export interface GridCell {
@@ -56,7 +58,8 @@ function isProfile(value: unknown): value is ProfileSample[] {
       Number.isFinite(sample.terrainM) &&
       Number.isFinite(sample.losM) &&
       Number.isFinite(sample.fresnelM ?? 0) &&
-      Number.isFinite(sample.clutterM ?? 0);
+      Number.isFinite(sample.clutterM ?? 0) &&
+      Number.isFinite(sample.obstacleM ?? 0);
     if (!isValid) return false;
     previousDistanceM = sample.dM;
   }
