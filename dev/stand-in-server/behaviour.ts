@@ -21,6 +21,8 @@ export interface StandInBehaviour {
   readonly omittedCapabilities?: readonly Capability[];
   /** Null stands for a link outside the measured range. By default it rises with the margin. */
   readonly successProbability?: number | null;
+  /** Sent in place of the availability that a `p530` request with a climate asks for. */
+  readonly availabilityCause?: string;
   readonly delayMs?: number;
   /** Responds with this status and a `{ message }` body. */
   readonly error?: { readonly status: number; readonly message: string };

@@ -14,6 +14,7 @@ const SURROUNDINGS_LOSS_DB: Record<Surroundings, number> = {
   mixed: 6,
   dense: 9,
 };
+const PATTERN_LOSS_DB = 3;
 const ALLOWANCE_DB_PER_PERCENT = 0.4;
 const LOGISTIC_SCALE_DB = 7;
 
@@ -29,6 +30,13 @@ export function createExtensionRows(
       db:
         SURROUNDINGS_LOSS_DB[transmitter.surroundings ?? 'open'] +
         SURROUNDINGS_LOSS_DB[receiver.surroundings ?? 'open'],
+    });
+  }
+  if (hasCapability(behaviour, 'antenna')) {
+    const antennas = [transmitter.antenna, receiver.antenna].filter(Boolean);
+    rows.push({
+      name: LOSS_NAMES.antennaPattern,
+      db: antennas.length * PATTERN_LOSS_DB,
     });
   }
   if (hasCapability(behaviour, 'reliability')) {

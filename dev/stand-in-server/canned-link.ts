@@ -10,6 +10,7 @@ import {
 } from '@ridgelink/protocol';
 
 import type { StandInBehaviour } from './behaviour';
+import { createCannedAvailability } from './canned-availability';
 import {
   createExtensionRows,
   createSuccessProbability,
@@ -56,6 +57,7 @@ export function createCannedLink(
       ...extensionRows,
     ],
     successProbability: createSuccessProbability(request, rxDbm, behaviour),
+    ...createCannedAvailability(request, rxDbm, behaviour),
     profile: createProfile(distanceM, pathClass).map((sample) => ({
       ...sample,
       fresnelM: behaviour.omitFresnel

@@ -6,6 +6,8 @@ import type { StandInBehaviour } from './behaviour';
 const IMPLEMENTED_CAPABILITIES: readonly Capability[] = [
   'surroundings',
   'reliability',
+  'antenna',
+  'availability',
   'raster',
   'links',
   'site-search',

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { LIMITS } from './limits';
-import { createRangeSchema } from './requests';
+import { createRangeSchema, LIMITS } from './limits';
 
 export const HIGH_POINT_RADIUS_RANGE_M = { min: 1, max: 20_000 } as const;
 

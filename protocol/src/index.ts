@@ -1,3 +1,6 @@
+export * from './antenna';
+export * from './antenna-pattern';
+export * from './availability';
 export * from './capabilities';
 export * from './geodesy';
 export * from './high-point';

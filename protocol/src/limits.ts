@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { METRES_PER_MILE } from './units';
 
 /** A closed interval. */
@@ -18,10 +20,23 @@ export const LIMITS = {
   sensitivityDbm: { min: -160, max: 0 },
   reliabilityPercent: { min: 50, max: 99 },
   rainRateMmH: { min: 0, max: 250 },
+  geoclimaticFactor: { min: 1e-8, max: 0.01 },
+  refractivityIncreaseN: { min: 0, max: 100 },
+  azimuthDeg: { min: 0, max: 360 },
+  downtiltDeg: { min: -90, max: 90 },
+  horizontalBeamwidthDeg: { min: 1, max: 360 },
+  verticalBeamwidthDeg: { min: 0.1, max: 180 },
+  dishBeamwidthDeg: { min: 0.1, max: 90 },
+  frontToBackDb: { min: 0, max: 80 },
+  attenuationDb: { min: 0, max: 200 },
 } as const satisfies Record<string, NumberRange>;
 
 /** The largest `gridCells` array that the app accepts. */
 export const MAX_GRID_CELL_COUNT = 250_000;
+
+export function createRangeSchema(range: NumberRange): z.ZodNumber {
+  return z.number().min(range.min).max(range.max);
+}
 
 export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;

@@ -1,10 +1,9 @@
 import * as z from 'zod';
 
-import { LIMITS } from './limits';
+import { createRangeSchema, LIMITS } from './limits';
 import {
   type CoverageRequest,
   coverageRequestSchema,
-  createRangeSchema,
   type LinkRequest,
 } from './requests';
 import type { LossRow } from './responses';

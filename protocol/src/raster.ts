@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { type GeoPoint, wrapLongitude } from './geodesy';
-import { LIMITS, MAX_GRID_CELL_COUNT } from './limits';
-import { coverageRequestSchema, createRangeSchema } from './requests';
+import { createRangeSchema, LIMITS, MAX_GRID_CELL_COUNT } from './limits';
+import { coverageRequestSchema } from './requests';
 import { coverageResponseSchema } from './responses';
 
 /** The number of rows, and of columns, that a request may ask for. */

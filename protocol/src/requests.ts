@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-import { LIMITS, type NumberRange } from './limits';
+import { antennaSchema } from './antenna';
+import { climateSchema } from './availability';
+import { createRangeSchema, LIMITS } from './limits';
 import {
   AREA_TYPES,
   CLUTTER_TYPES,
@@ -13,10 +15,6 @@ import { SURROUNDINGS } from './surroundings';
 
 export const HEIGHT_REFERENCES = ['AGL', 'AMSL'] as const;
 export type HeightReference = (typeof HEIGHT_REFERENCES)[number];
-
-export function createRangeSchema(range: NumberRange): z.ZodNumber {
-  return z.number().min(range.min).max(range.max);
-}
 
 export const obstacleSchema = z.object({
   lat: createRangeSchema(LIMITS.lat),
@@ -35,6 +33,7 @@ export const coverageRequestSchema = z.object({
     powerDbm: createRangeSchema(LIMITS.powerDbm),
     txGainDbi: createRangeSchema(LIMITS.gainDbi),
     rangeM: createRangeSchema(LIMITS.rangeM),
+    antenna: antennaSchema.nullish(),
     surroundings: z.enum(SURROUNDINGS).nullish(),
   }),
   receiver: z.object({
@@ -42,6 +41,7 @@ export const coverageRequestSchema = z.object({
     altitudeRef: z.enum(HEIGHT_REFERENCES),
     rxGainDbi: createRangeSchema(LIMITS.gainDbi),
     sensitivityDbm: createRangeSchema(LIMITS.sensitivityDbm),
+    antenna: antennaSchema.nullish(),
     surroundings: z.enum(SURROUNDINGS).nullish(),
   }),
   model: z.object({
@@ -51,6 +51,8 @@ export const coverageRequestSchema = z.object({
     clutter: z.enum(CLUTTER_TYPES).nullish(),
     areaType: z.enum(AREA_TYPES).nullish(),
     rainRateMmH: createRangeSchema(LIMITS.rainRateMmH).nullish(),
+    /** Asks a `p530` link for its availability. */
+    climate: climateSchema.nullish(),
   }),
   reliabilityPercent: createRangeSchema(LIMITS.reliabilityPercent).nullish(),
   obstacles: z.array(obstacleSchema).max(MAX_OBSTACLE_COUNT).nullish(),

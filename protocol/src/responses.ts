@@ -1,6 +1,7 @@
 import type { MultiPolygon, Polygon } from 'geojson';
 import * as z from 'zod';
 
+import { availabilitySchema, fadeMarginSchema } from './availability';
 import { MAX_GRID_CELL_COUNT } from './limits';
 
 export const PATH_CLASSES = ['los', 'horizon', 'terrain'] as const;
@@ -114,6 +115,10 @@ export const linkResponseSchema = z.object({
   profile: z.custom<ProfileSample[]>(isProfile),
   /** The chance that the real signal reaches the sensitivity. Absent where no measurements support a figure. */
   successProbability: z.number().min(0).max(1).nullish(),
+  availability: availabilitySchema.nullish(),
+  /** A sentence for the user, in place of `availability` outside the method's range. */
+  availabilityCause: z.string().nullish(),
+  fadeMargin: fadeMarginSchema.nullish(),
   warnings: warningsSchema,
 });
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { LIMITS } from './limits';
+import { createRangeSchema, LIMITS } from './limits';
 import { receiverSiteSchema } from './links';
 import { rasterSchema } from './raster';
-import { coverageRequestSchema, createRangeSchema } from './requests';
+import { coverageRequestSchema } from './requests';
 import { coverageResponseSchema } from './responses';
 
 export const MAX_SITE_SEARCH_TARGET_COUNT = 50;
