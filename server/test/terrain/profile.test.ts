@@ -194,7 +194,7 @@ describe('overlapping files', () => {
   it('take the finest data, whatever the order of their names', async () => {
     const terrain = await openTerrain({
       'N37W106.hgt': PLATEAU_TILE,
-      'z.tif': encodeCrop(() => 2500),
+      'z.tif': encodeCrop(() => 2010),
     });
     const { elevationsM } = await terrain.sampleProfile(WEST_POINT, EAST_POINT);
     assert.deepEqual(
@@ -203,7 +203,7 @@ describe('overlapping files', () => {
         elevationsM[elevationsM.length >> 1],
         elevationsM.at(-1),
       ],
-      [2000, 2500, 2000]
+      [2000, 2010, 2000]
     );
   });
 
@@ -211,7 +211,7 @@ describe('overlapping files', () => {
     const terrain = await openTerrain({
       'N37W106.hgt': PLATEAU_TILE,
       'crop.tif': encodeCrop((column) =>
-        Math.abs(column - 50) < 5 ? NaN : 2500
+        Math.abs(column - 50) < 5 ? NaN : 2010
       ),
     });
     assert.equal(await terrain.getElevationM({ lat: 37.5, lon: -105.5 }), 2000);
@@ -223,23 +223,23 @@ describe('overlapping files', () => {
         lat > 37.4 ? VOID : 2000
       ),
       'crop.tif': encodeCrop((column) =>
-        Math.abs(column - 50) < 5 ? NaN : 2500
+        Math.abs(column - 50) < 5 ? NaN : 2010
       ),
     });
-    assert.equal(await terrain.getElevationM({ lat: 37.5, lon: -105.5 }), 2500);
+    assert.equal(await terrain.getElevationM({ lat: 37.5, lon: -105.5 }), 2010);
   });
 
   it('leave no gap between adjacent files', async () => {
     const terrain = await openTerrain({
-      'west.tif': encodeCrop(() => 2500),
-      'east.tif': encodeCrop(() => 2500, { originX: -105.5 + 51 / 3600 }),
+      'west.tif': encodeCrop(() => 2010),
+      'east.tif': encodeCrop(() => 2010, { originX: -105.5 + 51 / 3600 }),
     });
     assertLevel(
       await terrain.sampleProfile(
         { lat: 37.5, lon: -105.487 },
         { lat: 37.5, lon: -105.485 }
       ),
-      2500
+      2010
     );
   });
 });
