@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import type { AppServices } from '@/core/services/app-services';
 import { getAppVersion, getBuiltInServerUrl } from '@/device/build-settings';
+import { readGazetteerAsset } from '@/device/gazetteer-asset';
 import { systemHaptics } from '@/device/haptics';
 import { getDecimalSeparator } from '@/device/locale';
 import { MapboxMapView } from '@/device/map/mapbox-map-view';
@@ -16,7 +17,7 @@ const services: AppServices = {
   storage: createMmkvStorage(),
   network: createNetInfoMonitor(),
   fetch,
-  gazetteer: createBundledGazetteer(),
+  gazetteer: createBundledGazetteer(readGazetteerAsset),
   sharing: systemSharing,
   haptics: systemHaptics,
   builtInServerUrl: getBuiltInServerUrl(),

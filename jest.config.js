@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@rnmapbox',
   'ccount',
   'character-entities',
+  'geodesy',
   'lucide-react-native',
   'reanimated-color-picker',
   'stringify-entities',

@@ -11,14 +11,25 @@ import {
 } from '@/features/places/data/gazetteer-format';
 import {
   createSearchKey,
+  isLatinKey,
   normalizeText,
 } from '@/features/places/domain/search-key';
 
-const OUTPUT_PATH = path.join(
-  __dirname,
-  '../src/features/places/data/gazetteer.generated.json'
-);
-const MIN_POPULATION = 15_000;
+import { GAZETTEER_PATH } from './project-paths';
+
+const MIN_POPULATION = 1000;
+/** Smaller towns keep only their names in their country's own script. */
+const MIN_POPULATION_FOR_ALL_NAMES = 50_000;
+const MIN_POPULATION_FOR_LATIN_NAMES = 15_000;
+/** GeoNames feature codes of capitals and county seats, many of which have no population figure. */
+const SEAT_FEATURE_CODES = ['PPLC', 'PPLA', 'PPLA2'];
+/** The Unicode scripts of the ISO 15924 codes that name a combination or a variant. */
+const COMPOSITE_SCRIPTS: Readonly<Record<string, string>> = {
+  Hans: 'Han',
+  Hant: 'Han',
+  Jpan: 'Han',
+  Kore: 'Hangul',
+};
 /** Every town inside the sample terrain is included, whatever its population. */
 const SAMPLE_TERRAIN = {
   lat: { min: 37, max: 38 },
@@ -59,6 +70,8 @@ const ALIASES: Readonly<Record<string, string>> = {
 
 interface City {
   readonly name: string;
+  readonly asciiName: string;
+  readonly alternateNames: readonly string[];
   readonly latitude: number;
   readonly longitude: number;
   readonly featureCode: string;
@@ -83,6 +96,8 @@ function readCities(): City[] {
     const columns = line.split('\t');
     return {
       name: columns[1]!,
+      asciiName: columns[2]!,
+      alternateNames: columns[3]!.split(','),
       latitude: Number(columns[4]),
       longitude: Number(columns[5]),
       featureCode: columns[7]!,
@@ -98,7 +113,9 @@ function isIncluded(city: City): boolean {
     isInRange(city.latitude, SAMPLE_TERRAIN.lat) &&
     isInRange(city.longitude, SAMPLE_TERRAIN.lon);
   return (
-    (city.population >= MIN_POPULATION || isInSampleTerrain) &&
+    (city.population >= MIN_POPULATION ||
+      SEAT_FEATURE_CODES.includes(city.featureCode) ||
+      isInSampleTerrain) &&
     !EXCLUDED_FEATURE_CODES.includes(city.featureCode)
   );
 }
@@ -122,8 +139,49 @@ function describeRegion({ countryCode, admin1Code }: City) {
   return { name, keywords: normalizeText(keywords.join(' ')) };
 }
 
+function isInCountryScript(name: string, countryCode: string): boolean {
+  const { script = 'Latn' } = new Intl.Locale(`und-${countryCode}`).maximize();
+  const unicodeScript = COMPOSITE_SCRIPTS[script] ?? script;
+  return new RegExp(`\\p{Script=${unicodeScript}}`, 'u').test(name);
+}
+
+function isAlternateNameIncluded(name: string, city: City): boolean {
+  // GeoNames lists airport codes in capitals, and machine transliterations in lower case.
+  if (/^[A-Z]{3}$|^[a-z]/.test(name)) return false;
+  return isLatinKey(createSearchKey(name))
+    ? city.population >= MIN_POPULATION_FOR_LATIN_NAMES
+    : city.population >= MIN_POPULATION_FOR_ALL_NAMES ||
+        isInCountryScript(name, city.countryCode);
+}
+
+/** A few GeoNames names are not in Latin letters. Their transliteration keeps all main keys ASCII. */
+function createMainKey({ name, asciiName }: City): string {
+  const key = createSearchKey(name);
+  return isLatinKey(key) ? key : createSearchKey(asciiName);
+}
+
+function listAlternateKeys(city: City): string[] {
+  const keys = new Set(
+    [
+      city.name,
+      ...city.alternateNames.filter((name) =>
+        isAlternateNameIncluded(name, city)
+      ),
+    ].map(createSearchKey)
+  );
+  keys.delete(createMainKey(city));
+  keys.delete('');
+  return [...keys];
+}
+
+function joinAlternateKeys(keys: readonly string[]): string {
+  return keys.length > 0 ? `\t${keys.join('\t')}\t` : '';
+}
+
 function buildGazetteerData(cities: readonly City[]): GazetteerData {
   const keys: string[] = [];
+  const alternateKeys: string[] = [];
+  const nonLatinKeys: string[] = [];
   const records: string[] = [];
   const regionIndexes = new Map<string, number>();
   const regionKeywords: string[] = [];
@@ -133,15 +191,22 @@ function buildGazetteerData(cities: readonly City[]): GazetteerData {
     regionIndexes.set(region.name, regionIndex);
     regionKeywords[regionIndex] ??= region.keywords;
 
-    const key = createSearchKey(city.name);
+    const key = createMainKey(city);
+    const otherKeys = listAlternateKeys(city);
     const position = { lat: city.latitude, lon: city.longitude };
     keys.push(key);
+    alternateKeys.push(joinAlternateKeys(otherKeys.filter(isLatinKey)));
+    nonLatinKeys.push(
+      joinAlternateKeys(otherKeys.filter((other) => !isLatinKey(other)))
+    );
     records.push(
       encodePlaceRecord({ name: city.name, regionIndex, position }, key)
     );
   }
   return {
     keys: keys.join('\n'),
+    alternateKeys: alternateKeys.join('\n'),
+    nonLatinKeys: nonLatinKeys.join('\n'),
     records: records.join('\n'),
     regionNames: [...regionIndexes.keys()].join('\n'),
     regionKeywords: regionKeywords.join('\n'),
@@ -152,7 +217,7 @@ const cities = readCities()
   .filter(isIncluded)
   .sort((left, right) => right.population - left.population);
 writeFileSync(
-  OUTPUT_PATH,
+  GAZETTEER_PATH,
   `${JSON.stringify(buildGazetteerData(cities), null, 2)}\n`
 );
-console.log(`Wrote ${cities.length} places to ${OUTPUT_PATH}`);
+console.log(`Wrote ${cities.length} places to ${GAZETTEER_PATH}`);

@@ -3,6 +3,7 @@ export const ASSET_PATHS = {
   settings: 'settings.json',
   mapWorker: 'maplibre-gl-worker.mjs',
   naturalEarth: 'natural-earth.json',
+  gazetteer: 'gazetteer.json',
   elevations: 'elevations.bin',
 } as const;
 

@@ -32,7 +32,9 @@ async function startPreview(): Promise<void> {
     storage: browserStorage,
     network: browserNetwork,
     fetch: window.fetch.bind(window),
-    gazetteer: createBundledGazetteer(),
+    gazetteer: createBundledGazetteer(async () =>
+      (await fetch(`/${ASSET_PATHS.gazetteer}`)).text()
+    ),
     sharing: browserSharing,
     haptics: silentHaptics,
     builtInServerUrl: settings.serverUrl,

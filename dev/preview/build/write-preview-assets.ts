@@ -2,7 +2,7 @@ import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { TERRAIN_DIRECTORY } from '../../project-paths';
+import { GAZETTEER_PATH, TERRAIN_DIRECTORY } from '../../project-paths';
 import { ASSET_PATHS, type PreviewSettings } from '../asset-paths';
 import { SAMPLE_TERRAIN } from '../sample-terrain';
 import { buildNaturalEarth } from './natural-earth';
@@ -23,6 +23,7 @@ export function writePreviewAssets(
     resolveOutput(ASSET_PATHS.naturalEarth),
     JSON.stringify(buildNaturalEarth())
   );
+  copyFileSync(GAZETTEER_PATH, resolveOutput(ASSET_PATHS.gazetteer));
   writeFileSync(resolveOutput(ASSET_PATHS.elevations), joinTerrainTiles());
 }
 

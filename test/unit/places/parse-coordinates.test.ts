@@ -2,15 +2,7 @@ import * as fc from 'fast-check';
 
 import { parseCoordinates } from '@/features/places/domain/parse-coordinates';
 
-function expectPosition(text, lat, lon, digitCount = 4) {
-  expect(parseCoordinates(text)).toEqual({
-    kind: 'position',
-    position: {
-      lat: expect.closeTo(lat, digitCount),
-      lon: expect.closeTo(lon, digitCount),
-    },
-  });
-}
+import { expectPosition } from './expect-position';
 
 test.each([
   '37.5842, -105.2217',
@@ -55,6 +47,17 @@ test.each([
   `37°35'03,0"N 105°13'18,0"W`,
   `37°35'03" -105°13'18"`,
   `37 deg 35' 3.00" N, 105 deg 13' 18.00" W`,
+  '37d35m03sN 105d13m18sW',
+  '37d 35m 03s N, 105d 13m 18s W',
+  '37d35m03s -105d13m18s',
+  `37d35'03"N 105d13'18"W`,
+  '37 deg 35 min 3 sec North 105 deg 13 min 18 sec West',
+  '373503N 1051318W',
+  '373503N1051318W',
+  'N373503 W1051318',
+  '373503.00N/1051318.00W',
+  '3735.05N/10513.30W',
+  '3735.050,N,10513.300,W',
   '37 35 03 N 105 13 18 W',
   '37 35 03, -105 13 18',
   '37:35:03N 105:13:18W',
@@ -71,6 +74,11 @@ test.each([
   ['N51 58,123 E7 35,456', 51.96872, 7.59093],
   ['S33° 52.128 E151° 12.558', -33.8688, 151.2093],
   [`-0°30' -0°15'`, -0.5, -0.25],
+  [`45°,-90°0'0.5"`, 45, -90.00014],
+  ['33d52mS 151d12mE', -33.86667, 151.2],
+  ['33d52m07sS 151d12m33sE', -33.86861, 151.20917],
+  ['3735N 10513W', 37.58333, -105.21667],
+  ['395700N 751000W', 39.95, -75.16667],
   ['90, -180', 90, -180],
 ])('reads %s', (text, lat, lon) => {
   expectPosition(text, lat, lon);
@@ -80,6 +88,7 @@ test.each([
   ['DM77', 37.5, -105],
   ['dm77jo', 37.60417, -105.20833],
   ['DM77jo30', 37.58542, -105.22083],
+  ['DM77jo30kf', 37.58429, -105.22135],
   ['AA00', -89.5, -179],
   ['RR99xx', 89.97917, 179.95833],
 ])('reads the locator %s as the centre of its square', (text, lat, lon) => {
@@ -113,8 +122,10 @@ test.each([
   [`37°35'03"N`, 'incomplete'],
   [`37°35'03"N 105°13'18"`, 'incomplete'],
   ['37.5842N 105.2217', 'incomplete'],
-  ['geo:37.5', 'incomplete'],
-  ['geo:0,0?q=Denver', 'incomplete'],
+  ['373503N 10513W', 'incomplete'],
+  ['376503N 1051318W', 'minutesOutOfRange'],
+  ['geo:37.5', 'linkWithoutPosition'],
+  ['geo:0,0?q=Denver', 'linkWithoutPosition'],
 ])('rejects %s as %s', (text, reason) => {
   expect(parseCoordinates(text)).toEqual({ kind: 'invalid', reason });
 });
@@ -131,6 +142,11 @@ test.each([
   '6th of October City',
   '80203',
   'ZZ99',
+  'RH10 1AA',
+  'K1A 0B1',
+  '3rd Mesa',
+  'Biel/Bienne',
+  'St.Gallen/SG',
   'Long Beach 2',
 ])('treats %j as a place name', (text) => {
   expect(parseCoordinates(text)).toEqual({ kind: 'text' });

@@ -6,25 +6,43 @@ export const placesTexts = {
   searchLoading: 'Searching…',
   searchTipTitle: 'Find a site',
   searchTipText:
-    'Type a town, paste coordinates such as 37.5842, −105.2217, or enter a locator such as DM77jo.',
+    'Type a town, or paste a map link or coordinates such as {example}. UTM, MGRS and locators such as DM77jo work too.',
   searchEmptyTitle: 'No places found',
-  searchEmptyText: 'Try a larger town nearby, or paste the coordinates.',
+  searchEmptyText:
+    'Search covers towns, but not addresses or postcodes. Try a town nearby, or paste a map link or coordinates.',
   searchFailedTitle: 'The place list did not load',
   searchFailedText: 'Edit the search to try again, or paste the coordinates.',
-  searchCoordinates: 'Coordinates',
+  'notation.degrees': 'Coordinates',
+  'notation.utm': 'From UTM, on WGS 84',
+  'notation.mgrs': 'From MGRS, on WGS 84',
+  'notation.mapPin': 'The pin of the map link',
+  'notation.mapView': 'The centre of the map link, which has no pin',
+  searchUtmBandS: 'From UTM, if S is the northern band S',
+  searchUtmSouth: 'From UTM, if S means south',
+  searchLocatorName: 'Locator {locator}',
+  searchLocatorDetail: 'Maidenhead square centred on {position}',
   searchShowOnMap: 'Show on the map: {name}, {region}',
   searchMoreActions: 'Actions for {name}',
   placeTransmitter: 'Place transmitter',
   placeReceiver: 'Place receiver',
   placeReceiverBlocked: 'Place the transmitter first, then the receiver.',
+  linkInvalidTitle: 'The link holds no position',
   coordinatesInvalidTitle: 'Check the coordinates',
   'coordinates.latitudeOutOfRange':
     'Latitude comes first, and runs from −90 to 90.',
   'coordinates.longitudeOutOfRange': 'Longitude runs from −180 to 180.',
   'coordinates.minutesOutOfRange': 'Minutes and seconds must be below 60.',
   'coordinates.ambiguous':
-    'This can be read in more than one way. Write it like 37.5842, −105.2217.',
+    'This can be read in more than one way. Write it like {example}.',
   'coordinates.conflictingHemispheres':
     'Give one of N or S and one of E or W, without a minus sign.',
   'coordinates.incomplete': 'Enter both a latitude and a longitude.',
+  'coordinates.gridOutOfRange':
+    'The zone, its letters and the numbers do not fit together. Check each, with the easting first.',
+  'coordinates.gridDigitCount':
+    'An MGRS easting and northing have the same number of digits, up to five each.',
+  'coordinates.shortLink':
+    'A short link only points to a web page, which Ridgelink does not contact. Open it in a browser, then paste the full address or the coordinates.',
+  'coordinates.linkWithoutPosition':
+    'Drop a pin in the map app, then copy its coordinates and paste them here.',
 } as const;

@@ -1,13 +1,17 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
 /**
- * The content of `gazetteer.generated.json`. Each field is one string with a line for each item,
- * which takes far less Hermes bytecode than arrays do. The two long ones are ASCII, since Hermes
- * stores any other string as UTF-16.
+ * The JSON content of `assets/gazetteer.data`. Each field is one string with a line for each item,
+ * which takes far less memory than arrays do. Other scripts have a field of their own, since Hermes
+ * stores any string that is not ASCII as UTF-16.
  */
 export interface GazetteerData {
   /** The search key of each place, most populous first. */
   readonly keys: string;
+  /** The keys of each place's other names in Latin letters, with a tab before and after each. */
+  readonly alternateKeys: string;
+  /** As `alternateKeys`, for other scripts. */
+  readonly nonLatinKeys: string;
   /** The output of {@link encodePlaceRecord} for each place, in the same order. */
   readonly records: string;
   /** The name of each region, such as "Colorado, United States". */

@@ -5,11 +5,17 @@ import {
   createSearchKey,
   normalizeText,
 } from '../domain/search-key';
-import type { NameMatch, PlaceIndex } from './place-index';
+import {
+  isAlternateMatch,
+  type NameMatch,
+  type PlaceIndex,
+} from './place-index';
 
 const MAX_RESULT_COUNT = 8;
 /** Longer than any name with its region. */
 const MAX_QUERY_LENGTH = 200;
+const ALTERNATE_RANK_FACTOR = 10;
+const ALTERNATE_RANK_OFFSET = 2000;
 
 /** A query read as a name followed by words of its region, as in "Denver, CO". */
 interface QualifiedName {
@@ -20,21 +26,30 @@ interface QualifiedName {
 /** Returns the best matches first: by the order of the searches below, then by population. */
 export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  // One scan excludes a key from all the searches below.
-  const isSubstringOfAnyName = (key: string) =>
-    index.findPlaces(key, 'substring', 1).length > 0;
-  const keys = createQueryKeys(query).filter(isSubstringOfAnyName);
-  const qualifiedNames = listQualifiedNames(query).filter(({ key }) =>
-    isSubstringOfAnyName(key)
+  const keys = createQueryKeys(query);
+  // One scan excludes a key from all the searches of main names.
+  const mainKeys = keys.filter(
+    (key) => index.findPlaces(key, 'substring', 1).length > 0
+  );
+  const qualifiedNames = listQualifiedNames(query).filter(({ regionWords }) =>
+    regionWords.every(index.isRegionWordPrefix)
   );
   const results = new Set<number>();
 
-  const addByName = (match: NameMatch): void => {
+  /** Merges the places of all `matches` by rank. */
+  const addByName = (...matches: NameMatch[]): void => {
     if (results.size >= MAX_RESULT_COUNT) return;
-    keys
-      .flatMap((key) => index.findPlaces(key, match, MAX_RESULT_COUNT))
-      .sort((left, right) => left - right)
-      .forEach((placeIndex) => results.add(placeIndex));
+    matches
+      .flatMap((match) =>
+        (isAlternateMatch(match) ? keys : mainKeys)
+          .flatMap((key) => index.findPlaces(key, match, MAX_RESULT_COUNT))
+          .map((placeIndex) => ({
+            placeIndex,
+            rank: computeRank(placeIndex, match),
+          }))
+      )
+      .sort((left, right) => left.rank - right.rank)
+      .forEach(({ placeIndex }) => results.add(placeIndex));
   };
 
   const addByRegion = (match: NameMatch, lastWord: 'whole' | 'prefix') => {
@@ -54,17 +69,29 @@ export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
     }
   };
 
-  addByName('exact');
+  addByName('exact', 'alternateExact');
   // "Franklin PA" means Pennsylvania before Franklin Park, and "Jackson MI" Michigan before Mississippi.
   addByRegion('exact', 'whole');
   addByName('prefix');
   addByName('wordPrefix');
+  addByName('alternatePrefix');
   addByName('substring');
   addByRegion('exact', 'prefix');
   // "Frankfurt, Germany" is Frankfurt am Main.
   if (results.size === 0) addByRegion('leadingWords', 'prefix');
+  if (results.size === 0) addByRegion('alternateExact', 'prefix');
 
   return [...results].slice(0, MAX_RESULT_COUNT).map(index.getPlace);
+}
+
+/**
+ * A place that matches by another name ranks as a far smaller one. "Roma" is still Rome before
+ * Roma, Texas, but "Victoria" is not Hong Kong first.
+ */
+function computeRank(placeIndex: number, match: NameMatch): number {
+  return isAlternateMatch(match)
+    ? placeIndex * ALTERNATE_RANK_FACTOR + ALTERNATE_RANK_OFFSET
+    : placeIndex;
 }
 
 /** Every way to split `query` into a name and a region, longest name first. */

@@ -8,6 +8,8 @@ export interface Angle {
   /** Unsigned degrees, then any minutes and seconds. */
   readonly components: readonly number[];
   readonly hasUnitSymbol: boolean;
+  /** True when the components were written without separators, as in `373503N`. */
+  readonly isPacked: boolean;
 }
 
 /** Maps typographic variants to plain characters. The order is significant. */
@@ -26,6 +28,14 @@ const SYNTAX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/north|south|east|west/g, ' $& '],
   [/\b(?:(n)orth|(s)outh|(e)ast|(w)est)\b/g, '$1$2$3$4'],
   [/deg(?:rees?)?/g, '°'],
+  [/min(?:ute)?s?/g, "'"],
+  [/sec(?:ond)?s?/g, '"'],
+  // 37d35m03s. Only an "s" that follows minutes marked by "m" is not south.
+  [/(\d) ?[d*]/g, '$1°'],
+  [/(\d) ?m ?([\d.]+) ?s/g, `$1'$2"`],
+  [/(°[\d. ]+)m/g, "$1'"],
+  // NMEA sentences put a comma before the hemisphere.
+  [/^([\d.]+),([ns]),([\d.]+),([ew])$/, '$1$2 $3$4'],
   // 37:35:03, and 37-35-03 as in licence databases.
   [/(\d):(?=\d)/g, '$1 '],
   [/(\d)-(\d\d?)-(\d\d?)/g, '$1 $2 $3'],
@@ -41,6 +51,11 @@ const KNOWN_TOKEN_PATTERN = /^(?:[+-]?\d[\d.]*|lat|lon|[nsew°'",+-])$/;
 /** Matches space-separated tokens: label, hemisphere, sign, degrees, minutes, seconds, hemisphere. */
 const ANGLE_PATTERN =
   /^(?:(lat|lon) )?(?:([nsew]) )?([+-])?(\d+\.?\d*)(?: °)?(?: (\d+\.?\d*)(?: ')?(?: (\d+\.?\d*)(?: ")?)?)?(?: ([nsew]))?$/;
+
+/** DDMMSS or DDMM, as in aviation and NMEA, with a third digit of degrees for a longitude. */
+const PACKED_LATITUDE_PATTERN = /^(\d\d)(\d\d(?:\.\d+$)?)(\d\d(?:\.\d+)?)?$/;
+const PACKED_LONGITUDE_PATTERN =
+  /^(\d{2,3})(\d\d(?:\.\d+$)?)(\d\d(?:\.\d+)?)?$/;
 
 /** Lower-cases and trims `text`, and replaces typographic and full-width characters by plain ones. */
 export function normalizeCharacters(text: string): string {
@@ -64,7 +79,13 @@ export function parseAngle(tokens: readonly string[]): Angle | null {
   const match = ANGLE_PATTERN.exec(text);
   if (!match) return null;
   const [, label, prefix, sign, degrees, minutes, seconds, suffix] = match;
-  const components = [degrees, minutes, seconds].filter(
+  const hemisphere = prefix ?? suffix ?? null;
+  const hasUnitSymbol = /[°'"]/.test(text);
+  const unpacked =
+    hemisphere && !hasUnitSymbol && minutes === undefined
+      ? unpackComponents(degrees!, hemisphere)
+      : undefined;
+  const components = (unpacked ?? [degrees, minutes, seconds]).filter(
     (component) => component !== undefined
   );
   const hasInnerFraction = components
@@ -73,11 +94,22 @@ export function parseAngle(tokens: readonly string[]): Angle | null {
   if (hasInnerFraction || (prefix && suffix)) return null;
   return {
     label: label === 'lat' || label === 'lon' ? label : null,
-    hemisphere: prefix ?? suffix ?? null,
+    hemisphere,
     sign: sign ?? null,
     components: components.map(Number),
-    hasUnitSymbol: /[°'"]/.test(text),
+    hasUnitSymbol,
+    isPacked: unpacked !== undefined,
   };
+}
+
+function unpackComponents(
+  digits: string,
+  hemisphere: string
+): (string | undefined)[] | undefined {
+  const pattern = 'ns'.includes(hemisphere)
+    ? PACKED_LATITUDE_PATTERN
+    : PACKED_LONGITUDE_PATTERN;
+  return pattern.exec(digits)?.slice(1);
 }
 
 function applyReplacements(

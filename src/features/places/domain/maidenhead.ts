@@ -1,6 +1,6 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-const LOCATOR_PATTERN = /^[a-r]{2}\d{2}(?:[a-x]{2}(?:\d{2})?)?$/;
+const LOCATOR_PATTERN = /^[a-r]{2}\d{2}(?:[a-x]{2}(?:\d{2}(?:[a-x]{2})?)?)?$/;
 
 /** How many parts each pair of characters divides its parent into, and the character of part 0. */
 const LEVELS = [
@@ -8,9 +8,10 @@ const LEVELS = [
   { divisionCount: 10, firstCharacter: '0' },
   { divisionCount: 24, firstCharacter: 'a' },
   { divisionCount: 10, firstCharacter: '0' },
+  { divisionCount: 24, firstCharacter: 'a' },
 ];
 
-/** The centre of the square that a lower-case locator of 4, 6 or 8 characters names, or null for other text. */
+/** The centre of the square that a lower-case locator of 4, 6, 8 or 10 characters names, or null for other text. */
 export function parseMaidenheadLocator(text: string): GeoPoint | null {
   if (!LOCATOR_PATTERN.test(text)) return null;
   let column = 0;

@@ -1,166 +1,22 @@
-import { type GeoPoint, isInRange, LIMITS } from '@ridgelink/protocol';
-
-import {
-  type Angle,
-  normalizeCharacters,
-  parseAngle,
-  tokenizeCoordinates,
-} from './coordinate-tokens';
+import { normalizeCharacters } from './coordinate-tokens';
+import { parseGridReference } from './grid-reference';
 import { parseMaidenheadLocator } from './maidenhead';
+import { parseMapLink } from './map-link';
+import { parseDegrees } from './parse-degrees';
+import { type ParsedCoordinates, TEXT_RESULT } from './parsed-coordinates';
 
-export type CoordinateParseError =
-  | 'latitudeOutOfRange'
-  | 'longitudeOutOfRange'
-  | 'minutesOutOfRange'
-  | 'ambiguous'
-  | 'conflictingHemispheres'
-  | 'incomplete';
+const MAX_LINK_TEXT_LENGTH = 8000;
+const MAX_TEXT_LENGTH = 200;
 
-/** `text` means that the input is not an attempt at coordinates. */
-type ParsedCoordinates =
-  | { readonly kind: 'position'; readonly position: GeoPoint }
-  | { readonly kind: 'invalid'; readonly reason: CoordinateParseError }
-  | { readonly kind: 'text' };
-
-type Axis = 'lat' | 'lon';
-
-const MAX_TEXT_LENGTH = 500;
-const TEXT: ParsedCoordinates = { kind: 'text' };
-
-/**
- * Reads decimal degrees, degrees with minutes and seconds, a `geo:` URI or a Maidenhead locator.
- * Latitude comes first unless labels or hemispheres say otherwise. Input with two readings is invalid.
- */
+/** Reads a position from degrees in any notation, UTM, MGRS, a Maidenhead locator, or text with a map link. */
 export function parseCoordinates(input: string): ParsedCoordinates {
-  if (input.length > MAX_TEXT_LENGTH) return TEXT;
+  if (input.length > MAX_LINK_TEXT_LENGTH) return TEXT_RESULT;
+  const link = parseMapLink(input);
+  if (link) return link;
+
   const text = normalizeCharacters(input);
-  if (text.startsWith('geo:')) return parseGeoUri(text);
-  const square = parseMaidenheadLocator(text);
-  if (square) return { kind: 'position', position: square };
-  // A bare integer is a postcode or begins a name, such as 100 Mile House.
-  if (!/\d/.test(text) || /^\d+$/.test(text)) return TEXT;
-  const mayHaveDecimalCommas = /\d,\d/.test(text) && !/\d\.\d/.test(text);
-  return mayHaveDecimalCommas ? parseWithDecimalCommas(text) : parsePair(text);
-}
-
-/** RFC 5870, and Android's `geo:0,0?q=…`, in which the query holds the destination. */
-function parseGeoUri(uri: string): ParsedCoordinates {
-  if (/;crs=(?!wgs84)/.test(uri)) return createInvalidResult('ambiguous');
-  const match = /^geo:0(?:\.0+)?,0(?:\.0+)?\?(?:.*&)?q=/.test(uri)
-    ? /[?&]q=(-?[\d.]+)(?:,|%2c)(-?[\d.]+)/.exec(uri)
-    : /^geo:\s*([+-]?[\d.]+),\s*([+-]?[\d.]+)(?:,-?[\d.]+)?(?:[;?]|$)/.exec(
-        uri
-      );
-  return match
-    ? parsePair(`${match[1]} , ${match[2]}`)
-    : createInvalidResult('incomplete');
-}
-
-function parseWithDecimalCommas(text: string): ParsedCoordinates {
-  const decimalText = text.replace(/(\d+),(\d+)/g, '$1.$2');
-  const decimalReading = parsePair(decimalText);
-  if (decimalReading.kind === 'text') return TEXT;
-  // "37,105" is one number or two; in "37,5,105" either comma may be the separator.
-  const hasSecondReading =
-    parsePair(text).kind === 'position' || /\d,\d+(?![\d.])/.test(decimalText);
-  return hasSecondReading ? createInvalidResult('ambiguous') : decimalReading;
-}
-
-/** Tries every split of `text` into two angles, and accepts it when exactly one gives a position. */
-function parsePair(text: string): ParsedCoordinates {
-  const tokens = tokenizeCoordinates(text);
-  if (!tokens) return TEXT;
-  if (tokens[tokens.length - 1] === ',') tokens.pop();
-  // A single angle with a mark, such as "N37 35", is not two bare numbers.
-  const single = parseAngle(tokens);
-  if (single && (single.hasUnitSymbol || getAxis(single))) {
-    return createInvalidResult('incomplete');
-  }
-
-  const readings = tokens.flatMap((token, index): ParsedCoordinates[] => {
-    const first = parseAngle(tokens.slice(0, index));
-    const rest = tokens.slice(token === ',' ? index + 1 : index);
-    if (!first) return [];
-    if (!/\d/.test(rest.join(''))) return [createInvalidResult('incomplete')];
-    const second = parseAngle(rest);
-    return second ? [combineAngles(first, second)] : [];
-  });
-  const positions = readings.filter(({ kind }) => kind === 'position');
-  if (positions.length > 1) return createInvalidResult('ambiguous');
-  return (
-    positions[0] ??
-    readings.find(
-      (reading) => reading.kind === 'invalid' && reading.reason !== 'incomplete'
-    ) ??
-    createInvalidResult(
-      single || readings.length > 0 ? 'incomplete' : 'ambiguous'
-    )
-  );
-}
-
-function combineAngles(first: Angle, second: Angle): ParsedCoordinates {
-  if (!areNotationsConsistent(first, second))
-    return createInvalidResult('incomplete');
-  const firstAxis = getAxis(first);
-  const secondAxis = getAxis(second);
-  if (
-    [first, second].some(contradictsHemisphere) ||
-    (firstAxis && firstAxis === secondAxis)
-  ) {
-    return createInvalidResult('conflictingHemispheres');
-  }
-  const subdivisions = [first, second].flatMap((angle) =>
-    angle.components.slice(1)
-  );
-  if (subdivisions.some((value) => value >= 60)) {
-    return createInvalidResult('minutesOutOfRange');
-  }
-
-  const isLongitudeFirst = firstAxis === 'lon' || secondAxis === 'lat';
-  const lat = convertToDegrees(isLongitudeFirst ? second : first);
-  const lon = convertToDegrees(isLongitudeFirst ? first : second);
-  if (!isInRange(lat, LIMITS.lat))
-    return createInvalidResult('latitudeOutOfRange');
-  if (!isInRange(lon, LIMITS.lon))
-    return createInvalidResult('longitudeOutOfRange');
-  return { kind: 'position', position: { lat, lon } };
-}
-
-/** False for input that is cut short, such as "37.5N 105.2", which must not be taken as east. */
-function areNotationsConsistent(first: Angle, second: Angle): boolean {
-  const angles = [first, second];
-  if (first.hemisphere || second.hemisphere) {
-    return angles.every(({ hemisphere, sign }) => hemisphere ?? sign);
-  }
-  return (
-    angles.every(({ label }) => label) ||
-    first.components.length === second.components.length
-  );
-}
-
-function getAxis({ label, hemisphere }: Angle): Axis | null {
-  if (!hemisphere) return label;
-  return hemisphere === 'n' || hemisphere === 's' ? 'lat' : 'lon';
-}
-
-function isNegative({ hemisphere, sign }: Angle): boolean {
-  return hemisphere ? hemisphere === 's' || hemisphere === 'w' : sign === '-';
-}
-
-/** True for "lat 37 E" and "-37 N". In "-105 W" the sign agrees with the hemisphere. */
-function contradictsHemisphere(angle: Angle): boolean {
-  return (
-    (angle.label !== null && angle.label !== getAxis(angle)) ||
-    (angle.sign !== null && (angle.sign === '-') !== isNegative(angle))
-  );
-}
-
-function convertToDegrees(angle: Angle): number {
-  const [degrees = 0, minutes = 0, seconds = 0] = angle.components;
-  const magnitude = degrees + minutes / 60 + seconds / 3600;
-  return isNegative(angle) && magnitude > 0 ? -magnitude : magnitude;
-}
-
-function createInvalidResult(reason: CoordinateParseError): ParsedCoordinates {
-  return { kind: 'invalid', reason };
+  if (text.length > MAX_TEXT_LENGTH) return TEXT_RESULT;
+  const position = parseMaidenheadLocator(text);
+  if (position) return { kind: 'position', position, notation: 'locator' };
+  return parseGridReference(text) ?? parseDegrees(text);
 }

@@ -12,6 +12,7 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
   ħ: 'h',
   ə: 'a',
   ǝ: 'a',
+  ς: 'σ',
 };
 
 const ABBREVIATIONS: Readonly<Record<string, string>> = {
@@ -21,14 +22,17 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   mt: 'mount',
 };
 
-/** Lower-case ASCII words separated by single spaces, without accents, apostrophes or punctuation. */
+/** Everything outside the Unicode blocks of letters. */
+const PUNCTUATION_PATTERN = /[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g;
+
+/** Lower-case words of any script, separated by single spaces, without accents, apostrophes or punctuation. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’`ʻʼ]/g, '')
-    .replace(/[^a-z0-9]/g, (character) => LETTER_REPLACEMENTS[character] ?? ' ')
-    .replace(/ +/g, ' ')
+    .replace(/[^ -~]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(PUNCTUATION_PATTERN, ' ')
     .trim();
 }
 
@@ -38,6 +42,10 @@ export function createSearchKey(text: string): string {
     /\b(st|ste|ft|mt)\b/g,
     (word) => ABBREVIATIONS[word] ?? word
   );
+}
+
+export function isLatinKey(key: string): boolean {
+  return /^[a-z0-9 ]*$/.test(key);
 }
 
 /** The keys that a partly typed name may match: a final "st" can be "Saint" or begin "Stockholm". */

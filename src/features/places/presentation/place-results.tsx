@@ -1,15 +1,20 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/core/components/app-text';
 import { Callout } from '@/core/components/callout';
-import type { IconName } from '@/core/components/icon';
 import { ResultRow } from '@/core/components/result-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
-import type { Place } from '@/core/services/gazetteer';
+import { spacing } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+import { formatPosition } from '@/core/units/format-number';
 
+import type { SearchResult } from './search-result';
 import { useSearch } from './search-store';
+
+const EXAMPLE_POSITION: GeoPoint = { lat: 37.5842, lon: -105.2217 };
 
 interface PlaceResultsProps {
   readonly onShow: (position: GeoPoint) => void;
@@ -24,6 +29,8 @@ export function PlaceResults({
   ...listProps
 }: PlaceResultsProps) {
   const outcome = useSearch((state) => state.outcome);
+  const palette = usePalette();
+  const example = formatPosition(EXAMPLE_POSITION);
 
   switch (outcome.status) {
     case 'blank':
@@ -31,11 +38,18 @@ export function PlaceResults({
         <Notice
           icon="search"
           title={t('searchTipTitle')}
-          text={t('searchTipText')}
+          text={t('searchTipText', { example })}
         />
       );
     case 'loading':
-      return <ActivityIndicator aria-label={t('searchLoading')} />;
+      return (
+        <Section>
+          <View style={styles.loading}>
+            <ActivityIndicator color={palette.textSecondary} aria-hidden />
+            <AppText color="textSecondary">{t('searchLoading')}</AppText>
+          </View>
+        </Section>
+      );
     case 'failed':
       return (
         <Notice
@@ -46,23 +60,25 @@ export function PlaceResults({
           text={t('searchFailedText')}
         />
       );
-    case 'invalid':
+    case 'invalid': {
+      const { reason } = outcome;
+      const isLink = reason === 'shortLink' || reason === 'linkWithoutPosition';
       return (
         <Notice
           icon="crosshair"
           color="marginalText"
           background="marginalTint"
-          title={t('coordinatesInvalidTitle')}
-          text={t(`coordinates.${outcome.reason}`)}
+          title={t(isLink ? 'linkInvalidTitle' : 'coordinatesInvalidTitle')}
+          text={t(`coordinates.${reason}`, { example })}
         />
       );
+    }
     default:
-      if (outcome.places.length > 0) {
+      if (outcome.results.length > 0) {
         return (
           <PlaceList
-            key={outcome.places[0]?.id}
-            places={outcome.places}
-            icon={outcome.status === 'places' ? 'place' : 'crosshair'}
+            key={outcome.results[0]?.id}
+            results={outcome.results}
             {...listProps}
           />
         );
@@ -86,15 +102,14 @@ function Notice(props: ComponentProps<typeof Callout>) {
 }
 
 interface PlaceListProps extends Omit<PlaceResultsProps, 'hasOtherResults'> {
-  readonly places: readonly Place[];
-  readonly icon: IconName;
+  readonly results: readonly SearchResult[];
 }
 
-function PlaceList({ places, icon, onShow, renderActions }: PlaceListProps) {
-  const [expandedId, setExpandedId] = useState(places[0]?.id);
+function PlaceList({ results, onShow, renderActions }: PlaceListProps) {
+  const [expandedId, setExpandedId] = useState(results[0]?.id);
   return (
     <Section>
-      {places.map(({ id, name, region, position }) => (
+      {results.map(({ id, icon, name, region, position }) => (
         <ResultRow
           key={id}
           icon={icon}
@@ -111,3 +126,12 @@ function PlaceList({ places, icon, onShow, renderActions }: PlaceListProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});

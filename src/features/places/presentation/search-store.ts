@@ -1,15 +1,16 @@
 import { ResultAsync } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
-import { t } from '@/core/i18n/translate';
-import type { Gazetteer, Place } from '@/core/services/gazetteer';
+import type { Gazetteer } from '@/core/services/gazetteer';
 import { createStoreContext } from '@/core/stores/create-store-context';
-import { formatPosition } from '@/core/units/format-number';
 
+import { parseCoordinates } from '../domain/parse-coordinates';
+import type { CoordinateParseError } from '../domain/parsed-coordinates';
 import {
-  type CoordinateParseError,
-  parseCoordinates,
-} from '../domain/parse-coordinates';
+  createPlaceResult,
+  listCoordinateResults,
+  type SearchResult,
+} from './search-result';
 
 type SearchOutcome =
   | { readonly status: 'blank' }
@@ -18,7 +19,7 @@ type SearchOutcome =
   | { readonly status: 'invalid'; readonly reason: CoordinateParseError }
   | {
       readonly status: 'places' | 'coordinates';
-      readonly places: readonly Place[];
+      readonly results: readonly SearchResult[];
     };
 
 interface SearchState {
@@ -40,17 +41,13 @@ export function createSearchStore(gazetteer: Gazetteer): StoreApi<SearchState> {
           query,
           outcome: { status: 'invalid', reason: parsed.reason },
         });
-      if (parsed.kind === 'position') {
-        const { position } = parsed;
-        const place = {
-          id: 'coordinates',
-          name: formatPosition(position),
-          region: t('searchCoordinates'),
-          position,
-        };
+      const coordinateResults =
+        parsed.kind === 'position' ? listCoordinateResults(parsed, query) : [];
+      // A locator may be meant as a name or a postcode, so places come before it.
+      if (parsed.kind === 'position' && parsed.notation !== 'locator') {
         return set({
           query,
-          outcome: { status: 'coordinates', places: [place] },
+          outcome: { status: 'coordinates', results: coordinateResults },
         });
       }
 
@@ -65,10 +62,15 @@ export function createSearchStore(gazetteer: Gazetteer): StoreApi<SearchState> {
         () => null
       );
       if (get().query !== query) return;
+      const results = [
+        ...places.unwrapOr([]).map(createPlaceResult),
+        ...coordinateResults,
+      ];
       set({
-        outcome: places.isOk()
-          ? { status: 'places', places: places.value }
-          : { status: 'failed' },
+        outcome:
+          places.isErr() && results.length === 0
+            ? { status: 'failed' }
+            : { status: 'places', results },
       });
     },
   }));
