@@ -6,16 +6,20 @@ import { chromium } from '@playwright/test';
 
 import { createChromiumLaunchOptions } from './chromium';
 import { SVG_BY_FILE_NAME } from './icon-artwork';
+import { MAP_IMAGE_SIZE_PX, MAP_SVG_BY_FILE_NAME } from './map-artwork';
 import { REPOSITORY_DIRECTORY } from './project-paths';
 
 const ICON_SIZE_PX = 1024;
 
-async function generateIcons(): Promise<void> {
+async function renderImages(
+  svgByFileName: Record<string, string>,
+  sizePx: number
+): Promise<void> {
   const browser = await chromium.launch(createChromiumLaunchOptions());
   const page = await browser.newPage({
-    viewport: { width: ICON_SIZE_PX, height: ICON_SIZE_PX },
+    viewport: { width: sizePx, height: sizePx },
   });
-  for (const [fileName, svg] of Object.entries(SVG_BY_FILE_NAME)) {
+  for (const [fileName, svg] of Object.entries(svgByFileName)) {
     await page.setContent(`<body style="margin: 0">${svg}</body>`);
     await page.screenshot({
       path: path.join(REPOSITORY_DIRECTORY, 'assets', fileName),
@@ -26,4 +30,5 @@ async function generateIcons(): Promise<void> {
   await browser.close();
 }
 
-generateIcons();
+renderImages(SVG_BY_FILE_NAME, ICON_SIZE_PX);
+renderImages(MAP_SVG_BY_FILE_NAME, MAP_IMAGE_SIZE_PX);

@@ -180,7 +180,7 @@ describe('taps', () => {
       payload: { geometry: { type: 'Point', coordinates: [-246, 22.3] } },
     });
 
-    expect(onPress).toHaveBeenCalledWith({ lat: 22.3, lon: -246 });
+    expect(onPress).toHaveBeenCalledWith({ lat: 22.3, lon: -246 }, null);
   });
 });
 

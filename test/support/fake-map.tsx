@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+import { findHit } from '@/core/map/find-hit';
+
+/** At this zoom a tap hits a point within about 80 m, and a line within 40 m. */
+const TAP_ZOOM = 14;
 const WORLD_VIEWPORT = { center: { lat: 0, lon: 0 }, zoom: 1 };
 
 /** A map that renders its markers, and records its props and camera moves. */
@@ -24,7 +28,17 @@ export function createFakeMap() {
     ));
   }
 
-  const getProps = () => recordProps.mock.lastCall[0];
+  /** `onPress` and `onLongPress` take only a position, and find the hit as the real maps do. */
+  function getProps() {
+    const [props] = recordProps.mock.lastCall;
+    const addHit = (listener) => (position) =>
+      listener?.(position, findHit(props, position, TAP_ZOOM));
+    return {
+      ...props,
+      onPress: addHit(props.onPress),
+      onLongPress: addHit(props.onLongPress),
+    };
+  }
   const findById = (items, id) => items.find((item) => item.id === id);
 
   return {

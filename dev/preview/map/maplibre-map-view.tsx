@@ -1,5 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import type { GeoPoint } from '@ridgelink/protocol';
+import { Asset } from 'expo-asset';
 import { MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import {
   useEffect,
@@ -10,15 +12,20 @@ import {
   useState,
 } from 'react';
 
+import { computeVisibleBounds, getPitchDeg } from '@/core/map/camera';
+import { findHit } from '@/core/map/find-hit';
 import type { MapViewport, MapViewProps } from '@/core/services/map-view';
 import { BASE_MAP_PALETTES } from '@/device/map/base-map-palette';
+import { MAP_IMAGE_SCALE, MAP_IMAGES } from '@/device/map/map-images';
 
 import { ASSET_PATHS } from '../asset-paths';
 import { DEMONSTRATION_SITE } from '../sample-terrain';
 import { createMapHandle } from './map-handle';
 import { MapLibreMarker } from './maplibre-marker';
 import { MapLibreSource } from './maplibre-source';
-import { createOverlayLayer, createPreviewStyle } from './preview-style';
+import { createOverlayLayer } from './overlay-layer';
+import { addPressListeners } from './press-events';
+import { createPreviewStyle } from './preview-style';
 import { registerReliefProtocol } from './relief-source';
 
 declare global {
@@ -39,6 +46,20 @@ const DEMONSTRATION_VIEWPORT: MapViewport = {
 setWorkerUrl(`/${ASSET_PATHS.mapWorker}`);
 registerReliefProtocol();
 
+function getViewport(map: MapLibreMap): MapViewport {
+  const { lat, lng } = map.getCenter();
+  return { center: { lat, lon: lng }, zoom: map.getZoom() };
+}
+
+function addImages(map: MapLibreMap): Promise<unknown> {
+  return Promise.all(
+    Object.entries(MAP_IMAGES).map(async ([name, image]) => {
+      const { data } = await map.loadImage(Asset.fromModule(image).uri);
+      map.addImage(name, data, { pixelRatio: MAP_IMAGE_SCALE });
+    })
+  );
+}
+
 /** The browser's stand-in for the Mapbox map. Its data is local, so it has no logo or attribution. */
 export function MapLibreMapView({ ref, ...props }: MapViewProps) {
   const { sources, layers, markers, projection, colorScheme, isPanEnabled } =
@@ -47,7 +68,18 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
   const mapRef = useRef<MapLibreMap>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const [initialProps] = useState(props);
-  const onPress = useEffectEvent(props.onPress);
+  const pitchDeg = getPitchDeg(props.isTilted);
+  const findHitAt = (position: GeoPoint) =>
+    findHit(props, position, mapRef.current!.getZoom());
+  const onPress = useEffectEvent((position: GeoPoint) =>
+    props.onPress(position, findHitAt(position))
+  );
+  const onLongPress = useEffectEvent((position: GeoPoint) =>
+    props.onLongPress?.(position, findHitAt(position))
+  );
+  const onIdle = useEffectEvent((viewport: MapViewport) =>
+    props.onIdle?.(computeVisibleBounds(viewport, pitchDeg), viewport)
+  );
   const onViewportChange = useEffectEvent(props.onViewportChange);
 
   useLayoutEffect(() => {
@@ -65,17 +97,16 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
 
-    function reportViewport(): void {
-      const { lat, lng } = map.getCenter();
-      onViewportChange({ center: { lat, lon: lng }, zoom: map.getZoom() });
-    }
-    reportViewport();
-    map.on('move', reportViewport);
-    map.on('click', ({ lngLat, originalEvent }) => {
-      const isOnMarker = originalEvent.target !== map.getCanvas();
-      if (!isOnMarker) onPress({ lat: lngLat.lat, lon: lngLat.lng });
-    });
-    map.once('style.load', () => {
+    onViewportChange(getViewport(map));
+    map.on('move', () => onViewportChange(getViewport(map)));
+    map.on('moveend', () => onIdle(getViewport(map)));
+    addPressListeners(
+      map,
+      (position) => onPress(position),
+      (position) => onLongPress(position)
+    );
+    map.once('style.load', async () => {
+      await addImages(map);
       window.previewMap = map;
       setLoadedMap(map);
     });
@@ -87,7 +118,14 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
     };
   }, [initialProps]);
 
-  useImperativeHandle(ref, () => createMapHandle(mapRef.current!), []);
+  useImperativeHandle(ref, () => createMapHandle(mapRef.current!, pitchDeg), [
+    pitchDeg,
+  ]);
+
+  useEffect(() => {
+    if (mapRef.current?.getPitch() !== pitchDeg)
+      mapRef.current?.setPitch(pitchDeg);
+  }, [pitchDeg]);
 
   // `setStyle` copies and compares every shape, so overlay changes take the cheaper paths below.
   const applyStyle = useEffectEvent(() =>
@@ -95,7 +133,7 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps) {
   );
   useEffect(() => {
     applyStyle();
-  }, [loadedMap, projection, colorScheme]);
+  }, [loadedMap, projection, props.baseMap, colorScheme]);
 
   useEffect(() => {
     for (const { id, paint = {} } of layers.map(createOverlayLayer)) {

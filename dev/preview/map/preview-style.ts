@@ -1,18 +1,21 @@
-import type {
-  ExpressionSpecification,
-  LayerSpecification,
-  StyleSpecification,
-} from 'maplibre-gl';
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
-import type { MapLayer, MapViewProps } from '@/core/services/map-view';
+import type { MapViewProps } from '@/core/services/map-view';
+import { fonts } from '@/core/theme/tokens';
 import { BASE_MAP_PALETTES } from '@/device/map/base-map-palette';
 
 import { ASSET_PATHS } from '../asset-paths';
+import { createOverlayLayer } from './overlay-layer';
 import { createReliefSource } from './relief-source';
+
+/** MapLibre would embolden a family whose name contains "bold" a second time. */
+const LABEL_FONT = fonts.medium;
+/** The preview has no imagery. A plain dark ground stands in for it. */
+const IMAGERY_PLACEHOLDER_COLOR = '#39452F';
 
 type StyleProps = Pick<
   MapViewProps,
-  'sources' | 'layers' | 'projection' | 'colorScheme'
+  'sources' | 'layers' | 'projection' | 'baseMap' | 'colorScheme'
 >;
 
 /** The base map and the app's overlays. */
@@ -20,10 +23,14 @@ export function createPreviewStyle({
   sources,
   layers,
   projection,
+  baseMap,
   colorScheme,
 }: StyleProps): StyleSpecification {
   const palette = BASE_MAP_PALETTES[colorScheme];
   const reliefId = `base-relief-${colorScheme}`;
+  const overlays = layers.map(createOverlayLayer).map(applyPageFont);
+  const isAboveLabels = ({ type }: LayerSpecification) =>
+    type === 'circle' || type === 'symbol';
   return {
     version: 8,
     projection: { type: projection === 'globe' ? 'globe' : 'mercator' },
@@ -58,7 +65,16 @@ export function createPreviewStyle({
         filter: ['==', ['get', 'kind'], 'boundary'],
         paint: { 'line-color': palette.boundary, 'line-width': 0.75 },
       },
-      ...layers.map(createOverlayLayer),
+      {
+        id: 'base-imagery',
+        type: 'background',
+        paint: {
+          'background-color': IMAGERY_PLACEHOLDER_COLOR,
+          'background-opacity': baseMap === 'satellite' ? 0.8 : 0,
+        },
+      },
+      ...overlays.filter((layer) => !isAboveLabels(layer)),
+      ...overlays.filter(isAboveLabels),
     ],
   };
 }
@@ -73,35 +89,9 @@ function createEarthFillLayer(kind: string, color: string): LayerSpecification {
   };
 }
 
-export function createOverlayLayer(layer: MapLayer): LayerSpecification {
-  const { id, sourceId: source, opacity } = layer;
-  const color = layer.color as string | ExpressionSpecification;
-  if (layer.type === 'fill') {
-    return {
-      id,
-      source,
-      type: 'fill',
-      paint: {
-        'fill-color': color,
-        'fill-opacity': opacity,
-        // Antialiasing draws a seam between adjacent polygons.
-        'fill-antialias': false,
-      },
-    };
-  }
-  return {
-    id,
-    source,
-    type: 'line',
-    layout: {
-      'line-join': 'round',
-      'line-cap': layer.dashPattern ? 'butt' : 'round',
-    },
-    paint: {
-      'line-color': color,
-      'line-opacity': opacity,
-      'line-width': layer.width,
-      ...(layer.dashPattern && { 'line-dasharray': [...layer.dashPattern] }),
-    },
-  };
+/** Without a `glyphs` address, MapLibre draws text with the page's fonts. */
+function applyPageFont(layer: LayerSpecification): LayerSpecification {
+  return layer.type === 'symbol'
+    ? { ...layer, layout: { ...layer.layout, 'text-font': [LABEL_FONT] } }
+    : layer;
 }

@@ -2,35 +2,15 @@ import type { GeoPoint } from '@ridgelink/protocol';
 import type { FeatureCollection } from 'geojson';
 import type { ReactElement, Ref } from 'react';
 
+import type { MapLayer } from './map-layers';
+
+export type { MapColor, MapLayer } from './map-layers';
+
 /** GeoJSON for layers to draw. It is serialised only when `shape` is a new object. */
 export interface MapSource {
   readonly id: string;
   readonly shape: FeatureCollection;
 }
-
-/** A colour, or a style expression that picks one by a feature's integer property. */
-export type MapColor =
-  string | readonly ['match', readonly ['get', string], ...(number | string)[]];
-
-interface MapLayerBase {
-  readonly id: string;
-  readonly sourceId: string;
-  readonly color: MapColor;
-  readonly opacity: number;
-}
-
-interface MapFillLayer extends MapLayerBase {
-  readonly type: 'fill';
-}
-
-interface MapLineLayer extends MapLayerBase {
-  readonly type: 'line';
-  readonly width: number;
-  /** Dash and gap lengths, in line widths. It is either always present or always absent for a layer id. */
-  readonly dashPattern?: readonly number[];
-}
-
-export type MapLayer = MapFillLayer | MapLineLayer;
 
 /** A view at a position. It consumes taps inside its bounds. Later markers draw above earlier ones. */
 export interface MapMarker {
@@ -65,24 +45,36 @@ export interface ScreenPoint {
   readonly y: number;
 }
 
+/** The feature of a tappable layer under a press. */
+export interface MapHit {
+  readonly layerId: string;
+  /** The feature's `id` property. */
+  readonly featureId: string;
+}
+
+export type BaseMap = 'relief' | 'satellite';
+
+/** Each move centres its subject inside `padding`, and is animated unless Reduce Motion is on. */
 export interface MapHandle {
-  /** Animates the camera, unless the system's Reduce Motion setting is on. */
   readonly showViewport: (viewport: MapViewport, padding: EdgeInsets) => void;
-  /** Animates the camera, unless the system's Reduce Motion setting is on. */
   readonly fitBounds: (bounds: GeoBounds, padding: EdgeInsets) => void;
   /** The position under a point of the map view. Its longitude may pass ±180. */
   readonly getPositionAt: (point: ScreenPoint) => Promise<GeoPoint>;
 }
 
-/** The contract of the map component, which fills its parent. */
+/** The contract of the map component, which fills the window. */
 export interface MapViewProps {
   readonly ref?: Ref<MapHandle>;
   /** The set and order of ids never change; an empty collection clears a source. */
   readonly sources: readonly MapSource[];
-  /** Bottom to top, under the base map's labels. The set and order of ids never change. */
+  /** Bottom to top. The set and order of ids never change. */
   readonly layers: readonly MapLayer[];
   readonly markers: readonly MapMarker[];
   readonly projection: 'flat' | 'globe';
+  /** The default is `relief`. */
+  readonly baseMap?: BaseMap;
+  /** Shows the terrain in 3-D, from a tilted camera. */
+  readonly isTilted?: boolean;
   readonly colorScheme: 'light' | 'dark';
   /** Shown where there are no tiles. */
   readonly backgroundColor: string;
@@ -93,7 +85,11 @@ export interface MapViewProps {
   /** Distance from the view's bottom edge to the bottom of the provider's logo and attribution. */
   readonly ornamentBottom: number;
   /** A tap on the map. The longitude may pass ±180. */
-  readonly onPress: (position: GeoPoint) => void;
+  readonly onPress: (position: GeoPoint, hit: MapHit | null) => void;
+  /** Not called while `isPanEnabled` is false, because a pin's drag starts with a long press too. */
+  readonly onLongPress?: (position: GeoPoint, hit: MapHit | null) => void;
   /** Called with the first viewport and as the camera moves. */
   readonly onViewportChange: (viewport: MapViewport) => void;
+  /** The camera has come to rest on a new viewport. `bounds` covers the whole window. */
+  readonly onIdle?: (bounds: GeoBounds, viewport: MapViewport) => void;
 }

@@ -145,6 +145,14 @@ export const chart = {
   flag: { width: 112, height: 22 },
 } as const;
 
+/** Pins that are drawn as map layers. The radii exclude the border. */
+export const mapPins = {
+  radius: 12,
+  largeRadius: 18,
+  nameGap: 6,
+  fontSize: 13,
+} as const;
+
 export const mapOverlays = {
   staleOpacity: 0.35,
   heatOpacity: 0.62,

@@ -26,5 +26,7 @@ export const BASE_MAP_PALETTES = {
   },
 } as const;
 
-export type BaseMapPalette =
-  (typeof BASE_MAP_PALETTES)[keyof typeof BASE_MAP_PALETTES];
+export type BaseMapPalette = Record<
+  keyof typeof BASE_MAP_PALETTES.light,
+  string
+>;

@@ -1,7 +1,9 @@
-import type { BaseMapPalette } from './base-map-palette';
+import type { BaseMap } from '@/core/services/map-view';
+
+import { BASE_MAP_PALETTES, type BaseMapPalette } from './base-map-palette';
 
 /**
- * An invisible layer of both styles. Overlays are inserted below it, which puts them under the
+ * An invisible layer of every style. Fills and lines are inserted below it, which puts them under the
  * labels. A `slot` cannot do that: @rnmapbox/maps 10.3.5 drops the prop on iOS.
  */
 export const OVERLAY_ANCHOR_LAYER_ID = 'base-overlay-anchor';
@@ -20,10 +22,25 @@ const MINOR_ROAD_CLASSES = ['tertiary', 'street', 'street_limited', 'track'];
 const WORLDVIEW_FILTER = createFilter('worldview', ['all', 'US']);
 const NAME_EXPRESSION = ['coalesce', ['get', 'name_en'], ['get', 'name']];
 
-/** Shaded relief with contours, water, roads, and the names of places and summits. */
-export function createReliefStyleJson(palette: BaseMapPalette): string {
+const TERRAIN_EXAGGERATION = 1.3;
+
+const ELEVATION_SOURCE = {
+  type: 'raster-dem',
+  url: 'mapbox://mapbox.mapbox-terrain-dem-v1',
+  tileSize: 512,
+};
+
+/** Shaded relief or satellite imagery, under the names of places and summits. */
+export function createStyleJson(
+  palette: BaseMapPalette,
+  baseMap: BaseMap,
+  isTilted: boolean
+): string {
+  const { sources, layers } =
+    baseMap === 'satellite'
+      ? createSatelliteContent()
+      : createReliefContent(palette);
   return serializeStyle({
-    glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
     fog: {
       color: palette.water,
       'high-color': palette.water,
@@ -33,21 +50,48 @@ export function createReliefStyleJson(palette: BaseMapPalette): string {
     },
     sources: {
       streets: { type: 'vector', url: `mapbox://${STREETS_TILESET_ID}` },
+      ...sources,
+      // Hillshading gets tiles of a lower resolution from a source that the terrain also uses.
+      ...(isTilted && { 'terrain-mesh': ELEVATION_SOURCE }),
+    },
+    ...(isTilted && {
+      terrain: { source: 'terrain-mesh', exaggeration: TERRAIN_EXAGGERATION },
+    }),
+    layers: [createBackgroundLayer(palette.land), ...layers],
+  });
+}
+
+function createReliefContent(palette: BaseMapPalette) {
+  return {
+    sources: {
       terrain: { type: 'vector', url: 'mapbox://mapbox.mapbox-terrain-v2' },
-      elevation: {
-        type: 'raster-dem',
-        url: 'mapbox://mapbox.mapbox-terrain-dem-v1',
-        tileSize: 512,
-      },
+      elevation: ELEVATION_SOURCE,
     },
     layers: [
-      createBackgroundLayer(palette.land),
       ...createGroundLayers(palette),
       ...createRoadAndBoundaryLayers(palette),
       OVERLAY_ANCHOR_LAYER,
       ...createLabelLayers(palette),
     ],
-  });
+  };
+}
+
+function createSatelliteContent() {
+  return {
+    sources: {
+      imagery: {
+        type: 'raster',
+        url: 'mapbox://mapbox.satellite',
+        tileSize: 256,
+      },
+    },
+    layers: [
+      { id: 'base-imagery', type: 'raster', source: 'imagery' },
+      OVERLAY_ANCHOR_LAYER,
+      // Imagery is dark in both colour schemes.
+      ...createLabelLayers({ ...BASE_MAP_PALETTES.dark, label: '#FFFFFF' }),
+    ],
+  };
 }
 
 /** A style that loads without a network or a token, so that overlays and markers still draw. */
@@ -62,6 +106,7 @@ function serializeStyle(style: object): string {
   // A style that loads as a globe can leave the map blank on iOS.
   return JSON.stringify({
     version: 8,
+    glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
     projection: { name: 'mercator' },
     ...style,
   });

@@ -9,11 +9,12 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createCameraMoves, getPitchDeg } from '@/core/map/camera';
 import type { MapViewport, MapViewProps } from '@/core/services/map-view';
 
 import { getMapboxAccessToken } from '../build-settings';
 import { BASE_MAP_PALETTES } from './base-map-palette';
-import { createBlankStyleJson, createReliefStyleJson } from './base-map-style';
+import { createBlankStyleJson, createStyleJson } from './base-map-style';
 import { createCameraController } from './camera-controller';
 import { convertToGeoPoint } from './coordinates';
 import { initializeMapbox } from './initialize-mapbox';
@@ -25,6 +26,8 @@ const MINUTES_PER_LONGITUDE_DEGREE = 4;
 /** The product's map. It mounts no location component, so it never asks for the device's position. */
 export function MapboxMapView({
   ref,
+  baseMap = 'relief',
+  isTilted = false,
   colorScheme,
   backgroundColor,
   initialViewport,
@@ -43,8 +46,8 @@ export function MapboxMapView({
     () =>
       isFallbackActive
         ? createBlankStyleJson(backgroundColor)
-        : createReliefStyleJson(BASE_MAP_PALETTES[colorScheme]),
-    [isFallbackActive, backgroundColor, colorScheme]
+        : createStyleJson(BASE_MAP_PALETTES[colorScheme], baseMap, isTilted),
+    [isFallbackActive, backgroundColor, colorScheme, baseMap, isTilted]
   );
 
   useEffect(() => {
@@ -57,8 +60,7 @@ export function MapboxMapView({
   useImperativeHandle(
     ref,
     () => ({
-      showViewport: cameraController.showViewport,
-      fitBounds: cameraController.fitBounds,
+      ...createCameraMoves(cameraController.moveCamera, getPitchDeg(isTilted)),
       async getPositionAt({ x, y }) {
         if (!mapRef.current) {
           throw new Error(`getPositionAt(${x}, ${y}) needs a mounted map`);
@@ -68,7 +70,7 @@ export function MapboxMapView({
         );
       },
     }),
-    [cameraController]
+    [cameraController, isTilted]
   );
 
   return (
@@ -77,6 +79,7 @@ export function MapboxMapView({
         <StyledMap
           key={styleJson}
           {...contentProps}
+          isTilted={isTilted}
           mapRef={mapRef}
           cameraController={cameraController}
           styleJson={styleJson}

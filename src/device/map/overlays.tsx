@@ -1,9 +1,29 @@
-import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
+import {
+  CircleLayer,
+  FillLayer,
+  Images,
+  LineLayer,
+  ShapeSource,
+  SymbolLayer,
+} from '@rnmapbox/maps';
 import { memo } from 'react';
 
 import type { MapLayer, MapSource } from '@/core/services/map-view';
 
 import { OVERLAY_ANCHOR_LAYER_ID } from './base-map-style';
+import { createStyledLayer } from './layer-styles';
+import { MAP_IMAGE_SCALE, MAP_IMAGES } from './map-images';
+
+const IMAGE_ENTRIES = Object.fromEntries(
+  Object.entries(MAP_IMAGES).map(([name, image]) => [
+    name,
+    { image, scale: MAP_IMAGE_SCALE },
+  ])
+);
+
+export function OverlayImages() {
+  return <Images images={IMAGE_ENTRIES} />;
+}
 
 /**
  * `ShapeSource` serialises its shape on every render. Its layers are therefore its siblings, not
@@ -22,35 +42,28 @@ export const OverlayLayer = memo(function OverlayLayer({
 }: {
   readonly layer: MapLayer;
 }) {
-  const placement = {
-    id: layer.id,
-    sourceID: layer.sourceId,
-    belowLayerID: OVERLAY_ANCHOR_LAYER_ID,
-  };
-  if (layer.type === 'fill') {
-    return (
-      <FillLayer
-        {...placement}
-        style={{
-          fillColor: layer.color,
-          fillOpacity: layer.opacity,
-          // Antialiasing draws a seam between adjacent polygons.
-          fillAntialias: false,
-        }}
-      />
-    );
+  const { type, style } = createStyledLayer(layer);
+  const ids = { id: layer.id, sourceID: layer.sourceId };
+  switch (type) {
+    case 'fill':
+      return (
+        <FillLayer
+          {...ids}
+          belowLayerID={OVERLAY_ANCHOR_LAYER_ID}
+          style={style}
+        />
+      );
+    case 'line':
+      return (
+        <LineLayer
+          {...ids}
+          belowLayerID={OVERLAY_ANCHOR_LAYER_ID}
+          style={style}
+        />
+      );
+    case 'circle':
+      return <CircleLayer {...ids} style={style} />;
+    case 'symbol':
+      return <SymbolLayer {...ids} style={style} />;
   }
-  return (
-    <LineLayer
-      {...placement}
-      style={{
-        lineColor: layer.color,
-        lineOpacity: layer.opacity,
-        lineWidth: layer.width,
-        lineJoin: 'round',
-        lineCap: layer.dashPattern ? 'butt' : 'round',
-        lineDasharray: layer.dashPattern && [...layer.dashPattern],
-      }}
-    />
-  );
 });

@@ -10,11 +10,13 @@ import {
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { computeVisibleBounds, getPitchDeg } from '@/core/map/camera';
+import { findHit } from '@/core/map/find-hit';
 import type { MapViewProps } from '@/core/services/map-view';
 
-import type { CameraController } from './camera-controller';
+import { type CameraController, createCameraStop } from './camera-controller';
 import { convertToCoordinate, convertToGeoPoint } from './coordinates';
-import { OverlayLayer, OverlaySource } from './overlays';
+import { OverlayImages, OverlayLayer, OverlaySource } from './overlays';
 
 const LOGO_LEFT = 12;
 /** Just right of the logo. */
@@ -22,7 +24,7 @@ const ATTRIBUTION_LEFT = 100;
 
 interface StyledMapProps extends Omit<
   MapViewProps,
-  'ref' | 'colorScheme' | 'backgroundColor' | 'initialViewport'
+  'ref' | 'baseMap' | 'colorScheme' | 'backgroundColor' | 'initialViewport'
 > {
   readonly mapRef: Ref<MapView>;
   readonly cameraController: CameraController;
@@ -44,13 +46,20 @@ export function StyledMap({
   layers,
   markers,
   projection,
+  isTilted,
   isPanEnabled,
   ornamentBottom,
   onPress,
+  onLongPress,
   onViewportChange,
+  onIdle,
 }: StyledMapProps) {
   const cameraRef = useRef<Camera>(null);
-  const [initialCameraStop] = useState(cameraController.getTarget);
+  const idleViewportKeyRef = useRef('');
+  const pitchDeg = getPitchDeg(isTilted);
+  const [initialCameraStop] = useState(() =>
+    createCameraStop(cameraController.getTarget(), pitchDeg)
+  );
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const handleStyleLoad = useCallback(() => setIsStyleLoaded(true), []);
   const reportStyleTimeout = useEffectEvent(onStyleTimeout);
@@ -63,8 +72,8 @@ export function StyledMap({
 
   useEffect(() => {
     if (!isStyleLoaded || !cameraRef.current) return;
-    return cameraController.attachCamera(cameraRef.current);
-  }, [isStyleLoaded, cameraController]);
+    return cameraController.attachCamera(cameraRef.current, pitchDeg);
+  }, [isStyleLoaded, cameraController, pitchDeg]);
 
   const handleCameraChange = useCallback(
     ({ properties }: MapState) => {
@@ -79,6 +88,23 @@ export function StyledMap({
     },
     [isStyleLoaded, cameraController, onViewportChange]
   );
+
+  function handleIdle(state: MapState) {
+    // Android drops a camera event within 10 ms of the previous one, even the last.
+    handleCameraChange(state);
+    // The map also becomes idle after it draws new data.
+    const viewport = cameraController.getTarget();
+    const viewportKey = JSON.stringify(viewport);
+    if (!isStyleLoaded || viewportKey === idleViewportKeyRef.current) return;
+    idleViewportKeyRef.current = viewportKey;
+    onIdle?.(computeVisibleBounds(viewport, pitchDeg), viewport);
+  }
+
+  function reportPress(coordinates: number[], listener: typeof onLongPress) {
+    const position = convertToGeoPoint(coordinates);
+    const { zoom } = cameraController.getTarget();
+    listener?.(position, findHit({ sources, layers }, position, zoom));
+  }
 
   // Only iOS measures ornaments from the safe area instead of the view's edge.
   const safeAreaInsets = useSafeAreaInsets();
@@ -105,12 +131,15 @@ export function StyledMap({
       attributionPosition={{ left: ATTRIBUTION_LEFT, bottom }}
       onDidFinishLoadingStyle={handleStyleLoad}
       onCameraChanged={handleCameraChange}
+      onMapIdle={handleIdle}
       // Neither platform calls this for a tap on a marker.
-      onPress={({ geometry }) =>
-        onPress(convertToGeoPoint(geometry.coordinates))
-      }
+      onPress={({ geometry }) => reportPress(geometry.coordinates, onPress)}
+      onLongPress={({ geometry }) => {
+        if (isPanEnabled) reportPress(geometry.coordinates, onLongPress);
+      }}
     >
       <Camera ref={cameraRef} defaultSettings={initialCameraStop} />
+      <OverlayImages />
       {sources.map(({ id, shape }) => (
         <OverlaySource key={id} id={id} shape={shape} />
       ))}

@@ -12,6 +12,7 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 
 // The library's mock lacks this event type, which the native module has.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
+NativeModules.RNMBXModule.EventTypes.MapIdle = 'MapIdle';
 
 export const SUMMIT = { lat: 37.5842, lon: -105.2217 };
 export const EMPTY_SHAPE = { type: 'FeatureCollection', features: [] };
@@ -84,6 +85,13 @@ export function finishLoadingStyle() {
 
 export function emitCameraChange(center, zoom) {
   return emitMapEvent('onCameraChanged', {
+    payload: { properties: { center, zoom } },
+  });
+}
+
+export function emitMapIdle(center, zoom) {
+  return emitMapEvent('onMapChange', {
+    type: 'MapIdle',
     payload: { properties: { center, zoom } },
   });
 }

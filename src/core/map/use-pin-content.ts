@@ -1,0 +1,86 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+import type { FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+
+import type { MapContent } from '../services/map-content';
+import type { MapIconName } from '../services/map-layers';
+import { mapPins, strokes } from '../theme/tokens';
+import { usePalette } from '../theme/use-theme';
+
+export interface PinDefinition {
+  /** The `featureId` of a tap on the pin. */
+  readonly id: string;
+  readonly position: GeoPoint;
+  readonly icon: MapIconName;
+  /** The disc's colour, dark enough for a white icon. */
+  readonly color: string;
+  readonly name?: string;
+  /** As large as the transmitter's marker, so that the name clears a marker drawn over it. */
+  readonly isLarge?: boolean;
+}
+
+/**
+ * Draws `pins` as tappable discs with their names, in layers instead of views. A tap's `layerId`
+ * is `id`. Memoise `pins`: each new array is serialised again.
+ */
+export function usePinContent(
+  id: string,
+  pins: readonly PinDefinition[]
+): MapContent {
+  const palette = usePalette();
+  const shape = useMemo(() => createPinShape(pins), [pins]);
+  const namesId = `${id}-names`;
+  return {
+    sources: [
+      { id, shape },
+      { id: namesId, shape },
+    ],
+    layers: [
+      {
+        type: 'circle',
+        id,
+        sourceId: id,
+        opacity: 1,
+        color: ['get', 'color'],
+        radius: ['get', 'radius'],
+        strokeColor: palette.pinBorder,
+        strokeWidth: strokes.thick,
+        isTappable: true,
+      },
+      {
+        type: 'label',
+        id: namesId,
+        sourceId: namesId,
+        opacity: 1,
+        color: palette.text,
+        haloColor: palette.card,
+        fontSize: mapPins.fontSize,
+        offsetEm: ['get', 'offsetEm'],
+      },
+      // Upper layers are placed first, so names avoid the icons.
+      {
+        type: 'icon',
+        id: `${id}-icons`,
+        sourceId: id,
+        opacity: 1,
+        icon: ['get', 'icon'],
+      },
+    ],
+    markers: [],
+  };
+}
+
+function createPinShape(pins: readonly PinDefinition[]): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: pins.map(({ id, position, icon, color, name = '', isLarge }) => {
+      const radius = isLarge ? mapPins.largeRadius : mapPins.radius;
+      const offsetEm = (radius + mapPins.nameGap) / mapPins.fontSize;
+      return {
+        type: 'Feature',
+        properties: { id, icon, color, name, radius, offsetEm },
+        geometry: { type: 'Point', coordinates: [position.lon, position.lat] },
+      };
+    }),
+  };
+}
