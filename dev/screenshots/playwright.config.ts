@@ -7,7 +7,7 @@ const PHONE = {
   metadata: { insets: { top: 54, bottom: 34 } },
 };
 const SMALL_PHONE = {
-  viewport: { width: 320, height: 640 },
+  viewport: { width: 320, height: 568 },
   metadata: { insets: { top: 20, bottom: 0 } },
 };
 const TABLET = {

@@ -5,7 +5,7 @@ import { createStyledLayer } from '@/device/map/layer-styles';
 
 /** The style specification's layout properties, of those that overlays use. The rest are paint properties. */
 const LAYOUT_PROPERTY_PATTERN =
-  /-(join|cap|image|field|font|size|max-width|anchor|offset|justify)$/;
+  /-(join|cap|image|field|font|size|max-width|anchor|offset|justify|overlap)$/;
 
 /** The phone's style of `layer`, in the form of the style specification. */
 export function createOverlayLayer(layer: MapLayer): LayerSpecification {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { shadows } from '../theme/palettes';
@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 import { AppText } from './app-text';
 import { ButtonGroup } from './button-group';
+import { FieldContainerContext } from './field-container';
 
 interface DialogProps {
   readonly title: string;
@@ -17,12 +18,14 @@ interface DialogProps {
 
 export function Dialog({ title, children, buttons, onCancel }: DialogProps) {
   const styles = useStyles();
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => setIsShown(true)}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -34,7 +37,9 @@ export function Dialog({ title, children, buttons, onCancel }: DialogProps) {
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            {children}
+            <FieldContainerContext value={isShown ? 'dialog' : 'openingDialog'}>
+              {children}
+            </FieldContainerContext>
             <ButtonGroup>{buttons}</ButtonGroup>
           </View>
         </ScrollView>

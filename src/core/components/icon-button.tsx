@@ -14,6 +14,8 @@ interface IconButtonProps {
   readonly color?: ColorName;
   /** Draws a disc behind the icon. */
   readonly background?: ColorName;
+  /** Acts on every tap, however quick. */
+  readonly isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -22,9 +24,15 @@ export function IconButton({
   onPress,
   color = 'text',
   background,
+  isRepeatable,
 }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      isRepeatable={isRepeatable}
+      style={styles.target}
+    >
       {background ? (
         <IconBadge
           icon={icon}

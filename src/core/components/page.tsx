@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/translate';
 import { compactFontScale, sizes, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
+import { useBottomToasts } from '../toasts/toast-placement';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { KeyboardScrollView } from './keyboard-scroll-view';
 
 /** A route that was opened by a link has no history, so it returns to the map. */
 export function navigateBack(): void {
@@ -24,6 +26,7 @@ interface PageProps {
 export function Page({ title, children }: PageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useBottomToasts(true);
   return (
     <View
       style={[
@@ -50,9 +53,7 @@ export function Page({ title, children }: PageProps) {
           {title}
         </AppText>
       </View>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
+      <KeyboardScrollView
         contentContainerStyle={[
           styles.column,
           styles.content,
@@ -60,7 +61,7 @@ export function Page({ title, children }: PageProps) {
         ]}
       >
         {children}
-      </ScrollView>
+      </KeyboardScrollView>
     </View>
   );
 }

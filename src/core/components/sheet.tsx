@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { slideEasing } from '../theme/easing';
 import { shadows } from '../theme/palettes';
 import { durationsMs, radii, sizes, spacing, strokes } from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
+import { TOP_BAR_HEIGHT, useBottomToasts } from '../toasts/toast-placement';
+import { FieldContainerContext } from './field-container';
 
 export type SheetHandle = BottomSheet;
 
@@ -19,30 +21,39 @@ interface SheetProps extends BottomSheetProps {
 }
 
 /** A bottom sheet that opens when it mounts. Unmount it in `onClose`. */
-export function Sheet(props: SheetProps) {
+export function Sheet({ onChange, ...props }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [top, setTop] = useState(Infinity);
+  // A toast at the top would cover the header of a tall sheet.
+  useBottomToasts(top < insets.top + 2 * TOP_BAR_HEIGHT);
   return (
-    <BottomSheet
-      // An accessible sheet hides its children from VoiceOver.
-      accessible={false}
-      animationConfigs={ANIMATION_CONFIG}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      keyboardBehavior="interactive"
-      keyboardBlurBehavior="restore"
-      // adjustResize turns keyboard avoidance off under edge-to-edge.
-      android_keyboardInputMode="adjustPan"
-      topInset={insets.top + spacing.sm}
-      style={{
-        marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2),
-      }}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.indicator}
-      {...props}
-    />
+    <FieldContainerContext value="sheet">
+      <BottomSheet
+        // An accessible sheet hides its children from VoiceOver.
+        accessible={false}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        // adjustResize turns keyboard avoidance off under edge-to-edge.
+        android_keyboardInputMode="adjustPan"
+        topInset={insets.top + spacing.sm}
+        style={{
+          marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2),
+        }}
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.indicator}
+        onChange={(index, position, type) => {
+          setTop(position);
+          onChange?.(index, position, type);
+        }}
+        {...props}
+      />
+    </FieldContainerContext>
   );
 }
 

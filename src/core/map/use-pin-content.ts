@@ -57,13 +57,22 @@ export function usePinContent(
         fontSize: mapPins.fontSize,
         offsetEm: ['get', 'offsetEm'],
       },
-      // Upper layers are placed first, so names avoid the icons.
+      // Upper layers are placed first. This invisible one keeps names off a disc whose icon is hidden.
+      {
+        type: 'icon',
+        id: `${id}-bounds`,
+        sourceId: id,
+        opacity: 0,
+        icon: 'tower',
+        canOverlap: true,
+      },
       {
         type: 'icon',
         id: `${id}-icons`,
         sourceId: id,
         opacity: 1,
         icon: ['get', 'icon'],
+        canOverlap: false,
       },
     ],
     markers: [],

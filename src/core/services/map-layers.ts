@@ -46,10 +46,11 @@ export interface MapCircleLayer extends MapLayerBase {
   readonly strokeWidth: number;
 }
 
-/** An icon that would overlap another is hidden. */
 export interface MapIconLayer extends MapLayerBase {
   readonly type: 'icon';
   readonly icon: MapIconName | FeatureProperty;
+  /** When false, an icon that would overlap another is hidden. */
+  readonly canOverlap: boolean;
 }
 
 /**

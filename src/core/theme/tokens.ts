@@ -53,6 +53,7 @@ export const sizes = {
   profileChartHeight: 300,
   colorPanelHeight: 130,
   narrowWindowWidth: 375,
+  shortWindowHeight: 700,
   dialogMaxWidth: 360,
   contentMaxWidth: 560,
 } as const;
@@ -67,6 +68,7 @@ export const durationsMs = {
   fade: 160,
   slide: 280,
   camera: 700,
+  doubleTap: 350,
   longPress: 300,
   toast: 5000,
   actionToast: 8000,

@@ -1,24 +1,23 @@
-import { useFocusEffect } from 'expo-router';
 import {
   type ComponentType,
-  createContext,
   type ReactElement,
   type ReactNode,
-  use,
-  useCallback,
-  useState,
+  useEffect,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
+import { DoubleTapGuard } from '../components/double-tap-guard';
 import { translateMessage } from '../i18n/translate';
-import { durationsMs, sizes, spacing } from '../theme/tokens';
+import { durationsMs } from '../theme/tokens';
 import { ToastCard } from './_toast-card';
 import type { Toast } from './toast';
+import { useToastPlacement } from './toast-placement';
+
+export { useToastTop } from './toast-placement';
 
 interface RendererProps {
   readonly props: Toast;
-  readonly hide: () => void;
 }
 
 interface ToastifyModule {
@@ -27,10 +26,16 @@ interface ToastifyModule {
     readonly useModal: boolean;
     readonly showProgressBar: boolean;
     readonly topOffset: number;
+    readonly bottomOffset: number;
   }>;
   readonly Toast: {
     readonly hide: () => void;
-    readonly show: (options: { props: Toast; visibilityTime: number }) => void;
+    readonly show: (options: {
+      props: Toast;
+      position: 'top' | 'bottom';
+      autoHide: boolean;
+      visibilityTime: number;
+    }) => void;
   };
 }
 
@@ -39,68 +44,83 @@ interface ToastifyModule {
 const toastify: ToastifyModule = require('toastify-react-native');
 const ToastManager = toastify.default;
 
-/** By default a toast stays below the search bar and the page header, whose buttons remain usable. */
-const TOP_BAR_HEIGHT = sizes.searchBar + 2 * spacing.sm;
-
 const RENDERERS = {
-  default: ({ props, hide }: RendererProps) => (
-    <ToastCard toast={props} onDismiss={hide} />
+  default: ({ props }: RendererProps) => (
+    <ToastCard toast={props} onDismiss={hideToast} />
   ),
 };
 
-/** toastify shows one toast for the whole process, and does not say which. */
-let lastToast: Toast | undefined;
+/**
+ * The visible toast. It and its timer are kept here, because toastify loses the first timer when
+ * two toasts are shown in one render, and that timer then hides the second.
+ */
+const useVisibleToast = create<{ toast: Toast | null }>(() => ({
+  toast: null,
+}));
+
+/** Replaces the visible toast. */
+export function showToast(toast: Toast): void {
+  // A copy, so that showing the same toast again restarts its timer.
+  useVisibleToast.setState({ toast: { ...toast } });
+}
+
+function hideToast(): void {
+  useVisibleToast.setState({ toast: null });
+}
+
+/** Hides the visible toast if it has this `cause`. */
+export function withdrawToast(cause: string): void {
+  if (useVisibleToast.getState().toast?.cause === cause) hideToast();
+}
 
 export function hideRequestFailureToast(): void {
-  if (lastToast?.isRequestFailure) toastify.Toast.hide();
+  withdrawToast('outage');
+  withdrawToast('requestFailure');
 }
 
-/** Replaces the visible toast. {@link ToastHost} must be mounted. */
-export function showToast(toast: Toast): void {
-  const text = translateMessage(toast.message);
-  const minDurationMs = toast.action
-    ? durationsMs.actionToast
-    : durationsMs.toast;
-  lastToast = toast;
-  toastify.Toast.show({
-    props: toast,
-    visibilityTime: Math.max(
-      minDurationMs,
-      text.length * durationsMs.readingPerCharacter
-    ),
-  });
-  AccessibilityInfo.announceForAccessibility(text);
-}
-
-const SetToastTopContext = createContext<(top: number | null) => void>(
-  () => {}
-);
-
-/** While the caller's route is focused, toasts appear `top` points from the window's top edge. Null is the default. */
-export function useToastTop(top: number | null): void {
-  const setToastTop = use(SetToastTopContext);
-  useFocusEffect(
-    useCallback(() => {
-      setToastTop(top);
-      return () => setToastTop(null);
-    }, [setToastTop, top])
+function computeDurationMs(toast: Toast): number {
+  return Math.max(
+    toast.action ? durationsMs.actionToast : durationsMs.toast,
+    translateMessage(toast.message).length * durationsMs.readingPerCharacter
   );
 }
 
-/** Shows toasts above `children`. */
+/** Shows toasts above `children`, and guards both against double taps. */
 export function ToastHost({ children }: { readonly children: ReactNode }) {
-  const insets = useSafeAreaInsets();
-  const [top, setTop] = useState<number | null>(null);
+  const { toast } = useVisibleToast();
+  const { position, topOffset, bottomOffset } = useToastPlacement();
+
+  useEffect(() => {
+    if (!toast) return toastify.Toast.hide();
+    const visibilityTime = computeDurationMs(toast);
+    toastify.Toast.show({
+      props: toast,
+      position,
+      autoHide: false,
+      visibilityTime,
+    });
+  }, [toast, position]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(translateMessage(toast.message));
+    const timeout = setTimeout(hideToast, computeDurationMs(toast));
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  useEffect(() => hideToast, []);
+
   return (
-    <SetToastTopContext value={setTop}>
+    <DoubleTapGuard>
       {children}
       <ToastManager
         config={RENDERERS}
         // A modal toast would block touches on the screen beneath it.
         useModal={false}
         showProgressBar={false}
-        topOffset={top ?? insets.top + TOP_BAR_HEIGHT}
+        topOffset={topOffset}
+        bottomOffset={bottomOffset}
       />
-    </SetToastTopContext>
+    </DoubleTapGuard>
   );
 }

@@ -4,8 +4,8 @@ import type { Message, TextKey } from '../i18n/translate';
 export interface Toast {
   readonly tone: 'error' | 'confirmation';
   readonly message: Message;
-  /** Reports a failed request, so a later result makes it obsolete. */
-  readonly isRequestFailure?: boolean;
+  /** Names the state that the toast reports. When that state ends, `withdrawToast(cause)` hides it. */
+  readonly cause?: string;
   readonly action?: { readonly labelKey: TextKey; readonly run: () => void };
 }
 
@@ -15,7 +15,7 @@ export function createFailureToast(failure: Failure, retry: () => void): Toast {
   return {
     tone: 'error',
     message: failure.message,
-    isRequestFailure: true,
+    cause: failure.code === 'unreachable' ? 'outage' : 'requestFailure',
     action: isRetryable(failure)
       ? { labelKey: 'retry', run: retry }
       : undefined,

@@ -64,7 +64,11 @@ export function createStyledLayer(layer: MapLayer): StyledLayer {
     case 'icon':
       return {
         type: 'symbol',
-        style: { iconImage: layer.icon, iconOpacity: layer.opacity },
+        style: {
+          iconImage: layer.icon,
+          iconOpacity: layer.opacity,
+          iconAllowOverlap: layer.canOverlap,
+        },
       };
     case 'label':
       return {
