@@ -1,4 +1,8 @@
 import type { Capability } from '@ridgelink/protocol';
 
 /** What `GET /version` lists. */
-export const SERVER_CAPABILITIES: readonly Capability[] = [];
+export const SERVER_CAPABILITIES: readonly Capability[] = [
+  'surroundings',
+  'reliability',
+  'antenna',
+];

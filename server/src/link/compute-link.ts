@@ -24,6 +24,7 @@ import {
 } from '../terrain/sampling/profile-sampler';
 import type { TerrainStore } from '../terrain/terrain-store';
 import { UncomputableError } from '../uncomputable-error';
+import { computeSuccessProbability } from './field-terms';
 import {
   type LinkBudget,
   LinkBudgetCalculator,
@@ -99,10 +100,12 @@ function assertDistanceInRange(distanceM: number): void {
 }
 
 function createResponse(
-  { transmitter, receiver, model, rxLat, rxLon }: LinkRequest,
+  request: LinkRequest,
   profile: SampledProfile,
-  { rxDbm, losses, warnings, txHeightM, rxHeightM }: LinkBudget
+  budget: LinkBudget
 ): FullLinkResponse {
+  const { transmitter, receiver, model, rxLat, rxLon } = request;
+  const { rxDbm, losses, warnings, txHeightM, rxHeightM } = budget;
   const marginDb = computeMarginDb(rxDbm, receiver.sensitivityDbm);
   const samples = createProfileSamples(
     { profile, txHeightM, rxHeightM },
@@ -115,6 +118,11 @@ function createResponse(
     rxDbm,
     marginDb,
     verdict: classifyMargin(marginDb),
+    successProbability: computeSuccessProbability(
+      request,
+      budget,
+      profile.distanceM
+    ),
     pathClass: classifyPath(samples),
     losses: [...losses],
     firstObstructionM: findFirstObstructionM(samples),

@@ -5,6 +5,8 @@ import {
 } from '@ridgelink/protocol';
 
 import { PROPAGATION_MODELS } from '../propagation';
+import { createAntennaTerm } from './antenna-term';
+import { createReliabilityTerm, createSurroundingsTerm } from './field-terms';
 import type { LossTerm } from './loss-term';
 
 /**
@@ -13,7 +15,12 @@ import type { LossTerm } from './loss-term';
  * @throws {UncomputableError} The model is undefined at the request's frequency.
  */
 export function createLossTerms(request: CoverageRequest): LossTerm[] {
-  return [createModelTerm(request)];
+  return [
+    createModelTerm(request),
+    createSurroundingsTerm(request),
+    createAntennaTerm(request),
+    createReliabilityTerm(request),
+  ].filter((term) => term !== undefined);
 }
 
 function createModelTerm({ transmitter, model }: CoverageRequest): LossTerm {
