@@ -23,6 +23,10 @@ const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>
 const importZones = [
   { target: ['./src', './index.tsx'], from: ['./dev', './server', './test'] },
   { target: './server/src', from: ['./src', './dev', './test'] },
+  {
+    target: './server/src/{coverage,link,links,site-search}/**',
+    from: './server/src/{http,workers}/**',
+  },
   { target: './protocol/src', from: ['./src', './dev', './server', './test'] },
   { target: './src/core', from: './src', except: ['core'] },
   { target: './src/device', from: './src', except: ['core', 'device'] },

@@ -4,5 +4,6 @@ import type { Capability } from '@ridgelink/protocol';
 export const SERVER_CAPABILITIES: readonly Capability[] = [
   'surroundings',
   'reliability',
+  'raster',
   'antenna',
 ];

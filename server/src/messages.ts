@@ -7,7 +7,7 @@ import {
 import { formatDistance, formatHeight, formatNumber } from './format-quantity';
 import { formatTileName, type TileId } from './terrain/tile';
 
-// The text of 422 responses, which the app shows to its user.
+// The text of 422 responses and of warnings, which the app shows to its user.
 
 const MAX_LISTED_TILE_COUNT = 64;
 
@@ -39,11 +39,22 @@ export function describeMissingTerrainOnPath(
   return `Move the transmitter or receiver, or use a server that covers this path. ${describeMissingTiles(tileIds)}`;
 }
 
-export function describeMissingTerrainInRange(
-  tileIds: readonly TileId[],
-  availableRangeM: number
+export function describeMissingTerrainAtTransmitter(
+  tileIds: readonly TileId[]
 ): string {
-  return `${formatRangeAdvice(availableRangeM)} ${describeMissingTiles(tileIds)}`;
+  return `Move the transmitter, or use a server that covers it. ${describeMissingTiles(tileIds)}`;
+}
+
+export function describeMissingTerrainInSweep(
+  tileIds: readonly TileId[]
+): string {
+  return `Part of this area has no terrain data and is left out. ${describeMissingTiles(tileIds)}`;
+}
+
+export function describeReceiverBelowAllGround(
+  lowestElevationM: number
+): string {
+  return `The receiver is below the ground everywhere in this area, whose lowest ground is ${formatHeight(lowestElevationM)} above sea level. Raise it, or enter its height above ground.`;
 }
 
 export function describePoleInRange(poleDistanceM: number): string {

@@ -1,5 +1,4 @@
 import { ConfigError, type ServerConfig } from './config';
-import { CoverageService } from './coverage/coverage-service';
 import { createApp, type LogStream } from './http/create-app';
 import { registerRoutes } from './http/register-routes';
 import { openTerrainStore } from './terrain/open-terrain-store';
@@ -36,7 +35,8 @@ export async function startServer(
   ]);
   await registerRoutes(app, {
     terrain,
-    coverage: new CoverageService(terrain, workers, config.gridSize),
+    workers,
+    defaultGridSize: config.gridSize,
     maxPendingSweepCount: config.maxPendingSweepCount,
   });
   await app.ready();

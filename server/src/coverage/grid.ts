@@ -1,88 +1,78 @@
-import { type GeoPoint, wrapLongitude } from '@ridgelink/protocol';
+import {
+  type GeoPoint,
+  getCellCenter,
+  RADIANS_PER_DEGREE,
+  type RasterGrid,
+} from '@ridgelink/protocol';
 
 import { roundToDecimals } from '../round';
+import { METRES_PER_DEGREE } from '../terrain/bounds';
 import { computeDiscBounds } from '../terrain/tile';
 
-/** `size` × `size` cells around the range circle. Cell `row · size + column` counts from the south-west. */
-export interface CoverageGrid {
-  readonly size: number;
-  readonly centre: GeoPoint;
+/** The cells of `grid` whose centres are within `rangeM` of `center`. */
+export interface SweepArea {
+  readonly grid: RasterGrid;
+  readonly center: GeoPoint;
   readonly rangeM: number;
-  readonly cellSizeDeg: { readonly lat: number; readonly lon: number };
-  /** Coordinates have this many decimals, which resolves a thousandth of a cell. */
-  readonly decimalCount: number;
-  /** The cell centres of each row, exactly as sent. */
-  readonly lats: readonly number[];
-  /** The cell centres of each column, exactly as sent: within ±180. */
-  readonly lons: readonly number[];
 }
 
-/** A grid and its `rxDbm` for each cell, which is NaN for an omitted cell. */
-export interface ComputedGrid {
-  readonly grid: CoverageGrid;
+/** An area and its `rxDbm` for each cell of the grid, which is NaN for no value. */
+export interface ComputedArea {
+  readonly area: SweepArea;
   readonly rxDbmByCell: Float64Array;
 }
 
-/** The disc must not contain a pole. */
-export function createGrid(
-  centre: GeoPoint,
+/** `size` × `size` cells around a disc, which must not contain a pole. Their centres have few decimals. */
+export function createDiscArea(
+  { lat, lon }: GeoPoint,
   rangeM: number,
   size: number
-): CoverageGrid {
-  const { south, north, west, east } = computeDiscBounds(centre, rangeM);
-  const decimalCount = 3 - Math.floor(Math.log10((north - south) / size));
+): SweepArea {
+  const { south, north, west, east } = computeDiscBounds({ lat, lon }, rangeM);
+  const exactSizeDeg = {
+    lat: (north - south) / size,
+    lon: (east - west) / size,
+  };
+  const decimalCount = countCoordinateDecimals(exactSizeDeg);
 
-  /** The origin and the step are both rounded, so the rounded centres are exactly regular. */
-  function createAxis(middleDeg: number, extentDeg: number) {
-    const stepDeg = roundToDecimals(extentDeg / size, decimalCount);
-    const firstDeg = roundToDecimals(
+  /** The first centre and the step are both rounded, so the rounded centres are exactly regular. */
+  function createAxis(middleDeg: number, exactStepDeg: number) {
+    const stepDeg = roundToDecimals(exactStepDeg, decimalCount);
+    const firstCenterDeg = roundToDecimals(
       middleDeg - (stepDeg * (size - 1)) / 2,
       decimalCount
     );
-    const centresDeg = Array.from({ length: size }, (_, index) =>
-      roundToDecimals(wrapLongitude(firstDeg + index * stepDeg), decimalCount)
-    );
-    return { stepDeg, centresDeg };
+    const edgeDeg = firstCenterDeg - stepDeg / 2;
+    return { stepDeg, edgeDeg: roundToDecimals(edgeDeg, decimalCount + 1) };
   }
 
-  const rows = createAxis(centre.lat, north - south);
-  const columns = createAxis(centre.lon, east - west);
-  return {
-    size,
-    centre: { lat: centre.lat, lon: centre.lon },
-    rangeM,
+  const rows = createAxis(lat, exactSizeDeg.lat);
+  const columns = createAxis(lon, exactSizeDeg.lon);
+  const grid = {
+    south: rows.edgeDeg,
+    west: columns.edgeDeg,
     cellSizeDeg: { lat: rows.stepDeg, lon: columns.stepDeg },
-    decimalCount,
-    lats: rows.centresDeg,
-    lons: columns.centresDeg,
+    rowCount: size,
+    columnCount: size,
   };
+  return { grid, center: { lat, lon }, rangeM };
 }
 
-export function getCellCentre(grid: CoverageGrid, cellIndex: number): GeoPoint {
-  return {
-    lat: grid.lats[Math.floor(cellIndex / grid.size)]!,
-    lon: grid.lons[cellIndex % grid.size]!,
-  };
+/** The number of decimals that resolves a thousandth of a cell. */
+export function countCoordinateDecimals({
+  lat,
+  lon,
+}: RasterGrid['cellSizeDeg']): number {
+  return 3 - Math.floor(Math.log10(Math.min(lat, lon)));
 }
 
-/**
- * Splits the cell indices of a grid into sectors, each sorted by bearing. Consecutive paths then cross
- * nearly the same terrain, which stays in the processor's cache.
- */
-export function splitIntoSectors(
-  size: number,
-  cellsPerSector: number
-): Uint32Array[] {
-  const middle = (size - 1) / 2;
-  const anglesRad = Float64Array.from({ length: size * size }, (_, index) =>
-    Math.atan2((index % size) - middle, Math.floor(index / size) - middle)
-  );
-  const cellIndices = Uint32Array.from(anglesRad.keys()).sort(
-    (a, b) => anglesRad[a]! - anglesRad[b]!
-  );
-  return Array.from(
-    { length: Math.ceil(cellIndices.length / cellsPerSector) },
-    (_, index) =>
-      cellIndices.slice(index * cellsPerSector, (index + 1) * cellsPerSector)
-  );
+/** The side of a square with the area of the grid's middle cell. */
+export function computeCellSizeM(grid: RasterGrid): number {
+  const middleRow = Math.floor(grid.rowCount / 2);
+  const { lat } = getCellCenter(grid, middleRow * grid.columnCount);
+  const areaDeg2 =
+    grid.cellSizeDeg.lat *
+    grid.cellSizeDeg.lon *
+    Math.cos(lat * RADIANS_PER_DEGREE);
+  return METRES_PER_DEGREE * Math.sqrt(areaDeg2);
 }

@@ -1,19 +1,14 @@
-import {
-  computeDistanceM,
-  computeMarginDb,
-  type GeoPoint,
-  unwrapLongitude,
-} from '@ridgelink/protocol';
 import { contours } from 'd3-contour';
 import type { MultiPolygon, Position } from 'geojson';
 
 import { roundToDecimals } from '../round';
-import { type ComputedGrid, type CoverageGrid } from './grid';
+import { CellLocator } from './cell-locator';
+import {
+  computeCellSizeM,
+  countCoordinateDecimals,
+  type SweepArea,
+} from './grid';
 import { simplifyRing } from './simplify-ring';
-
-export interface OutlineTask extends ComputedGrid {
-  readonly sensitivityDbm: number;
-}
 
 /** Margins are limited to ± this, so that a shadow's edge is drawn between two cells and not against one. */
 const MAX_MARGIN_DB = 10;
@@ -28,43 +23,58 @@ const SIMPLIFY_TOLERANCE = 0.09;
 /** Cells added around the grid, since d3-contour does not interpolate at the edge of its field. */
 const BORDER_SIZE = 1;
 
-/** The JSON of `outline`: the area where `rxDbm ≥ sensitivityDbm`, with exterior rings counterclockwise. */
-export function serializeOutline(task: OutlineTask): string {
-  const { grid } = task;
-  const fieldSize = grid.size + 2 * BORDER_SIZE;
+/**
+ * The part of `area` around the cells whose margin is at least 0, with exterior rings counterclockwise.
+ * `getMarginDb` returns NaN for a cell without a value. Longitudes are continuous with `grid.west`.
+ */
+export function traceOutline(
+  area: SweepArea,
+  getMarginDb: (cellIndex: number) => number
+): MultiPolygon {
+  const { rowCount, columnCount } = area.grid;
   const contour = contours()
-    .size([fieldSize, fieldSize])
-    .contour(createMarginField(task), 0);
-  const outline: MultiPolygon = {
+    .size([columnCount + 2 * BORDER_SIZE, rowCount + 2 * BORDER_SIZE])
+    .contour(createMarginField(area, getMarginDb), 0);
+  return {
     type: 'MultiPolygon',
     coordinates: contour.coordinates.map((rings) =>
       rings.map((ring) =>
         convertToDegrees(
-          simplifyRing(ring.map(moveAwayFromCentres), SIMPLIFY_TOLERANCE),
-          grid
+          simplifyRing(ring.map(moveAwayFromCenters), SIMPLIFY_TOLERANCE),
+          area
         ).reverse()
       )
     ),
   };
-  return JSON.stringify(outline);
 }
 
 /** Non-negative for covered cells. It falls linearly through 0 at the range circle, so the rim is round. */
-function createMarginField({ grid, rxDbmByCell, sensitivityDbm }: OutlineTask) {
-  const { size, centre, rangeM } = grid;
-  const cellSizeM = (2 * rangeM) / size;
+function createMarginField(
+  { grid, center, rangeM }: SweepArea,
+  getMarginDb: (cellIndex: number) => number
+): number[] {
+  const { rowCount, columnCount, cellSizeDeg } = grid;
+  const locator = new CellLocator(center, {
+    south: grid.south - BORDER_SIZE * cellSizeDeg.lat,
+    west: grid.west - BORDER_SIZE * cellSizeDeg.lon,
+    cellSizeDeg,
+    rowCount: rowCount + 2 * BORDER_SIZE,
+    columnCount: columnCount + 2 * BORDER_SIZE,
+  });
+  const rimSlopeDbPerM = MAX_MARGIN_DB / computeCellSizeM(grid);
   const field: number[] = [];
-  for (let row = -BORDER_SIZE; row < size + BORDER_SIZE; row++) {
-    for (let column = -BORDER_SIZE; column < size + BORDER_SIZE; column++) {
-      const distanceM = computeDistanceM(
-        centre,
-        convertToPoint(grid, column, row)
-      );
-      const rimMarginDb = (MAX_MARGIN_DB * (rangeM - distanceM)) / cellSizeM;
-      const isInGrid = row >= 0 && row < size && column >= 0 && column < size;
-      const rxDbm = isInGrid ? rxDbmByCell[row * size + column]! : NaN;
+  for (let row = -BORDER_SIZE; row < rowCount + BORDER_SIZE; row++) {
+    for (
+      let column = -BORDER_SIZE;
+      column < columnCount + BORDER_SIZE;
+      column++
+    ) {
+      const distanceM = locator.computeDistanceM(field.length);
+      const isInGrid =
+        row >= 0 && row < rowCount && column >= 0 && column < columnCount;
+      const marginDb = isInGrid ? getMarginDb(row * columnCount + column) : NaN;
       field.push(
-        limitMarginDb(computeMarginDb(rxDbm, sensitivityDbm), rimMarginDb)
+        limitMarginDb(marginDb, rimSlopeDbPerM * (rangeM - distanceM))
       );
     }
   }
@@ -84,41 +94,21 @@ function limitMarginDb(marginDb: number, rimMarginDb: number): number {
 }
 
 /** Cell centres are at half-integers, and each vertex lies on the line between two of them. */
-function moveAwayFromCentres(vertex: Position): Position {
+function moveAwayFromCenters(vertex: Position): Position {
   return vertex.map((coordinate) => {
-    const centre = Math.floor(coordinate) + 0.5;
-    const offset = coordinate - centre;
+    const center = Math.floor(coordinate) + 0.5;
+    const offset = coordinate - center;
     return Math.abs(offset) < MIN_VERTEX_OFFSET
-      ? centre + Math.sign(offset) * MIN_VERTEX_OFFSET
+      ? center + Math.sign(offset) * MIN_VERTEX_OFFSET
       : coordinate;
   });
 }
 
-/** `column` and `row` may be fractional. Longitudes are continuous with the grid's centre. */
-function convertToPoint(
-  grid: CoverageGrid,
-  column: number,
-  row: number
-): GeoPoint {
-  const firstLon = unwrapLongitude(grid.lons[0]!, grid.centre.lon);
-  return {
-    lat: grid.lats[0]! + row * grid.cellSizeDeg.lat,
-    lon: firstLon + column * grid.cellSizeDeg.lon,
-  };
-}
-
-function convertToDegrees(ring: Position[], grid: CoverageGrid): Position[] {
-  const firstCentre = BORDER_SIZE + 0.5;
-  const decimalCount = grid.decimalCount - 1;
-  return ring.map(([x, y]) => {
-    const { lat, lon } = convertToPoint(
-      grid,
-      x! - firstCentre,
-      y! - firstCentre
-    );
-    return [
-      roundToDecimals(lon, decimalCount),
-      roundToDecimals(lat, decimalCount),
-    ];
-  });
+function convertToDegrees(ring: Position[], { grid }: SweepArea): Position[] {
+  const { south, west, cellSizeDeg } = grid;
+  const decimalCount = countCoordinateDecimals(cellSizeDeg) - 1;
+  return ring.map(([x, y]) => [
+    roundToDecimals(west + (x! - BORDER_SIZE) * cellSizeDeg.lon, decimalCount),
+    roundToDecimals(south + (y! - BORDER_SIZE) * cellSizeDeg.lat, decimalCount),
+  ]);
 }

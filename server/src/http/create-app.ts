@@ -1,10 +1,13 @@
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
-import { BODY_LIMIT_KB, handleError } from './handle-error';
+import { handleError } from './handle-error';
 
 export interface LogStream {
   write(line: string): void;
 }
+
+/** Holds two antenna tables and the most obstacles that a request may have. */
+const BODY_LIMIT_BYTES = 128 * 1024;
 
 /** The time that a client has to send its whole request. */
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -15,7 +18,7 @@ export function createApp(
   logStream: LogStream | undefined
 ): FastifyInstance {
   const app = Fastify({
-    bodyLimit: BODY_LIMIT_KB * 1024,
+    bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     logger: { level: logLevel, stream: logStream },
     // Fastify's own lines hold the client's address and the URL, whose query might hold coordinates.

@@ -1,10 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { QueueFullError } from '../concurrency/request-limiter';
+import { formatNumber } from '../format-quantity';
 import { UncomputableError } from '../uncomputable-error';
 import { InvalidRequestError } from './parse-request';
-
-export const BODY_LIMIT_KB = 16;
 
 const RETRY_AFTER_SECONDS = 5;
 
@@ -35,7 +34,7 @@ export function handleError(
   if (error.statusCode === 413) {
     return sendMessage(
       413,
-      `The request body must be at most ${BODY_LIMIT_KB} kB.`
+      `The request body must be at most ${formatNumber(request.routeOptions.bodyLimit / 1024)} kB.`
     );
   }
   if (error.code === 'FST_ERR_BAD_URL') {

@@ -8,11 +8,15 @@ export class InvalidRequestError extends Error {
   override readonly name = 'InvalidRequestError';
 }
 
-const LIMIT_FORMATTER_BY_FIELD: Record<string, (limitM: number) => string> = {
-  'transmitter.heightM': formatHeight,
-  'transmitter.rangeM': formatDistance,
-  'receiver.altitudeM': formatHeight,
-};
+const MAX_DESCRIBED_ISSUE_COUNT = 8;
+
+const LIMIT_FORMATTER_BY_KEY: Record<PropertyKey, (limitM: number) => string> =
+  {
+    heightM: formatHeight,
+    altitudeM: formatHeight,
+    rangeM: formatDistance,
+    coverageRangeM: formatDistance,
+  };
 
 const bodyWithModelSchema = z.looseObject({
   model: z.looseObject({ model: z.enum(MODEL_IDS) }),
@@ -27,7 +31,10 @@ export function parseRequest<Request>(
   });
   if (result.success) return result.data;
   throw new InvalidRequestError(
-    result.error.issues.map(describeIssue).join(' ')
+    result.error.issues
+      .slice(0, MAX_DESCRIBED_ISSUE_COUNT)
+      .map(describeIssue)
+      .join(' ')
   );
 }
 
@@ -36,6 +43,7 @@ function dropUnsupportedOptions(body: unknown): unknown {
   const { data } = bodyWithModelSchema.safeParse(body);
   if (!data) return body;
   const keys = ['model', ...SUPPORTED_OPTIONS[data.model.model]];
+  if (data.model.model === 'p530') keys.push('climate');
   const model = Object.fromEntries(keys.map((key) => [key, data.model[key]]));
   return { ...data, model };
 }
@@ -43,8 +51,16 @@ function dropUnsupportedOptions(body: unknown): unknown {
 function describeIssue(issue: z.core.$ZodIssue): string {
   const field = issue.path.join('.');
   if (field === '') return 'The request body must be a JSON object.';
+  if (issue.code === 'custom') return `${field} ${issue.message}.`;
   if (issue.input === undefined) return `${field} is missing.`;
-  const formatLimit = LIMIT_FORMATTER_BY_FIELD[field] ?? formatNumber;
+  if (issue.code === 'too_small' && issue.origin === 'array') {
+    return `The length of ${field} must be at least ${formatNumber(Number(issue.minimum))}.`;
+  }
+  if (issue.code === 'too_big' && issue.origin === 'array') {
+    return `The length of ${field} must be at most ${formatNumber(Number(issue.maximum))}.`;
+  }
+  const formatLimit =
+    LIMIT_FORMATTER_BY_KEY[issue.path.at(-1)!] ?? formatNumber;
   switch (issue.code) {
     case 'too_small':
       return `${field} must be at least ${formatLimit(Number(issue.minimum))}.`;
@@ -53,7 +69,9 @@ function describeIssue(issue: z.core.$ZodIssue): string {
     case 'invalid_value':
       return `${field} must be one of ${issue.values.join(', ')}.`;
     case 'invalid_type':
-      return `${field} must be a JSON ${issue.expected}.`;
+      return issue.expected === 'int'
+        ? `${field} must be a whole number.`
+        : `${field} must be a JSON ${issue.expected}.`;
     default:
       return `${field} is not valid.`;
   }

@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import {
-  coverageRequestSchema,
   linkRequestSchema,
+  sweepRequestSchema,
   type VersionResponse,
 } from '@ridgelink/protocol';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -10,14 +10,16 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import packageJson from '../../package.json' with { type: 'json' };
 import { SERVER_CAPABILITIES } from '../capabilities';
 import { RequestLimiter } from '../concurrency/request-limiter';
-import type { CoverageService } from '../coverage/coverage-service';
+import { computeCoverage } from '../coverage/compute-coverage';
 import { computeLink } from '../link/compute-link';
 import type { TerrainStore } from '../terrain/terrain-store';
+import type { WorkerPool } from '../workers/worker-pool';
 import { parseRequest } from './parse-request';
 
 export interface RouteDependencies {
   readonly terrain: TerrainStore;
-  readonly coverage: CoverageService;
+  readonly workers: WorkerPool;
+  readonly defaultGridSize: number;
   readonly maxPendingSweepCount: number;
 }
 
@@ -29,7 +31,7 @@ const GZIP_LEVEL = 2;
 
 export async function registerRoutes(
   app: FastifyInstance,
-  { terrain, coverage, maxPendingSweepCount }: RouteDependencies
+  { terrain, workers, defaultGridSize, maxPendingSweepCount }: RouteDependencies
 ): Promise<void> {
   // Any origin may call: the server has no credentials, cookies or private data.
   await app.register(cors, { exposedHeaders: ['retry-after'], maxAge: 7200 });
@@ -41,6 +43,11 @@ export async function registerRoutes(
 
   const linkLimiter = new RequestLimiter(MAX_PENDING_LINK_COUNT);
   const sweepLimiter = new RequestLimiter(maxPendingSweepCount);
+
+  function createContext(reply: FastifyReply) {
+    const job = workers.createJob(createDisconnectSignal(reply));
+    return { terrain, job, defaultGridSize };
+  }
 
   app.get('/version', (): VersionResponse => ({
     version: packageJson.version,
@@ -55,9 +62,9 @@ export async function registerRoutes(
   });
 
   app.post('/coverage', async ({ body }, reply) => {
-    const request = parseRequest(coverageRequestSchema, body);
+    const request = parseRequest(sweepRequestSchema, body);
     const json = await sweepLimiter.runTask(() =>
-      coverage.computeCoverage(request, createDisconnectSignal(reply))
+      computeCoverage(request, createContext(reply))
     );
     return reply.type('application/json').send(json);
   });

@@ -36,7 +36,7 @@ import {
   findFirstObstructionM,
 } from './path-geometry';
 
-const MAX_LINK_DISTANCE_M = 1_000_000;
+export const MAX_LINK_DISTANCE_M = 1_000_000;
 
 interface FullLinkResponse extends LinkResponse {
   readonly rxLat: number;

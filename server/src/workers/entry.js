@@ -3,10 +3,8 @@ import { register } from 'tsx/esm/api';
 // On Node 20 a worker thread does not inherit the TypeScript loader.
 register();
 
-export const {
-  computeCells,
-  confirmReady,
-  decodeTile,
-  serializeCells,
-  serializeOutline,
-} = await import('./tasks.ts');
+const tasks = await import('./tasks.ts');
+
+export default function runTask({ name, input }) {
+  return tasks[name](input);
+}

@@ -1,18 +1,16 @@
-import { once } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 
 import { Piscina } from 'piscina';
 
+import { FairQueue } from '../concurrency/fair-queue';
+import type { Job, TaskInput, TaskResult } from '../concurrency/job';
 import type * as tasks from './tasks';
 
 type Tasks = typeof tasks;
-type TaskInput<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
-type TaskResult<Name extends keyof Tasks> = Promise<
-  Awaited<ReturnType<Tasks[Name]>>
->;
 
 export interface WorkerPoolOptions {
   readonly workerCount: number;
-  /** The module that exports the tasks. */
+  /** The module whose default export runs a task by name. */
   readonly entryUrl: URL;
   /** Receives the error of a worker that crashes while idle. */
   readonly onError: (error: Error) => void;
@@ -29,12 +27,13 @@ export const WORKER_ENTRY_URL = new URL('entry.js', import.meta.url);
 export class WorkerPool {
   readonly workerCount: number;
   readonly #piscina: Piscina;
+  readonly #queue: FairQueue;
 
   constructor({ workerCount, entryUrl, onError }: WorkerPoolOptions) {
     this.workerCount = workerCount;
+    this.#queue = new FairQueue(workerCount);
     this.#piscina = new Piscina({
       filename: entryUrl.href,
-      name: 'confirmReady',
       minThreads: workerCount,
       maxThreads: workerCount,
       stricterFIFO: true,
@@ -56,11 +55,24 @@ export class WorkerPool {
     await Promise.race([Promise.all(replies), failure]);
   }
 
+  /** Runs a task ahead of all jobs, as soon as a worker is free. */
   runTask<Name extends keyof Tasks>(
     name: Name,
-    input: TaskInput<Name>
-  ): TaskResult<Name> {
-    return this.#piscina.run(input, { name });
+    input: TaskInput<Tasks[Name]>
+  ): TaskResult<Tasks[Name]> {
+    return this.#piscina.run({ name, input });
+  }
+
+  /** A job whose tasks take turns with those of other jobs. */
+  createJob(signal: AbortSignal): Job<Tasks> {
+    // Each waiting task listens to the signal.
+    setMaxListeners(0, signal);
+    return {
+      signal,
+      concurrency: this.workerCount,
+      runTask: (name, input) =>
+        this.#queue.runTask(signal, () => this.runTask(name, input)),
+    };
   }
 
   close(): Promise<void> {

@@ -1,43 +1,29 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { computeDistanceM } from '@ridgelink/protocol';
+import { computeDistanceM, getCellCenter } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
 
-import { createGrid, getCellCentre } from '../../src/coverage/grid';
-import { serializeOutline } from '../../src/coverage/outline';
+import { createDiscArea } from '../../src/coverage/grid';
+import { serializeOutline } from '../../src/coverage/serialize-areas';
+import { isInPolygon } from '../support/polygons';
 import { assertWithin } from '../support/terrain';
 
-const CENTRE = { lat: 45, lon: 10 };
+const CENTER = { lat: 45, lon: 10 };
 const RANGE_M = 10_000;
 
 /** Traces the cells in range whose `getRxDbm(distanceM, cellIndex)` is at least 0. */
 function traceOutline(size, getRxDbm) {
-  const grid = createGrid(CENTRE, RANGE_M, size);
+  const area = createDiscArea(CENTER, RANGE_M, size);
+  const { grid } = area;
   const rxDbmByCell = Float64Array.from({ length: size * size }, (_, index) => {
-    const distanceM = computeDistanceM(CENTRE, getCellCentre(grid, index));
+    const distanceM = computeDistanceM(CENTER, getCellCenter(grid, index));
     return distanceM > RANGE_M ? NaN : getRxDbm(distanceM, index);
   });
   const { coordinates } = JSON.parse(
-    serializeOutline({ grid, rxDbmByCell, sensitivityDbm: 0 })
+    serializeOutline({ area, rxDbmByCell, sensitivityDbm: 0 })
   );
   return { grid, rxDbmByCell, polygons: coordinates };
-}
-
-function isInRing({ lat, lon }, ring) {
-  const crossings = ring.slice(1).filter(([endLon, endLat], index) => {
-    const [startLon, startLat] = ring[index];
-    const crossingLon =
-      startLon + ((endLon - startLon) * (lat - startLat)) / (endLat - startLat);
-    return startLat > lat !== endLat > lat && lon < crossingLon;
-  });
-  return crossings.length % 2 === 1;
-}
-
-function isInPolygon(point, [exterior, ...holes]) {
-  return (
-    isInRing(point, exterior) && !holes.some((hole) => isInRing(point, hole))
-  );
 }
 
 /** Positive for a counterclockwise ring. */
@@ -52,7 +38,7 @@ function computeSignedArea(ring) {
 
 function assertCircle(ring, radiusM, toleranceM) {
   for (const [lon, lat] of ring)
-    assertWithin(computeDistanceM(CENTRE, { lat, lon }), radiusM, toleranceM);
+    assertWithin(computeDistanceM(CENTER, { lat, lon }), radiusM, toleranceM);
 }
 
 describe('the outline', () => {
@@ -73,7 +59,7 @@ describe('the outline', () => {
         );
         rxDbmByCell.forEach((rxDbm, index) => {
           const containing = polygons.filter((polygon) =>
-            isInPolygon(getCellCentre(grid, index), polygon)
+            isInPolygon(getCellCenter(grid, index), polygon)
           );
           assert.equal(containing.length, rxDbm >= 0 ? 1 : 0);
         });

@@ -17,10 +17,10 @@ const PAUSING_SWEEP = createCoverageRequest({ transmitter: { powerDbm: 14 } });
 const SWEEP = createCoverageRequest({ transmitter: { rangeM: 1000 } });
 const LINK = createLinkRequest({ lat: 37.4544, lon: -105.3672 });
 
-// A sweep has five tasks.
+// A sweep has five sectors.
 const VARIABLES = {
   WORKER_COUNT: '2',
-  COVERAGE_GRID_SIZE: '100',
+  COVERAGE_GRID_SIZE: '150',
   MAX_PENDING_SWEEPS: '2',
 };
 const server = await startTestServer(VARIABLES, CONTROLLED_WORKER_URL);

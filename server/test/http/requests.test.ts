@@ -47,9 +47,12 @@ describe('the server', () => {
     );
   });
 
-  it('answers a body over 16 kB with 413', async () => {
-    const request = { ...createCoverageRequest(), padding: 'x'.repeat(16_384) };
-    assertError(await server.postCoverage(request), 413, /16 kB/);
+  it('answers a body over 128 kB with 413', async () => {
+    const request = {
+      ...createCoverageRequest(),
+      padding: 'x'.repeat(131_072),
+    };
+    assertError(await server.postCoverage(request), 413, /128 kB/);
   });
 
   it('logs no coordinates or tile names', async () => {

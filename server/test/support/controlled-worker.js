@@ -3,20 +3,14 @@
 import { once } from 'node:events';
 import { BroadcastChannel } from 'node:worker_threads';
 
-import { computeCells as computeRealCells } from '../../src/workers/entry.js';
-
-export {
-  confirmReady,
-  decodeTile,
-  serializeCells,
-  serializeOutline,
-} from '../../src/workers/entry.js';
+import runRealTask from '../../src/workers/entry.js';
 
 const CRASH_POWER_DBM = 13;
 const PAUSE_POWER_DBM = 14;
 
-export async function computeCells(task) {
-  const { powerDbm } = task.request.transmitter;
+export default async function runTask(task) {
+  const powerDbm =
+    task.name === 'computeSector' && task.input.request.transmitter.powerDbm;
   if (powerDbm === CRASH_POWER_DBM) process.exit(1);
   if (powerDbm === PAUSE_POWER_DBM) {
     const channel = new BroadcastChannel('worker-control');
@@ -24,5 +18,5 @@ export async function computeCells(task) {
     while ((await once(channel, 'message'))[0].data !== 'resume');
     channel.close();
   }
-  return computeRealCells(task);
+  return runRealTask(task);
 }

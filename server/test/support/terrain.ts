@@ -10,10 +10,10 @@ import { TileCache } from '../../src/terrain/cache/tile-cache';
 import { TerrainCatalog } from '../../src/terrain/catalog/catalog';
 import { scanDirectory } from '../../src/terrain/catalog/scan-directory';
 import {
-  listTilesAtPoint,
   listTilesOnPath,
   ProfileSampler,
 } from '../../src/terrain/sampling/profile-sampler';
+import { listTilesAtPoint } from '../../src/terrain/sampling/terrain-sampler';
 import { TerrainStore } from '../../src/terrain/terrain-store';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'ridgelink-test-'));

@@ -119,6 +119,33 @@ describe('profile geometry', async () => {
     });
   }
 
+  it('has the same samples in both directions, whichever end has the finer data', async () => {
+    const offsetsDeg = fc
+      .integer({ min: -40, max: 40 })
+      .map((step) => step / 1000);
+    const points = fc
+      .tuple(offsetsDeg, offsetsDeg)
+      .map(([north, east]) => ({ lat: 37.5 + north, lon: -105.5 + east }));
+    const mixed = await openTerrain({
+      'N37W106.hgt': encodeHgt('N37W106', ({ lon }) => 1200 * (lon + 106)),
+      'crop.tif': encodeCrop((column, row) => 600 + column + row),
+    });
+    await fc.assert(
+      fc.asyncProperty(points, points, async (start, end) => {
+        fc.pre(computeDistanceM(start, end) > 1);
+        const forward = await mixed.sampleProfile(start, end);
+        const backward = await mixed.sampleProfile(end, start);
+        assert.equal(forward.elevationsM.length, backward.elevationsM.length);
+        backward.elevationsM
+          .reverse()
+          .forEach((elevationM, index) =>
+            assertWithin(elevationM, forward.elevationsM[index], 0.05)
+          );
+      }),
+      { seed: 1 }
+    );
+  });
+
   it('needs no neighbouring tile for a path from edge to edge', async () => {
     assertLevel(
       await terrain.sampleProfile(

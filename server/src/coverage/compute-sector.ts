@@ -1,0 +1,111 @@
+import {
+  type CoverageRequest,
+  getCellCenter,
+  type RasterGrid,
+} from '@ridgelink/protocol';
+
+import { LinkBudgetCalculator } from '../link/link-budget';
+import type { TerrainSnapshot } from '../terrain/cache/layer';
+import { ProfileSampler } from '../terrain/sampling/profile-sampler';
+import type { TileId } from '../terrain/tile';
+import { CellLocator } from './cell-locator';
+import type { Sector } from './plan-sectors';
+import { snapToSample } from './snap-to-sample';
+
+export interface SectorTask {
+  readonly request: CoverageRequest;
+  readonly snapshot: TerrainSnapshot;
+  readonly grid: RasterGrid;
+  readonly sector: Sector;
+}
+
+export interface SectorResult {
+  /** The cells whose paths have terrain. */
+  readonly cellIndices: Uint32Array;
+  /** In the order of `cellIndices`. NaN where the receiver is below the ground. */
+  readonly rxDbms: Float64Array;
+  /** The lowest ground among `cellIndices`. */
+  readonly lowestElevationM: number;
+  readonly missingCellIndices: readonly number[];
+  readonly missingTileIds: ReadonlySet<TileId>;
+  readonly warnings: ReadonlySet<string>;
+}
+
+interface CellOnRadial {
+  readonly cellIndex: number;
+  readonly sampleIndex: number;
+}
+
+/** Samples each radial of `sector` once, and computes each of its cells on a prefix of it. */
+export function computeSector({
+  request,
+  snapshot,
+  grid,
+  sector,
+}: SectorTask): SectorResult {
+  const calculator = new LinkBudgetCalculator(request);
+  const sampler = new ProfileSampler(snapshot, request.transmitter);
+  const locator = new CellLocator(request.transmitter, grid);
+  const cellIndices: number[] = [];
+  const rxDbms: number[] = [];
+  const missingCellIndices: number[] = [];
+  const missingTileIds = new Set<TileId>();
+  let lowestElevationM = Infinity;
+
+  function groupBySpacing(bearingCellIndices: readonly number[]) {
+    const cellsBySpacingM = new Map<number, CellOnRadial[]>();
+    for (const cellIndex of bearingCellIndices) {
+      const { spacingM, sampleIndex } = snapToSample(
+        locator.computeDistanceM(cellIndex),
+        sampler.uniformSpacingM ??
+          sampler.selectSpacingM(getCellCenter(grid, cellIndex)),
+        sector
+      );
+      const cells = cellsBySpacingM.get(spacingM);
+      if (cells) cells.push({ cellIndex, sampleIndex });
+      else cellsBySpacingM.set(spacingM, [{ cellIndex, sampleIndex }]);
+    }
+    return cellsBySpacingM;
+  }
+
+  function computeRadial(
+    bearingDeg: number,
+    spacingM: number,
+    cells: CellOnRadial[]
+  ): void {
+    cells.sort((a, b) => a.sampleIndex - b.sampleIndex);
+    const radial = sampler.sampleRadial(
+      bearingDeg,
+      spacingM,
+      cells.at(-1)!.sampleIndex
+    );
+    const { elevationsM } = radial;
+    for (const id of radial.missingTileIds) missingTileIds.add(id);
+    if (cells[0]!.sampleIndex < elevationsM.length) {
+      calculator.loadRadial({ bearingDeg, spacingM, elevationsM });
+    }
+    for (const { cellIndex, sampleIndex } of cells) {
+      if (sampleIndex >= elevationsM.length) {
+        missingCellIndices.push(cellIndex);
+        continue;
+      }
+      cellIndices.push(cellIndex);
+      rxDbms.push(calculator.computeRxDbm(sampleIndex));
+      lowestElevationM = Math.min(lowestElevationM, elevationsM[sampleIndex]!);
+    }
+  }
+
+  for (const bearing of sector.bearings) {
+    for (const [spacingM, cells] of groupBySpacing(bearing.cellIndices)) {
+      computeRadial(bearing.bearingDeg, spacingM, cells);
+    }
+  }
+  return {
+    cellIndices: Uint32Array.from(cellIndices),
+    rxDbms: Float64Array.from(rxDbms),
+    lowestElevationM,
+    missingCellIndices,
+    missingTileIds,
+    warnings: calculator.warnings,
+  };
+}

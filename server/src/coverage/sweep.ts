@@ -1,0 +1,96 @@
+import type { CoverageRequest } from '@ridgelink/protocol';
+
+import type { Job } from '../concurrency/job';
+import { mapConcurrently } from '../concurrency/map-concurrently';
+import { computeTxHeightM, LinkBudgetCalculator } from '../link/link-budget';
+import { describeMissingTerrainAtTransmitter } from '../messages';
+import type { TerrainSnapshot } from '../terrain/cache/layer';
+import {
+  listTilesAtPoint,
+  TerrainSampler,
+} from '../terrain/sampling/terrain-sampler';
+import type { TileId } from '../terrain/tile';
+import { UncomputableError } from '../uncomputable-error';
+import type { SectorResult } from './compute-sector';
+import type { ComputedArea, SweepArea } from './grid';
+import type * as tasks from './tasks';
+
+export type SweepJob = Job<typeof tasks>;
+
+export interface Sweep extends ComputedArea {
+  /** The cells whose paths cross missing terrain. */
+  readonly missingCellIndices: readonly number[];
+  readonly missingTileIds: readonly TileId[];
+  /** The lowest ground among the other cells. Infinite if there are none. */
+  readonly lowestElevationM: number;
+  readonly warnings: readonly string[];
+}
+
+/**
+ * Computes the level from the transmitter of `request` in each cell of `area`.
+ *
+ * @throws {UncomputableError} The request's power or frequency cannot be computed, or its transmitter has
+ * no terrain or is below the ground.
+ */
+export async function runSweep(
+  request: CoverageRequest,
+  area: SweepArea,
+  snapshot: TerrainSnapshot,
+  job: SweepJob
+): Promise<Sweep> {
+  // An UncomputableError loses its class between threads, so every check runs on this one first.
+  assertRadioComputable(request);
+  assertTransmitterOnTerrain(request.transmitter, snapshot);
+
+  const sectors = await job.runTask('planSectors', {
+    origin: request.transmitter,
+    area,
+    minSectorCount: job.concurrency,
+  });
+  const results = await mapConcurrently(sectors, job.concurrency, (sector) =>
+    job.runTask('computeSector', { request, snapshot, grid: area.grid, sector })
+  );
+  return combineSectors(area, results);
+}
+
+/** @throws {UncomputableError} The request's power or frequency cannot be computed. */
+export function assertRadioComputable(request: CoverageRequest): void {
+  new LinkBudgetCalculator(request);
+}
+
+function assertTransmitterOnTerrain(
+  transmitter: CoverageRequest['transmitter'],
+  snapshot: TerrainSnapshot
+): void {
+  const { elevationM } = new TerrainSampler(snapshot).samplePoint(transmitter);
+  if (Number.isNaN(elevationM)) {
+    throw new UncomputableError(
+      describeMissingTerrainAtTransmitter(listTilesAtPoint(transmitter))
+    );
+  }
+  computeTxHeightM(transmitter, elevationM);
+}
+
+function combineSectors(
+  area: SweepArea,
+  sectors: readonly SectorResult[]
+): Sweep {
+  const { rowCount, columnCount } = area.grid;
+  const rxDbmByCell = new Float64Array(rowCount * columnCount).fill(NaN);
+  for (const { cellIndices, rxDbms } of sectors) {
+    for (let index = 0; index < cellIndices.length; index++) {
+      rxDbmByCell[cellIndices[index]!] = rxDbms[index]!;
+    }
+  }
+  const warnings = new Set(sectors.flatMap((sector) => [...sector.warnings]));
+  return {
+    area,
+    rxDbmByCell,
+    missingCellIndices: sectors.flatMap((sector) => sector.missingCellIndices),
+    missingTileIds: sectors.flatMap((sector) => [...sector.missingTileIds]),
+    lowestElevationM: Math.min(
+      ...sectors.map((sector) => sector.lowestElevationM)
+    ),
+    warnings: [...warnings].sort(),
+  };
+}
