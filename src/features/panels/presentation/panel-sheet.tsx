@@ -1,0 +1,105 @@
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { IconButton } from '@/core/components/icon-button';
+import { Sheet, type SheetHandle } from '@/core/components/sheet';
+import { useBackButton } from '@/core/components/use-back-button';
+import { t } from '@/core/i18n/translate';
+import { compactFontScale, spacing } from '@/core/theme/tokens';
+
+import { usePanels } from './panel-store';
+
+/** Leaves a third of the window to the map until the user pulls the sheet up. */
+const MAX_HEIGHT_FRACTION = 0.64;
+
+interface PanelSheetProps {
+  /** A string is shown as the heading. */
+  readonly title: ReactNode;
+  readonly subtitle?: string;
+  /** Buttons before the close button. */
+  readonly headerActions?: ReactNode;
+  /** The height that the content needs, if that is less than the limit. */
+  readonly preferredHeight?: number;
+  /** A `BottomSheetScrollView` or `BottomSheetFlatList`, with any fixed rows above it. */
+  readonly children: ReactNode;
+  readonly onClose: () => void;
+}
+
+/** A sheet beside which the map stays usable. The map screen hides its controls for it. */
+export function PanelSheet({
+  title,
+  subtitle,
+  headerActions,
+  preferredHeight = Infinity,
+  children,
+  onClose,
+}: PanelSheetProps) {
+  const sheetRef = useRef<SheetHandle>(null);
+  const setSheetHeight = usePanels((state) => state.setSheetHeight);
+  const height = Math.min(
+    preferredHeight,
+    useWindowDimensions().height * MAX_HEIGHT_FRACTION
+  );
+  const snapPoints = useMemo(() => [height, '100%'], [height]);
+
+  useEffect(() => {
+    setSheetHeight(height);
+    return () => setSheetHeight(null);
+  }, [height, setSheetHeight]);
+
+  // `close` skips `onClose` when the snap points change during its animation.
+  const closeSheet = () => sheetRef.current?.forceClose();
+  useBackButton(closeSheet);
+
+  return (
+    <Sheet ref={sheetRef} snapPoints={snapPoints} onClose={onClose}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {typeof title === 'string' ? (
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={compactFontScale}
+            >
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+          {subtitle && (
+            <AppText
+              variant="label"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={compactFontScale}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {headerActions}
+        <IconButton
+          icon="close"
+          background="control"
+          label={t('close')}
+          onPress={closeSheet}
+        />
+      </View>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+import { createStore, type StoreApi } from 'zustand';
+
+import { createStoreContext } from '@/core/stores/create-store-context';
+
+/** What can be open over the map. The map screen renders each type. */
+export type Panel =
+  | { readonly type: 'search' }
+  | {
+      readonly type: 'parameters';
+      /** Edits only this site, or only the mobile station that it uses. The default is the transmitter with its receiver. */
+      readonly end?: { readonly siteId: string; readonly isMobile: boolean };
+    };
+
+export type CameraSubject =
+  | { readonly type: 'place'; readonly position: GeoPoint }
+  /** All of the positions. */
+  | { readonly type: 'positions'; readonly positions: readonly GeoPoint[] }
+  /** The whole earth, since the globe projection looks flat at high zoom. */
+  | { readonly type: 'globe' }
+  /** The sweep range around the transmitter. */
+  | { readonly type: 'range' }
+  /** Both ends of the link. */
+  | { readonly type: 'link' }
+  /** The link at the current zoom, or its receiver when both ends do not fit. */
+  | { readonly type: 'tappedLink' };
+
+interface PanelState {
+  /** Only the last is shown. Closing it returns to the one before. */
+  readonly panels: readonly Panel[];
+  /** The height of the open `PanelSheet` before it is pulled up, or null without one. */
+  readonly sheetHeight: number | null;
+  /** The camera moves whenever this is a new object. */
+  readonly cameraSubject: CameraSubject | null;
+  /** Replaces an open panel of the same type. */
+  readonly openPanel: (panel: Panel) => void;
+  readonly closePanel: (type: Panel['type']) => void;
+  readonly closeAllPanels: () => void;
+  readonly setSheetHeight: (height: number | null) => void;
+  readonly showSubject: (subject: CameraSubject) => void;
+}
+
+/** Lets any feature open a panel or move the camera without importing the map screen. */
+export function createPanelStore(): StoreApi<PanelState> {
+  return createStore<PanelState>()((set, get) => {
+    const listOtherPanels = (type: Panel['type']) =>
+      get().panels.filter((panel) => panel.type !== type);
+    return {
+      panels: [],
+      sheetHeight: null,
+      cameraSubject: null,
+      openPanel: (panel) =>
+        set({ panels: [...listOtherPanels(panel.type), panel] }),
+      closePanel: (type) => set({ panels: listOtherPanels(type) }),
+      closeAllPanels: () => set({ panels: [] }),
+      setSheetHeight: (sheetHeight) => set({ sheetHeight }),
+      showSubject: (cameraSubject) => set({ cameraSubject }),
+    };
+  });
+}
+
+export const {
+  Provider: PanelProvider,
+  useApi: usePanelApi,
+  useSelector: usePanels,
+} = createStoreContext<PanelState>('panel');
+
+export function useVisiblePanel(): Panel | undefined {
+  return usePanels((state) => state.panels.at(-1));
+}
