@@ -9,7 +9,8 @@ const FEATURE_LAYERS = [
   ['sharing'],
   ['coverage', 'link', 'places', 'sites'],
   ['connection', 'parameters'],
-  ['preferences'],
+  ['project'],
+  ['app-settings', 'panels'],
 ];
 
 const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>

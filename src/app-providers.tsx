@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { cloneElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -7,13 +7,15 @@ import {
 
 import type { AppServices } from '@/core/services/app-services';
 import { ServicesContext } from '@/core/services/services-context';
-import { showToast, ToastHost } from '@/core/toasts/toast-host';
+import { showToast, ToastHost, withdrawToast } from '@/core/toasts/toast-host';
+import { SettingsProvider } from '@/features/app-settings/presentation/settings-store';
 import { ConnectionProvider } from '@/features/connection/presentation/connection-store';
 import { monitorConnection } from '@/features/connection/presentation/monitor-connection';
 import { CoverageProvider } from '@/features/coverage/presentation/coverage-store';
 import { LinkProvider } from '@/features/link/presentation/link-store';
+import { PanelProvider } from '@/features/panels/presentation/panel-store';
 import { SearchProvider } from '@/features/places/presentation/search-store';
-import { PreferencesProvider } from '@/features/preferences/presentation/preferences-store';
+import { ProjectProvider } from '@/features/project/presentation/project-store';
 
 import { createStores } from './create-stores';
 
@@ -22,9 +24,32 @@ interface AppProvidersProps {
   readonly children: ReactNode;
 }
 
+interface StoreProvidersProps {
+  readonly stores: ReturnType<typeof createStores>;
+  readonly children: ReactNode;
+}
+
+function StoreProviders({ stores, children }: StoreProvidersProps) {
+  const providers = [
+    <SettingsProvider key="settings" value={stores.settings} />,
+    <ProjectProvider key="project" value={stores.project} />,
+    <ConnectionProvider key="connection" value={stores.connection} />,
+    <CoverageProvider key="coverage" value={stores.coverage} />,
+    <LinkProvider key="link" value={stores.link} />,
+    <PanelProvider key="panels" value={stores.panels} />,
+    <SearchProvider key="search" value={stores.search} />,
+  ];
+  return providers.reduceRight(
+    (content, provider) => cloneElement(provider, {}, content),
+    children
+  );
+}
+
 /** Provides the services and the stores built on them, and shows toasts above `children`. */
 export function AppProviders({ services, children }: AppProvidersProps) {
-  const [stores] = useState(() => createStores(services, showToast));
+  const [stores] = useState(() =>
+    createStores(services, { showToast, withdrawToast })
+  );
   useEffect(
     () => monitorConnection(stores.connection, services.network),
     [stores, services]
@@ -34,17 +59,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <PreferencesProvider value={stores.preferences}>
-            <ConnectionProvider value={stores.connection}>
-              <CoverageProvider value={stores.coverage}>
-                <LinkProvider value={stores.link}>
-                  <SearchProvider value={stores.search}>
-                    <ToastHost>{children}</ToastHost>
-                  </SearchProvider>
-                </LinkProvider>
-              </CoverageProvider>
-            </ConnectionProvider>
-          </PreferencesProvider>
+          <StoreProviders stores={stores}>
+            <ToastHost>{children}</ToastHost>
+          </StoreProviders>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

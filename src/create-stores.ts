@@ -1,40 +1,63 @@
 import type { AppServices } from '@/core/services/app-services';
-import type { ShowToast } from '@/core/toasts/toast';
+import { openDocument } from '@/core/storage/stored-document';
+import type { Toasts } from '@/core/toasts/toast';
+import { SETTINGS_FORMAT } from '@/features/app-settings/data/settings-format';
+import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
+import {
+  createSettingsStore,
+  selectServerUrl,
+} from '@/features/app-settings/presentation/settings-store';
 import { createPropagationClient } from '@/features/connection/data/propagation-client';
 import { createConnectionStore } from '@/features/connection/presentation/connection-store';
 import { createCoverageStore } from '@/features/coverage/presentation/coverage-store';
 import { createLinkStore } from '@/features/link/presentation/link-store';
+import { createPanelStore } from '@/features/panels/presentation/panel-store';
 import { createSearchStore } from '@/features/places/presentation/search-store';
-import { createPreferencesRepository } from '@/features/preferences/data/preferences-repository';
-import { normalizeServerUrl } from '@/features/preferences/domain/server-url';
-import { createPreferencesStore } from '@/features/preferences/presentation/preferences-store';
+import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
+import { createProjectStore } from '@/features/project/presentation/project-store';
 
 /** Builds the app's one dependency graph. */
-export function createStores(services: AppServices, showToast: ShowToast) {
+export function createStores(services: AppServices, toasts: Toasts) {
+  const { showToast } = toasts;
+  const { storage, haptics } = services;
   const client = createPropagationClient(services.fetch);
-  const preferences = createPreferencesStore({
-    repository: createPreferencesRepository(services.storage),
+  const settings = createSettingsStore({
+    document: openDocument(storage, SETTINGS_FORMAT),
     builtInServerUrl: normalizeServerUrl(
       services.builtInServerUrl ?? ''
     ).unwrapOr(null),
     showToast,
   });
-  const connection = createConnectionStore({ client, preferences, showToast });
+  const project = createProjectStore({
+    document: openDocument(storage, WORKSPACE_FORMAT),
+    ...toasts,
+  });
+  const connection = createConnectionStore({
+    client,
+    serverUrl: selectServerUrl(settings.getState()),
+    showToast,
+  });
+  const coverage = createCoverageStore({ client, project, connection });
+  const link = createLinkStore({ client, project, connection, haptics });
+
+  // Changes flow one way: settings to the connection, and the project and connection to results.
+  function refreshResults() {
+    coverage.getState().cancelObsoleteSweep();
+    link.getState().refreshLink();
+  }
+  settings.subscribe((state) =>
+    connection.getState().setServerUrl(selectServerUrl(state))
+  );
+  project.subscribe(refreshResults);
+  connection.subscribe(refreshResults);
+
   return {
-    preferences,
+    settings,
+    project,
     connection,
-    coverage: createCoverageStore({
-      client,
-      preferences,
-      connection,
-      showToast,
-    }),
-    link: createLinkStore({
-      client,
-      preferences,
-      connection,
-      haptics: services.haptics,
-    }),
+    coverage,
+    link,
+    panels: createPanelStore(),
     search: createSearchStore(services.gazetteer),
   };
 }

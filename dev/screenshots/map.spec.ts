@@ -80,7 +80,6 @@ test('sites and search', async ({ page, capture }) => {
   await pressButton(page, 'Cancel');
   await saveSite(page, 'La Veta Pass summit');
   await dismissToast(page);
-  await pressButton(page, 'Keep to compare');
 
   await fillSearchField(page, `37°30'30"N 105°00'30"W`);
   await capture('search-05-coordinates');
@@ -90,7 +89,7 @@ test('sites and search', async ({ page, capture }) => {
   await dismissToast(page);
   await page.getByTestId('legend-scale').click();
   await jumpMapTo(page, { lat: 37.53, lon: -105.12 }, 8.2);
-  await capture('sites-03-comparison');
+  await capture('sites-03-second-site');
 
   await fillSearchField(page, '');
   await pressButton(page, 'Actions for La Veta Pass summit');

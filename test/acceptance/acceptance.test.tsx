@@ -6,7 +6,7 @@ import {
   runUntilIdle,
   tapMap,
 } from '../support/app-harness';
-import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import { startServer } from '../support/test-host';
 import {
   applyParameters,
@@ -119,7 +119,7 @@ test('7. the readout at mid-path has a Fresnel radius within 1 % of the formula'
 });
 
 test('8. Hata shows the area type and no rain option', async () => {
-  await launchApp({ model: { model: 'basic' } });
+  await launchApp({ propagation: { model: 'basic' } });
   await pressButton('Parameters');
   expect(screen.queryByText('Area type')).toBeNull();
 

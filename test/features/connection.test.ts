@@ -1,4 +1,4 @@
-import { MESA, VALLEY } from '../support/preferences-fixtures';
+import { MESA, VALLEY } from '../support/project-fixtures';
 import { startStores } from '../support/store-harness';
 import { startServer } from '../support/test-host';
 

@@ -6,7 +6,7 @@ import {
   runUntilIdle,
   tapMap,
 } from '../support/app-harness';
-import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import { startServer } from '../support/test-host';
 import {
   applyParameters,

@@ -1,5 +1,5 @@
 import { createLinkResponse } from '../support/link-fixtures';
-import { MESA, SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { MESA, SUMMIT, VALLEY } from '../support/project-fixtures';
 import { startStores } from '../support/store-harness';
 
 const NOT_JSON_TEXT = /cut off, or this is not a propagation server/;
@@ -31,7 +31,7 @@ describe.each([
     validBody: createCoverageBody(),
     sendFirstRequest: (app) => app.computeCoverage(),
     sendRequest: (app) => app.computeCoverage(),
-    getResult: (app) => app.getCoverage().result,
+    getResult: (app) => app.getCoverageResult(),
   },
 ])(
   '$path',
@@ -199,7 +199,8 @@ describe('an unusual sweep', () => {
     });
 
     expect(app.toasts[0].text).toMatch(/more than 250,000 cells/);
-    expect(app.getCoverage()).toMatchObject({ status: 'idle', result: null });
+    expect(app.getCoverage()).toMatchObject({ status: 'idle' });
+    expect(app.getCoverageResult()).toBeNull();
   });
 
   it('is refused when a cell has no power', async () => {
@@ -217,7 +218,7 @@ describe('an unusual sweep', () => {
   ])('covers nothing with %s', async (_, changes) => {
     const app = await computeWithBody(changes);
 
-    expect(app.getCoverage().result.coveredAreaM2).toBe(0);
+    expect(app.getCoverageResult().coveredAreaM2).toBe(0);
   });
 
   it.each([
@@ -250,7 +251,7 @@ describe('a failed write to storage', () => {
   it('keeps the value in memory', async () => {
     const app = await failWrite();
 
-    expect(app.getPreferences().transmitterPosition).toEqual(MESA);
+    expect(app.getTransmitter().position).toEqual(MESA);
   });
 
   it('is repeated on Retry', async () => {
@@ -258,6 +259,6 @@ describe('a failed write to storage', () => {
 
     await app.runToastAction();
 
-    expect(app.readStored().transmitterPosition).toEqual(MESA);
+    expect(app.readStoredTransmitter().position).toEqual(MESA);
   });
 });

@@ -7,7 +7,7 @@ import {
   runUntilIdle,
   tapMap,
 } from '../support/app-harness';
-import { MESA, SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { MESA, SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
   dragTransmitter,
   getButton,
@@ -44,7 +44,7 @@ describe('the first launch', () => {
     await tapMap(SUMMIT);
 
     expect(
-      getButton('Edit parameters: 450 MHz, 5 W, 50 ft, Longley-Rice')
+      getButton('Edit parameters: 450 MHz, 5 W, 50 ft, P.1812')
     ).toBeOnTheScreen();
   });
 });
@@ -178,7 +178,7 @@ describe('dragging the transmitter', () => {
 
 describe('Clear', () => {
   async function clearFullMap() {
-    const app = await launchApp({ transmitter: { freqMHz: 146.52 } });
+    const app = await launchApp({ propagation: { freqMHz: 146.52 } });
     await pressButton('Compute coverage');
     await tapMap(VALLEY);
     await pressButton('Clear');
@@ -196,11 +196,11 @@ describe('Clear', () => {
   });
 
   it('keeps the radio values', async () => {
-    const { readStored } = await clearFullMap();
+    const { readStoredProject } = await clearFullMap();
 
-    expect(readStored()).toMatchObject({
-      transmitterPosition: null,
-      radio: { transmitter: { freqMHz: 146.52 } },
+    expect(readStoredProject()).toMatchObject({
+      sites: [],
+      propagation: { freqMHz: 146.52 },
     });
   });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { launchApp, pressAndroidBack, tapMap } from '../support/app-harness';
-import { MESA, VALLEY } from '../support/preferences-fixtures';
+import { MESA, VALLEY } from '../support/project-fixtures';
 import {
   applyParameters,
   getButton,
@@ -22,11 +22,11 @@ async function openSheet(options) {
 
 describe('Apply', () => {
   it('stores the values', async () => {
-    const { readStored } = await launchApp();
+    const { readStoredProject } = await launchApp();
 
     await applyParameters({ 'Receiver: Sensitivity': '−95,5 dBm' });
 
-    expect(readStored().radio.receiver.sensitivityDbm).toBe(-95.5);
+    expect(readStoredProject().mobile.sensitivityDbm).toBe(-95.5);
   });
 
   it('returns to the map', async () => {
@@ -71,7 +71,7 @@ describe('Apply', () => {
   });
 
   it('is not blocked by a frequency outside the model’s band', async () => {
-    await openSheet({ model: { model: 'hata' } });
+    await openSheet({ propagation: { model: 'hata' } });
 
     await typeText('Transmitter: Frequency', '1800');
 
@@ -102,14 +102,14 @@ describe('leaving without Apply', () => {
   });
 
   it('stores nothing when the user discards', async () => {
-    const { readStored } = await openSheet();
+    const { readStoredTransmitter } = await openSheet();
     await typeText('Transmitter: Height', '80');
 
     await pressButton('Cancel');
     await pressButton('Discard');
 
     expect(queryForm()).toBeNull();
-    expect(readStored().radio.transmitter.heightFt).toBe(50);
+    expect(readStoredTransmitter().station.heightM).toBe(15.24);
   });
 
   it('Android Back closes the sheet, and not the link panel under it', async () => {
@@ -164,7 +164,7 @@ describe('models', () => {
     ['cost231', ['Area type']],
     ['p530', ['Polarization', 'Rain rate']],
   ])('%s shows only its own options', async (model, expectedLabels) => {
-    await openSheet({ model: { model } });
+    await openSheet({ propagation: { model } });
 
     expect(OPTION_LABELS.filter((label) => screen.queryByText(label))).toEqual(
       expectedLabels
@@ -229,7 +229,7 @@ describe('fields', () => {
 
   it('use the decimal separator of the device', async () => {
     await openSheet({
-      transmitter: { freqMHz: 146.52 },
+      propagation: { freqMHz: 146.52 },
       services: { decimalSeparator: ',' },
     });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, tapMap } from '../support/app-harness';
 import { createTerrainBehaviour } from '../support/link-fixtures';
-import { SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
   dragProfileCursor,
   getButton,
@@ -123,12 +123,12 @@ describe('the profile screen', () => {
     });
 
     it('restores the height on Undo', async () => {
-      const { readStored } = await openLinkProfile({ behaviour });
+      const { readStoredTransmitter } = await openLinkProfile({ behaviour });
       await pressButton(ADVICE_LABEL);
 
       await pressToastAction('Undo');
 
-      expect(readStored().radio.transmitter.heightFt).toBe(50);
+      expect(readStoredTransmitter().station.heightM).toBe(15.24);
     });
   });
 });

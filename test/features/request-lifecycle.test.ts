@@ -1,5 +1,6 @@
-import { MESA, SUMMIT, VALLEY } from '../support/preferences-fixtures';
+import { MESA, MILE_M, SUMMIT, VALLEY } from '../support/project-fixtures';
 import { startStores } from '../support/store-harness';
+import { startServer } from '../support/test-host';
 
 const getLastSignal = (app) => app.services.fetch.mock.lastCall[1].signal;
 
@@ -20,14 +21,16 @@ describe('a link request', () => {
           powerDbm: expect.closeTo(36.9897, 4),
           txGainDbi: 3,
           rangeM: 24_140.16,
+          surroundings: 'mixed',
         },
         receiver: {
           altitudeM: 1.8288,
           altitudeRef: 'AGL',
           rxGainDbi: 0,
           sensitivityDbm: -110,
+          surroundings: 'mixed',
         },
-        model: { model: 'itm', polarization: 'V', groundType: 'average' },
+        model: { model: 'p1812', polarization: 'V', clutter: 'none' },
         rxLat: VALLEY.lat,
         rxLon: VALLEY.lon,
       },
@@ -35,7 +38,7 @@ describe('a link request', () => {
   });
 
   it('is sent for a receiver beyond the sweep range', async () => {
-    const app = await startStores({ transmitter: { rangeMi: 1 } });
+    const app = await startStores({ rangeM: 1 * MILE_M });
 
     await app.placeReceiver(VALLEY);
 
@@ -73,10 +76,10 @@ describe('a link request', () => {
     app.transport.holdResponses();
     await app.runToastAction();
 
-    await app.moveTransmitter(null);
+    await app.clearTransmitter();
     await app.releaseResponses();
 
-    expect(app.getLink().receiverPosition).toBeNull();
+    expect(app.getLink().selection).toBeNull();
   });
 
   it('never replaces a newer result with its late response', async () => {
@@ -115,7 +118,7 @@ describe('an open link', () => {
   it('is budgeted again when a parameter changes', async () => {
     const app = await openLink();
 
-    await app.setRadio({ receiver: { sensitivityDbm: -85 } });
+    await app.setParameters({ receiver: { sensitivityDbm: -85 } });
 
     expect(app.getLink().result).toMatchObject({
       marginDb: 5,
@@ -142,7 +145,7 @@ describe('an open link', () => {
   it('is budgeted for an offline change when the network returns', async () => {
     const app = await openLink();
     await app.setOnline(false);
-    await app.setRadio({ transmitter: { freqMHz: 900 } });
+    await app.setParameters({ propagation: { freqMHz: 900 } });
 
     await app.setOnline(true);
 
@@ -161,7 +164,35 @@ describe('a sweep', () => {
     await app.moveTransmitter(MESA);
     await app.releaseResponses();
 
-    expect(app.getCoverage()).toMatchObject({ status: 'idle', result: null });
+    expect(app.getCoverage().status).toBe('idle');
+    expect(app.getCoverageResult()).toBeNull();
+  });
+
+  it('is aborted when the server changes', async () => {
+    const app = await startStores();
+    const otherServer = await startServer();
+    app.transport.holdResponses();
+    await app.computeCoverage();
+    const signal = getLastSignal(app);
+
+    await app.updateSettings({ serverUrl: otherServer.url });
+
+    expect(signal.aborted).toBe(true);
+  });
+
+  it('waits for the capabilities of a new server', async () => {
+    const app = await startStores();
+    const otherServer = await startServer();
+    app.transport.holdResponses();
+    await app.updateSettings({ serverUrl: otherServer.url });
+    await app.computeCoverage();
+    app.transport.stopHolding();
+
+    await app.releaseResponses();
+
+    expect(otherServer.listBodies('/coverage')).toMatchObject([
+      { receiver: { surroundings: 'mixed' } },
+    ]);
   });
 
   it('never replaces a newer result with its late response', async () => {
@@ -169,12 +200,12 @@ describe('a sweep', () => {
     app.transport.holdResponses({ ignoresAbort: true });
     await app.computeCoverage();
     app.transport.stopHolding();
-    await app.setRadio({ transmitter: { rangeMi: 1 } });
+    await app.setParameters({ rangeM: 1 * MILE_M });
     await app.computeCoverage();
 
     await app.releaseResponses();
 
-    expect(app.getCoverage().result.rangeRingM).toBe(1609.344);
+    expect(app.getCoverageResult().rangeRingM).toBe(1609.344);
   });
 
   it('continues through a link tap', async () => {
@@ -185,14 +216,14 @@ describe('a sweep', () => {
     await app.placeReceiver(VALLEY);
     await app.releaseResponses();
 
-    expect(app.getCoverage().result).not.toBeNull();
+    expect(app.getCoverageResult()).not.toBeNull();
   });
 
   it('is not repeated by a parameter change', async () => {
     const app = await startStores();
     await app.computeCoverage();
 
-    await app.setRadio({ transmitter: { freqMHz: 900 } });
+    await app.setParameters({ propagation: { freqMHz: 900 } });
 
     expect(app.server.listBodies('/coverage')).toHaveLength(1);
   });

@@ -5,7 +5,7 @@ import {
   pressAndroidBack,
   runUntilIdle,
 } from '../support/app-harness';
-import { SUMMIT } from '../support/preferences-fixtures';
+import { SUMMIT } from '../support/project-fixtures';
 import { PUEBLO } from '../support/test-host';
 import { getButton, openSearch, pressButton } from '../support/user-actions';
 

@@ -15,7 +15,7 @@ import {
   layOutMap,
 } from '../device/support/mapbox-harness';
 import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
-import { VALLEY } from '../support/preferences-fixtures';
+import { VALLEY } from '../support/project-fixtures';
 import {
   applyParameters,
   openProfile,

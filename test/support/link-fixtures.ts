@@ -1,6 +1,6 @@
 import { createLinkResult } from '@/features/link/domain/link-result';
 
-import { createPlan, VALLEY } from './preferences-fixtures';
+import { createPlan, VALLEY } from './project-fixtures';
 
 export const EFFECTIVE_RADIUS_M = (4 / 3) * 6_371_000;
 
@@ -35,10 +35,10 @@ export function createLinkResponse(changes) {
   };
 }
 
-/** A link from SUMMIT to VALLEY. `radio` holds changes to the first-launch values. */
-export function createLink({ radio, ...responseChanges } = {}) {
+/** A link from SUMMIT to VALLEY. `parameters` holds changes to the first-launch values. */
+export function createLink({ parameters, ...responseChanges } = {}) {
   return createLinkResult(
-    { plan: createPlan(radio), receiverPosition: VALLEY },
+    { plan: createPlan(parameters), receiverPosition: VALLEY },
     createLinkResponse(responseChanges)
   );
 }

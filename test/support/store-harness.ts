@@ -3,8 +3,18 @@ import { AppState } from 'react-native';
 import { translateMessage } from '@/core/i18n/translate';
 import { createStores } from '@/create-stores';
 import { monitorConnection } from '@/features/connection/presentation/monitor-connection';
+import {
+  findActiveSite,
+  getActiveSetup,
+} from '@/features/project/domain/project';
+import {
+  clearTransmitter,
+  getSiteParameters,
+  placeTransmitter,
+  setActiveParameters,
+} from '@/features/project/domain/project-actions';
 
-import { createRadio } from './preferences-fixtures';
+import { createTestProject } from './project-fixtures';
 import { createTestHost } from './test-host';
 
 const stopFunctions = [];
@@ -16,9 +26,14 @@ export async function startStores(options) {
   const host = await createTestHost(options);
   const { waitUntilIdle } = host.transport;
   const toasts = [];
-  const stores = createStores(host.services, (toast) =>
-    toasts.push({ text: translateMessage(toast.message), action: toast.action })
-  );
+  const stores = createStores(host.services, {
+    showToast: (toast) =>
+      toasts.push({
+        text: translateMessage(toast.message),
+        action: toast.action,
+      }),
+    withdrawToast: jest.fn(),
+  });
   stopFunctions.push(
     monitorConnection(stores.connection, host.services.network)
   );
@@ -32,23 +47,36 @@ export async function startStores(options) {
       action(...args);
       return waitUntilIdle();
     };
-  const { updatePreferences, updateSettings } = stores.preferences.getState();
+  const { updateSettings } = stores.settings.getState();
+  const { editProject } = stores.project.getState();
+  const getTransmitter = () =>
+    findActiveSite(stores.project.getState().project);
 
   return {
     ...host,
     toasts,
+    stores,
+    awaitRequests,
     getCoverage: stores.coverage.getState,
     getLink: stores.link.getState,
-    getPreferences: stores.preferences.getState,
+    getTransmitter,
+    getCoverageResult: () =>
+      stores.coverage.getState().results[getTransmitter().id] ?? null,
     getAvailability: () => stores.connection.getState().availability,
     computeCoverage: awaitRequests(stores.coverage.getState().computeCoverage),
     placeReceiver: awaitRequests(stores.link.getState().placeReceiver),
-    moveTransmitter: awaitRequests((transmitterPosition) =>
-      updatePreferences({ transmitterPosition })
+    editProject: awaitRequests(editProject),
+    moveTransmitter: awaitRequests((position) =>
+      editProject(placeTransmitter(position))
     ),
-    setRadio: awaitRequests((changes) =>
-      updatePreferences({ radio: createRadio(changes) })
-    ),
+    clearTransmitter: awaitRequests(() => editProject(clearTransmitter())),
+    /** Takes the parameter changes of `createTestProject`. */
+    setParameters: awaitRequests((changes) => {
+      const project = createTestProject(changes);
+      editProject(
+        setActiveParameters(getSiteParameters(project, getActiveSetup(project)))
+      );
+    }),
     updateSettings: awaitRequests(updateSettings),
     runToastAction: awaitRequests(() => toasts.at(-1).action.run()),
     setOnline: awaitRequests(host.services.network.setOnline),

@@ -1,10 +1,13 @@
-import { STORAGE_KEY } from '@/features/preferences/data/preferences-repository';
-import { encodePreferences } from '@/features/preferences/data/stored-format';
+import {
+  findActiveSite,
+  getOpenProject,
+} from '@/features/project/domain/project';
 
 import { startStandInServer } from '../../dev/stand-in-server/stand-in-server';
 import { createFakeGazetteer } from './fake-gazetteer';
+import { createFakeStorage } from './fake-storage';
 import { createLoopbackTransport } from './loopback-transport';
-import { createPreferences } from './preferences-fixtures';
+import { createStoredTexts } from './project-fixtures';
 
 export const PUEBLO = {
   id: 'pueblo',
@@ -40,14 +43,6 @@ export async function startServer() {
   };
 }
 
-function createFakeStorage(storedText) {
-  const values = new Map([[STORAGE_KEY, storedText]]);
-  return {
-    getString: (key) => values.get(key),
-    setString: jest.fn((key, value) => void values.set(key, value)),
-  };
-}
-
 function createFakeNetwork() {
   const listeners = new Set();
   let isOnline = true;
@@ -65,23 +60,20 @@ function createFakeNetwork() {
 }
 
 /**
- * Fake services around a running stand-in server. Storage holds `storedText`, or else
- * `createPreferences(preferenceChanges)`; with `isFreshInstall` it is empty.
+ * Fake services around a running stand-in server. Storage holds `storedTexts`, or else
+ * `createStoredTexts(storedChanges)`; with `isFreshInstall` it is empty.
  */
 export async function createTestHost({
   isFreshInstall = false,
-  storedText,
+  storedTexts,
   services: serviceChanges,
-  ...preferenceChanges
+  ...storedChanges
 } = {}) {
   const server = await startServer();
   const transport = createLoopbackTransport();
   const services = {
     storage: createFakeStorage(
-      isFreshInstall
-        ? undefined
-        : (storedText ??
-            encodePreferences(createPreferences(preferenceChanges)))
+      isFreshInstall ? {} : (storedTexts ?? createStoredTexts(storedChanges))
     ),
     network: createFakeNetwork(),
     fetch: transport.fetch,
@@ -96,10 +88,15 @@ export async function createTestHost({
     decimalSeparator: '.',
     ...serviceChanges,
   };
+  const readDocument = (key) => JSON.parse(services.storage.getString(key));
+  const readStoredProject = () => getOpenProject(readDocument('projects'));
   return {
     server,
     transport,
     services,
-    readStored: () => JSON.parse(services.storage.getString(STORAGE_KEY)),
+    readStoredWorkspace: () => readDocument('projects'),
+    readStoredProject,
+    readStoredTransmitter: () => findActiveSite(readStoredProject()),
+    readStoredSettings: () => readDocument('settings'),
   };
 }

@@ -11,6 +11,12 @@ export interface Toast {
 
 export type ShowToast = (toast: Toast) => void;
 
+/** What a store needs of the toast host. */
+export interface Toasts {
+  readonly showToast: ShowToast;
+  readonly withdrawToast: (cause: string) => void;
+}
+
 export function createFailureToast(failure: Failure, retry: () => void): Toast {
   return {
     tone: 'error',
@@ -19,13 +25,5 @@ export function createFailureToast(failure: Failure, retry: () => void): Toast {
     action: isRetryable(failure)
       ? { labelKey: 'retry', run: retry }
       : undefined,
-  };
-}
-
-export function createUndoToast(message: Message, undo: () => void): Toast {
-  return {
-    tone: 'confirmation',
-    message,
-    action: { labelKey: 'undo', run: undo },
   };
 }

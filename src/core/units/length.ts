@@ -77,20 +77,20 @@ export function formatHeight(heightM: number, system: LengthSystem): string {
 }
 
 export interface AntennaHeight {
-  readonly heightFt: number;
-  readonly reference: HeightReference;
+  readonly heightM: number;
+  readonly heightRef: HeightReference;
 }
 
 export function formatAntennaHeight(
-  { heightFt, reference }: AntennaHeight,
+  { heightM, heightRef }: AntennaHeight,
   system: LengthSystem
 ): string {
   const { symbol, metres } = LENGTH_UNITS[system].short;
   const height = formatQuantity({
-    figure: formatTrimmed((heightFt * METRES_PER_FOOT) / metres, 1),
+    figure: formatTrimmed(heightM / metres, 1),
     unit: symbol,
   });
-  return reference === 'AMSL' ? t('heightAboveSeaLevel', { height }) : height;
+  return heightRef === 'AMSL' ? t('heightAboveSeaLevel', { height }) : height;
 }
 
 export function formatArea(areaM2: number, system: LengthSystem): string {

@@ -24,7 +24,7 @@ describe('the verdict', () => {
     [-95, 'marginal', '0.0'],
     [-95.01, 'fails', '−0.1'],
   ])('for %d dBm against −95 dBm is %s at %s dB', (rxDbm, verdict, figure) => {
-    const link = createLink({ rxDbm, radio: { receiver: RECEIVER } });
+    const link = createLink({ rxDbm, parameters: { receiver: RECEIVER } });
 
     expect([link.verdict, describeMargin(link).figure]).toEqual([
       verdict,
@@ -35,9 +35,9 @@ describe('the verdict', () => {
   it('closes at exactly 10 dB despite floating-point error', () => {
     const receiver = { sensitivityDbm: -128.2 };
 
-    expect(createLink({ rxDbm: -118.2, radio: { receiver } }).verdict).toBe(
-      'closes'
-    );
+    expect(
+      createLink({ rxDbm: -118.2, parameters: { receiver } }).verdict
+    ).toBe('closes');
   });
 
   it('closes over an obstructed path that has the margin', () => {
@@ -59,9 +59,9 @@ describe('the verdict', () => {
 describe('budget rows', () => {
   it('list the power, each cable, the gains and the server’s losses', () => {
     const link = createLink({
-      radio: {
-        transmitter: { power: 10, txCableLossDb: 2, txGainDbi: 6 },
-        receiver: { rxCableLossDb: 0.5, rxGainDbi: 1 },
+      parameters: {
+        transmitter: { powerDbm: 40, cableLossDb: 2, gainDbi: 6 },
+        receiver: { cableLossDb: 0.5, gainDbi: 1 },
       },
       losses: [
         { name: 'Free-space loss', db: 110 },
@@ -86,7 +86,7 @@ describe('budget rows', () => {
 
   it('show the loss that the server leaves unexplained', () => {
     const link = createLink({
-      radio: { transmitter: { power: 10 } },
+      parameters: { transmitter: { powerDbm: 40 } },
       rxDbm: -84,
     });
 
@@ -101,15 +101,15 @@ describe('budget rows', () => {
     const readTenths = (text) =>
       Math.round(10 * parseFloat(text.replace('−', '-').replace(',', '')));
     const inputs = fc.record({
-      radio: fc.record({
+      parameters: fc.record({
         transmitter: fc.record({
-          power: generateDb(0.001, 100),
-          txGainDbi: generateDb(-20, 60),
-          txCableLossDb: generateDb(0, 10),
+          powerDbm: generateDb(0, 50),
+          gainDbi: generateDb(-20, 60),
+          cableLossDb: generateDb(0, 10),
         }),
         receiver: fc.record({
-          rxGainDbi: generateDb(-20, 60),
-          rxCableLossDb: generateDb(0, 10),
+          gainDbi: generateDb(-20, 60),
+          cableLossDb: generateDb(0, 10),
         }),
       }),
       losses: fc.array(
@@ -120,15 +120,17 @@ describe('budget rows', () => {
     });
 
     fc.assert(
-      fc.property(inputs, ({ radio, losses, residualDb }) => {
-        const { transmitter, receiver } = radio;
+      fc.property(inputs, ({ parameters, losses, residualDb }) => {
+        const { transmitter, receiver } = parameters;
         const rxDbm =
-          10 * Math.log10(transmitter.power * 1000) +
-          (transmitter.txGainDbi - transmitter.txCableLossDb) +
-          (receiver.rxGainDbi - receiver.rxCableLossDb) -
+          transmitter.powerDbm +
+          (transmitter.gainDbi - transmitter.cableLossDb) +
+          (receiver.gainDbi - receiver.cableLossDb) -
           losses.reduce((sum, loss) => sum + loss.db, residualDb);
 
-        const sumTenths = listBudgetRows(createLink({ radio, losses, rxDbm }))
+        const sumTenths = listBudgetRows(
+          createLink({ parameters, losses, rxDbm })
+        )
           .map((row) => readTenths(describeBudgetRow(row).value))
           .reduce((sum, tenths) => sum + tenths);
 

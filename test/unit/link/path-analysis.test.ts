@@ -106,9 +106,10 @@ describe('suggestAntennaHeight', () => {
   function createPathLink(path) {
     return createLink({
       profile: createProfile(path),
-      radio: {
-        transmitter: { heightFt: path.txHeightM / 0.3048, freqMHz: FREQ_MHZ },
-        receiver: { altitudeFt: path.rxHeightM / 0.3048 },
+      parameters: {
+        transmitter: { heightM: path.txHeightM },
+        propagation: { freqMHz: FREQ_MHZ },
+        receiver: { heightM: path.rxHeightM },
       },
     });
   }
@@ -161,7 +162,7 @@ describe('suggestAntennaHeight', () => {
       fc.assert(
         fc.property(paths, (path) => {
           fc.pre(computeLeastClearanceM(path, zoneRatio) < -1);
-          const { heightFt } = suggestAntennaHeight(
+          const { heightM } = suggestAntennaHeight(
             createPathLink(path),
             end,
             goal,
@@ -173,8 +174,10 @@ describe('suggestAntennaHeight', () => {
               zoneRatio
             );
 
-          expect(computeClearanceAt(heightFt)).toBeGreaterThan(-TOLERANCE_M);
-          expect(computeClearanceAt(heightFt - 3)).toBeLessThan(0);
+          expect(computeClearanceAt(heightM / 0.3048)).toBeGreaterThan(
+            -TOLERANCE_M
+          );
+          expect(computeClearanceAt(heightM / 0.3048 - 3)).toBeLessThan(0);
         }),
         { seed: 450 }
       );
@@ -189,27 +192,27 @@ describe('suggestAntennaHeight', () => {
       rxHeightM: 10,
     });
 
-    const { heightFt } = suggestAntennaHeight(
+    const { heightM } = suggestAntennaHeight(
       link,
       'transmitter',
       'ray',
       'metric'
     );
 
-    expect(heightFt * 0.3048).toBeCloseTo(53, 9);
+    expect(heightM).toBeCloseTo(53, 9);
   });
 
   it('keeps a height above sea level in that reference', () => {
     const link = createLink({
       profile: createProfile({ elevationsM: [294.8, 324.8, 294.8] }),
-      radio: { transmitter: { heightFt: 1000, heightRef: 'AMSL' } },
+      parameters: { transmitter: { heightM: 304.8, heightRef: 'AMSL' } },
     });
 
     expect(
       suggestAntennaHeight(link, 'transmitter', 'ray', 'imperial')
     ).toEqual({
-      heightFt: 1141,
-      reference: 'AMSL',
+      heightM: 1141 * 0.3048,
+      heightRef: 'AMSL',
     });
   });
 

@@ -3,7 +3,7 @@ import {
   computeScaleBar,
   createViewport,
 } from '@/features/map/domain/map-scale';
-import { normalizePosition } from '@/features/map/domain/normalize-position';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
 
 const EQUATOR = { lat: 0, lon: 0 };
 

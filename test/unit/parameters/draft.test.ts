@@ -13,6 +13,7 @@ import {
   setPowerUnit,
 } from '@/features/parameters/domain/draft';
 
+import { FOOT_M, MILE_M } from '../../support/project-fixtures';
 import { openDraft } from './open-draft';
 
 const SEED = { seed: 450 };
@@ -30,21 +31,23 @@ function evaluateText(name, text, options) {
 describe.each([
   ['lat', -90, 90],
   ['lon', -180, 180],
-  ['heightFt', 0, 100_000],
-  ['altitudeFt', 0, 100_000],
+  ['heightM', 0, 100_000, FOOT_M],
+  ['altitudeM', 0, 100_000, FOOT_M],
   ['freqMHz', 1, 100_000],
-  ['rangeMi', 0.1, 200],
+  ['rangeM', 0.1, 200, MILE_M],
   ['txGainDbi', -20, 60],
   ['rxGainDbi', -20, 60],
   ['txCableLossDb', 0, 60],
   ['rxCableLossDb', 0, 60],
   ['sensitivityDbm', -160, 0],
   ['rainRateMmH', 0, 250],
-])('%s', (name, min, max) => {
-  const options = { model: { model: 'p530' } };
+])('%s', (name, min, max, ...[storedPerShown = 1]) => {
+  const options = { propagation: { model: 'p530' } };
 
   it.each([min, max])('accepts %d', (value) => {
-    expect(evaluateText(name, String(value), options)).toEqual({ value });
+    expect(evaluateText(name, String(value), options)).toEqual({
+      value: value * storedPerShown,
+    });
   });
 
   it.each([min - 0.01, max + 0.01])('rejects %d', (value) => {
@@ -71,7 +74,7 @@ describe('validation', () => {
 
   it('gives no values while a field is invalid', () => {
     expect(
-      buildParameterValues(setFieldText(openDraft(), 'rangeMi', '500'))
+      buildParameterValues(setFieldText(openDraft(), 'rangeM', '500'))
     ).toBeNull();
   });
 
@@ -86,9 +89,9 @@ describe('validation', () => {
   });
 
   it.each([
-    ['heightFt', '30480'],
-    ['rangeMi', '0.2'],
-    ['rangeMi', '321.8'],
+    ['heightM', '30480'],
+    ['rangeM', '0.2'],
+    ['rangeM', '321.8'],
   ])('accepts the metric limit of %s, %s', (name, text) => {
     expect(
       evaluateText(name, text, { system: 'metric' }).error
@@ -96,7 +99,7 @@ describe('validation', () => {
   });
 
   it('states the limits in the shown unit', () => {
-    expect(evaluateText('rangeMi', '400', { system: 'metric' }).error).toBe(
+    expect(evaluateText('rangeM', '400', { system: 'metric' }).error).toBe(
       'Enter a range from 0.2 to 321.8 km.'
     );
   });
@@ -140,8 +143,8 @@ describe('with a transmitter', () => {
 describe('pasted units', () => {
   it.each([
     ['freqMHz', '5.8 GHz', 5800],
-    ['heightFt', '30.48 m', 100],
-    ['rangeMi', '16.09344 km', 10],
+    ['heightM', '30.48 m', 30.48],
+    ['rangeM', '16.09344 km', 16_093.44],
     ['power', '40 dBm', 10],
     ['power', '250 mW', 0.25],
     ['txGainDbi', '3 dBd', 5.15],
@@ -162,32 +165,29 @@ describe('pasted units', () => {
 });
 
 describe('units', () => {
-  it('stores typed metres as feet', () => {
-    expect(
-      evaluateText('heightFt', '30.48', { system: 'metric' }).value
-    ).toBeCloseTo(100, 9);
+  it('stores typed feet as metres', () => {
+    expect(evaluateText('heightM', '100').value).toBeCloseTo(30.48, 9);
   });
 
   it('shows the decimal separator of the locale', () => {
     const draft = openDraft({
       separator: ',',
-      transmitter: { freqMHz: 1296.1 },
+      propagation: { freqMHz: 1296.1 },
     });
 
     expect(getFieldText(draft, 'freqMHz')).toBe('1296,1');
   });
 
-  it('keeps untouched feet exact in a metric form', () => {
+  it('keeps an untouched height exact', () => {
     fc.assert(
       fc.property(
-        fc.double({ min: 0, max: 100_000, noNaN: true }),
-        (heightFt) => {
+        fc.double({ min: 0, max: 30_480, noNaN: true }),
+        (heightM) => {
           const draft = openDraft({
-            system: 'metric',
-            transmitter: { heightFt },
+            transmitter: { heightM },
           });
-          expect(buildParameterValues(draft).radio.transmitter.heightFt).toBe(
-            heightFt
+          expect(buildParameterValues(draft).parameters.station.heightM).toBe(
+            heightM
           );
         }
       ),
@@ -203,7 +203,7 @@ describe('units', () => {
         units,
         (hundredths, powerUnits) => {
           const initialDraft = openDraft({
-            transmitter: { power: hundredths / 100 },
+            transmitter: { powerDbm: 10 * Math.log10(hundredths * 10) },
           });
           const draft = [...powerUnits, 'W'].reduce(
             (current, unit) => setPowerUnit(current, unit),
@@ -228,7 +228,7 @@ describe('model bands', () => {
     ['cost231', 2000, false],
     ['cost231', 2001, true],
   ])('for %s at %d MHz, the warning is %s', (model, freqMHz, expected) => {
-    const draft = openDraft({ model: { model }, transmitter: { freqMHz } });
+    const draft = openDraft({ propagation: { model, freqMHz } });
 
     expect(isFrequencyOutsideBand(draft)).toBe(expected);
   });
@@ -237,8 +237,8 @@ describe('model bands', () => {
 describe('EIRP', () => {
   it('is the power less the transmitter’s cable loss plus its gain', () => {
     const draft = openDraft({
-      transmitter: { power: 10, txCableLossDb: 2, txGainDbi: 6 },
-      receiver: { rxCableLossDb: 5, rxGainDbi: 9 },
+      transmitter: { powerDbm: 40, cableLossDb: 2, gainDbi: 6 },
+      receiver: { cableLossDb: 5, gainDbi: 9 },
     });
 
     expect(computeEirpDbm(draft)).toBe(44);
@@ -259,6 +259,6 @@ describe('text that is nearly valid', () => {
   });
 
   it('converts a height in spelled-out metres', () => {
-    expect(evaluateText('heightFt', '30.48 metres').value).toBeCloseTo(100);
+    expect(evaluateText('heightM', '30.48 metres').value).toBeCloseTo(30.48);
   });
 });

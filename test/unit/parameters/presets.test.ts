@@ -21,14 +21,20 @@ describe('presets', () => {
 
   it('does not change the heights, range or model', () => {
     const site = {
-      transmitter: { heightFt: 120, rangeMi: 40 },
-      receiver: { altitudeFt: 20 },
-      model: { model: 'deygout' },
+      transmitter: { heightM: 36 },
+      rangeM: 64_000,
+      receiver: { heightM: 6 },
+      propagation: { model: 'deygout' },
     };
 
     expect(
-      buildParameterValues(applyPreset(openDraft(site), 'gmrs')).radio
-    ).toMatchObject(site);
+      buildParameterValues(applyPreset(openDraft(site), 'gmrs')).parameters
+    ).toMatchObject({
+      station: site.transmitter,
+      rangeM: site.rangeM,
+      mobile: site.receiver,
+      propagation: site.propagation,
+    });
   });
 
   it('replaces invalid text', () => {

@@ -13,7 +13,7 @@ describe('buildLinkReport', () => {
     'Margin: +30.0 dB',
     'Distance: 6.2 mi',
     'Frequency: 450 MHz',
-    'Model: Longley-Rice ITM',
+    'Model: ITU-R P.1812',
     'Position: 37.5, -105.2',
     'Position: 37.6, -105.2',
     'Bearing to transmitter: 180.0° true',
@@ -39,7 +39,7 @@ describe('buildLinkReport', () => {
 
   it('lists only the options of the model', () => {
     const lines = listLines(
-      createLink({ radio: { model: { model: 'hata' } } })
+      createLink({ parameters: { propagation: { model: 'hata' } } })
     );
 
     expect(lines).toContain('Area type: Suburban');

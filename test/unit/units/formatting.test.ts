@@ -68,7 +68,7 @@ describe('quantities', () => {
   });
 
   it('marks an antenna height above sea level', () => {
-    const height = { heightFt: 10_000, reference: 'AMSL' };
+    const height = { heightM: 3048, heightRef: 'AMSL' };
     expect(formatAntennaHeight(height, 'metric')).toBe('3,048\u00A0m ASL');
   });
 

@@ -36,6 +36,5 @@ export const linkTexts = {
   tiltDown: '{degrees}° down',
   tiltLevel: 'Level',
   swapEnds: 'Swap ends',
-  endsSwapped: 'Ends swapped. Power and sensitivity are unchanged.',
   previousResult: 'Previous result',
 } as const;

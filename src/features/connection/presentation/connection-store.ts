@@ -6,10 +6,7 @@ import { type Failure, UNREACHABLE_FAILURE } from '@/core/errors/failure';
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import { createFailureToast, type ShowToast } from '@/core/toasts/toast';
-import {
-  type PreferencesStore,
-  selectServerUrl,
-} from '@/features/preferences/presentation/preferences-store';
+import type { PropagationServer } from '@/features/project/domain/plan';
 
 import type { PropagationClient } from '../data/propagation-client';
 
@@ -20,7 +17,12 @@ type Availability = 'available' | 'offline' | 'unreachable' | 'unconfigured';
 
 interface ConnectionState {
   readonly availability: Availability;
+  /** Null when neither the user nor the build names one. */
+  readonly server: PropagationServer | null;
   readonly isProbing: boolean;
+  readonly setServerUrl: (serverUrl: string | null) => void;
+  /** Resolves at once if the server has answered a probe, and otherwise when the pending probe ends. */
+  readonly waitForCapabilities: () => Promise<void>;
   readonly setOnline: (isOnline: boolean) => void;
   /** Requests `/version` and updates `availability`. */
   readonly probeServer: () => Promise<Result<VersionResponse, Failure>>;
@@ -43,13 +45,17 @@ export type ConnectionStore = StoreApi<ConnectionState>;
 
 interface Dependencies {
   readonly client: PropagationClient;
-  readonly preferences: PreferencesStore;
+  readonly serverUrl: string | null;
   readonly showToast: ShowToast;
+}
+
+function createServer(url: string | null): PropagationServer | null {
+  return url === null ? null : { url, capabilities: [] };
 }
 
 export function createConnectionStore({
   client,
-  preferences,
+  serverUrl: initialServerUrl,
   showToast,
 }: Dependencies): ConnectionStore {
   const probeSlot = createRequestSlot();
@@ -57,12 +63,13 @@ export function createConnectionStore({
   let probeDelayMs = FIRST_PROBE_DELAY_MS;
   let isOnline = true;
   let isReachable = true;
-
-  const getServerUrl = () => selectServerUrl(preferences.getState());
+  let server = createServer(initialServerUrl);
+  let hasAnswered = false;
+  let pendingProbe: Promise<unknown> | undefined;
 
   function deriveAvailability(): Availability {
     if (!isOnline) return 'offline';
-    if (getServerUrl() === null) return 'unconfigured';
+    if (server === null) return 'unconfigured';
     return isReachable ? 'available' : 'unreachable';
   }
 
@@ -75,19 +82,31 @@ export function createConnectionStore({
       probeTimer = setTimeout(probeServer, probeDelayMs);
       probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
     }
-    store.setState({ availability: deriveAvailability() });
+    store.setState({ server, availability: deriveAvailability() });
   }
 
-  async function probeServer(): Promise<Result<VersionResponse, Failure>> {
-    const serverUrl = getServerUrl();
-    if (serverUrl === null || !isOnline) return err(UNREACHABLE_FAILURE);
+  function probeServer() {
+    const probe = requestVersion();
+    pendingProbe = probe;
+    return probe;
+  }
+
+  async function requestVersion(): Promise<Result<VersionResponse, Failure>> {
+    if (server === null || !isOnline) return err(UNREACHABLE_FAILURE);
+    const { url, capabilities: knownCapabilities } = server;
 
     clearTimeout(probeTimer);
     store.setState({ isProbing: true });
-    const result = await client.getVersion(serverUrl, probeSlot.startRequest());
+    const result = await client.getVersion(url, probeSlot.startRequest());
     const failureCode = result.isErr() ? result.error.code : null;
     if (failureCode === 'cancelled') return result;
 
+    if (result.isOk()) {
+      hasAnswered = true;
+      const capabilities = result.value.capabilities ?? [];
+      if (capabilities.join() !== knownCapabilities.join())
+        server = { url, capabilities };
+    }
     store.setState({ isProbing: false });
     // Any response shows that the server is reachable. A timeout shows nothing either way.
     setReachable(
@@ -116,7 +135,19 @@ export function createConnectionStore({
 
   const store = createStore<ConnectionState>()(() => ({
     availability: deriveAvailability(),
+    server,
     isProbing: false,
+    setServerUrl: (url) => {
+      if (url === (server?.url ?? null)) return;
+      stopProbing();
+      server = createServer(url);
+      hasAnswered = false;
+      setReachable(true);
+      void probeServer();
+    },
+    waitForCapabilities: async () => {
+      if (!hasAnswered) await pendingProbe;
+    },
     probeServer,
     stopProbing,
     reportUnavailable,
@@ -128,7 +159,7 @@ export function createConnectionStore({
       void probeServer();
     },
     reportFailure: (failure, serverUrl, retry) => {
-      if (failure.code === 'unreachable' && serverUrl === getServerUrl())
+      if (failure.code === 'unreachable' && serverUrl === server?.url)
         setReachable(false);
       showToast(createFailureToast(failure, () => retryWhenAvailable(retry)));
     },
@@ -139,13 +170,6 @@ export function createConnectionStore({
     if (isDown && previous.availability === 'available') {
       showToast({ tone: 'error', message: UNREACHABLE_FAILURE.message });
     }
-  });
-
-  preferences.subscribe((state, previous) => {
-    if (selectServerUrl(state) === selectServerUrl(previous)) return;
-    stopProbing();
-    setReachable(true);
-    void probeServer();
   });
 
   return store;

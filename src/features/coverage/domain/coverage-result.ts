@@ -1,16 +1,13 @@
 import type { CoverageResponse } from '@ridgelink/protocol';
 import type { MultiPolygon, Polygon } from 'geojson';
 
-import type { Plan } from '@/features/preferences/domain/plan';
+import type { Plan } from '@/features/project/domain/plan';
 
 import {
   computeCoveredAreaM2,
   type CoverageGrid,
   createCoverageGrid,
 } from './coverage-grid';
-
-export const COMPARISON_SLOTS = [1, 2, 3] as const;
-export type ComparisonSlot = (typeof COMPARISON_SLOTS)[number];
 
 export interface CoverageResult {
   readonly plan: Plan;
@@ -19,16 +16,6 @@ export interface CoverageResult {
   readonly rangeRingM: number;
   readonly coveredAreaM2: number;
   readonly warnings: readonly string[];
-}
-
-/** A coverage outline that stays on the map while other sites are computed. */
-export interface Comparison extends Pick<
-  CoverageResult,
-  'plan' | 'outline' | 'coveredAreaM2'
-> {
-  /** Unique among the comparisons. It selects the colour. */
-  readonly slot: ComparisonSlot;
-  readonly name: string;
 }
 
 export function createCoverageResult(
@@ -41,18 +28,7 @@ export function createCoverageResult(
     grid,
     outline: response.outline,
     rangeRingM: response.rangeRingM,
-    coveredAreaM2: computeCoveredAreaM2(
-      grid,
-      plan.radio.receiver.sensitivityDbm
-    ),
+    coveredAreaM2: computeCoveredAreaM2(grid, plan.receiver.sensitivityDbm),
     warnings: response.warnings ?? [],
   };
-}
-
-export function findFreeSlot(
-  comparisons: readonly Comparison[]
-): ComparisonSlot | undefined {
-  return COMPARISON_SLOTS.find((slot) =>
-    comparisons.every((comparison) => comparison.slot !== slot)
-  );
 }

@@ -2,83 +2,87 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
-import type { ShowToast, Toast } from '@/core/toasts/toast';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
+import { useActivePlan } from '@/features/connection/presentation/use-active-plan';
+import {
+  createActivePlan,
+  isSamePosition,
+  type Plan,
+} from '@/features/project/domain/plan';
 import {
   buildCoverageRequest,
   isSamePlan,
-  isSamePosition,
-} from '@/features/preferences/domain/plan';
+} from '@/features/project/domain/plan-request';
 import {
-  type PreferencesStore,
-  selectPlan,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+  type ProjectStore,
+  useProject,
+} from '@/features/project/presentation/project-store';
 
 import {
-  type Comparison,
-  type ComparisonSlot,
   type CoverageResult,
   createCoverageResult,
-  findFreeSlot,
 } from '../domain/coverage-result';
 
-export const COMPARISON_LIMIT_TOAST: Toast = {
-  tone: 'error',
-  message: { key: 'comparisonLimit' },
-};
+type ResultsBySiteId = Readonly<Partial<Record<string, CoverageResult>>>;
 
 interface CoverageState {
   readonly status: 'idle' | 'computing';
-  /** The last result. It stays while a later sweep runs or fails. */
-  readonly result: CoverageResult | null;
-  readonly comparisons: readonly Comparison[];
+  /** Each site's last result. It stays while a later sweep runs or fails. */
+  readonly results: ResultsBySiteId;
   readonly computeCoverage: () => Promise<void>;
   readonly cancelCoverage: () => void;
-  readonly setResult: (result: CoverageResult | null) => void;
-  /** Adds a sweep at most once: in `comparison.slot` if that is free, else in the first free slot. */
-  readonly addComparison: (comparison: Comparison) => void;
-  readonly removeComparison: (slot: ComparisonSlot) => void;
+  /** Cancels the pending sweep if its transmitter has moved or its server is no longer the current one. */
+  readonly cancelObsoleteSweep: () => void;
+  readonly setResults: (results: ResultsBySiteId) => void;
 }
 
 type CoverageStore = StoreApi<CoverageState>;
 
 interface Dependencies {
   readonly client: PropagationClient;
-  readonly preferences: PreferencesStore;
+  readonly project: ProjectStore;
   readonly connection: ConnectionStore;
-  readonly showToast: ShowToast;
 }
 
 export function createCoverageStore({
   client,
-  preferences,
+  project,
   connection,
-  showToast,
 }: Dependencies): CoverageStore {
   const requestSlot = createRequestSlot();
+  let pendingPlan: Plan | null = null;
+
+  const getPlan = () =>
+    createActivePlan(project.getState().project, connection.getState().server);
 
   async function computeCoverage() {
-    const plan = selectPlan(preferences.getState());
-    if (!plan) return;
+    const siteId = project.getState().project.activeSiteId;
+    pendingPlan = getPlan();
+    if (siteId === null || !pendingPlan) return;
 
     store.setState({ status: 'computing' });
+    const signal = requestSlot.startRequest();
+    await connection.getState().waitForCapabilities();
+    const plan = getPlan();
+    if (signal.aborted || !plan) return;
+
     const response = await client.postCoverage(
-      plan.serverUrl,
+      plan.server.url,
       buildCoverageRequest(plan),
-      requestSlot.startRequest()
+      signal
     );
     if (response.isOk()) {
-      store.setState({
+      const result = createCoverageResult(plan, response.value);
+      store.setState(({ results }) => ({
         status: 'idle',
-        result: createCoverageResult(plan, response.value),
-      });
+        results: { ...results, [siteId]: result },
+      }));
     } else if (response.error.code !== 'cancelled') {
       store.setState({ status: 'idle' });
       connection
         .getState()
-        .reportFailure(response.error, plan.serverUrl, computeCoverage);
+        .reportFailure(response.error, plan.server.url, computeCoverage);
     }
   }
 
@@ -87,48 +91,26 @@ export function createCoverageStore({
     store.setState({ status: 'idle' });
   }
 
-  function addComparison(comparison: Comparison) {
-    const { comparisons } = store.getState();
-    if (comparisons.some(({ plan }) => plan === comparison.plan)) return;
-
-    const isSlotTaken = comparisons.some(
-      ({ slot }) => slot === comparison.slot
-    );
-    const slot = isSlotTaken ? findFreeSlot(comparisons) : comparison.slot;
-    if (!slot) return showToast(COMPARISON_LIMIT_TOAST);
-    store.setState({ comparisons: [...comparisons, { ...comparison, slot }] });
+  function cancelObsoleteSweep() {
+    if (store.getState().status === 'idle') return;
+    const plan = getPlan();
+    const isCurrent =
+      plan?.server.url === pendingPlan?.server.url &&
+      isSamePosition(
+        plan?.transmitterPosition,
+        pendingPlan?.transmitterPosition
+      );
+    if (!isCurrent) cancelCoverage();
   }
 
-  const store = createStore<CoverageState>()((set, get) => ({
+  const store = createStore<CoverageState>()((set) => ({
     status: 'idle',
-    result: null,
-    comparisons: [],
+    results: {},
     computeCoverage,
     cancelCoverage,
-    setResult: (result) => set({ result }),
-    addComparison,
-    removeComparison: (slot) =>
-      set({
-        comparisons: get().comparisons.filter(
-          (comparison) => comparison.slot !== slot
-        ),
-      }),
+    cancelObsoleteSweep,
+    setResults: (results) => set({ results }),
   }));
-
-  // Moving the transmitter makes current coverage stale, and removes coverage that was stale before.
-  preferences.subscribe((state, previous) => {
-    if (isSamePosition(state.transmitterPosition, previous.transmitterPosition))
-      return;
-    cancelCoverage();
-    const { result } = store.getState();
-    const isKept =
-      result &&
-      [previous, state].some((candidate) =>
-        isSamePlan(result.plan, selectPlan(candidate))
-      );
-    if (!isKept) store.setState({ result: null });
-  });
-
   return store;
 }
 
@@ -138,9 +120,16 @@ export const {
   useSelector: useCoverage,
 } = createStoreContext<CoverageState>('coverage');
 
-export function useIsCoverageStale(): boolean {
-  const result = useCoverage((state) => state.result);
-  return usePreferences(
-    (state) => result !== null && !isSamePlan(result.plan, selectPlan(state))
+/** The transmitter's last result, which may be stale. */
+export function useActiveCoverage(): CoverageResult | null {
+  const siteId = useProject((state) => state.project.activeSiteId);
+  return useCoverage((state) =>
+    siteId === null ? null : (state.results[siteId] ?? null)
   );
+}
+
+export function useIsCoverageStale(): boolean {
+  const result = useActiveCoverage();
+  const plan = useActivePlan();
+  return result !== null && !isSamePlan(result.plan, plan);
 }

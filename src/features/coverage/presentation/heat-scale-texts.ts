@@ -1,6 +1,6 @@
 import { t } from '@/core/i18n/translate';
 import { formatTrimmed } from '@/core/units/format-number';
-import type { AppSettings } from '@/features/preferences/domain/preferences';
+import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 
 import { createHeatScale, HEAT_BAND_COUNT } from '../domain/heat-scale';
 

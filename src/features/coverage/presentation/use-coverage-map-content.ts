@@ -6,21 +6,21 @@ import type { MapColor } from '@/core/services/map-view';
 import { defaultMapColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
 import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
 import { createHeatScale } from '../domain/heat-scale';
 import { buildHeatShapes } from '../domain/heat-shapes';
 import { buildRangeRing } from '../domain/range-ring';
-import { useCoverage, useIsCoverageStale } from './coverage-store';
+import { useActiveCoverage, useIsCoverageStale } from './coverage-store';
 import { useHeatColors } from './use-heat-colors';
 
 /** The heat map, outline and range ring. Colours and opacity are layer properties, so they never rebuild a shape. */
 export function useCoverageMapContent(): MapContent {
   const palette = usePalette();
   const colorScheme = useColorSchemeName();
-  const result = useCoverage((state) => state.result);
-  const heatMode = usePreferences((state) => state.settings.heatMode);
-  const outlineColor = usePreferences((state) => state.settings.outlineColor);
+  const result = useActiveCoverage();
+  const heatMode = useSettings((state) => state.settings.heatMode);
+  const outlineColor = useSettings((state) => state.settings.outlineColor);
   const heatColors = useHeatColors();
   const opacity = useIsCoverageStale() ? mapOverlays.staleOpacity : 1;
 
@@ -29,7 +29,7 @@ export function useCoverageMapContent(): MapContent {
       result
         ? buildHeatShapes(
             result.grid,
-            createHeatScale(heatMode, result.plan.radio.receiver.sensitivityDbm)
+            createHeatScale(heatMode, result.plan.receiver.sensitivityDbm)
           )
         : createFeatureCollection(null),
     [result, heatMode]

@@ -1,6 +1,5 @@
 import type { Message } from '@/core/i18n/translate';
 import { floorToTenth, roundToDecimals } from '@/core/units/format-number';
-import { convertPower } from '@/core/units/power';
 
 import type { LinkResult } from './link-result';
 
@@ -24,29 +23,29 @@ export function listBudgetRows({
   losses,
   rxDbm,
 }: LinkResult): BudgetRow[] {
-  const { transmitter, receiver } = plan.radio;
+  const { transmitter, receiver } = plan;
   const cableRows: BudgetRow[] = [
     {
       label: { key: 'budgetTxCable' },
-      db: -transmitter.txCableLossDb,
+      db: -transmitter.cableLossDb,
       kind: 'equipment',
     },
     {
       label: { key: 'budgetRxCable' },
-      db: -receiver.rxCableLossDb,
+      db: -receiver.cableLossDb,
       kind: 'equipment',
     },
   ];
   const rows: BudgetRow[] = [
     {
       label: { key: 'budgetPower' },
-      db: convertPower(transmitter.power, transmitter.powerUnit, 'dBm'),
+      db: transmitter.powerDbm,
       kind: 'power',
     },
     ...cableRows.filter((row) => row.db !== 0),
     {
       label: { key: 'budgetGains' },
-      db: transmitter.txGainDbi + receiver.rxGainDbi,
+      db: transmitter.gainDbi + receiver.gainDbi,
       kind: 'equipment',
     },
     ...losses.map((loss): BudgetRow => ({

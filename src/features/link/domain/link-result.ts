@@ -4,17 +4,18 @@ import {
   computeDestination,
   computeMarginDb,
   type GeoPoint,
+  type LinkRequest,
   type LinkResponse,
   type LossRow,
   type PathClass,
   type Verdict,
 } from '@ridgelink/protocol';
 
+import { isSamePosition, type Plan } from '@/features/project/domain/plan';
 import {
+  buildCoverageRequest,
   isSamePlan,
-  isSamePosition,
-  type Plan,
-} from '@/features/preferences/domain/plan';
+} from '@/features/project/domain/plan-request';
 
 import { analyzePath, type PathAnalysis } from './path-analysis';
 
@@ -33,12 +34,23 @@ export interface LinkResult extends LinkInput {
   readonly analysis: PathAnalysis;
 }
 
+export function buildLinkRequest({
+  plan,
+  receiverPosition,
+}: LinkInput): LinkRequest {
+  return {
+    ...buildCoverageRequest(plan),
+    rxLat: receiverPosition.lat,
+    rxLon: receiverPosition.lon,
+  };
+}
+
 /** Margin and verdict come from `rxDbm` and the sensitivity that was sent, never from the server. */
 export function createLinkResult(
   input: LinkInput,
   response: LinkResponse
 ): LinkResult {
-  const { transmitter, receiver } = input.plan.radio;
+  const { receiver, propagation } = input.plan;
   const marginDb = computeMarginDb(response.rxDbm, receiver.sensitivityDbm);
   return {
     ...input,
@@ -48,18 +60,18 @@ export function createLinkResult(
     pathClass: response.pathClass,
     losses: response.losses,
     warnings: response.warnings ?? [],
-    analysis: analyzePath(response.profile, transmitter.freqMHz),
+    analysis: analyzePath(response.profile, propagation.freqMHz),
   };
 }
 
-export function matchesInput(
+export function isSameInput(
   input: LinkInput,
-  plan: Plan | null,
-  receiverPosition: GeoPoint | null
+  otherInput: LinkInput | null
 ): boolean {
   return (
-    isSamePlan(input.plan, plan) &&
-    isSamePosition(input.receiverPosition, receiverPosition)
+    otherInput !== null &&
+    isSamePlan(input.plan, otherInput.plan) &&
+    isSamePosition(input.receiverPosition, otherInput.receiverPosition)
   );
 }
 

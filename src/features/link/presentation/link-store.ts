@@ -7,20 +7,20 @@ import type { Haptics } from '@/core/services/app-services';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
-import { buildCoverageRequest } from '@/features/preferences/domain/plan';
-import {
-  type PreferencesStore,
-  selectPlan,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+import type { ProjectStore } from '@/features/project/presentation/project-store';
 
-import { swapAntennas } from '../domain/antenna-heights';
 import {
+  buildLinkRequest,
   createLinkResult,
+  isSameInput,
   type LinkInput,
   type LinkResult,
-  matchesInput,
 } from '../domain/link-result';
+import {
+  createLinkInput,
+  type LinkSelection,
+  resolveLink,
+} from '../domain/link-selection';
 
 const VERDICT_HAPTICS = {
   closes: 'success',
@@ -39,7 +39,7 @@ type LinkRequestState =
 
 interface LinkSnapshot {
   /** Null while no link is open. */
-  readonly receiverPosition: GeoPoint | null;
+  readonly selection: LinkSelection | null;
   /** The last result. It stays while a later request loads or fails. */
   readonly result: LinkResult | null;
   /** The profile sample at which the chart's cursor was released. */
@@ -49,7 +49,11 @@ interface LinkSnapshot {
 interface LinkState extends LinkSnapshot {
   readonly request: LinkRequestState;
   readonly placeReceiver: (position: GeoPoint) => void;
+  readonly linkSites: (siteId: string, otherSiteId: string) => void;
+  /** Budgets the open link, unless the result or the last request already has the current input. */
+  readonly refreshLink: () => void;
   readonly retryLink: () => void;
+  /** Changes the direction shown, and no site. */
   readonly swapEnds: () => void;
   readonly setCursorIndex: (index: number) => void;
   readonly closeLink: () => void;
@@ -60,39 +64,34 @@ type LinkStore = StoreApi<LinkState>;
 
 interface Dependencies {
   readonly client: PropagationClient;
-  readonly preferences: PreferencesStore;
+  readonly project: ProjectStore;
   readonly connection: ConnectionStore;
   readonly haptics: Haptics;
 }
 
 const IDLE: LinkRequestState = { status: 'idle' };
 const CLOSED: LinkSnapshot = {
-  receiverPosition: null,
+  selection: null,
   result: null,
   cursorIndex: null,
 };
 
 export function createLinkStore({
   client,
-  preferences,
+  project,
   connection,
   haptics,
 }: Dependencies): LinkStore {
   const requestSlot = createRequestSlot();
-  const getPlan = () => selectPlan(preferences.getState());
+  const getProject = () => project.getState().project;
   const isAvailable = () => connection.getState().availability === 'available';
 
   async function requestLink(input: LinkInput) {
-    const { plan, receiverPosition } = input;
+    const serverUrl = input.plan.server.url;
     store.setState({ request: { status: 'loading', input } });
-    const body = {
-      ...buildCoverageRequest(plan),
-      rxLat: receiverPosition.lat,
-      rxLon: receiverPosition.lon,
-    };
     const response = await client.postLink(
-      plan.serverUrl,
-      body,
+      serverUrl,
+      buildLinkRequest(input),
       requestSlot.startRequest()
     );
 
@@ -104,27 +103,25 @@ export function createLinkStore({
       store.setState({
         request: { status: 'failed', input, failure: response.error },
       });
-      connection
-        .getState()
-        .reportFailure(response.error, plan.serverUrl, retryLink);
+      connection.getState().reportFailure(response.error, serverUrl, retryLink);
     }
   }
 
-  /** Budgets the open link, unless the result or the last request already has the current input. */
   function refreshLink() {
-    const { receiverPosition, result, request } = store.getState();
-    const plan = getPlan();
-    if (
-      request.status !== 'idle' &&
-      matchesInput(request.input, plan, receiverPosition)
-    )
-      return;
+    const { selection, result, request } = store.getState();
+    const link = resolveLink(getProject(), selection);
+    const input = createLinkInput(
+      getProject(),
+      link,
+      connection.getState().server
+    );
+    if (request.status !== 'idle' && isSameInput(request.input, input)) return;
 
     requestSlot.abortRequest();
-    store.setState({ request: IDLE });
-    if (result && matchesInput(result, plan, receiverPosition)) return;
-    if (plan && receiverPosition && isAvailable())
-      void requestLink({ plan, receiverPosition });
+    if (request.status !== 'idle') store.setState({ request: IDLE });
+    if (selection && !link) return store.setState(CLOSED);
+    if (result && isSameInput(result, input)) return;
+    if (input && isAvailable()) void requestLink(input);
   }
 
   function retryLink() {
@@ -135,56 +132,43 @@ export function createLinkStore({
     refreshLink();
   }
 
-  function placeReceiver(position: GeoPoint) {
-    // A Retry that waited for a probe can arrive after Clear.
-    if (!preferences.getState().transmitterPosition) return;
+  function openLink(selection: LinkSelection) {
+    // A Retry that waited for a probe can arrive after an end was removed.
+    if (!resolveLink(getProject(), selection)) return;
 
     if (!isAvailable())
-      return connection
-        .getState()
-        .reportUnavailable(() => placeReceiver(position));
-    store.setState({ receiverPosition: position });
+      return connection.getState().reportUnavailable(() => openLink(selection));
+    store.setState({ selection });
     retryLink();
   }
 
-  function restoreLink({
-    receiverPosition,
-    result,
-    cursorIndex,
-  }: LinkSnapshot) {
-    store.setState({ receiverPosition, result, cursorIndex });
+  function restoreLink({ selection, result, cursorIndex }: LinkSnapshot) {
+    store.setState({ selection, result, cursorIndex });
     refreshLink();
   }
 
   const store = createStore<LinkState>()((set, get) => ({
     ...CLOSED,
     request: IDLE,
-    placeReceiver,
+    placeReceiver: (position) =>
+      openLink({ type: 'tap', position, isReversed: false }),
+    linkSites: (siteId, otherSiteId) =>
+      openLink({
+        type: 'sites',
+        siteIds: [siteId, otherSiteId],
+        isReversed: false,
+      }),
+    refreshLink,
     retryLink,
     restoreLink,
     closeLink: () => restoreLink(CLOSED),
     setCursorIndex: (cursorIndex) => set({ cursorIndex }),
     swapEnds: () => {
-      const { transmitterPosition, radio, updatePreferences } =
-        preferences.getState();
-      const { receiverPosition } = get();
-      if (!receiverPosition) return;
-      set({ receiverPosition: transmitterPosition });
-      updatePreferences({
-        transmitterPosition: receiverPosition,
-        radio: swapAntennas(radio),
-      });
+      const { selection } = get();
+      if (selection)
+        openLink({ ...selection, isReversed: !selection.isReversed });
     },
   }));
-
-  preferences.subscribe((state) =>
-    state.transmitterPosition ? refreshLink() : restoreLink(CLOSED)
-  );
-  connection.subscribe(({ availability }, previous) => {
-    if (availability === 'available' && previous.availability !== 'available')
-      refreshLink();
-  });
-
   return store;
 }
 
@@ -193,13 +177,3 @@ export const {
   useApi: useLinkApi,
   useSelector: useLink,
 } = createStoreContext<LinkState>('link');
-
-export function useIsLinkStale(): boolean {
-  const result = useLink((state) => state.result);
-  const receiverPosition = useLink((state) => state.receiverPosition);
-  return usePreferences(
-    (state) =>
-      result !== null &&
-      !matchesInput(result, selectPlan(state), receiverPosition)
-  );
-}

@@ -1,5 +1,3 @@
-import { METRES_PER_FOOT } from '@ridgelink/protocol';
-
 import { t, translateMessage } from '@/core/i18n/translate';
 import {
   floorToTenth,
@@ -82,7 +80,7 @@ export function describeBudgetTotals({
     },
     sensitivity: {
       label: t('field.sensitivityDbm'),
-      value: formatQuantity(describeLevel(plan.radio.receiver.sensitivityDbm)),
+      value: formatQuantity(describeLevel(plan.receiver.sensitivityDbm)),
     },
   };
 }
@@ -108,7 +106,7 @@ export function listAimingValues(
     {
       label: t('antennaHeight'),
       value: formatAntennaHeight(
-        { heightFt: aiming.antennaHeightM / METRES_PER_FOOT, reference: 'AGL' },
+        { heightM: aiming.antennaHeightM, heightRef: 'AGL' },
         system
       ),
     },

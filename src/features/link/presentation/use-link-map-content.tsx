@@ -9,12 +9,12 @@ import type { MapContent } from '@/core/services/map-content';
 import type { MapMarker } from '@/core/services/map-view';
 import { mapOverlays } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
 
 import { buildLinkLine } from '../domain/link-line';
 import { type LinkResult, locateOnPath } from '../domain/link-result';
 import { getPathPoint } from '../domain/path-analysis';
-import { useIsLinkStale, useLink } from './link-store';
+import { useLink } from './link-store';
+import { useIsLinkStale, useOpenLink } from './use-open-link';
 import { VERDICT_STYLES } from './verdict-style';
 
 const PENDING_STYLE = { fill: 'textSecondary', onFill: 'card' } as const;
@@ -22,10 +22,12 @@ const PENDING_STYLE = { fill: 'textSecondary', onFill: 'card' } as const;
 /** The link line, the receiver pin and the dots on the path. They are grey until a result matches the pins. */
 export function useLinkMapContent(): MapContent {
   const palette = usePalette();
-  const transmitterPosition = usePreferences(
-    (state) => state.transmitterPosition
+  const link = useOpenLink();
+  const transmitterPosition = link?.transmitter.position;
+  const receiverPosition = link?.receiver.position;
+  const mobileEnd = [link?.transmitter, link?.receiver].find(
+    (end) => end?.isMobile
   );
-  const receiverPosition = useLink((state) => state.receiverPosition);
   const cursorIndex = useLink((state) => state.cursorIndex);
   const result = useLink((state) => state.result);
   const currentResult = useIsLinkStale() ? null : result;
@@ -46,10 +48,10 @@ export function useLinkMapContent(): MapContent {
   const markers = currentResult
     ? listPathMarkers(currentResult, cursorIndex)
     : [];
-  if (receiverPosition) {
+  if (mobileEnd) {
     markers.push({
       id: 'receiver',
-      position: receiverPosition,
+      position: mobileEnd.position,
       element: (
         <View accessible aria-label={t('receiverPin')}>
           <MapPin icon="antenna" size="small" fill={fill} onFill={onFill} />

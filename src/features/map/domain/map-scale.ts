@@ -5,6 +5,7 @@ import {
   EARTH_RADIUS_M,
   type GeoPoint,
   RADIANS_PER_DEGREE,
+  unwrapLongitude,
 } from '@ridgelink/protocol';
 
 import type { MapViewport } from '@/core/services/map-view';
@@ -62,4 +63,28 @@ export function computeMidpoint(start: GeoPoint, end: GeoPoint): GeoPoint {
     computeBearingDeg(start, end),
     computeDistanceM(start, end) / 2
   );
+}
+
+/** A disc around the middle of the positions' extent. Null for no positions. */
+export function findEnclosingDisc(
+  positions: readonly GeoPoint[]
+): { readonly center: GeoPoint; readonly radiusM: number } | null {
+  const [first] = positions;
+  if (!first) return null;
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => unwrapLongitude(lon, first.lon));
+  const center = { lat: findMidrange(lats), lon: findMidrange(lons) };
+  const distancesM = positions.map((position) =>
+    computeDistanceM(center, position)
+  );
+  return { center, radiusM: findMaximum(distancesM) };
+}
+
+/** A route has more points than `Math.max` accepts as arguments. */
+function findMaximum(values: readonly number[]): number {
+  return values.reduce((maximum, value) => Math.max(maximum, value));
+}
+
+function findMidrange(values: readonly number[]): number {
+  return (findMaximum(values) - findMaximum(values.map((value) => -value))) / 2;
 }

@@ -3,7 +3,6 @@ import {
   type HeightReference,
   isInRange,
   MODEL_BANDS_MHZ,
-  type ModelOptions,
   SUPPORTED_OPTIONS,
 } from '@ridgelink/protocol';
 
@@ -11,10 +10,9 @@ import type { Message } from '@/core/i18n/translate';
 import type { LengthSystem } from '@/core/units/length';
 import type { DecimalSeparator } from '@/core/units/parse-number';
 import { convertPower, type PowerUnit } from '@/core/units/power';
-import type {
-  ModelConfig,
-  RadioConfig,
-} from '@/features/preferences/domain/preferences';
+import type { AppSettings } from '@/features/app-settings/domain/app-settings';
+import type { Propagation } from '@/features/project/domain/parameters';
+import type { SiteParameters } from '@/features/project/domain/project-actions';
 
 import { formatFieldText, parseFieldText } from './field-text';
 import {
@@ -24,8 +22,10 @@ import {
   type NumberFieldName,
 } from './number-fields';
 
-export interface DraftChoices
-  extends Omit<ModelOptions, 'rainRateMmH'>, Pick<ModelConfig, 'model'> {
+export interface DraftChoices extends Omit<
+  Propagation,
+  'freqMHz' | 'rainRateMmH'
+> {
   readonly heightRef: HeightReference;
   readonly altitudeRef: HeightReference;
 }
@@ -34,7 +34,10 @@ type DraftNumbers = Readonly<Record<NumberFieldName, number>>;
 
 /** The Parameters form's contents before Apply. */
 export interface Draft {
+  /** What the form was opened with. */
+  readonly parameters: SiteParameters;
   readonly lengthSystem: LengthSystem;
+  readonly defaultPowerUnit: PowerUnit;
   readonly decimalSeparator: DecimalSeparator;
   readonly powerUnit: PowerUnit;
   /** The rules of each field for `lengthSystem` and `powerUnit`. */
@@ -50,7 +53,7 @@ export interface Draft {
 
 interface ParameterValues {
   readonly transmitterPosition: GeoPoint | null;
-  readonly radio: RadioConfig;
+  readonly parameters: SiteParameters;
 }
 
 interface DraftEvaluation {
@@ -59,26 +62,40 @@ interface DraftEvaluation {
 }
 
 export function createDraft(
-  { transmitterPosition, radio }: ParameterValues,
-  lengthSystem: LengthSystem,
+  { transmitterPosition, parameters }: ParameterValues,
+  { lengthSystem, powerUnit: defaultPowerUnit }: AppSettings,
   decimalSeparator: DecimalSeparator
 ): Draft {
-  const { heightRef, powerUnit, ...transmitterNumbers } = radio.transmitter;
-  const { altitudeRef, ...receiverNumbers } = radio.receiver;
-  const { rainRateMmH, ...modelChoices } = radio.model;
+  const { station, mobile, rangeM } = parameters;
+  const { freqMHz, rainRateMmH, ...modelChoices } = parameters.propagation;
+  const powerUnit = station.powerUnit ?? defaultPowerUnit;
   return {
+    parameters,
     lengthSystem,
+    defaultPowerUnit,
     decimalSeparator,
     powerUnit,
     fields: createNumberFields(lengthSystem, powerUnit),
     isPositionOptional: transmitterPosition === null,
-    choices: { heightRef, altitudeRef, ...modelChoices },
+    choices: {
+      heightRef: station.heightRef,
+      altitudeRef: mobile.heightRef,
+      ...modelChoices,
+    },
     numbers: {
       lat: NaN,
       lon: NaN,
       ...transmitterPosition,
-      ...transmitterNumbers,
-      ...receiverNumbers,
+      heightM: station.heightM,
+      freqMHz,
+      power: convertPower(station.powerDbm ?? NaN, 'dBm', powerUnit),
+      txGainDbi: station.gainDbi,
+      txCableLossDb: station.cableLossDb,
+      rangeM,
+      altitudeM: mobile.heightM,
+      rxGainDbi: mobile.gainDbi,
+      rxCableLossDb: mobile.cableLossDb,
+      sensitivityDbm: mobile.sensitivityDbm,
       rainRateMmH,
     },
     typedTexts: {},
@@ -179,33 +196,31 @@ export function buildParameterValues(draft: Draft): ParameterValues | null {
   const { numbers, errors } = evaluateDraft(draft);
   if (Object.keys(errors).length > 0) return null;
 
-  const {
-    lat,
-    lon,
-    altitudeFt,
-    rxGainDbi,
-    rxCableLossDb,
-    sensitivityDbm,
-    rainRateMmH,
-    ...transmitterNumbers
-  } = numbers;
+  const { lat, lon, freqMHz, rainRateMmH } = numbers;
   const { heightRef, altitudeRef, ...modelChoices } = draft.choices;
+  const { powerUnit, parameters } = draft;
   return {
     transmitterPosition: Number.isNaN(lat) ? null : { lat, lon },
-    radio: {
-      transmitter: {
-        ...transmitterNumbers,
+    parameters: {
+      station: {
+        ...parameters.station,
+        heightM: numbers.heightM,
         heightRef,
-        powerUnit: draft.powerUnit,
+        powerDbm: convertPower(numbers.power, powerUnit, 'dBm'),
+        powerUnit: powerUnit === draft.defaultPowerUnit ? null : powerUnit,
+        gainDbi: numbers.txGainDbi,
+        cableLossDb: numbers.txCableLossDb,
       },
-      receiver: {
-        altitudeFt,
-        altitudeRef,
-        rxGainDbi,
-        rxCableLossDb,
-        sensitivityDbm,
+      rangeM: numbers.rangeM,
+      mobile: {
+        ...parameters.mobile,
+        heightM: numbers.altitudeM,
+        heightRef: altitudeRef,
+        gainDbi: numbers.rxGainDbi,
+        cableLossDb: numbers.rxCableLossDb,
+        sensitivityDbm: numbers.sensitivityDbm,
       },
-      model: { ...modelChoices, rainRateMmH },
+      propagation: { freqMHz, ...modelChoices, rainRateMmH },
     },
   };
 }

@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   METRES_PER_FOOT,
   METRES_PER_KILOMETRE,
   METRES_PER_MILE,
@@ -17,18 +18,18 @@ import {
   countPowerDecimals,
   type PowerUnit,
 } from '@/core/units/power';
-import { CONFIG_LIMITS } from '@/features/preferences/domain/config-limits';
+import { STATION_PARAMETERS } from '@/features/project/domain/parameters';
 
 export const NUMBER_FIELD_NAMES = [
   'lat',
   'lon',
-  'heightFt',
+  'heightM',
   'freqMHz',
   'power',
   'txGainDbi',
   'txCableLossDb',
-  'rangeMi',
-  'altitudeFt',
+  'rangeM',
+  'altitudeM',
   'rxGainDbi',
   'rxCableLossDb',
   'sensitivityDbm',
@@ -117,24 +118,23 @@ function createCoordinateField(
 
 function createLengthField(
   shownUnit: LengthUnit,
-  metresPerStoredUnit: number,
   range: NumberRange,
   rangeErrorKey: TextKey
 ): NumberField {
   return {
     ...createField(shownUnit.symbol, range, rangeErrorKey, 2),
-    storedPerShown: shownUnit.metres / metresPerStoredUnit,
+    storedPerShown: shownUnit.metres,
     typedUnits: new Map(
       Object.entries(METRES_PER_TYPED_UNIT).map(([unit, metres]) => [
         unit,
-        (value) => value * (metres / metresPerStoredUnit),
+        (value) => value * metres,
       ])
     ),
   };
 }
 
 function createPowerField(unit: PowerUnit): NumberField {
-  const { min, max } = CONFIG_LIMITS.powerDbm;
+  const { min, max } = STATION_PARAMETERS.powerDbm.range;
   const range = {
     min: convertPower(min, 'dBm', unit),
     max: convertPower(max, 'dBm', unit),
@@ -158,54 +158,40 @@ export function createNumberFields(
   powerUnit: PowerUnit
 ): Record<NumberFieldName, NumberField> {
   const { short, long } = LENGTH_UNITS[lengthSystem];
-  const height = createLengthField(
-    short,
-    METRES_PER_FOOT,
-    CONFIG_LIMITS.heightFt,
-    'errorHeight'
-  );
-  const gain = createField('dBi', CONFIG_LIMITS.gainDbi, 'errorGain', 2, {
+  const height = createLengthField(short, LIMITS.heightM, 'errorHeight');
+  const gain = createField('dBi', LIMITS.gainDbi, 'errorGain', 2, {
     db: returnUnchanged,
     dbd: (value) => value + DIPOLE_GAIN_DBI,
   });
   const cableLoss = createField(
     'dB',
-    CONFIG_LIMITS.cableLossDb,
+    STATION_PARAMETERS.cableLossDb.range,
     'errorCableLoss',
     2
   );
   return {
-    lat: createCoordinateField(CONFIG_LIMITS.lat, 'errorLatitude', 'n', 's'),
-    lon: createCoordinateField(CONFIG_LIMITS.lon, 'errorLongitude', 'e', 'w'),
-    heightFt: height,
-    freqMHz: createField('MHz', CONFIG_LIMITS.freqMHz, 'errorFrequency', 6, {
+    lat: createCoordinateField(LIMITS.lat, 'errorLatitude', 'n', 's'),
+    lon: createCoordinateField(LIMITS.lon, 'errorLongitude', 'e', 'w'),
+    heightM: height,
+    freqMHz: createField('MHz', LIMITS.freqMHz, 'errorFrequency', 6, {
       khz: (value) => value / 1000,
       ghz: (value) => value * MHZ_PER_GHZ,
     }),
     power: createPowerField(powerUnit),
     txGainDbi: gain,
     txCableLossDb: cableLoss,
-    rangeMi: createLengthField(
-      long,
-      METRES_PER_MILE,
-      CONFIG_LIMITS.rangeMi,
-      'errorRange'
-    ),
-    altitudeFt: height,
+    rangeM: createLengthField(long, LIMITS.rangeM, 'errorRange'),
+    altitudeM: height,
     rxGainDbi: gain,
     rxCableLossDb: cableLoss,
     sensitivityDbm: createField(
       'dBm',
-      CONFIG_LIMITS.sensitivityDbm,
+      LIMITS.sensitivityDbm,
       'errorSensitivity',
       2
     ),
-    rainRateMmH: createField(
-      'mm/h',
-      CONFIG_LIMITS.rainRateMmH,
-      'errorRainRate',
-      2,
-      { 'mm/hr': returnUnchanged }
-    ),
+    rainRateMmH: createField('mm/h', LIMITS.rainRateMmH, 'errorRainRate', 2, {
+      'mm/hr': returnUnchanged,
+    }),
   };
 }

@@ -3,28 +3,30 @@ import { describeFrequency } from '@/core/units/frequency';
 import { formatAntennaHeight } from '@/core/units/length';
 import { convertPower, describePower } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
+import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 import type {
-  AppSettings,
-  RadioConfig,
-} from '@/features/preferences/domain/preferences';
+  Propagation,
+  Station,
+} from '@/features/project/domain/parameters';
 
-/** Frequency, power, height and model, in that order and in the default units. */
+/** Frequency, power if there is one, height and model, in that order and in the default units. */
 export function summarizeRadio(
-  { transmitter, model }: RadioConfig,
+  station: Station,
+  { freqMHz, model }: Propagation,
   { lengthSystem, powerUnit }: AppSettings
 ): string[] {
+  const power =
+    station.powerDbm === null
+      ? []
+      : [
+          describePower(
+            convertPower(station.powerDbm, 'dBm', powerUnit),
+            powerUnit
+          ),
+        ];
   return [
-    formatQuantity(describeFrequency(transmitter.freqMHz)),
-    formatQuantity(
-      describePower(
-        convertPower(transmitter.power, transmitter.powerUnit, powerUnit),
-        powerUnit
-      )
-    ),
-    formatAntennaHeight(
-      { heightFt: transmitter.heightFt, reference: transmitter.heightRef },
-      lengthSystem
-    ),
-    t(`modelShort.${model.model}`),
+    ...[describeFrequency(freqMHz), ...power].map(formatQuantity),
+    formatAntennaHeight(station, lengthSystem),
+    t(`modelShort.${model}`),
   ];
 }

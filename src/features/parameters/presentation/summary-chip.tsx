@@ -5,14 +5,24 @@ import { FloatingPanel } from '@/core/components/floating-panel';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
+import {
+  getActiveSetup,
+  getPropagation,
+} from '@/features/project/domain/project';
+import { useProject } from '@/features/project/presentation/project-store';
 
 import { summarizeRadio } from './radio-summary';
 
 export function SummaryChip({ onPress }: { readonly onPress: () => void }) {
-  const radio = usePreferences((state) => state.radio);
-  const settings = usePreferences((state) => state.settings);
-  const parts = summarizeRadio(radio, settings);
+  const project = useProject((state) => state.project);
+  const setup = getActiveSetup(project);
+  const settings = useSettings((state) => state.settings);
+  const parts = summarizeRadio(
+    setup.station,
+    getPropagation(project, setup),
+    settings
+  );
   const [frequency, ...otherParts] = parts;
 
   return (

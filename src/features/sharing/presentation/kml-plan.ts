@@ -3,10 +3,8 @@ import type { GeoPoint } from '@ridgelink/protocol';
 import { t } from '@/core/i18n/translate';
 import { lightPalette } from '@/core/theme/palettes';
 import { formatNumber } from '@/core/units/format-number';
-import type {
-  Comparison,
-  CoverageResult,
-} from '@/features/coverage/domain/coverage-result';
+import type { AppSettings } from '@/features/app-settings/domain/app-settings';
+import type { CoverageResult } from '@/features/coverage/domain/coverage-result';
 import { createHeatColors } from '@/features/coverage/domain/heat-colors';
 import { createHeatScale } from '@/features/coverage/domain/heat-scale';
 import { buildHeatShapes } from '@/features/coverage/domain/heat-shapes';
@@ -18,7 +16,6 @@ import {
 } from '@/features/coverage/presentation/heat-scale-texts';
 import type { LinkResult } from '@/features/link/domain/link-result';
 import { describeMargin } from '@/features/link/presentation/link-texts';
-import type { AppSettings } from '@/features/preferences/domain/preferences';
 
 import type { KmlPlan } from '../domain/kml';
 
@@ -28,7 +25,6 @@ interface MapPlan {
   readonly transmitterPosition: GeoPoint;
   readonly link: LinkResult | null;
   readonly coverage: CoverageResult | null;
-  readonly comparisons: readonly Comparison[];
   readonly settings: AppSettings;
 }
 
@@ -45,7 +41,7 @@ function describeCoverage(
   settings: AppSettings
 ): Pick<KmlPlan, 'outlines' | 'heatBands' | 'heatFolderName'> {
   const { heatMode, outlineColor } = settings;
-  const { sensitivityDbm } = coverage.plan.radio.receiver;
+  const { sensitivityDbm } = coverage.plan.receiver;
   const bandLevels = listBandLevels(heatMode, sensitivityDbm);
   const colors = createHeatColors(
     settings.heatLowColor,
@@ -87,19 +83,11 @@ export function createKmlPlan({
   transmitterPosition,
   link,
   coverage,
-  comparisons,
   settings,
 }: MapPlan): KmlPlan {
   const areas = coverage
     ? describeCoverage(coverage, settings)
     : { outlines: [], heatBands: [], heatFolderName: '' };
-  const keptSites = comparisons.map(({ name, slot, plan, outline }) => ({
-    name,
-    color: lightPalette[`comparison${slot}`],
-    position: plan.transmitterPosition,
-    geometry: outline,
-    isFilled: false,
-  }));
   return {
     ...areas,
     name: siteName ?? t('planName'),
@@ -118,15 +106,13 @@ export function createKmlPlan({
             },
           ]
         : []),
-      ...keptSites,
     ],
-    outlines: [...areas.outlines, ...keptSites],
     link: link && {
       name: t('kmlLink', {
         verdict: t(`verdict.${link.verdict}`),
         margin: describeMargin(link).figure,
       }),
-      start: transmitterPosition,
+      start: link.plan.transmitterPosition,
       end: link.receiverPosition,
       color: lightPalette[link.verdict],
     },

@@ -17,13 +17,14 @@ import {
   listAimingValues,
   listClearanceValues,
 } from '@/features/link/presentation/link-texts';
-import type { ModelConfig } from '@/features/preferences/domain/preferences';
+import type { Propagation } from '@/features/project/domain/parameters';
+import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
 function formatLine({ label, value }: LabelledValue): string {
   return `${label}: ${value}`;
 }
 
-function listModelValues(config: ModelConfig): LabelledValue[] {
+function listModelValues(config: Propagation): LabelledValue[] {
   const optionValues = {
     polarization: {
       label: t('polarization'),
@@ -55,7 +56,7 @@ export function buildLinkReport(
   siteName: string | undefined,
   system: LengthSystem
 ): string {
-  const { transmitter, model } = result.plan.radio;
+  const { propagation } = result.plan;
   const pathLine = [
     t(`pathClass.${result.pathClass}`),
     describeBlockage(result, system),
@@ -70,9 +71,9 @@ export function buildLinkReport(
     },
     {
       label: t('field.freqMHz'),
-      value: formatQuantity(describeFrequency(transmitter.freqMHz)),
+      value: formatQuantity(describeFrequency(propagation.freqMHz)),
     },
-    ...listModelValues(model),
+    ...listModelValues(propagation),
     ...listClearanceValues(result.analysis, system),
   ];
   const { received, sensitivity } = describeBudgetTotals(result);
@@ -81,6 +82,8 @@ export function buildLinkReport(
     received,
     sensitivity,
   ];
+
+  const warnings = listResultWarnings(result);
 
   const paragraphs = [
     [
@@ -94,9 +97,7 @@ export function buildLinkReport(
       ...listAimingValues(result, end, system).map(formatLine),
     ]),
     [t('linkBudget'), ...budget.map(formatLine)],
-    ...(result.warnings.length > 0
-      ? [[t('reportWarnings'), ...result.warnings]]
-      : []),
+    ...(warnings.length > 0 ? [[t('reportWarnings'), ...warnings]] : []),
     [t('estimatesNote')],
   ];
   return (

@@ -3,20 +3,16 @@ import { t } from '@/core/i18n/translate';
 import { useServices } from '@/core/services/services-context';
 import { showToast } from '@/core/toasts/toast-host';
 import {
-  useCoverage,
+  useLengthSystem,
+  useSettings,
+} from '@/features/app-settings/presentation/settings-store';
+import {
+  useActiveCoverage,
   useIsCoverageStale,
 } from '@/features/coverage/presentation/coverage-store';
-import {
-  useIsLinkStale,
-  useLink,
-} from '@/features/link/presentation/link-store';
-import { findSiteName } from '@/features/preferences/domain/plan';
-import {
-  selectPlan,
-  useLengthSystem,
-  usePreferences,
-  usePreferencesApi,
-} from '@/features/preferences/presentation/preferences-store';
+import { useLink } from '@/features/link/presentation/link-store';
+import { useIsLinkStale } from '@/features/link/presentation/use-open-link';
+import { useActiveSite } from '@/features/project/presentation/project-store';
 
 import { createFileName } from '../domain/file-name';
 import { buildKml } from '../domain/kml';
@@ -32,16 +28,9 @@ function showShareFailure() {
   showToast({ tone: 'error', message: { key: 'shareFailed' } });
 }
 
-function useSiteName(): string | undefined {
-  return usePreferences((state) => {
-    const plan = selectPlan(state);
-    return plan ? findSiteName(state.sites, plan) : undefined;
-  });
-}
-
 export function ShareReportButton() {
   const { sharing } = useServices();
-  const siteName = useSiteName();
+  const siteName = useActiveSite()?.name ?? undefined;
   const system = useLengthSystem();
   const result = useLink((state) => state.result);
   const isStale = useIsLinkStale();
@@ -65,26 +54,23 @@ export function ShareReportButton() {
 
 export function ShareKmlButton() {
   const { sharing } = useServices();
-  const preferences = usePreferencesApi();
-  const siteName = useSiteName();
+  const settings = useSettings((state) => state.settings);
+  const site = useActiveSite();
   const linkResult = useLink((state) => state.result);
-  const coverageResult = useCoverage((state) => state.result);
-  const comparisons = useCoverage((state) => state.comparisons);
+  const coverageResult = useActiveCoverage();
   const link = useIsLinkStale() ? null : linkResult;
   const coverage = useIsCoverageStale() ? null : coverageResult;
 
   function shareKml() {
-    const { transmitterPosition, settings } = preferences.getState();
-    if (!transmitterPosition) return;
+    if (!site) return;
     if (link !== linkResult || coverage !== coverageResult) {
       showToast({ tone: 'confirmation', message: { key: 'shareStale' } });
     }
     const plan = createKmlPlan({
-      siteName,
-      transmitterPosition,
+      siteName: site.name ?? undefined,
+      transmitterPosition: site.position,
       link,
       coverage,
-      comparisons,
       settings,
     });
     sharing

@@ -2,11 +2,15 @@ import { useState } from 'react';
 
 import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
+import { useActiveSite } from '@/features/project/presentation/project-store';
 
 import { SiteNameDialog } from './site-name-dialog';
 
 export function SaveSiteButton() {
   const [isNaming, setIsNaming] = useState(false);
+  const site = useActiveSite();
+  if (site?.name !== null) return null;
+
   return (
     <>
       <Button
@@ -15,7 +19,9 @@ export function SaveSiteButton() {
         label={t('saveSite')}
         onPress={() => setIsNaming(true)}
       />
-      {isNaming && <SiteNameDialog onClose={() => setIsNaming(false)} />}
+      {isNaming && (
+        <SiteNameDialog site={site} onClose={() => setIsNaming(false)} />
+      )}
     </>
   );
 }

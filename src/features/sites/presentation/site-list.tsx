@@ -5,38 +5,47 @@ import { Button } from '@/core/components/button';
 import { ResultRow } from '@/core/components/result-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { summarizeRadio } from '@/features/parameters/presentation/radio-summary';
-import type { SavedSite } from '@/features/preferences/domain/preferences';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { getPropagation, type Site } from '@/features/project/domain/project';
+import {
+  activateSite,
+  removeSite,
+} from '@/features/project/domain/project-actions';
+import { useProject } from '@/features/project/presentation/project-store';
+import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
 import { SiteNameDialog } from './site-name-dialog';
-import { useSiteActions } from './use-site-actions';
 
 interface SiteListProps {
-  readonly sites: readonly SavedSite[];
+  readonly sites: readonly Site[];
   readonly onLoad: () => void;
   /** The buttons that put a pin on a site without loading its parameters. */
   readonly renderActions: (position: GeoPoint) => ReactNode;
 }
 
 export function SiteList({ sites, onLoad, renderActions }: SiteListProps) {
-  const settings = usePreferences((state) => state.settings);
-  const { loadSite, deleteSite } = useSiteActions();
-  const [expandedSite, setExpandedSite] = useState<SavedSite | null>(null);
-  const [renamedSite, setRenamedSite] = useState<SavedSite | null>(null);
+  const settings = useSettings((state) => state.settings);
+  const { project, editProject } = useProject((state) => state);
+  const [expandedSite, setExpandedSite] = useState<Site | null>(null);
+  const [renamedSite, setRenamedSite] = useState<Site | null>(null);
 
   return (
     <>
       <Section title={t('savedSites')}>
         {sites.map((site) => (
           <ResultRow
-            key={site.name}
+            key={site.id}
             icon="bookmark"
-            title={site.name}
-            detail={summarizeRadio(site.radio, settings).join(' · ')}
-            pressLabel={t('loadSiteLabel', { name: site.name })}
+            title={getSiteLabel(site)}
+            detail={summarizeRadio(
+              site.station,
+              getPropagation(project, site),
+              settings
+            ).join(' · ')}
+            pressLabel={t('loadSiteLabel', { name: getSiteLabel(site) })}
             onPress={() => {
-              loadSite(site);
+              editProject(activateSite(site.id));
               onLoad();
             }}
             isExpanded={site === expandedSite}
@@ -55,7 +64,14 @@ export function SiteList({ sites, onLoad, renderActions }: SiteListProps) {
               icon="delete"
               appearance="destructive"
               label={t('delete')}
-              onPress={() => deleteSite(site)}
+              onPress={() =>
+                editProject(removeSite(site.id), {
+                  message: {
+                    key: 'siteDeleted',
+                    values: { name: getSiteLabel(site) },
+                  },
+                })
+              }
             />
           </ResultRow>
         ))}

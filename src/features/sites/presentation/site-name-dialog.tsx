@@ -1,3 +1,4 @@
+import { err } from 'neverthrow';
 import { useState } from 'react';
 
 import { AppText } from '@/core/components/app-text';
@@ -5,60 +6,63 @@ import { Button } from '@/core/components/button';
 import { Dialog } from '@/core/components/dialog';
 import { InlineMessage } from '@/core/components/inline-message';
 import { TextField } from '@/core/components/text-field';
-import { t, translateMessage } from '@/core/i18n/translate';
+import { type Message, t, translateMessage } from '@/core/i18n/translate';
 import { radii, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import type { SavedSite } from '@/features/preferences/domain/preferences';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
-
-import { isSameName, validateSiteName } from '../domain/site-name';
-import { useSiteActions } from './use-site-actions';
+import { validateSiteName } from '@/features/project/domain/names';
+import {
+  countFreeSiteSlots,
+  listSiteNames,
+  MAX_SITE_COUNT,
+  type Site,
+} from '@/features/project/domain/project';
+import { renameSite } from '@/features/project/domain/project-actions';
+import { useProject } from '@/features/project/presentation/project-store';
 
 interface SiteNameDialogProps {
-  /** The site to rename. Without it, the dialog saves the current transmitter. */
-  readonly site?: SavedSite;
+  readonly site: Site;
   readonly onClose: () => void;
 }
 
 export function SiteNameDialog({ site, onClose }: SiteNameDialogProps) {
   const styles = useStyles();
-  const sites = usePreferences((state) => state.sites);
-  const { saveSite, replaceSite, renameSite } = useSiteActions();
-  const [text, setText] = useState(site?.name ?? '');
-  // Saving under a name in use replaces that site. Renaming to one is an error.
-  const takenNames = site
-    ? sites.filter((other) => other !== site).map((other) => other.name)
-    : [];
-  const name = validateSiteName(text, takenNames);
-  const replacedSite = site
-    ? undefined
-    : sites.find((other) => isSameName(other.name, name.unwrapOr('')));
+  const { project, editProject } = useProject((state) => state);
+  const [text, setText] = useState(site.name ?? '');
+  const isUnnamed = site.name === null;
+  const name =
+    isUnnamed && countFreeSiteSlots(project) <= 0
+      ? err<string, Message>({
+          key: 'siteLimitReached',
+          values: { limit: MAX_SITE_COUNT },
+        })
+      : validateSiteName(
+          text,
+          listSiteNames(project).filter((other) => other !== site.name)
+        );
 
   function submitName() {
     if (name.isErr()) return;
-    if (site) renameSite(site, name.value);
-    else if (replacedSite) replaceSite(replacedSite);
-    else saveSite(name.value);
+    editProject(renameSite(site.id, name.value));
     onClose();
   }
 
   return (
     <Dialog
-      title={t(site ? 'renameSite' : 'saveSite')}
+      title={t(isUnnamed ? 'saveSite' : 'renameSite')}
       onCancel={onClose}
       buttons={
         <>
           <Button appearance="neutral" label={t('cancel')} onPress={onClose} />
           <Button
             appearance="filled"
-            label={t(replacedSite ? 'replace' : 'save')}
+            label={t('save')}
             isDisabled={name.isErr()}
             onPress={submitName}
           />
         </>
       }
     >
-      {!site && (
+      {isUnnamed && (
         <AppText variant="detail" color="textSecondary">
           {t('saveSiteText')}
         </AppText>
@@ -74,12 +78,6 @@ export function SiteNameDialog({ site, onClose }: SiteNameDialogProps) {
         onSubmitEditing={submitName}
         style={styles.input}
       />
-      {replacedSite && (
-        <InlineMessage
-          tone="warning"
-          text={t('siteWillBeReplaced', { name: replacedSite.name })}
-        />
-      )}
       {name.isErr() && text !== '' && (
         <InlineMessage tone="error" text={translateMessage(name.error)} />
       )}

@@ -8,8 +8,8 @@ import { opacities, spacing } from '@/core/theme/tokens';
 import { formatArea } from '@/core/units/length';
 import {
   useLengthSystem,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+  useSettings,
+} from '@/features/app-settings/presentation/settings-store';
 
 import type { CoverageResult } from '../../domain/coverage-result';
 import { useIsCoverageStale } from '../coverage-store';
@@ -25,10 +25,10 @@ interface LegendScaleProps {
 
 export function LegendScale({ result, isExpanded }: LegendScaleProps) {
   const system = useLengthSystem();
-  const heatMode = usePreferences((state) => state.settings.heatMode);
+  const heatMode = useSettings((state) => state.settings.heatMode);
   const heatColors = useHeatColors();
   const isStale = useIsCoverageStale();
-  const { sensitivityDbm } = result.plan.radio.receiver;
+  const { sensitivityDbm } = result.plan.receiver;
   const isCovered = result.coveredAreaM2 > 0;
 
   return (

@@ -7,11 +7,9 @@ import { InlineMessage } from '@/core/components/inline-message';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
+import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
-import type { Comparison } from '../../domain/coverage-result';
-import { useCoverage } from '../coverage-store';
-import { ComparisonList } from './_comparison-list';
-import { KeepButton } from './_keep-button';
+import { useActiveCoverage } from '../coverage-store';
 import { LegendScale } from './_legend-scale';
 
 const MAX_HEIGHT_FRACTION = 0.4;
@@ -19,11 +17,10 @@ const MAX_HEIGHT_FRACTION = 0.4;
 interface LegendProps {
   /** Further buttons, shown when the legend is expanded. */
   readonly actions: ReactNode;
-  readonly onSelectComparison: (comparison: Comparison) => void;
 }
 
-export function Legend({ actions, onSelectComparison }: LegendProps) {
-  const result = useCoverage((state) => state.result);
+export function Legend({ actions }: LegendProps) {
+  const result = useActiveCoverage();
   const [isExpanded, setIsExpanded] = useState(false);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
@@ -44,7 +41,7 @@ export function Legend({ actions, onSelectComparison }: LegendProps) {
             style={styles.scale}
           >
             <LegendScale result={result} isExpanded={isExpanded} />
-            {result.warnings.map((warning) => (
+            {listResultWarnings(result).map((warning) => (
               <InlineMessage
                 key={warning}
                 tone="warning"
@@ -55,12 +52,8 @@ export function Legend({ actions, onSelectComparison }: LegendProps) {
           </Touchable>
         )}
         {result && isExpanded && (
-          <ButtonGroup style={styles.actions}>
-            <KeepButton result={result} />
-            {actions}
-          </ButtonGroup>
+          <ButtonGroup style={styles.actions}>{actions}</ButtonGroup>
         )}
-        <ComparisonList onSelect={onSelectComparison} />
       </ScrollView>
     </FloatingPanel>
   );

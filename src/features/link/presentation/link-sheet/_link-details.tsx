@@ -6,18 +6,15 @@ import { ButtonGroup } from '@/core/components/button-group';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { opacities, spacing } from '@/core/theme/tokens';
-import { createUndoToast } from '@/core/toasts/toast';
-import { showToast } from '@/core/toasts/toast-host';
-import {
-  useLengthSystem,
-  usePreferencesApi,
-} from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { canTransmit } from '@/features/project/domain/parameters';
 
 import type { LinkResult } from '../../domain/link-result';
 import { LINK_ENDS } from '../../domain/path-analysis';
 import { ValueRow } from '../components/value-row';
-import { useIsLinkStale, useLinkApi } from '../link-store';
+import { useLink } from '../link-store';
 import { listAimingValues } from '../link-texts';
+import { useIsLinkStale } from '../use-open-link';
 import { BudgetTable } from './_budget-table';
 
 interface LinkDetailsProps {
@@ -27,22 +24,8 @@ interface LinkDetailsProps {
 
 export function LinkDetails({ result, actions }: LinkDetailsProps) {
   const system = useLengthSystem();
-  const link = useLinkApi();
-  const preferences = usePreferencesApi();
+  const swapEnds = useLink((state) => state.swapEnds);
   const isStale = useIsLinkStale();
-
-  function swapEnds() {
-    const { transmitterPosition, radio, updatePreferences } =
-      preferences.getState();
-    const linkSnapshot = link.getState();
-    showToast(
-      createUndoToast({ key: 'endsSwapped' }, () => {
-        updatePreferences({ transmitterPosition, radio });
-        linkSnapshot.restoreLink(linkSnapshot);
-      })
-    );
-    linkSnapshot.swapEnds();
-  }
 
   return (
     <View style={styles.column}>
@@ -51,6 +34,7 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
           icon="swap"
           appearance="neutral"
           label={t('swapEnds')}
+          isDisabled={!canTransmit(result.plan.receiver)}
           onPress={swapEnds}
         />
         {actions}

@@ -14,7 +14,8 @@ import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
 import { VerdictBadge } from '../components/verdict-badge';
-import { useIsLinkStale, useLink } from '../link-store';
+import { useLink } from '../link-store';
+import { useIsLinkStale } from '../use-open-link';
 
 interface LinkHeaderProps {
   readonly isExpanded: boolean;

@@ -7,10 +7,12 @@ import { t } from '@/core/i18n/translate';
 import { opacities, radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 import { describeDistance } from '@/core/units/length';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
-import { useIsLinkStale, useLink } from '../link-store';
+import { useLink } from '../link-store';
 import { describeBlockage, describeLevel, describeMargin } from '../link-texts';
+import { useIsLinkStale } from '../use-open-link';
 import { VERDICT_STYLES } from '../verdict-style';
 import { ProfilePreview } from './_profile-preview';
 
@@ -50,7 +52,7 @@ export function LinkSummary() {
           quantity={describeDistance(result.analysis.distanceM, system)}
         />
       </View>
-      {result.warnings.map((warning) => (
+      {listResultWarnings(result).map((warning) => (
         <InlineMessage key={warning} tone="warning" text={warning} />
       ))}
       {status !== 'failed' && <ProfilePreview result={result} />}

@@ -4,7 +4,7 @@ import { chart, spacing, strokes, typography } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatTrimmed } from '@/core/units/format-number';
 import { LENGTH_UNITS, selectDistanceUnit } from '@/core/units/length';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { listAxisTicks } from '../../domain/axis-ticks';
 import type { ChartFrame, ChartGeometry } from '../../domain/chart-geometry';

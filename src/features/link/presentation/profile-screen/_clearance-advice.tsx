@@ -5,7 +5,7 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { formatDistance, formatHeight } from '@/core/units/length';
 import { formatQuantity } from '@/core/units/quantity';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import type { LinkResult } from '../../domain/link-result';
 import { isFresnelZoneBlocked } from '../../domain/path-analysis';

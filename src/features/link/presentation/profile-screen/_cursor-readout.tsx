@@ -6,7 +6,7 @@ import type { ColorName } from '@/core/theme/palettes';
 import { compactFontScale, spacing } from '@/core/theme/tokens';
 import { formatSigned } from '@/core/units/format-number';
 import { describeDistance, describeHeight } from '@/core/units/length';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import {
   computeCurvatureLiftM,

@@ -3,26 +3,22 @@ import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
-import { createUndoToast } from '@/core/toasts/toast';
-import { showToast } from '@/core/toasts/toast-host';
-import { type AntennaHeight, formatAntennaHeight } from '@/core/units/length';
+import { formatAntennaHeight } from '@/core/units/length';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import {
-  useLengthSystem,
-  usePreferencesApi,
-} from '@/features/preferences/presentation/preferences-store';
+  setMobile,
+  setSiteStation,
+} from '@/features/project/domain/project-actions';
+import { useProject } from '@/features/project/presentation/project-store';
 
-import {
-  getAntennaHeight,
-  replaceAntennaHeight,
-  suggestAntennaHeight,
-} from '../../domain/antenna-heights';
+import { suggestAntennaHeight } from '../../domain/antenna-heights';
 import type { LinkResult } from '../../domain/link-result';
 import {
   type ClearanceGoal,
   LINK_ENDS,
   type LinkEnd,
 } from '../../domain/path-analysis';
-import { useIsLinkStale } from '../link-store';
+import { useIsLinkStale, useOpenLink } from '../use-open-link';
 
 const GOAL_TITLE_KEYS = {
   ray: 'adviceClearRay',
@@ -50,10 +46,11 @@ interface HeightRowProps {
 }
 
 function HeightRow({ result, goal, end }: HeightRowProps) {
-  const preferences = usePreferencesApi();
+  const editProject = useProject((state) => state.editProject);
+  const link = useOpenLink();
   const system = useLengthSystem();
   const isStale = useIsLinkStale();
-  const currentHeight = getAntennaHeight(result.plan.radio, end);
+  const currentHeight = result.plan[end];
   const suggestedHeight = suggestAntennaHeight(result, end, goal, system);
 
   if (!suggestedHeight) {
@@ -64,16 +61,21 @@ function HeightRow({ result, goal, end }: HeightRowProps) {
     );
   }
 
-  function setHeight(height: AntennaHeight) {
-    const { radio, updatePreferences } = preferences.getState();
-    updatePreferences({ radio: replaceAntennaHeight(radio, end, height) });
-  }
-
   const values = {
     goal: t(GOAL_TITLE_KEYS[goal]),
     end: t(end),
     height: formatAntennaHeight(suggestedHeight, system),
   };
+
+  function applyHeight() {
+    if (!link) return;
+    const { site, isMobile, station } = link[end];
+    const setStation = isMobile ? setMobile : setSiteStation;
+    editProject(setStation(site.id, { ...station, ...suggestedHeight }), {
+      message: { key: 'adviceApplied', values },
+    });
+  }
+
   return (
     <Row label={t(end)}>
       <AppText variant="label" color="textSecondary">
@@ -83,14 +85,7 @@ function HeightRow({ result, goal, end }: HeightRowProps) {
         label={t('adviceTry', values)}
         accessibilityLabel={t('adviceTryLabel', values)}
         isDisabled={isStale}
-        onPress={() => {
-          setHeight(suggestedHeight);
-          showToast(
-            createUndoToast({ key: 'adviceApplied', values }, () =>
-              setHeight(currentHeight)
-            )
-          );
-        }}
+        onPress={applyHeight}
       />
     </Row>
   );

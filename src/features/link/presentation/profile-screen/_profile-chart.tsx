@@ -14,7 +14,7 @@ import { t } from '@/core/i18n/translate';
 import { chart, sizes, spacing, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatDistance, formatHeight } from '@/core/units/length';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { buildChartGeometry } from '../../domain/chart-geometry';
 import type { LinkResult } from '../../domain/link-result';

@@ -6,18 +6,18 @@ import { spacing } from '@/core/theme/tokens';
 import { describeFrequency } from '@/core/units/frequency';
 import { describeDistance } from '@/core/units/length';
 import { formatQuantity } from '@/core/units/quantity';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import type { LinkResult } from '../../domain/link-result';
 import { VerdictBadge } from '../components/verdict-badge';
-import { useIsLinkStale } from '../link-store';
+import { useIsLinkStale } from '../use-open-link';
 
 export function ProfileHeader({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
   const isStale = useIsLinkStale();
   const facts = [
     describeDistance(result.analysis.distanceM, system),
-    describeFrequency(result.plan.radio.transmitter.freqMHz),
+    describeFrequency(result.plan.propagation.freqMHz),
   ];
   return (
     <View style={styles.header}>

@@ -5,7 +5,8 @@ import { Section } from '@/core/components/section';
 import { opacities, spacing } from '@/core/theme/tokens';
 
 import type { LinkResult } from '../../domain/link-result';
-import { useIsLinkStale, useLinkApi } from '../link-store';
+import { useLinkApi } from '../link-store';
+import { useIsLinkStale } from '../use-open-link';
 import { ChartKey } from './_chart-key';
 import { CursorReadout } from './_cursor-readout';
 import { createCursorStore } from './_cursor-store';

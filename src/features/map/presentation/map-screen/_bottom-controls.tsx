@@ -8,12 +8,11 @@ import Animated, {
 import { t } from '@/core/i18n/translate';
 import { slideEasing } from '@/core/theme/easing';
 import { durationsMs, spacing } from '@/core/theme/tokens';
-import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
 import { Legend } from '@/features/coverage/presentation/legend';
-import { useHasTransmitter } from '@/features/preferences/presentation/preferences-store';
+import { useHasTransmitter } from '@/features/project/presentation/project-store';
 import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
 import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
-import { useSiteActions } from '@/features/sites/presentation/use-site-actions';
 
 import { FloatingButton } from './_floating-button';
 import { Hint } from './_hint';
@@ -41,10 +40,7 @@ export function BottomControls({
   onOpenParameters,
 }: BottomControlsProps) {
   const hasTransmitter = useHasTransmitter();
-  const { loadSite } = useSiteActions();
-  const hasLegend = useCoverage(
-    (state) => state.result !== null || state.comparisons.length > 0
-  );
+  const hasLegend = useActiveCoverage() !== null;
   const offsetStyle = useAnimatedStyle(() => ({
     bottom: withTiming(bottomOffset, {
       duration: durationsMs.slide,
@@ -62,13 +58,6 @@ export function BottomControls({
         >
           {hasLegend ? (
             <Legend
-              onSelectComparison={({ name, plan }) =>
-                loadSite({
-                  name,
-                  position: plan.transmitterPosition,
-                  radio: plan.radio,
-                })
-              }
               actions={
                 <>
                   <SaveSiteButton />

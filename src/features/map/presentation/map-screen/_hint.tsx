@@ -1,22 +1,22 @@
-import { METRES_PER_MILE } from '@ridgelink/protocol';
 import { StyleSheet } from 'react-native';
 
 import { Callout } from '@/core/components/callout';
 import { FloatingPanel } from '@/core/components/floating-panel';
 import { t } from '@/core/i18n/translate';
 import { formatDistance } from '@/core/units/length';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { getActiveSetup } from '@/features/project/domain/project';
 import {
   useHasTransmitter,
-  useLengthSystem,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+  useProject,
+} from '@/features/project/presentation/project-store';
 
 /** The next step, shown instead of the legend until there is coverage. */
 export function Hint() {
   const system = useLengthSystem();
   const hasTransmitter = useHasTransmitter();
-  const rangeMi = usePreferences((state) => state.radio.transmitter.rangeMi);
+  const rangeM = useProject((state) => getActiveSetup(state.project).rangeM);
   const isComputing = useCoverage((state) => state.status === 'computing');
 
   return (
@@ -40,7 +40,7 @@ export function Hint() {
           icon="radar"
           title={t('hintSweepingTitle')}
           text={t('hintSweepingText', {
-            range: formatDistance(rangeMi * METRES_PER_MILE, system),
+            range: formatDistance(rangeM, system),
           })}
         />
       )}

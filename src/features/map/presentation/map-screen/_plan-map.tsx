@@ -2,14 +2,20 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 import { useServices } from '@/core/services/services-context';
 import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
-import { useComparisonMapContent } from '@/features/coverage/presentation/use-comparison-map-content';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { useCoverageMapContent } from '@/features/coverage/presentation/use-coverage-map-content';
 import { useLinkApi } from '@/features/link/presentation/link-store';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { usePanels } from '@/features/panels/presentation/panel-store';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
+import { placeTransmitter } from '@/features/project/domain/project-actions';
+import {
+  useActiveSite,
+  useProject,
+} from '@/features/project/presentation/project-store';
 
-import { normalizePosition } from '../../domain/normalize-position';
 import { DraggedPin, TransmitterPin } from './_transmitter-pin';
+import { useDropTransmitter } from './_use-drop-transmitter';
 import type { MapCamera } from './_use-map-camera';
 import { usePinDrag } from './_use-pin-drag';
 
@@ -20,40 +26,37 @@ interface PlanMapProps {
 
 /** The map with every feature's overlays. The first tap places the transmitter, and later taps the receiver. */
 export function PlanMap({
-  camera: { mapRef, viewportStore, initialViewport, showSubject },
+  camera: { mapRef, viewportStore, initialViewport },
   ornamentBottom,
 }: PlanMapProps) {
   const { MapView, haptics } = useServices();
   const palette = usePalette();
   const colorScheme = useColorSchemeName();
   const link = useLinkApi();
-  const transmitterPosition = usePreferences(
-    (state) => state.transmitterPosition
-  );
-  const mapMode = usePreferences((state) => state.settings.mapMode);
-  const updatePreferences = usePreferences((state) => state.updatePreferences);
-  const contents = [
-    useCoverageMapContent(),
-    useComparisonMapContent(),
-    useLinkMapContent(),
-  ];
-
-  function placeTransmitter(position: GeoPoint) {
-    updatePreferences({ transmitterPosition: normalizePosition(position) });
-    haptics.playImpact();
-  }
+  const transmitterPosition = useActiveSite()?.position;
+  const showSubject = usePanels((state) => state.showSubject);
+  const dropTransmitter = useDropTransmitter();
+  const mapMode = useSettings((state) => state.settings.mapMode);
+  const editProject = useProject((state) => state.editProject);
+  const contents = [useCoverageMapContent(), useLinkMapContent()];
 
   function handlePress(position: GeoPoint) {
-    if (!transmitterPosition) return placeTransmitter(position);
-    const { receiverPosition, placeReceiver } = link.getState();
+    if (!transmitterPosition) {
+      editProject(placeTransmitter(normalizePosition(position)));
+      return haptics.playImpact();
+    }
+    const { selection, placeReceiver } = link.getState();
     placeReceiver(normalizePosition(position));
     // The sheet that opens may cover the tapped point.
-    if (!receiverPosition) showSubject({ type: 'tappedLink' });
+    if (!selection) showSubject({ type: 'tappedLink' });
   }
 
   const drag = usePinDrag(
     (point) => mapRef.current?.getPositionAt(point),
-    placeTransmitter
+    (position) => {
+      dropTransmitter(normalizePosition(position));
+      haptics.playImpact();
+    }
   );
   const transmitterMarkers = transmitterPosition
     ? [

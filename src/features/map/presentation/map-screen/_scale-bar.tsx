@@ -7,7 +7,7 @@ import { t } from '@/core/i18n/translate';
 import { compactFontScale, sizes, spacing, strokes } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 import { formatQuantity } from '@/core/units/quantity';
-import { useLengthSystem } from '@/features/preferences/presentation/preferences-store';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { computeScaleBar } from '../../domain/map-scale';
 import type { ViewportStore } from './_use-map-camera';

@@ -9,19 +9,20 @@ import { useBackButton } from '@/core/components/use-back-button';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { useLink } from '@/features/link/presentation/link-store';
+import type { CameraSubject } from '@/features/panels/presentation/panel-store';
 import { normalizeText } from '@/features/places/domain/search-key';
 import { PlaceResults } from '@/features/places/presentation/place-results';
 import { useSearch } from '@/features/places/presentation/search-store';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
+import { placeTransmitter } from '@/features/project/domain/project-actions';
 import {
   useHasTransmitter,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+  useProject,
+} from '@/features/project/presentation/project-store';
 import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
 import { SiteList } from '@/features/sites/presentation/site-list';
 
-import { normalizePosition } from '../../domain/normalize-position';
 import { overlayStyles } from './_overlay-styles';
-import type { CameraSubject } from './_use-map-camera';
 
 /** Names in other scripts have no normalised form, so they are compared in lower case. */
 function matchesQuery(name: string, query: string): boolean {
@@ -39,11 +40,11 @@ export function SearchResults({
 }) {
   const insets = useSafeAreaInsets();
   const query = useSearch((state) => state.query.trim());
-  const sites = usePreferences((state) => state.sites).filter((site) =>
-    matchesQuery(site.name, query)
+  const sites = useProject((state) => state.project.sites).filter(
+    (site) => site.name !== null && matchesQuery(site.name, query)
   );
   const hasTransmitter = useHasTransmitter();
-  const updatePreferences = usePreferences((state) => state.updatePreferences);
+  const editProject = useProject((state) => state.editProject);
   const placeReceiver = useLink((state) => state.placeReceiver);
   useBackButton(onClose);
 
@@ -54,9 +55,7 @@ export function SearchResults({
           label={t('placeTransmitter')}
           icon="tower"
           onPress={() => {
-            updatePreferences({
-              transmitterPosition: normalizePosition(position),
-            });
+            editProject(placeTransmitter(normalizePosition(position)));
             onClose({ type: 'range' });
           }}
         />

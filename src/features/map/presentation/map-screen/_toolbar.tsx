@@ -4,15 +4,14 @@ import { StyleSheet } from 'react-native';
 import { FloatingPanel } from '@/core/components/floating-panel';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { useConnection } from '@/features/connection/presentation/connection-store';
 import {
+  useActiveCoverage,
   useCoverage,
   useIsCoverageStale,
 } from '@/features/coverage/presentation/coverage-store';
-import {
-  useHasTransmitter,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+import { useHasTransmitter } from '@/features/project/presentation/project-store';
 
 import { ToolbarButton } from './_toolbar-button';
 import { useClearMap } from './_use-clear-map';
@@ -47,11 +46,9 @@ export function Toolbar({
 }
 
 function HeatModeButton() {
-  const isMargin = usePreferences(
-    (state) => state.settings.heatMode === 'margin'
-  );
-  const updateSettings = usePreferences((state) => state.updateSettings);
-  const hasCoverage = useCoverage((state) => state.result !== null);
+  const isMargin = useSettings((state) => state.settings.heatMode === 'margin');
+  const updateSettings = useSettings((state) => state.updateSettings);
+  const hasCoverage = useActiveCoverage() !== null;
   const mode = t(isMargin ? 'toolbarMargin' : 'toolbarAbsolute');
   const toggleMode = () =>
     updateSettings({ heatMode: isMargin ? 'absolute' : 'margin' });

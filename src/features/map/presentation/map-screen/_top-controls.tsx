@@ -4,19 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { ConnectionBanner } from '@/features/connection/presentation/connection-banner';
+import type { CameraSubject } from '@/features/panels/presentation/panel-store';
 import { SummaryChip } from '@/features/parameters/presentation/summary-chip';
 import { SearchField } from '@/features/places/presentation/search-field';
 import { useSearch } from '@/features/places/presentation/search-store';
-import {
-  useHasTransmitter,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+import { useHasTransmitter } from '@/features/project/presentation/project-store';
 
 import { FloatingButton } from './_floating-button';
 import { overlayStyles } from './_overlay-styles';
 import { SearchResults } from './_search-results';
-import type { CameraSubject } from './_use-map-camera';
 
 interface TopControlsProps {
   readonly isSearchOpen: boolean;
@@ -91,8 +89,8 @@ export function TopControls({
 function ProjectionButton({
   onShowSubject,
 }: Pick<TopControlsProps, 'onShowSubject'>) {
-  const isGlobe = usePreferences((state) => state.settings.mapMode === 'globe');
-  const updateSettings = usePreferences((state) => state.updateSettings);
+  const isGlobe = useSettings((state) => state.settings.mapMode === 'globe');
+  const updateSettings = useSettings((state) => state.updateSettings);
 
   function toggleProjection() {
     updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' });

@@ -1,36 +1,31 @@
-import { createUndoToast } from '@/core/toasts/toast';
-import { showToast } from '@/core/toasts/toast-host';
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
+import { clearTransmitter } from '@/features/project/domain/project-actions';
 import {
   useHasTransmitter,
-  usePreferencesApi,
-} from '@/features/preferences/presentation/preferences-store';
+  useProject,
+} from '@/features/project/presentation/project-store';
 
-/**
- * Returns the Clear action, or null without a transmitter. It removes the pins and their results.
- * Kept comparisons stay for the next site; the legend removes them.
- */
+/** Returns the Clear action, or null without a transmitter. It removes the pins and the results, and no named site. */
 export function useClearMap(): (() => void) | null {
-  const preferences = usePreferencesApi();
+  const editProject = useProject((state) => state.editProject);
   const coverage = useCoverageApi();
   const link = useLinkApi();
   const hasTransmitter = useHasTransmitter();
 
-  function clearPins() {
-    const { transmitterPosition, updatePreferences } = preferences.getState();
-    const { result, setResult } = coverage.getState();
+  function clearMap() {
+    const { results, setResults } = coverage.getState();
     const linkSnapshot = link.getState();
-    showToast(
-      createUndoToast({ key: 'mapCleared' }, () => {
-        updatePreferences({ transmitterPosition });
-        setResult(result);
+    setResults({});
+    linkSnapshot.closeLink();
+    editProject(clearTransmitter(), {
+      message: { key: 'mapCleared' },
+      onUndo: () => {
+        setResults(results);
         linkSnapshot.restoreLink(linkSnapshot);
-      })
-    );
-    setResult(null);
-    updatePreferences({ transmitterPosition: null });
+      },
+    });
   }
 
-  return hasTransmitter ? clearPins : null;
+  return hasTransmitter ? clearMap : null;
 }

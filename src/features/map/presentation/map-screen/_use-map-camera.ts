@@ -1,8 +1,4 @@
-import {
-  computeDistanceM,
-  type GeoPoint,
-  METRES_PER_MILE,
-} from '@ridgelink/protocol';
+import { computeDistanceM, type GeoPoint } from '@ridgelink/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -10,14 +6,19 @@ import { createStore, type StoreApi } from 'zustand';
 import type { MapHandle, MapViewport } from '@/core/services/map-view';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { computeRingBounds } from '@/features/coverage/domain/range-ring';
-import { useCoverage } from '@/features/coverage/presentation/coverage-store';
-import { useLinkApi } from '@/features/link/presentation/link-store';
-import { usePreferencesApi } from '@/features/preferences/presentation/preferences-store';
+import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useOpenLink } from '@/features/link/presentation/use-open-link';
+import {
+  type CameraSubject,
+  usePanels,
+} from '@/features/panels/presentation/panel-store';
+import { useActiveSite } from '@/features/project/presentation/project-store';
 
 import {
   computeMetresPerPoint,
   computeMidpoint,
   createViewport,
+  findEnclosingDisc,
 } from '../../domain/map-scale';
 
 const PLACE_ZOOM = 11;
@@ -31,17 +32,6 @@ export type ViewportStore = StoreApi<MapViewport | null>;
 
 export type MapCamera = ReturnType<typeof useMapCamera>;
 
-export type CameraSubject =
-  | { readonly type: 'place'; readonly position: GeoPoint }
-  /** The whole earth, since the globe projection looks flat at high zoom. */
-  | { readonly type: 'globe' }
-  /** The sweep range around the transmitter. */
-  | { readonly type: 'range' }
-  /** Both ends of the link. */
-  | { readonly type: 'link' }
-  /** The link at the current zoom, or its receiver when both ends do not fit. */
-  | { readonly type: 'tappedLink' };
-
 interface PanelHeights {
   readonly top: number;
   readonly bottom: number;
@@ -50,14 +40,14 @@ interface PanelHeights {
 /** Moves the camera so that its subject lies between the panels. */
 export function useMapCamera(panelHeights: PanelHeights) {
   const window = useWindowDimensions();
-  const preferences = usePreferencesApi();
-  const link = useLinkApi();
-  const coverage = useCoverage((state) => state.result);
+  const activeSite = useActiveSite();
+  const link = useOpenLink();
+  const coverage = useActiveCoverage();
   const mapRef = useRef<MapHandle>(null);
   const [viewportStore] = useState<ViewportStore>(() =>
     createStore<MapViewport | null>(() => null)
   );
-  const [subject, showSubject] = useState<CameraSubject | null>(null);
+  const subject = usePanels((state) => state.cameraSubject);
 
   const paddingScale = Math.min(
     1,
@@ -75,6 +65,22 @@ export function useMapCamera(panelHeights: PanelHeights) {
     window.height - padding.top - padding.bottom
   );
 
+  function fitPositions(positions: readonly GeoPoint[]): MapViewport | null {
+    const disc = findEnclosingDisc(positions);
+    const maxSpanPoints = Math.max(
+      freeSize - 2 * sizes.transmitterPin,
+      freeSize / 2
+    );
+    return (
+      disc &&
+      createViewport(
+        disc.center,
+        Math.max(2 * disc.radiusM, MIN_LINK_SPAN_M),
+        maxSpanPoints
+      )
+    );
+  }
+
   function findViewport(target: CameraSubject): MapViewport | null {
     if (target.type === 'place')
       return { center: target.position, zoom: PLACE_ZOOM };
@@ -85,26 +91,19 @@ export function useMapCamera(panelHeights: PanelHeights) {
         viewport && { ...viewport, zoom: Math.min(viewport.zoom, GLOBE_ZOOM) }
       );
 
-    const { transmitterPosition: start, radio } = preferences.getState();
-    if (!start) return null;
     if (target.type === 'range')
-      return createViewport(
-        start,
-        2 * radio.transmitter.rangeMi * METRES_PER_MILE,
-        freeSize
-      );
+      return activeSite
+        ? createViewport(activeSite.position, 2 * activeSite.rangeM, freeSize)
+        : null;
+    if (target.type === 'positions') return fitPositions(target.positions);
 
-    const end = link.getState().receiverPosition;
-    if (!end || !viewport) return null;
+    if (!link || !viewport) return null;
+    const start = link.transmitter.position;
+    const end = link.receiver.position;
+    if (target.type === 'link') return fitPositions([start, end]);
+
     const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
     const center = computeMidpoint(start, end);
-    const maxSpanPoints = Math.max(
-      freeSize - 2 * sizes.transmitterPin,
-      freeSize / 2
-    );
-    if (target.type === 'link')
-      return createViewport(center, spanM, maxSpanPoints);
-
     const { zoom } = viewport;
     const spanPoints = spanM / computeMetresPerPoint(viewport);
     const visibleSpanPoints = freeSize - sizes.receiverPin;
@@ -146,5 +145,5 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
   useEffect(() => fitRing(), [coverage]);
 
-  return { mapRef, viewportStore, initialViewport, showSubject };
+  return { mapRef, viewportStore, initialViewport };
 }

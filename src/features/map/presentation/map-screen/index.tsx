@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,11 +7,15 @@ import { useLayoutSize } from '@/core/components/use-layout-size';
 import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { hideRequestFailureToast, useToastTop } from '@/core/toasts/toast-host';
-import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
 import { LinkSheet } from '@/features/link/presentation/link-sheet';
 import { useLinkSheetHeight } from '@/features/link/presentation/link-sheet/use-link-sheet-height';
 import { useLink } from '@/features/link/presentation/link-store';
-import { ParametersSheet } from '@/features/parameters/presentation/parameters-sheet';
+import {
+  usePanels,
+  useVisiblePanel,
+} from '@/features/panels/presentation/panel-store';
+import { StorageProblemDialog } from '@/features/project/presentation/storage-problem-dialog';
 import {
   ShareKmlButton,
   ShareReportButton,
@@ -21,13 +25,19 @@ import { BottomControls } from './_bottom-controls';
 import { PlanMap } from './_plan-map';
 import { TopControls } from './_top-controls';
 import { useMapCamera } from './_use-map-camera';
+import { VisiblePanel } from './_visible-panel';
 
 /** The home screen: the map, with its floating controls and its two sheets. */
 export function MapScreen() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isLinkOpen = useLink((state) => state.receiverPosition !== null);
-  const [panel, setPanel] = useState<'search' | 'parameters' | null>(null);
+  const isLinkOpen = useLink((state) => state.selection !== null);
+  const panelType = useVisiblePanel()?.type;
+  const { openPanel, closePanel, showSubject, sheetHeight } = usePanels(
+    (state) => state
+  );
+  // A panel's sheet takes the place of the controls and the link sheet.
+  const areControlsShown = sheetHeight === null;
   const { collapsedHeight, handleSummaryLayout } = useLinkSheetHeight();
   const [topSize, handleTopLayout] = useLayoutSize();
   const [toolbarSize, handleToolbarLayout] = useLayoutSize();
@@ -35,28 +45,31 @@ export function MapScreen() {
   const bottomOffset = isLinkOpen ? collapsedHeight : insets.bottom;
   // The legend is hidden while the link sheet is open.
   const bottomHeight =
+    sheetHeight ??
     bottomOffset + toolbarSize.height + (isLinkOpen ? 0 : legendSize.height);
-  const camera = useMapCamera({ top: topSize.height, bottom: bottomHeight });
+  const topHeight = areControlsShown ? topSize.height : insets.top;
+  const camera = useMapCamera({ top: topHeight, bottom: bottomHeight });
 
   useToastTop(
-    panel === null && topSize.height > 0 ? topSize.height + spacing.xs : null
+    panelType !== 'search' && panelType !== 'parameters' && topSize.height > 0
+      ? topHeight + spacing.xs
+      : null
   );
 
   const linkResult = useLink((state) => state.result);
-  const coverageResult = useCoverage((state) => state.result);
+  const coverageResult = useActiveCoverage();
   useEffect(hideRequestFailureToast, [linkResult, coverageResult]);
 
-  const openParameters = () => setPanel('parameters');
-  const closePanel = () => setPanel(null);
+  const openParameters = () => openPanel({ type: 'parameters' });
 
   return (
     <View style={styles.screen}>
       {/* Screen readers skip what a panel covers. */}
-      <View aria-hidden={panel === 'parameters'} style={styles.screen}>
+      <View aria-hidden={panelType === 'parameters'} style={styles.screen}>
         <View
           // Otherwise a change of aria-hidden ends view flattening, which remounts the native map.
           collapsable={false}
-          aria-hidden={panel === 'search'}
+          aria-hidden={panelType === 'search'}
           style={StyleSheet.absoluteFill}
         >
           <PlanMap camera={camera} ornamentBottom={bottomHeight} />
@@ -64,24 +77,28 @@ export function MapScreen() {
             colors={[palette.statusBarScrim, palette.statusBarScrimEnd]}
             style={[styles.statusBarScrim, { height: insets.top }]}
           />
-          <BottomControls
-            bottomOffset={bottomOffset}
-            viewportStore={camera.viewportStore}
-            isLegendShown={!isLinkOpen}
-            onLegendLayout={handleLegendLayout}
-            onToolbarLayout={handleToolbarLayout}
-            onOpenParameters={openParameters}
-          />
+          {areControlsShown && (
+            <BottomControls
+              bottomOffset={bottomOffset}
+              viewportStore={camera.viewportStore}
+              isLegendShown={!isLinkOpen}
+              onLegendLayout={handleLegendLayout}
+              onToolbarLayout={handleToolbarLayout}
+              onOpenParameters={openParameters}
+            />
+          )}
         </View>
-        <TopControls
-          onShowSubject={camera.showSubject}
-          isSearchOpen={panel === 'search'}
-          onOpenSearch={() => setPanel('search')}
-          onCloseSearch={closePanel}
-          onOpenParameters={openParameters}
-          onLayout={handleTopLayout}
-        />
-        {isLinkOpen && panel !== 'search' && (
+        {areControlsShown && (
+          <TopControls
+            onShowSubject={showSubject}
+            isSearchOpen={panelType === 'search'}
+            onOpenSearch={() => openPanel({ type: 'search' })}
+            onCloseSearch={() => closePanel('search')}
+            onOpenParameters={openParameters}
+            onLayout={handleTopLayout}
+          />
+        )}
+        {isLinkOpen && areControlsShown && panelType !== 'search' && (
           <LinkSheet
             collapsedHeight={collapsedHeight}
             onSummaryLayout={handleSummaryLayout}
@@ -94,12 +111,8 @@ export function MapScreen() {
           />
         )}
       </View>
-      {panel === 'parameters' && (
-        <ParametersSheet
-          onTransmitterMove={() => camera.showSubject({ type: 'range' })}
-          onClose={closePanel}
-        />
-      )}
+      <VisiblePanel />
+      <StorageProblemDialog />
     </View>
   );
 }

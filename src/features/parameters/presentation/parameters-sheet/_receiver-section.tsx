@@ -11,7 +11,7 @@ export function ReceiverSection(form: FormProps) {
   const rowProps = { ...form, section: t('receiver') };
   return (
     <Section title={rowProps.section}>
-      <NumberRow {...rowProps} name="altitudeFt">
+      <NumberRow {...rowProps} name="altitudeM">
         <SegmentedControl
           label={t('altitudeReference')}
           options={HEIGHT_REFERENCES}

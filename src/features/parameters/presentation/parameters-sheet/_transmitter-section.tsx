@@ -32,7 +32,7 @@ export function TransmitterSection(form: FormProps) {
     <Section title={rowProps.section}>
       <NumberRow {...rowProps} name="lat" />
       <NumberRow {...rowProps} name="lon" />
-      <NumberRow {...rowProps} name="heightFt">
+      <NumberRow {...rowProps} name="heightM">
         <SegmentedControl
           label={t('heightReference')}
           options={HEIGHT_REFERENCES}
@@ -62,7 +62,7 @@ export function TransmitterSection(form: FormProps) {
           {formatEirp(draft)}
         </AppText>
       </Row>
-      <NumberRow {...rowProps} name="rangeMi" />
+      <NumberRow {...rowProps} name="rangeM" />
     </Section>
   );
 }

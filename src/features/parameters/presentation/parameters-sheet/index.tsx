@@ -8,8 +8,21 @@ import { Keyboard } from 'react-native';
 import { Sheet, type SheetHandle } from '@/core/components/sheet';
 import { useBackButton } from '@/core/components/use-back-button';
 import { useServices } from '@/core/services/services-context';
-import { isSamePosition } from '@/features/preferences/domain/plan';
-import { usePreferencesApi } from '@/features/preferences/presentation/preferences-store';
+import { useSettingsApi } from '@/features/app-settings/presentation/settings-store';
+import { usePanels } from '@/features/panels/presentation/panel-store';
+import { isSamePosition } from '@/features/project/domain/plan';
+import {
+  findActiveSite,
+  getActiveSetup,
+} from '@/features/project/domain/project';
+import {
+  combineActions,
+  getSiteParameters,
+  moveSite,
+  placeTransmitter,
+  setActiveParameters,
+} from '@/features/project/domain/project-actions';
+import { useProject } from '@/features/project/presentation/project-store';
 
 import {
   buildParameterValues,
@@ -39,22 +52,26 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
 }
 
 interface ParametersSheetProps {
-  /** Called after Apply has changed the transmitter's position. */
-  readonly onTransmitterMove: () => void;
   readonly onClose: () => void;
 }
 
-export function ParametersSheet({
-  onTransmitterMove,
-  onClose,
-}: ParametersSheetProps) {
+export function ParametersSheet({ onClose }: ParametersSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
-  const preferences = usePreferencesApi();
+  const settings = useSettingsApi();
+  const { project, editProject } = useProject((state) => state);
+  const showSubject = usePanels((state) => state.showSubject);
+  const site = findActiveSite(project);
   const { decimalSeparator } = useServices();
-  const [initialDraft] = useState(() => {
-    const state = preferences.getState();
-    return createDraft(state, state.settings.lengthSystem, decimalSeparator);
-  });
+  const [initialDraft] = useState(() =>
+    createDraft(
+      {
+        transmitterPosition: site?.position ?? null,
+        parameters: getSiteParameters(project, getActiveSetup(project)),
+      },
+      settings.getState().settings,
+      decimalSeparator
+    )
+  );
   const [draft, updateDraft] = useState(initialDraft);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const values = buildParameterValues(draft);
@@ -75,10 +92,17 @@ export function ParametersSheet({
 
   function applyValues() {
     if (!values) return;
-    const { transmitterPosition, updatePreferences } = preferences.getState();
-    updatePreferences(values);
-    if (!isSamePosition(transmitterPosition, values.transmitterPosition))
-      onTransmitterMove();
+    const { transmitterPosition: position, parameters } = values;
+    const setParameters = setActiveParameters(parameters);
+    if (position && !isSamePosition(position, site?.position)) {
+      const setPosition = site
+        ? moveSite(site.id, position)
+        : placeTransmitter(position);
+      editProject(combineActions(setParameters, setPosition));
+      showSubject({ type: 'range' });
+    } else {
+      editProject(setParameters);
+    }
     closeSheet();
   }
 

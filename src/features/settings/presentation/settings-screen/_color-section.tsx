@@ -6,9 +6,9 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { defaultMapColors } from '@/core/theme/palettes';
 import { spacing } from '@/core/theme/tokens';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { HeatRamp } from '@/features/coverage/presentation/heat-ramp';
 import { useHeatColors } from '@/features/coverage/presentation/use-heat-colors';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
 
 import { ColorEditor } from './_color-editor';
 import { Swatch } from './_swatch';
@@ -16,8 +16,8 @@ import { Swatch } from './_swatch';
 const COLOR_NAMES = ['outlineColor', 'heatLowColor', 'heatHighColor'] as const;
 
 export function ColorSection() {
-  const settings = usePreferences((state) => state.settings);
-  const updateSettings = usePreferences((state) => state.updateSettings);
+  const settings = useSettings((state) => state.settings);
+  const updateSettings = useSettings((state) => state.updateSettings);
   const heatColors = useHeatColors();
   const [editedName, setEditedName] = useState<string | null>(null);
   const isCustomized = COLOR_NAMES.some(

@@ -3,26 +3,11 @@ import { Section } from '@/core/components/section';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
 import { LENGTH_SYSTEMS } from '@/core/units/length';
-import { convertPower, POWER_UNITS, type PowerUnit } from '@/core/units/power';
-import { usePreferences } from '@/features/preferences/presentation/preferences-store';
+import { POWER_UNITS } from '@/core/units/power';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
 export function UnitSection() {
-  const { radio, settings, updatePreferences, updateSettings } = usePreferences(
-    (state) => state
-  );
-
-  function setPowerUnit(powerUnit: PowerUnit) {
-    const { transmitter } = radio;
-    const power = convertPower(
-      transmitter.power,
-      transmitter.powerUnit,
-      powerUnit
-    );
-    updatePreferences({
-      settings: { ...settings, powerUnit },
-      radio: { ...radio, transmitter: { ...transmitter, power, powerUnit } },
-    });
-  }
+  const { settings, updateSettings } = useSettings((state) => state);
 
   return (
     <Section title={t('defaultUnits')}>
@@ -40,7 +25,7 @@ export function UnitSection() {
           label={t('powerUnit')}
           options={POWER_UNITS}
           value={settings.powerUnit}
-          onChange={setPowerUnit}
+          onChange={(powerUnit) => updateSettings({ powerUnit })}
         />
       </Row>
     </Section>

@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type Message, translateMessage } from '@/core/i18n/translate';
 import { showToast } from '@/core/toasts/toast-host';
-import { useConnectionApi } from '@/features/connection/presentation/connection-store';
-import { normalizeServerUrl } from '@/features/preferences/domain/server-url';
+import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
 import {
   selectServerUrl,
-  usePreferences,
-} from '@/features/preferences/presentation/preferences-store';
+  useSettings,
+} from '@/features/app-settings/presentation/settings-store';
+import { useConnectionApi } from '@/features/connection/presentation/connection-store';
 
 type ServerCheck =
   | { readonly status: 'untested' | 'testing' }
@@ -19,9 +19,9 @@ const UNTESTED: ServerCheck = { status: 'untested' };
 /** The server URL is saved when its field loses focus, on Test connection, and on leaving the screen. */
 export function useServerForm() {
   const connection = useConnectionApi();
-  const serverUrl = usePreferences(selectServerUrl);
-  const builtInServerUrl = usePreferences((state) => state.builtInServerUrl);
-  const updateSettings = usePreferences((state) => state.updateSettings);
+  const serverUrl = useSettings(selectServerUrl);
+  const builtInServerUrl = useSettings((state) => state.builtInServerUrl);
+  const updateSettings = useSettings((state) => state.updateSettings);
   const [typedText, setTypedText] = useState<string | null>(null);
   const [check, setCheck] = useState<ServerCheck>(UNTESTED);
 

@@ -1,4 +1,4 @@
-import { normalizeServerUrl } from '@/features/preferences/domain/server-url';
+import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
 
 describe('normalizeServerUrl', () => {
   it.each([

@@ -1,7 +1,7 @@
 import {
   createUniqueName,
   validateSiteName,
-} from '@/features/sites/domain/site-name';
+} from '@/features/project/domain/names';
 
 describe('validateSiteName', () => {
   it('collapses white space', () => {

@@ -1,0 +1,90 @@
+import {
+  AREA_TYPES,
+  CLUTTER_TYPES,
+  DEFAULT_MODEL_OPTIONS,
+  GROUND_TYPES,
+  HEIGHT_REFERENCES,
+  LIMITS,
+  METRES_PER_FOOT,
+  METRES_PER_MILE,
+  MODEL_IDS,
+  POLARIZATIONS,
+  SURROUNDINGS,
+} from '@ridgelink/protocol';
+
+import { convertPower, POWER_UNITS } from '@/core/units/power';
+
+import {
+  createDefaultValues,
+  declareChoice,
+  declareNumber,
+  declareOptionalNumber,
+  type ValuesOf,
+} from './parameter-declaration';
+
+// Every planning parameter is declared here, in metres, MHz and dBm. Its type, default, limits,
+// stored schema and form row follow from the declaration.
+
+/** The lower limit keeps every power representable in watts. */
+const POWER_RANGE_DBM = { min: -150, max: LIMITS.powerDbm.max };
+
+/** The defaults are the mobile station's. */
+export const STATION_PARAMETERS = {
+  heightM: declareNumber('height', LIMITS.heightM, 6 * METRES_PER_FOOT),
+  heightRef: declareChoice(HEIGHT_REFERENCES, 'AGL'),
+  surroundings: declareChoice(SURROUNDINGS, 'mixed'),
+  /** Null for a station that only receives. */
+  powerDbm: declareOptionalNumber('power', POWER_RANGE_DBM),
+  /** The unit in which the power is shown. Null selects the default unit of the settings. */
+  powerUnit: declareChoice([null, ...POWER_UNITS], null),
+  gainDbi: declareNumber('gain', LIMITS.gainDbi, 0),
+  cableLossDb: declareNumber('loss', { min: 0, max: 60 }, 0),
+  sensitivityDbm: declareNumber('sensitivity', LIMITS.sensitivityDbm, -110),
+};
+
+/** Holds every model option, so that a value survives a switch to a model that does not support it. */
+export const PROPAGATION_PARAMETERS = {
+  freqMHz: declareNumber('frequency', LIMITS.freqMHz, 450),
+  model: declareChoice(MODEL_IDS, 'p1812'),
+  polarization: declareChoice(
+    POLARIZATIONS,
+    DEFAULT_MODEL_OPTIONS.polarization
+  ),
+  groundType: declareChoice(GROUND_TYPES, DEFAULT_MODEL_OPTIONS.groundType),
+  clutter: declareChoice(CLUTTER_TYPES, DEFAULT_MODEL_OPTIONS.clutter),
+  areaType: declareChoice(AREA_TYPES, DEFAULT_MODEL_OPTIONS.areaType),
+  rainRateMmH: declareNumber(
+    'rainRate',
+    LIMITS.rainRateMmH,
+    DEFAULT_MODEL_OPTIONS.rainRateMmH
+  ),
+  reliabilityPercent: declareChoice([50, 90, 95, 99] as const, 50),
+};
+
+export const SWEEP_PARAMETERS = {
+  rangeM: declareNumber('distance', LIMITS.rangeM, 15 * METRES_PER_MILE),
+};
+
+/** One end of a link. */
+export type Station = ValuesOf<typeof STATION_PARAMETERS>;
+export type TransmittingStation = Station & { readonly powerDbm: number };
+/** The frequency and the propagation settings. */
+export type Propagation = ValuesOf<typeof PROPAGATION_PARAMETERS>;
+
+export const DEFAULT_MOBILE_STATION: Station =
+  createDefaultValues(STATION_PARAMETERS);
+
+export const DEFAULT_SITE_STATION: TransmittingStation = {
+  ...DEFAULT_MOBILE_STATION,
+  heightM: 50 * METRES_PER_FOOT,
+  powerDbm: convertPower(5, 'W', 'dBm'),
+  gainDbi: 3,
+};
+
+export const DEFAULT_PROPAGATION: Propagation = createDefaultValues(
+  PROPAGATION_PARAMETERS
+);
+
+export function canTransmit(station: Station): station is TransmittingStation {
+  return station.powerDbm !== null;
+}

@@ -1,0 +1,98 @@
+import {
+  clampToRange,
+  type CoverageRequest,
+  LIMITS,
+  type NumberRange,
+  selectSupportedOptions,
+} from '@ridgelink/protocol';
+
+import { roundToDecimals } from '@/core/units/format-number';
+
+import { DEFAULT_PROPAGATION, type Station } from './parameters';
+import { hasCapability, type Plan, type PropagationServer } from './plan';
+
+/** Removes the floating-point error of a unit conversion, which could otherwise cross a limit. */
+function roundIntoRange(value: number, range: NumberRange): number {
+  return clampToRange(roundToDecimals(value, 6), range);
+}
+
+/** The fields of either end that need a capability. A server would ignore them without saying so. */
+function buildStationExtensions(station: Station, server: PropagationServer) {
+  return {
+    ...(hasCapability(server, 'surroundings') && {
+      surroundings: station.surroundings,
+    }),
+  };
+}
+
+function hasReliabilityAllowance({ propagation }: Plan): boolean {
+  return (
+    propagation.reliabilityPercent !== DEFAULT_PROPAGATION.reliabilityPercent
+  );
+}
+
+/** The protocol has no cable loss, so both ends' losses are subtracted from the power. */
+export function buildCoverageRequest(plan: Plan): CoverageRequest {
+  const { server, transmitter, receiver, propagation } = plan;
+  const powerDbm =
+    transmitter.powerDbm - transmitter.cableLossDb - receiver.cableLossDb;
+  return {
+    transmitter: {
+      lat: plan.transmitterPosition.lat,
+      lon: plan.transmitterPosition.lon,
+      heightM: roundIntoRange(transmitter.heightM, LIMITS.heightM),
+      heightRef: transmitter.heightRef,
+      freqMHz: propagation.freqMHz,
+      powerDbm: roundIntoRange(powerDbm, LIMITS.powerDbm),
+      txGainDbi: transmitter.gainDbi,
+      rangeM: roundIntoRange(plan.rangeM, LIMITS.rangeM),
+      ...buildStationExtensions(transmitter, server),
+    },
+    receiver: {
+      altitudeM: roundIntoRange(receiver.heightM, LIMITS.heightM),
+      altitudeRef: receiver.heightRef,
+      rxGainDbi: receiver.gainDbi,
+      sensitivityDbm: receiver.sensitivityDbm,
+      ...buildStationExtensions(receiver, server),
+    },
+    model: { model: propagation.model, ...selectSupportedOptions(propagation) },
+    ...(hasReliabilityAllowance(plan) &&
+      hasCapability(server, 'reliability') && {
+        reliabilityPercent: propagation.reliabilityPercent,
+      }),
+  };
+}
+
+/** The capabilities that the plan uses and its server lacks, which a result must report. */
+export function listMissingCapabilities(plan: Plan) {
+  const stations = [plan.transmitter, plan.receiver];
+  const usages = [
+    {
+      capability: 'surroundings',
+      isUsed: stations.some(({ surroundings }) => surroundings !== 'open'),
+    },
+    { capability: 'reliability', isUsed: hasReliabilityAllowance(plan) },
+  ] as const;
+  return usages
+    .filter(
+      ({ capability, isUsed }) =>
+        isUsed && !hasCapability(plan.server, capability)
+    )
+    .map(({ capability }) => capability);
+}
+
+/** Equal for plans that have the same result. A result is stale while its key is not the current one. */
+export function createPlanKey(plan: Plan): string {
+  // The request holds only the power net of cable loss, but the budget has a row for each loss.
+  return JSON.stringify([
+    plan.server.url,
+    buildCoverageRequest(plan),
+    listMissingCapabilities(plan),
+    plan.transmitter.cableLossDb,
+    plan.receiver.cableLossDb,
+  ]);
+}
+
+export function isSamePlan(plan: Plan, otherPlan: Plan | null): boolean {
+  return otherPlan !== null && createPlanKey(plan) === createPlanKey(otherPlan);
+}

@@ -1,0 +1,74 @@
+import type { Capability, GeoPoint } from '@ridgelink/protocol';
+
+import {
+  canTransmit,
+  type Propagation,
+  type Station,
+  type TransmittingStation,
+} from './parameters';
+import {
+  findActiveSite,
+  getMobile,
+  getPropagation,
+  type Project,
+  type Site,
+} from './project';
+
+export interface PropagationServer {
+  /** Has no trailing slash. */
+  readonly url: string;
+  /** Empty until `/version` has answered. */
+  readonly capabilities: readonly string[];
+}
+
+/** Everything that determines a result, apart from the receiver's position. */
+export interface Plan {
+  readonly server: PropagationServer;
+  readonly transmitterPosition: GeoPoint;
+  readonly transmitter: TransmittingStation;
+  readonly receiver: Station;
+  readonly propagation: Propagation;
+  readonly rangeM: number;
+}
+
+export function hasCapability(
+  server: PropagationServer | null,
+  capability: Capability
+): boolean {
+  return server?.capabilities.includes(capability) ?? false;
+}
+
+/** From `site` to its mobile station. Null without a server, or for a site that only receives. */
+export function createSitePlan(
+  project: Project,
+  site: Site,
+  server: PropagationServer | null
+): Plan | null {
+  if (!server || !canTransmit(site.station)) return null;
+  return {
+    server,
+    transmitterPosition: site.position,
+    transmitter: site.station,
+    receiver: getMobile(project, site),
+    propagation: getPropagation(project, site),
+    rangeM: site.rangeM,
+  };
+}
+
+/** Null without a transmitter or a server. */
+export function createActivePlan(
+  project: Project,
+  server: PropagationServer | null
+): Plan | null {
+  const site = findActiveSite(project);
+  return site ? createSitePlan(project, site, server) : null;
+}
+
+export function isSamePosition(
+  position: GeoPoint | null | undefined,
+  otherPosition: GeoPoint | null | undefined
+): boolean {
+  return (
+    position?.lat === otherPosition?.lat && position?.lon === otherPosition?.lon
+  );
+}
