@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import {
-  type CoverageRequest,
   createRasterGrid,
   selectSupportedOptions,
   type SweepRequest,
 } from '@ridgelink/protocol';
 
+import { aimReceiverAlongRay } from '../link/antenna-term';
 import {
   describeMissingTerrainInSweep,
   describeReceiverBelowAllGround,
@@ -51,7 +51,7 @@ export async function computeCoverage(
   }
 
   const sweep = await terrain.withSnapshot(tileIds, job.signal, (snapshot) =>
-    runSweep(aimReceiver(request), area, snapshot, job)
+    runSweep(aimReceiverAlongRay(request), area, snapshot, job)
   );
   // A window may lie wholly on high ground, although the range does not.
   if (!request.bounds && isBelowAllGround(sweep)) {
@@ -60,17 +60,6 @@ export async function computeCoverage(
     );
   }
   return serializeResponse(request, sweep, job);
-}
-
-/** Points a directional receiving antenna at the transmitter from every cell. */
-export function aimReceiver(request: CoverageRequest): CoverageRequest {
-  const { antenna } = request.receiver;
-  if (!antenna || antenna.kind === 'omni') return request;
-  const aimedAntenna = { ...antenna, azimuthDeg: null };
-  return {
-    ...request,
-    receiver: { ...request.receiver, antenna: aimedAntenna },
-  };
 }
 
 function createArea(

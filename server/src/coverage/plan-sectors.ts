@@ -1,7 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-import { MAX_LINK_DISTANCE_M } from '../link/compute-link';
 import { MIN_LINK_DISTANCE_M } from '../link/link-budget';
+import { MAX_LINK_DISTANCE_M } from '../link/path-budget';
 import { CellLocator } from './cell-locator';
 import { computeCellSizeM, type SweepArea } from './grid';
 

@@ -1,42 +1,28 @@
 import {
   classifyMargin,
-  computeBearingDeg,
-  computeDistanceM,
   computeMarginDb,
   type LinkRequest,
   type LinkResponse,
   type Verdict,
 } from '@ridgelink/protocol';
 
-import {
-  describeAntennaBelowGround,
-  describeLinkTooLong,
-  describeLinkTooShort,
-  describeMissingTerrainOnPath,
-  TOO_MUCH_TERRAIN_ON_PATH,
-} from '../messages';
+import { TOO_MUCH_TERRAIN_ON_PATH } from '../messages';
 import { listShortPathWarnings } from '../propagation/validity';
 import { roundToDecimals } from '../round';
 import {
   listTilesOnPath,
-  ProfileSampler,
   type SampledProfile,
 } from '../terrain/sampling/profile-sampler';
 import type { TerrainStore } from '../terrain/terrain-store';
 import { UncomputableError } from '../uncomputable-error';
 import { computeSuccessProbability } from './field-terms';
-import {
-  type LinkBudget,
-  LinkBudgetCalculator,
-  MIN_LINK_DISTANCE_M,
-} from './link-budget';
+import { type LinkBudget } from './link-budget';
+import { preparePathBudget } from './path-budget';
 import {
   classifyPath,
   createProfileSamples,
   findFirstObstructionM,
 } from './path-geometry';
-
-export const MAX_LINK_DISTANCE_M = 1_000_000;
 
 interface FullLinkResponse extends LinkResponse {
   readonly rxLat: number;
@@ -53,50 +39,18 @@ export async function computeLink(
   terrain: TerrainStore,
   signal: AbortSignal
 ): Promise<FullLinkResponse> {
-  const calculator = new LinkBudgetCalculator(request);
-  const txPoint = request.transmitter;
+  const computePathBudget = preparePathBudget(request);
   const rxPoint = { lat: request.rxLat, lon: request.rxLon };
-  const distanceM = computeDistanceM(txPoint, rxPoint);
-  assertDistanceInRange(distanceM);
-
-  const tileIds = listTilesOnPath(txPoint, rxPoint);
+  const tileIds = listTilesOnPath(request.transmitter, rxPoint);
   await terrain.downloadTiles(tileIds, signal);
   if (terrain.findCacheOverflowIndex(tileIds) >= 0) {
     throw new UncomputableError(TOO_MUCH_TERRAIN_ON_PATH);
   }
 
   return terrain.withSnapshot(tileIds, signal, (snapshot) => {
-    const sampler = new ProfileSampler(snapshot, txPoint);
-    const profile = sampler.sampleProfile(rxPoint, distanceM);
-    if (profile.kind === 'missing-terrain') {
-      throw new UncomputableError(
-        describeMissingTerrainOnPath(profile.tileIds)
-      );
-    }
-    calculator.loadRadial({
-      bearingDeg: computeBearingDeg(txPoint, rxPoint),
-      spacingM: distanceM / (profile.elevationsM.length - 1),
-      elevationsM: profile.elevationsM,
-    });
-    const budget = calculator.computeBudget();
-    if (!budget) {
-      throw new UncomputableError(
-        describeAntennaBelowGround('receiver', profile.elevationsM.at(-1)!)
-      );
-    }
+    const { profile, budget } = computePathBudget(snapshot);
     return createResponse(request, profile, budget);
   });
-}
-
-function assertDistanceInRange(distanceM: number): void {
-  if (distanceM < MIN_LINK_DISTANCE_M) {
-    throw new UncomputableError(describeLinkTooShort(MIN_LINK_DISTANCE_M));
-  }
-  if (distanceM > MAX_LINK_DISTANCE_M) {
-    throw new UncomputableError(
-      describeLinkTooLong(distanceM, MAX_LINK_DISTANCE_M)
-    );
-  }
 }
 
 function createResponse(

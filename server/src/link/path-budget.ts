@@ -1,0 +1,85 @@
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  type LinkRequest,
+} from '@ridgelink/protocol';
+
+import {
+  describeAntennaBelowGround,
+  describeLinkTooLong,
+  describeLinkTooShort,
+  describeMissingTerrainOnPath,
+} from '../messages';
+import type { TerrainSnapshot } from '../terrain/cache/layer';
+import {
+  ProfileSampler,
+  type SampledProfile,
+} from '../terrain/sampling/profile-sampler';
+import { UncomputableError } from '../uncomputable-error';
+import {
+  type LinkBudget,
+  LinkBudgetCalculator,
+  MIN_LINK_DISTANCE_M,
+} from './link-budget';
+
+export const MAX_LINK_DISTANCE_M = 1_000_000;
+
+export interface PathBudget {
+  readonly profile: SampledProfile;
+  readonly budget: LinkBudget;
+}
+
+/**
+ * The budget of one link, for `/link`, `/links` and `/site-search` alike. This function makes the checks that
+ * need no terrain, and the one that it returns does the rest.
+ *
+ * @throws {UncomputableError} From either function.
+ */
+export function preparePathBudget(
+  request: LinkRequest
+): (snapshot: TerrainSnapshot) => PathBudget {
+  const calculator = new LinkBudgetCalculator(request);
+  const txPoint = request.transmitter;
+  const rxPoint = { lat: request.rxLat, lon: request.rxLon };
+  const distanceM = computeDistanceM(txPoint, rxPoint);
+  assertDistanceInRange(distanceM);
+
+  return (snapshot) => {
+    const sampler = new ProfileSampler(snapshot, txPoint);
+    const profile = sampler.sampleProfile(rxPoint, distanceM);
+    if (profile.kind === 'missing-terrain') {
+      throw new UncomputableError(
+        describeMissingTerrainOnPath(profile.tileIds),
+        'missing-terrain'
+      );
+    }
+    calculator.loadRadial({
+      bearingDeg: computeBearingDeg(txPoint, rxPoint),
+      spacingM: distanceM / (profile.elevationsM.length - 1),
+      elevationsM: profile.elevationsM,
+    });
+    const budget = calculator.computeBudget();
+    if (!budget) {
+      throw new UncomputableError(
+        describeAntennaBelowGround('receiver', profile.elevationsM.at(-1)!),
+        'below-ground'
+      );
+    }
+    return { profile, budget };
+  };
+}
+
+function assertDistanceInRange(distanceM: number): void {
+  if (distanceM < MIN_LINK_DISTANCE_M) {
+    throw new UncomputableError(
+      describeLinkTooShort(MIN_LINK_DISTANCE_M),
+      'too-close'
+    );
+  }
+  if (distanceM > MAX_LINK_DISTANCE_M) {
+    throw new UncomputableError(
+      describeLinkTooLong(distanceM, MAX_LINK_DISTANCE_M),
+      'too-far'
+    );
+  }
+}
