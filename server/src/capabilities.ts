@@ -6,4 +6,5 @@ export const SERVER_CAPABILITIES: readonly Capability[] = [
   'reliability',
   'raster',
   'antenna',
+  'availability',
 ];

@@ -10,13 +10,19 @@ import { TOO_MUCH_TERRAIN_ON_PATH } from '../messages';
 import { listShortPathWarnings } from '../propagation/validity';
 import { roundToDecimals } from '../round';
 import {
-  listTilesOnPath,
-  type SampledProfile,
-} from '../terrain/sampling/profile-sampler';
+  type GroundPoint,
+  sampleGroundWithCrests,
+} from '../terrain/sampling/crest-sampler';
+import { listTilesOnPath } from '../terrain/sampling/profile-sampler';
 import type { TerrainStore } from '../terrain/terrain-store';
 import { UncomputableError } from '../uncomputable-error';
+import {
+  computeAvailabilityFields,
+  listAvailabilityWarnings,
+} from './availability';
 import { computeSuccessProbability } from './field-terms';
-import { type LinkBudget } from './link-budget';
+import type { LinkBudget } from './link-budget';
+import type { Radial } from './loss-term';
 import { preparePathBudget } from './path-budget';
 import {
   classifyPath,
@@ -33,7 +39,7 @@ interface FullLinkResponse extends LinkResponse {
   readonly firstObstructionM: number | null;
 }
 
-/** Runs on the main thread: one path takes microseconds, and so never waits behind a sweep. */
+/** Runs on the main thread: one path takes a few milliseconds at most, and so never waits behind a sweep. */
 export async function computeLink(
   request: LinkRequest,
   terrain: TerrainStore,
@@ -48,41 +54,44 @@ export async function computeLink(
   }
 
   return terrain.withSnapshot(tileIds, signal, (snapshot) => {
-    const { profile, budget } = computePathBudget(snapshot);
-    return createResponse(request, profile, budget);
+    const { profile, radial, budget } = computePathBudget(snapshot);
+    const ground = sampleGroundWithCrests(
+      snapshot,
+      request.transmitter,
+      rxPoint,
+      profile
+    );
+    return createResponse(request, radial, ground, budget);
   });
 }
 
 function createResponse(
   request: LinkRequest,
-  profile: SampledProfile,
+  radial: Radial,
+  ground: readonly GroundPoint[],
   budget: LinkBudget
 ): FullLinkResponse {
   const { transmitter, receiver, model, rxLat, rxLon } = request;
-  const { rxDbm, losses, warnings, txHeightM, rxHeightM } = budget;
-  const marginDb = computeMarginDb(rxDbm, receiver.sensitivityDbm);
-  const samples = createProfileSamples(
-    { profile, txHeightM, rxHeightM },
-    transmitter.freqMHz
-  );
+  const distanceM = ground.at(-1)!.dM;
+  const marginDb = computeMarginDb(budget.rxDbm, receiver.sensitivityDbm);
+  const samples = createProfileSamples(ground, budget, transmitter.freqMHz);
+  const pathClass = classifyPath(samples);
   return {
     rxLat,
     rxLon,
-    distanceM: roundToDecimals(profile.distanceM, 3),
-    rxDbm,
+    distanceM: roundToDecimals(distanceM, 3),
+    rxDbm: budget.rxDbm,
     marginDb,
     verdict: classifyMargin(marginDb),
-    successProbability: computeSuccessProbability(
-      request,
-      budget,
-      profile.distanceM
-    ),
-    pathClass: classifyPath(samples),
-    losses: [...losses],
+    successProbability: computeSuccessProbability(request, budget, distanceM),
+    ...computeAvailabilityFields(request, { radial, budget, pathClass }),
+    pathClass,
+    losses: [...budget.losses],
     firstObstructionM: findFirstObstructionM(samples),
     warnings: [
-      ...warnings,
-      ...listShortPathWarnings(model.model, profile.distanceM),
+      ...budget.warnings,
+      ...listShortPathWarnings(model.model, distanceM),
+      ...listAvailabilityWarnings(request),
     ],
     profile: samples,
   };

@@ -23,6 +23,7 @@ import {
 } from '../propagation/field/surroundings';
 import { roundToDecimals } from '../round';
 import type { LinkBudget } from './link-budget';
+import { getLossDb } from './loss-rows';
 import type { LossTerm } from './loss-term';
 
 export const MEASURED_BAND_MHZ: NumberRange = { min: 30, max: 6000 };
@@ -91,11 +92,6 @@ export function computeSuccessProbability(
     computeMarginProbability(medianMarginDb, scatterDb),
     4
   );
-}
-
-/** 0 if the budget has no row of that name. */
-export function getLossDb({ losses }: LinkBudget, rowName: string): number {
-  return losses.find(({ name }) => name === rowName)?.db ?? 0;
 }
 
 function isCalibrated(request: CoverageRequest): boolean {

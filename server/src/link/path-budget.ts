@@ -21,11 +21,13 @@ import {
   LinkBudgetCalculator,
   MIN_LINK_DISTANCE_M,
 } from './link-budget';
+import type { Radial } from './loss-term';
 
 export const MAX_LINK_DISTANCE_M = 1_000_000;
 
 export interface PathBudget {
   readonly profile: SampledProfile;
+  readonly radial: Radial;
   readonly budget: LinkBudget;
 }
 
@@ -53,11 +55,12 @@ export function preparePathBudget(
         'missing-terrain'
       );
     }
-    calculator.loadRadial({
+    const radial = {
       bearingDeg: computeBearingDeg(txPoint, rxPoint),
       spacingM: distanceM / (profile.elevationsM.length - 1),
       elevationsM: profile.elevationsM,
-    });
+    };
+    calculator.loadRadial(radial);
     const budget = calculator.computeBudget();
     if (!budget) {
       throw new UncomputableError(
@@ -65,7 +68,7 @@ export function preparePathBudget(
         'below-ground'
       );
     }
-    return { profile, budget };
+    return { profile, radial, budget };
   };
 }
 

@@ -6,26 +6,26 @@ import {
   type ProfileSample,
 } from '@ridgelink/protocol';
 
-import type { RadioPath } from '../propagation/model';
 import { roundToDecimals } from '../round';
+import type { GroundPoint } from '../terrain/sampling/crest-sampler';
+import type { LinkBudget } from './link-budget';
 
 /** A client's height advice multiplies the rounding error of a sample beside an antenna by up to 4,000. */
 const ALTITUDE_DECIMAL_COUNT = 4;
 
 /** The profile as sent, rounded. Classify this one, so that clients reach the same class. */
 export function createProfileSamples(
-  { profile, txHeightM, rxHeightM }: Omit<RadioPath, 'centreLatDeg'>,
+  ground: readonly GroundPoint[],
+  { txHeightM, rxHeightM }: Pick<LinkBudget, 'txHeightM' | 'rxHeightM'>,
   freqMHz: number
 ): ProfileSample[] {
-  const { elevationsM, distanceM } = profile;
-  const intervalCount = elevationsM.length - 1;
-  const txAltitudeM = elevationsM[0]! + txHeightM;
-  const rxAltitudeM = elevationsM[intervalCount]! + rxHeightM;
+  const distanceM = ground.at(-1)!.dM;
+  const txAltitudeM = ground[0]!.terrainM + txHeightM;
+  const rxAltitudeM = ground.at(-1)!.terrainM + rxHeightM;
   const wavelengthM = computeWavelengthM(freqMHz);
 
-  return Array.from(elevationsM, (terrainM, index) => {
-    const fraction = index / intervalCount;
-    const txDistanceM = distanceM * fraction;
+  return ground.map(({ dM: txDistanceM, terrainM }) => {
+    const fraction = txDistanceM / distanceM;
     const rxDistanceM = distanceM - txDistanceM;
     const losM =
       txAltitudeM * (1 - fraction) +
@@ -50,20 +50,44 @@ export function createProfileSamples(
 export function findFirstObstructionM(
   samples: readonly ProfileSample[]
 ): number | null {
-  return samples.find(({ terrainM, losM }) => terrainM > losM)?.dM ?? null;
+  return samples.find((sample) => computeIntrusionM(sample) > 0)?.dM ?? null;
 }
 
 export function classifyPath(samples: readonly ProfileSample[]): PathClass {
   if (findFirstObstructionM(samples) === null) return 'los';
+  return isBulgeDominant(samples) && isRayBelowHull(samples)
+    ? 'horizon'
+    : 'terrain';
+}
+
+/** The height of the ground, or of an obstacle on it, above the ray. */
+function computeIntrusionM({
+  terrainM,
+  obstacleM,
+  losM,
+}: ProfileSample): number {
+  return terrainM + (obstacleM ?? 0) - losM;
+}
+
+/** Whether the earth's bulge makes up at least half of the largest intrusion. */
+function isBulgeDominant(samples: readonly ProfileSample[]): boolean {
+  const worst = samples.reduce((highest, sample) =>
+    computeIntrusionM(sample) > computeIntrusionM(highest) ? sample : highest
+  );
+  const bulgeM = computeEarthBulgeM(worst.dM, samples.at(-1)!.dM - worst.dM);
+  return bulgeM >= computeIntrusionM(worst) / 2;
+}
+
+/** Whether the ray would still be blocked with every hill levelled. */
+function isRayBelowHull(samples: readonly ProfileSample[]): boolean {
   const hull = computeLowerHull(samples);
   let edgeIndex = 0;
-  const isBelowHull = samples.some(({ dM, losM }) => {
+  return samples.some(({ dM, losM }) => {
     while (hull[edgeIndex + 1]!.dM < dM) edgeIndex++;
     return (
       losM < interpolateTerrainM(hull[edgeIndex]!, hull[edgeIndex + 1]!, dM)
     );
   });
-  return isBelowHull ? 'horizon' : 'terrain';
 }
 
 /** The vertices of the terrain's lower convex hull, by Andrew's monotone chain. */
