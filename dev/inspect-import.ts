@@ -1,0 +1,69 @@
+/** Prints what the app's reader makes of a file: `npm run --silent inspect-import -- FILE`. */
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { translateMessage } from '@/core/i18n/translate';
+import type { ImportResult } from '@/features/import/domain/import-result';
+import { readImportFile } from '@/features/import/domain/read-import';
+import { countPoints } from '@/features/import/domain/simplify-route';
+
+const USAGE =
+  'Usage: inspect-import FILE [--heightUnit ft|m] [--heightMeaning antenna|ground] [--rowMeaning sites|route]';
+
+const answersSchema = z.object({
+  heightUnit: z.enum(['ft', 'm']).optional(),
+  heightMeaning: z.enum(['antenna', 'ground']).optional(),
+  rowMeaning: z.enum(['sites', 'route']).optional(),
+});
+
+function summarizeResult({ sites, routes, skipped, questions }: ImportResult) {
+  return {
+    sites: sites.map(({ name, position, height }) => ({
+      name,
+      ...position,
+      heightM: height?.heightM,
+      heightReference: height?.reference === 'AMSL' ? 'AMSL' : undefined,
+    })),
+    routes: routes.map(({ name, segments }) => ({
+      name,
+      pointCount: countPoints(segments),
+    })),
+    skipped: skipped.map(
+      ({ label, cause }) =>
+        `${translateMessage(label)}: ${translateMessage(cause)}`
+    ),
+    questions: questions.map(({ id, detail, options, answer }) => ({
+      id,
+      detail: translateMessage(detail),
+      options: options.map(({ value }) => value),
+      answer,
+    })),
+  };
+}
+
+async function inspectImport(): Promise<string> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      heightUnit: { type: 'string' },
+      heightMeaning: { type: 'string' },
+      rowMeaning: { type: 'string' },
+    },
+  });
+  const answers = answersSchema.safeParse(values);
+  if (positionals.length !== 1 || !answers.success) throw new Error(USAGE);
+
+  // npm runs a script in the repository root, and keeps the caller's directory in INIT_CWD.
+  const filePath = path.resolve(process.env.INIT_CWD ?? '', positionals[0]!);
+  const result = await readImportFile(await readFile(filePath), answers.data);
+  if (result.isErr()) throw new Error(translateMessage(result.error));
+  return JSON.stringify(summarizeResult(result.value), null, 2);
+}
+
+inspectImport().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

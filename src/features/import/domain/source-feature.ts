@@ -1,0 +1,61 @@
+import { type GeoPoint, isInRange, LIMITS } from '@ridgelink/protocol';
+
+import type { Message } from '@/core/i18n/translate';
+import { formatEditable } from '@/core/units/format-number';
+
+import type { SourceHeight } from './height-column';
+
+/** A row, waypoint, placemark or feature as its format's reader found it, before validation. */
+export interface SourceFeature {
+  /** The number of the row in a table. Null in other formats. */
+  readonly rowNumber: number | null;
+  readonly name: string;
+  /** An unreadable coordinate is NaN, here and in `lines`. */
+  readonly points: readonly GeoPoint[];
+  readonly lines: readonly (readonly GeoPoint[])[];
+  readonly height: SourceHeight | null;
+  /** Why the feature, or a part of it, cannot be imported. */
+  readonly problem: Message | null;
+}
+
+export const EMPTY_FEATURE: SourceFeature = {
+  rowNumber: null,
+  name: '',
+  points: [],
+  lines: [],
+  height: null,
+  problem: null,
+};
+
+/** Reads a coordinate that a program wrote. Returns NaN for anything but a number or its text. */
+export function parseDecimal(value: unknown): number {
+  if (typeof value === 'number') return value;
+  // Some programs write their locale's decimal comma.
+  return typeof value === 'string' && /\d/.test(value)
+    ? Number(value.replace(',', '.'))
+    : NaN;
+}
+
+export function createPoint(lat: unknown, lon: unknown): GeoPoint {
+  return { lat: parseDecimal(lat), lon: parseDecimal(lon) };
+}
+
+/** Returns null for a usable position. */
+export function findPointProblem({ lat, lon }: GeoPoint): Message | null {
+  if (!Number.isFinite(lat) || !Number.isFinite(lon)) {
+    return { key: 'importNoPosition' };
+  }
+  if (!isInRange(lat, LIMITS.lat)) {
+    return {
+      key: isInRange(lon, LIMITS.lat)
+        ? 'importLatitudeSwapped'
+        : 'importLatitudeOutOfRange',
+      values: { value: formatEditable(lat, 6) },
+    };
+  }
+  if (!isInRange(lon, LIMITS.lon)) {
+    const value = formatEditable(lon, 6);
+    return { key: 'importLongitudeOutOfRange', values: { value } };
+  }
+  return lat === 0 && lon === 0 ? { key: 'importNoFix' } : null;
+}

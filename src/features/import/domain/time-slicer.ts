@@ -1,0 +1,48 @@
+/** About two frames. A timer costs up to one frame, so shorter slices would mostly wait. */
+const SLICE_DURATION_MS = 30;
+/** Reading the clock costs more than a step of a tight loop. */
+const STEPS_PER_CLOCK_READ = 32;
+
+/** Splits long work into slices, between which the JavaScript thread handles touches and renders. */
+export interface TimeSlicer {
+  /** Waits for a timer if the current slice is used up. */
+  readonly yieldIfDue: () => Promise<void>;
+  /** Calls `runStep` until it returns false. */
+  readonly runSteps: (runStep: () => boolean) => Promise<void>;
+  readonly forEach: <Item>(
+    items: readonly Item[],
+    visitItem: (item: Item, index: number) => void
+  ) => Promise<void>;
+}
+
+export function createTimeSlicer(): TimeSlicer {
+  let sliceEndMs = Date.now() + SLICE_DURATION_MS;
+
+  async function yieldIfDue(): Promise<void> {
+    if (Date.now() < sliceEndMs) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceEndMs = Date.now() + SLICE_DURATION_MS;
+  }
+
+  async function runSteps(runStep: () => boolean): Promise<void> {
+    for (let stepCount = 1; runStep(); stepCount++) {
+      if (stepCount % STEPS_PER_CLOCK_READ === 0 && Date.now() >= sliceEndMs) {
+        await yieldIfDue();
+      }
+    }
+  }
+
+  return {
+    yieldIfDue,
+    runSteps,
+    forEach(items, visitItem) {
+      let index = 0;
+      return runSteps(() => {
+        if (index === items.length) return false;
+        visitItem(items[index]!, index);
+        index++;
+        return true;
+      });
+    },
+  };
+}
