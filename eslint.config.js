@@ -6,7 +6,7 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 /** A feature imports only from features in later layers. */
 const FEATURE_LAYERS = [
   ['map', 'settings'],
-  ['sharing'],
+  ['import', 'sharing'],
   ['coverage', 'link', 'places', 'sites'],
   ['connection', 'parameters'],
   ['project'],

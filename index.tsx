@@ -4,7 +4,7 @@ import type { AppServices } from '@/core/services/app-services';
 import { getAppVersion, getBuiltInServerUrl } from '@/device/build-settings';
 import { readGazetteerAsset } from '@/device/gazetteer-asset';
 import { systemHaptics } from '@/device/haptics';
-import { getDecimalSeparator } from '@/device/locale';
+import { getDeviceNumberFormat } from '@/device/locale';
 import { MapboxMapView } from '@/device/map/mapbox-map-view';
 import { createNetInfoMonitor } from '@/device/network-monitor';
 import { systemSharing } from '@/device/sharing';
@@ -22,7 +22,7 @@ const services: AppServices = {
   haptics: systemHaptics,
   builtInServerUrl: getBuiltInServerUrl(),
   appVersion: getAppVersion(),
-  decimalSeparator: getDecimalSeparator(),
+  numberFormat: getDeviceNumberFormat(),
 };
 
 function App() {

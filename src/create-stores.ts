@@ -1,6 +1,7 @@
 import type { AppServices } from '@/core/services/app-services';
 import { openDocument } from '@/core/storage/stored-document';
 import type { Toasts } from '@/core/toasts/toast';
+import { setNumberFormat } from '@/core/units/number-format';
 import { SETTINGS_FORMAT } from '@/features/app-settings/data/settings-format';
 import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
 import {
@@ -18,6 +19,7 @@ import { createProjectStore } from '@/features/project/presentation/project-stor
 
 /** Builds the app's one dependency graph. */
 export function createStores(services: AppServices, toasts: Toasts) {
+  setNumberFormat(services.numberFormat);
   const { showToast } = toasts;
   const { storage, haptics } = services;
   const client = createPropagationClient(services.fetch);

@@ -4,7 +4,10 @@ import type {
   NetworkMonitor,
   Sharing,
 } from '@/core/services/app-services';
-import type { DecimalSeparator } from '@/core/units/parse-number';
+import {
+  createNumberFormat,
+  type NumberFormat,
+} from '@/core/units/number-format';
 
 export const browserStorage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(key) ?? undefined,
@@ -41,6 +44,9 @@ export const silentHaptics: Haptics = {
   playNotification() {},
 };
 
-export function getBrowserDecimalSeparator(): DecimalSeparator {
-  return (0.5).toLocaleString().includes(',') ? ',' : '.';
+export function getBrowserNumberFormat(): NumberFormat {
+  const parts = new Intl.NumberFormat().formatToParts(1_000_000.5);
+  const findPart = (type: string) =>
+    parts.find((part) => part.type === type)?.value;
+  return createNumberFormat(findPart('decimal'), findPart('group'));
 }

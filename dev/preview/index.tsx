@@ -14,7 +14,7 @@ import {
   browserNetwork,
   browserSharing,
   browserStorage,
-  getBrowserDecimalSeparator,
+  getBrowserNumberFormat,
   silentHaptics,
 } from './browser-services';
 import { MapLibreMapView } from './map/maplibre-map-view';
@@ -39,7 +39,7 @@ async function startPreview(): Promise<void> {
     haptics: silentHaptics,
     builtInServerUrl: settings.serverUrl,
     appVersion: packageJson.version,
-    decimalSeparator: getBrowserDecimalSeparator(),
+    numberFormat: getBrowserNumberFormat(),
   };
   registerRootComponent(() => <Root services={services} />);
 }

@@ -1,7 +1,11 @@
 import { getLocales } from 'expo-localization';
 
-import type { DecimalSeparator } from '@/core/units/parse-number';
+import {
+  createNumberFormat,
+  type NumberFormat,
+} from '@/core/units/number-format';
 
-export function getDecimalSeparator(): DecimalSeparator {
-  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+export function getDeviceNumberFormat(): NumberFormat {
+  const { decimalSeparator, digitGroupingSeparator } = getLocales()[0];
+  return createNumberFormat(decimalSeparator, digitGroupingSeparator);
 }

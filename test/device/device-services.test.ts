@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { systemHaptics } from '@/device/haptics';
-import { getDecimalSeparator } from '@/device/locale';
+import { getDeviceNumberFormat } from '@/device/locale';
 import { createNetInfoMonitor } from '@/device/network-monitor';
 import { systemSharing } from '@/device/sharing';
 import { createMmkvStorage } from '@/device/storage';
@@ -110,5 +110,5 @@ it.each([
 ])('reads the decimal separator %p as %p', (decimalSeparator, expected) => {
   getLocales.mockReturnValue([{ decimalSeparator }]);
 
-  expect(getDecimalSeparator()).toBe(expected);
+  expect(getDeviceNumberFormat().decimalSeparator).toBe(expected);
 });

@@ -230,7 +230,9 @@ describe('fields', () => {
   it('use the decimal separator of the device', async () => {
     await openSheet({
       propagation: { freqMHz: 146.52 },
-      services: { decimalSeparator: ',' },
+      services: {
+        numberFormat: { decimalSeparator: ',', groupSeparator: '.' },
+      },
     });
 
     expect(getField('Transmitter: Frequency')).toHaveDisplayValue('146,52');

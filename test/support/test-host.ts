@@ -85,7 +85,7 @@ export async function createTestHost({
     haptics: { playImpact: jest.fn(), playNotification: jest.fn() },
     builtInServerUrl: server.url,
     appVersion: '1.2.3',
-    decimalSeparator: '.',
+    numberFormat: { decimalSeparator: '.', groupSeparator: ',' },
     ...serviceChanges,
   };
   const readDocument = (key) => JSON.parse(services.storage.getString(key));

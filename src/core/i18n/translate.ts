@@ -1,3 +1,4 @@
+import { formatTrimmed } from '../units/format-number';
 import { en } from './en';
 
 export type TextKey = keyof typeof en;
@@ -8,10 +9,10 @@ export interface Message {
   readonly values?: Readonly<Record<string, string | number>>;
 }
 
-/** Looks up `key` and replaces each `{name}` with `values[name]`. */
+/** Looks up `key` and replaces each `{name}` with `values[name]`. A number in braces, such as `{5.8}`, takes the locale's format. */
 export function t(key: TextKey, values: Message['values'] = {}): string {
-  return en[key].replace(/\{(\w+)\}/g, (_, name: string) =>
-    String(values[name])
+  return en[key].replace(/\{([\w.]+)\}/g, (_, name: string) =>
+    /^\d/.test(name) ? formatTrimmed(Number(name), 6) : String(values[name])
   );
 }
 

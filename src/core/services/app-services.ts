@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { DecimalSeparator } from '../units/parse-number';
+import type { NumberFormat } from '../units/number-format';
 import type { Gazetteer } from './gazetteer';
 import type { MapViewProps } from './map-view';
 
@@ -47,6 +47,6 @@ export interface AppServices {
   /** Null when the build has no `PROPAGATION_SERVER_URL`. */
   readonly builtInServerUrl: string | null;
   readonly appVersion: string;
-  /** The decimal separator of the device's locale. */
-  readonly decimalSeparator: DecimalSeparator;
+  /** The separators of the device's locale. */
+  readonly numberFormat: NumberFormat;
 }

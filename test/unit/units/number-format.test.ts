@@ -1,3 +1,4 @@
+import { t } from '@/core/i18n/translate';
 import {
   formatEditable,
   formatInvariant,
@@ -41,6 +42,10 @@ describe('with a decimal comma', () => {
     expect(formatPosition({ lat: 37.5842, lon: -105.2217 })).toBe(
       '37,5842; −105,2217'
     );
+  });
+
+  it('formats the numbers in a dictionary text', () => {
+    expect(t('modelHelp.cost231')).toContain('1.500');
   });
 
   it('leaves machine formats unchanged', () => {

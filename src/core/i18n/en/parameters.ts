@@ -71,8 +71,9 @@ export const parametersTexts = {
     'From 20 MHz to 20 GHz. The usual choice for repeaters and rural coverage.',
   'modelHelp.p1812': 'From 30 MHz to 6 GHz, among trees and buildings.',
   'modelHelp.hata':
-    'From 150 to 1,500 MHz, for a tall mast to mobiles in and around town.',
-  'modelHelp.cost231': 'From 1,500 to 2,000 MHz. Hata for the cellular bands.',
+    'From 150 to {1500} MHz, for a tall mast to mobiles in and around town.',
+  'modelHelp.cost231':
+    'From {1500} to {2000} MHz. Hata for the cellular bands.',
   'modelHelp.p530':
     'Line-of-sight microwave links, with rain and air absorption.',
   polarization: 'Polarization',
@@ -95,7 +96,8 @@ export const parametersTexts = {
   'areaType.urban': 'Urban',
   'areaType.rural': 'Rural',
   'areaType.open': 'Open',
-  rainRateNote: 'Enter the rain rate that is exceeded for 0.01 % of the year.',
+  rainRateNote:
+    'Enter the rain rate that is exceeded for {0.01} % of the year.',
   preset: 'Radio preset',
   presetCustom: 'Custom',
   presetNote: 'Typical values. Check them against your radio and your licence.',
@@ -104,6 +106,6 @@ export const parametersTexts = {
   'preset.gmrs': 'GMRS',
   'preset.lora868': 'LoRa 868',
   'preset.lora915': 'LoRa 915',
-  'preset.pointToPoint': '5.8 GHz point-to-point',
+  'preset.pointToPoint': '{5.8} GHz point-to-point',
   'preset.drone': 'Drone link',
 } as const;

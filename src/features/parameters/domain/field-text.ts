@@ -2,7 +2,11 @@ import { isInRange } from '@ridgelink/protocol';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { Message } from '@/core/i18n/translate';
-import { floorToTenth, formatTrimmed } from '@/core/units/format-number';
+import {
+  floorToTenth,
+  formatEditable,
+  formatTrimmed,
+} from '@/core/units/format-number';
 import { type DecimalSeparator, parseNumber } from '@/core/units/parse-number';
 
 import type { NumberField } from './number-fields';
@@ -14,9 +18,10 @@ export function formatFieldText(
   decimalSeparator: DecimalSeparator
 ): string {
   const shownValue = storedValue / field.storedPerShown;
-  return formatTrimmed(shownValue, field.countDecimals(shownValue))
-    .replace(/,/g, '')
-    .replace('.', decimalSeparator);
+  return formatEditable(shownValue, field.countDecimals(shownValue)).replace(
+    '.',
+    decimalSeparator
+  );
 }
 
 /** Returns the stored value for typed text, or the message that says what to change. */

@@ -61,7 +61,7 @@ export function ParametersSheet({ onClose }: ParametersSheetProps) {
   const { project, editProject } = useProject((state) => state);
   const showSubject = usePanels((state) => state.showSubject);
   const site = findActiveSite(project);
-  const { decimalSeparator } = useServices();
+  const { decimalSeparator } = useServices().numberFormat;
   const [initialDraft] = useState(() =>
     createDraft(
       {
