@@ -81,7 +81,14 @@ export default function createConfig(): ExpoConfig {
     plugins: [
       ['expo-router', { root: 'src/app' }],
       '@rnmapbox/maps',
-      ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+      [
+        'expo-build-properties',
+        {
+          android: { usesCleartextTraffic: true },
+          // Without the scene lifecycle, a build with the iOS 27 SDK crashes at launch.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       [
         'expo-splash-screen',
         {

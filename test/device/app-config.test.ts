@@ -76,8 +76,33 @@ describe('native manifests', () => {
     ).toEqual(['NSLocalNetworkUsageDescription']);
   });
 
+  it('declares the scene lifecycle on iOS', () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+    ).toHaveProperty('UIWindowSceneSessionRoleApplication');
+  });
+
   it('follows the system appearance on iOS', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+  });
+});
+
+describe('autolinking', () => {
+  it('links Mapbox but not the icon fonts that toastify depends on', () => {
+    const output = execFileSync(
+      process.execPath,
+      [
+        require.resolve('expo/bin/autolinking'),
+        'react-native-config',
+        '--platform=ios',
+        '--json',
+      ],
+      { cwd: REPOSITORY_DIRECTORY }
+    );
+
+    const packageNames = Object.keys(JSON.parse(output).dependencies);
+    expect(packageNames).toContain('@rnmapbox/maps');
+    expect(packageNames).not.toContain('react-native-vector-icons');
   });
 });
 
