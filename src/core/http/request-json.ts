@@ -17,6 +17,8 @@ interface JsonRequest<Body> {
 }
 
 const TOO_MANY_REQUESTS_STATUS = 429;
+/** The arrays of a response that hold one item for each cell. */
+const CELL_FIELDS = ['gridCells', 'raster.rxDbm'];
 
 /** Sends one request and validates its response. It never rejects. */
 export async function requestJson<Body>(
@@ -72,11 +74,11 @@ async function readResponse(
 function createStatusFailure(status: number, json: unknown): Failure {
   if (status >= 500)
     return { code: 'serverError', message: { key: 'failureServerError' } };
-  const { data } = errorResponseSchema.safeParse(json);
+  const message = errorResponseSchema.safeParse(json).data?.message.trim();
   return {
     code: status === TOO_MANY_REQUESTS_STATUS ? 'busy' : 'rejected',
-    message: data
-      ? { key: 'failureServerMessage', values: { message: data.message } }
+    message: message
+      ? { key: 'failureServerMessage', values: { message } }
       : { key: 'failureRejected', values: { status } },
   };
 }
@@ -92,8 +94,8 @@ function validateBody<Body>(
   if (parsed.success) return ok(parsed.data);
 
   const [issue] = parsed.error.issues;
-  const field = issue?.path.join('.');
-  if (issue?.code === 'too_big') {
+  const field = issue?.path.join('.') ?? '';
+  if (issue?.code === 'too_big' && CELL_FIELDS.includes(field)) {
     const values = { limit: formatNumber(MAX_GRID_CELL_COUNT, 0) };
     return err({
       code: 'invalidResponse',

@@ -1,4 +1,4 @@
-import { versionResponseSchema } from '@ridgelink/protocol';
+import { linkResponseSchema, versionResponseSchema } from '@ridgelink/protocol';
 import { waitFor } from '@testing-library/react-native';
 
 import { requestJson } from '@/core/http/request-json';
@@ -35,6 +35,33 @@ describe('requestJson', () => {
 
     expect((await requestVersion()).value).toEqual({ version: '2' });
   });
+
+  it('names an oversized value that is not a list of cells', async () => {
+    server.configure({ rawBody: '{"successProbability":1.2}' });
+    const responseSchema = linkResponseSchema.pick({
+      successProbability: true,
+    });
+
+    expect((await requestVersion({ responseSchema })).error.message).toEqual({
+      key: 'failureInvalidField',
+      values: { field: 'successProbability' },
+    });
+  });
+
+  it.each(['', ' ', '\n\t'])(
+    'reports the status of a refusal with the message %p',
+    async (message) => {
+      const fetchRefusal = async () => ({
+        status: 422,
+        text: async () => JSON.stringify({ message }),
+      });
+
+      expect((await requestVersion({}, fetchRefusal)).error.message).toEqual({
+        key: 'failureRejected',
+        values: { status: 422 },
+      });
+    }
+  );
 
   it('closes the connection when its signal aborts', async () => {
     server.configure({ delayMs: HOUR_MS });
