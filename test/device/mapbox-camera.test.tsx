@@ -1,10 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { AccessibilityInfo, NativeModules } from 'react-native';
+import { AccessibilityInfo, Dimensions, NativeModules } from 'react-native';
 
 import {
   emitCameraChange,
+  emitMapIdle,
   finishLoadingStyle,
   layOutMap,
+  projectOnNativeCamera,
   renderMap,
   SUMMIT,
 } from './support/mapbox-harness';
@@ -58,6 +60,106 @@ it('reports camera movement', async () => {
   await emitCameraChange([10.7, 59.9], 11);
 
   expect(onViewportChange).toHaveBeenLastCalledWith(OSLO_VIEWPORT);
+});
+
+it('reports the last viewport when Android drops its camera event', async () => {
+  const { onViewportChange } = await renderMap();
+  await finishLoadingStyle();
+
+  await emitMapIdle([10.7, 59.9], 11);
+
+  expect(onViewportChange).toHaveBeenLastCalledWith(OSLO_VIEWPORT);
+});
+
+it('reports the visible bounds once for each viewport at rest', async () => {
+  const { onIdle } = await renderMap({ onIdle: jest.fn() });
+  await finishLoadingStyle();
+
+  await emitMapIdle([180, 0], 10);
+  await emitMapIdle([180, 0], 10);
+
+  const halfWidthDeg = (180 * Dimensions.get('window').width) / (512 * 2 ** 10);
+  expect(onIdle).toHaveBeenCalledTimes(1);
+  expect(onIdle.mock.lastCall[0]).toMatchObject({
+    southWest: { lon: expect.closeTo(180 - halfWidthDeg, 6) },
+    northEast: { lon: expect.closeTo(180 + halfWidthDeg, 6) },
+  });
+});
+
+describe('padding', () => {
+  const { width, height } = Dimensions.get('window');
+  const PANELS = { top: 100, right: 10, bottom: 300, left: 30 };
+
+  it('centres a viewport between the panels', async () => {
+    const { ref } = await renderMap();
+    await finishLoadingStyle();
+
+    await act(async () => ref.current.showViewport(OSLO_VIEWPORT, PANELS));
+
+    expect(projectOnNativeCamera(OSLO_VIEWPORT.center)).toEqual({
+      x: expect.closeTo(width / 2 + 10),
+      y: expect.closeTo(height / 2 - 100),
+    });
+  });
+
+  it.each([
+    [
+      'wide',
+      { lat: -18, lon: 178 },
+      { lat: -17, lon: 182 },
+      'x',
+      [30, width - 10],
+    ],
+    [
+      'tall',
+      { lat: 55, lon: 10 },
+      { lat: 65, lon: 11 },
+      'y',
+      [height - 300, 100],
+    ],
+  ])(
+    'fills the free space with %s bounds after a padded move',
+    async (_, southWest, northEast, axis, expectedEdges) => {
+      const { ref } = await renderMap();
+      await finishLoadingStyle();
+      await act(async () => ref.current.showViewport(OSLO_VIEWPORT, PANELS));
+
+      await act(async () =>
+        ref.current.fitBounds({ southWest, northEast }, PANELS)
+      );
+
+      expect(
+        [southWest, northEast].map(
+          (corner) => projectOnNativeCamera(corner)[axis]
+        )
+      ).toEqual(expectedEdges.map((edge) => expect.closeTo(edge)));
+    }
+  );
+
+  it('fits a single point at a finite zoom', async () => {
+    const { ref } = await renderMap();
+    await finishLoadingStyle();
+
+    await act(async () =>
+      ref.current.fitBounds({ southWest: SUMMIT, northEast: SUMMIT }, PANELS)
+    );
+
+    expect(getLastCameraStop().zoom).toBe(15);
+  });
+});
+
+it.each([
+  [true, 50],
+  [false, 0],
+])('with isTilted %p pitches the camera by %d°', async (isTilted, pitch) => {
+  const { setProps } = await renderMap({ isTilted: !isTilted });
+  await finishLoadingStyle();
+
+  setProps({ isTilted });
+  layOutMap();
+  await finishLoadingStyle();
+
+  expect(getLastCameraStop().pitch).toBe(pitch);
 });
 
 it('applies a move that was requested before the style loaded', async () => {

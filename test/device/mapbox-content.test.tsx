@@ -35,6 +35,7 @@ const OVERLAY_PROPS = {
   sources: [{ id: 'heat', shape: EMPTY_SHAPE }],
   layers: [HEAT_LAYER, RING_LAYER],
 };
+const SUMMIT_POINT = { type: 'Point', coordinates: [SUMMIT.lon, SUMMIT.lat] };
 const PIN = { id: 'transmitter', position: SUMMIT, element: <Text>Pin</Text> };
 
 /** `toJSON` is called once each time the shape is serialised. */
@@ -182,6 +183,40 @@ describe('taps', () => {
 
     expect(onPress).toHaveBeenCalledWith({ lat: 22.3, lon: -246 }, null);
   });
+
+  it('reports the feature under a tap', async () => {
+    const features = [{ geometry: SUMMIT_POINT, properties: { id: 'mestas' } }];
+    const { onPress } = await renderMap({
+      sources: [{ id: 'heat', shape: { ...EMPTY_SHAPE, features } }],
+      layers: [{ ...HEAT_LAYER, isTappable: true }],
+    });
+
+    await emitMapEvent('onPress', { payload: { geometry: SUMMIT_POINT } });
+
+    expect(onPress).toHaveBeenCalledWith(SUMMIT, {
+      layerId: 'heat-fill',
+      featureId: 'mestas',
+    });
+  });
+
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'with isPanEnabled %p reports a long press %d times',
+    async (isPanEnabled, callCount) => {
+      const { onLongPress } = await renderMap({
+        isPanEnabled,
+        onLongPress: jest.fn(),
+      });
+
+      await emitMapEvent('onLongPress', {
+        payload: { geometry: SUMMIT_POINT },
+      });
+
+      expect(onLongPress).toHaveBeenCalledTimes(callCount);
+    }
+  );
 });
 
 describe('ornaments', () => {

@@ -3,7 +3,7 @@ import '@rnmapbox/maps/setup-jest';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { createRef } from 'react';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { MapboxMapView } from '@/device/map/mapbox-map-view';
@@ -94,6 +94,55 @@ export function emitMapIdle(center, zoom) {
     type: 'MapIdle',
     payload: { properties: { center, zoom } },
   });
+}
+
+/**
+ * Replays the camera stops as the SDK applies them, and returns where `position` then lies on the
+ * screen. A stop's padding persists, and a stop with bounds adds its padding to the one in force.
+ */
+export function projectOnNativeCamera({ lat, lon }) {
+  const { width, height } = Dimensions.get('window');
+  const project = ([lonDeg, latDeg]) => [
+    (512 * lonDeg) / 360,
+    (-256 / Math.PI) *
+      Math.log(Math.tan(Math.PI / 4 + (latDeg * Math.PI) / 360)),
+  ];
+  const getPadding = (stop) =>
+    ['Top', 'Right', 'Bottom', 'Left'].map((edge) => stop[`padding${edge}`]);
+
+  let padding = [0, 0, 0, 0];
+  let center;
+  let scale;
+  for (const [, stop] of NativeModules.RNMBXCameraModule.updateCameraStop.mock
+    .calls) {
+    const previousPadding = padding;
+    padding = getPadding(stop).map(
+      (value, edge) => value ?? previousPadding[edge]
+    );
+    if (stop.bounds) {
+      const [top, right, bottom, left] = padding.map(
+        (value, edge) => value + previousPadding[edge]
+      );
+      const [northEast, southWest] = JSON.parse(stop.bounds).features.map(
+        ({ geometry }) => project(geometry.coordinates)
+      );
+      center = northEast.map((value, axis) => (value + southWest[axis]) / 2);
+      scale = Math.min(
+        (width - left - right) / (northEast[0] - southWest[0]),
+        (height - top - bottom) / (southWest[1] - northEast[1])
+      );
+    } else {
+      center = project(JSON.parse(stop.centerCoordinate).geometry.coordinates);
+      scale = 2 ** stop.zoom;
+    }
+  }
+
+  const [top, right, bottom, left] = padding;
+  const [x, y] = project([lon, lat]);
+  return {
+    x: (width + left - right) / 2 + (x - center[0]) * scale,
+    y: (height + top - bottom) / 2 + (y - center[1]) * scale,
+  };
 }
 
 export function getStyle() {
