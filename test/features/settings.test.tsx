@@ -36,6 +36,18 @@ describe('the server URL', () => {
     expect(readStoredSettings().serverUrl).toBeNull();
   });
 
+  it('is completed and tested in one tap when it lacks its scheme', async () => {
+    const { url } = await startServer();
+    const { readStoredSettings } = await openSettings();
+    await typeText('Server URL', url.replace('http://', ''));
+    await pressButton('Test connection');
+
+    await pressButton(`Use ${url}`);
+
+    expect(readStoredSettings().serverUrl).toBe(url);
+    expect(screen.getByText(/^Connected/)).toBeOnTheScreen();
+  });
+
   it('is not dropped silently when it is invalid on leaving', async () => {
     await openSettings();
     await typeText('Server URL', 'myhost:8080');

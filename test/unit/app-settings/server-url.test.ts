@@ -1,4 +1,7 @@
-import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
+import {
+  completeServerUrl,
+  normalizeServerUrl,
+} from '@/features/app-settings/domain/server-url';
 
 describe('normalizeServerUrl', () => {
   it.each([
@@ -24,4 +27,21 @@ describe('normalizeServerUrl', () => {
   ])('rejects %j with %s', (text, key) => {
     expect(normalizeServerUrl(text).error).toEqual({ key });
   });
+});
+
+it.each([
+  ['192.168.1.5:8787', 'http://192.168.1.5:8787'],
+  [' 192.168.1.5/ ', 'http://192.168.1.5'],
+  ['[fd00::5]:8787', 'http://[fd00::5]:8787'],
+  ['Shack.Local', 'http://shack.local'],
+  ['myhost:8080/api', 'http://myhost:8080/api'],
+  ['radio.example.org', 'https://radio.example.org'],
+  ['radio.example.org:8443', 'https://radio.example.org:8443'],
+  ['', null],
+  ['my server', null],
+  ['ftp://radio.example.org', null],
+  ['http//radio.example.org', null],
+  ['https://', null],
+])('completeServerUrl turns %j into %j', (text, expected) => {
+  expect(completeServerUrl(text)).toBe(expected);
 });

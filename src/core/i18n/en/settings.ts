@@ -4,6 +4,7 @@ export const settingsTexts = {
   serverUrl: 'Server URL',
   serverUrlPlaceholder: 'https://',
   serverUrlScheme: 'Start the address with https:// or http://.',
+  serverUrlUse: 'Use {url}',
   serverUrlInvalid: 'This is not a valid address.',
   serverUrlExtraParts: 'Leave out any user name, “?” or “#” part.',
   serverUrlRequired: 'Enter the address of a propagation server.',

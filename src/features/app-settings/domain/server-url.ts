@@ -22,3 +22,21 @@ export function normalizeServerUrl(text: string): Result<string, Message> {
       : ok(url.origin + url.pathname.replace(/\/+$/, ''))
   );
 }
+
+/** An IP address, a name without a dot, or a name in a domain for private networks. */
+const LOCAL_HOST_PATTERN =
+  /^(?:[\d.]+|[^.]+|.+\.(?:local|lan|internal|home\.arpa))$/i;
+
+/**
+ * The URL that `text` means when it lacks only its scheme, or null. The scheme is https, except
+ * for a local host or a port other than 443 or 8443, where a certificate is unlikely.
+ */
+export function completeServerUrl(text: string): string | null {
+  const address = text.trim();
+  if (/^\/|:\/|^https?\b(?![.-])/i.test(address)) return null;
+  const [, host = '', port] = /^(.*?)(?::(\d+))?(?:\/|$)/.exec(address) ?? [];
+  const isSecure = port ? port.endsWith('443') : !LOCAL_HOST_PATTERN.test(host);
+  return normalizeServerUrl(
+    `${isSecure ? 'https' : 'http'}://${address}`
+  ).unwrapOr(null);
+}

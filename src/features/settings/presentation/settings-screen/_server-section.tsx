@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/core/components/button';
 import { InlineMessage, RowMessage } from '@/core/components/inline-message';
 import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
@@ -14,6 +15,8 @@ export function ServerSection() {
     text,
     check,
     isBuiltIn,
+    completedUrl,
+    saveAndTestUrl,
     changeText,
     saveUrl,
     testConnection,
@@ -39,6 +42,14 @@ export function ServerSection() {
         />
         {check.status === 'invalid' && (
           <RowMessage tone="error" text={translateMessage(check.message)} />
+        )}
+        {completedUrl && (
+          <View style={styles.suggestion}>
+            <Button
+              label={t('serverUrlUse', { url: completedUrl })}
+              onPress={() => saveAndTestUrl(completedUrl)}
+            />
+          </View>
         )}
       </View>
       <View>
@@ -72,5 +83,6 @@ export function ServerSection() {
 
 const styles = StyleSheet.create({
   input: { minHeight: sizes.row, paddingHorizontal: spacing.lg },
+  suggestion: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   version: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -2,7 +2,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type Message, translateMessage } from '@/core/i18n/translate';
 import { showToast } from '@/core/toasts/toast-host';
-import { normalizeServerUrl } from '@/features/app-settings/domain/server-url';
+import {
+  completeServerUrl,
+  normalizeServerUrl,
+} from '@/features/app-settings/domain/server-url';
 import {
   selectServerUrl,
   useSettings,
@@ -26,9 +29,9 @@ export function useServerForm() {
   const [check, setCheck] = useState<ServerCheck>(UNTESTED);
 
   /** Returns the reason when the typed text is rejected. */
-  function saveUrl(): Message | null {
-    if (typedText === null) return null;
-    const url = normalizeServerUrl(typedText);
+  function saveUrl(text = typedText): Message | null {
+    if (text === null) return null;
+    const url = normalizeServerUrl(text);
     if (url.isErr()) {
       setCheck({ status: 'invalid', message: url.error });
       return url.error;
@@ -40,9 +43,9 @@ export function useServerForm() {
     return null;
   }
 
-  async function testConnection() {
-    if (saveUrl()) return;
-    if (typedText === null && serverUrl === null)
+  async function testConnection(text = typedText) {
+    if (saveUrl(text)) return;
+    if (text === null && serverUrl === null)
       return setCheck({
         status: 'invalid',
         message: { key: 'serverUrlRequired' },
@@ -88,9 +91,13 @@ export function useServerForm() {
     text: typedText ?? serverUrl ?? '',
     check,
     isBuiltIn: typedText === null && serverUrl === builtInServerUrl,
+    /** Offered in place of a rejected address that lacks only its scheme. */
+    completedUrl:
+      check.status === 'invalid' ? completeServerUrl(typedText ?? '') : null,
     changeText,
-    saveUrl,
-    testConnection,
+    saveUrl: () => saveUrl(),
+    testConnection: () => testConnection(),
+    saveAndTestUrl: testConnection,
     resetUrl,
   };
 }
