@@ -25,7 +25,8 @@ export interface PinDefinition {
  */
 export function usePinContent(
   id: string,
-  pins: readonly PinDefinition[]
+  pins: readonly PinDefinition[],
+  { isTappable = true } = {}
 ): MapContent {
   const palette = usePalette();
   const shape = useMemo(() => createPinShape(pins), [pins]);
@@ -45,7 +46,7 @@ export function usePinContent(
         radius: ['get', 'radius'],
         strokeColor: palette.pinBorder,
         strokeWidth: strokes.thick,
-        isTappable: true,
+        isTappable,
       },
       {
         type: 'label',

@@ -13,11 +13,14 @@ export type Panel =
     };
 
 export type CameraSubject =
-  | { readonly type: 'place'; readonly position: GeoPoint }
+  /** With a `name`, the map flags the position. */
+  | {
+      readonly type: 'place';
+      readonly position: GeoPoint;
+      readonly name?: string;
+    }
   /** All of the positions. */
   | { readonly type: 'positions'; readonly positions: readonly GeoPoint[] }
-  /** The whole earth, since the globe projection looks flat at high zoom. */
-  | { readonly type: 'globe' }
   /** The sweep range around the transmitter. */
   | { readonly type: 'range' }
   /** Both ends of the link. */

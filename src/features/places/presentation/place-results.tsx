@@ -17,7 +17,7 @@ import { useSearch } from './search-store';
 const EXAMPLE_POSITION: GeoPoint = { lat: 37.5842, lon: -105.2217 };
 
 interface PlaceResultsProps {
-  readonly onShow: (position: GeoPoint) => void;
+  readonly onShow: (position: GeoPoint, name: string) => void;
   /** The buttons that put a pin on a result. */
   readonly renderActions: (position: GeoPoint) => ReactNode;
   /** True when the query matches something else on screen, such as a saved site. */
@@ -116,7 +116,7 @@ function PlaceList({ results, onShow, renderActions }: PlaceListProps) {
           title={name}
           detail={region}
           pressLabel={t('searchShowOnMap', { name, region })}
-          onPress={() => onShow(position)}
+          onPress={() => onShow(position, name)}
           isExpanded={id === expandedId}
           onToggle={() => setExpandedId(id === expandedId ? undefined : id)}
         >

@@ -16,6 +16,7 @@ import {
 
 import { DraggedPin, TransmitterPin } from './_transmitter-pin';
 import { useDropTransmitter } from './_use-drop-transmitter';
+import { useFoundPlaceContent } from './_use-found-place-content';
 import type { MapCamera } from './_use-map-camera';
 import { usePinDrag } from './_use-pin-drag';
 
@@ -38,7 +39,11 @@ export function PlanMap({
   const dropTransmitter = useDropTransmitter();
   const mapMode = useSettings((state) => state.settings.mapMode);
   const editProject = useProject((state) => state.editProject);
-  const contents = [useCoverageMapContent(), useLinkMapContent()];
+  const contents = [
+    useCoverageMapContent(),
+    useLinkMapContent(),
+    useFoundPlaceContent(),
+  ];
 
   function handlePress(position: GeoPoint) {
     if (!transmitterPosition) {

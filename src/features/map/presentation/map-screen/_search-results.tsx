@@ -1,10 +1,11 @@
 import type { GeoPoint } from '@ridgelink/protocol';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { ButtonGroup } from '@/core/components/button-group';
+import { KeyboardScrollView } from '@/core/components/keyboard-scroll-view';
 import { useBackButton } from '@/core/components/use-back-button';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
@@ -78,11 +79,7 @@ export function SearchResults({
   }
 
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    >
+    <KeyboardScrollView keyboardDismissMode="on-drag">
       <View
         style={[
           overlayStyles.column,
@@ -105,10 +102,12 @@ export function SearchResults({
         <PlaceResults
           hasOtherResults={sites.length > 0}
           renderActions={renderPinButtons}
-          onShow={(position) => onClose({ type: 'place', position })}
+          onShow={(position, name) =>
+            onClose({ type: 'place', position, name })
+          }
         />
       </View>
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

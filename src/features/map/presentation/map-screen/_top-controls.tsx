@@ -73,7 +73,7 @@ export function TopControls({
               onPress={() => closeSearch()}
             />
           ) : (
-            <ProjectionButton onShowSubject={onShowSubject} />
+            <ProjectionButton />
           )}
         </View>
         {!isSearchOpen && <ConnectionBanner />}
@@ -86,15 +86,12 @@ export function TopControls({
   );
 }
 
-function ProjectionButton({
-  onShowSubject,
-}: Pick<TopControlsProps, 'onShowSubject'>) {
+function ProjectionButton() {
   const isGlobe = useSettings((state) => state.settings.mapMode === 'globe');
   const updateSettings = useSettings((state) => state.updateSettings);
 
   function toggleProjection() {
     updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' });
-    onShowSubject({ type: isGlobe ? 'range' : 'globe' });
   }
 
   return (

@@ -20,9 +20,10 @@ import {
   createViewport,
   findEnclosingDisc,
 } from '../../domain/map-scale';
+import { useGlobeZoom } from './_use-globe-zoom';
 
 const PLACE_ZOOM = 11;
-const GLOBE_ZOOM = 1.5;
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_LINK_SPAN_M = 300;
 /** The maximum padding as a fraction of the window height, so that bounds still fit with large text. */
 const MAX_PADDING_FRACTION = 0.8;
@@ -85,18 +86,13 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (target.type === 'place')
       return { center: target.position, zoom: PLACE_ZOOM };
 
-    const viewport = viewportStore.getState();
-    if (target.type === 'globe')
-      return (
-        viewport && { ...viewport, zoom: Math.min(viewport.zoom, GLOBE_ZOOM) }
-      );
-
     if (target.type === 'range')
       return activeSite
         ? createViewport(activeSite.position, 2 * activeSite.rangeM, freeSize)
         : null;
     if (target.type === 'positions') return fitPositions(target.positions);
 
+    const viewport = viewportStore.getState();
     if (!link || !viewport) return null;
     const start = link.transmitter.position;
     const end = link.receiver.position;
@@ -113,6 +109,13 @@ export function useMapCamera(panelHeights: PanelHeights) {
   }
 
   const [initialViewport] = useState(() => findViewport({ type: 'range' }));
+
+  useGlobeZoom({
+    getViewport: viewportStore.getState,
+    getHomeViewport: () => findViewport({ type: 'range' }),
+    showViewport: (viewport) =>
+      mapRef.current?.showViewport(viewport, NO_PADDING),
+  });
 
   // The moves run as effects, so that they use the panel heights of the render that requested them.
   const moveToSubject = useEffectEvent(() => {

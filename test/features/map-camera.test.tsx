@@ -1,0 +1,64 @@
+import { launchApp, runUntilIdle } from '../support/app-harness';
+import { SUMMIT, VALLEY } from '../support/project-fixtures';
+import { PUEBLO } from '../support/test-host';
+import { openSearch, pressButton } from '../support/user-actions';
+
+const REGION_VIEWPORT = { center: VALLEY, zoom: 9 };
+const WORLD_VIEWPORT = { center: VALLEY, zoom: 1.5 };
+
+function moveCamera(map, viewport) {
+  return runUntilIdle(() => map.getProps().onViewportChange(viewport));
+}
+
+describe('leaving the globe', () => {
+  const showGlobe = () => pressButton('Show the globe');
+  const showFlatMap = () => pressButton(/flat map/);
+
+  it('returns to the earlier view, also without a transmitter', async () => {
+    const { map } = await launchApp({ isFreshInstall: true });
+    await moveCamera(map, REGION_VIEWPORT);
+    await showGlobe();
+    await moveCamera(map, WORLD_VIEWPORT);
+
+    await showFlatMap();
+
+    expect(map.showViewport.mock.calls.map(([viewport]) => viewport)).toEqual([
+      WORLD_VIEWPORT,
+      REGION_VIEWPORT,
+    ]);
+  });
+
+  it('stays on a region that the user zoomed in on', async () => {
+    const { map } = await launchApp();
+    await showGlobe();
+    await moveCamera(map, REGION_VIEWPORT);
+    map.showViewport.mockClear();
+
+    await showFlatMap();
+
+    expect(map.showViewport).not.toHaveBeenCalled();
+  });
+
+  it('goes to the transmitter after a launch on the globe', async () => {
+    const { map } = await launchApp({ settings: { mapMode: 'globe' } });
+    await moveCamera(map, WORLD_VIEWPORT);
+
+    await showFlatMap();
+
+    expect(map.showViewport.mock.lastCall[0].center).toEqual(SUMMIT);
+  });
+});
+
+it('flags a tapped search result with its name', async () => {
+  const { map } = await launchApp();
+  await openSearch('pueb');
+
+  await pressButton(/^Show on the map: Pueblo/);
+
+  expect(map.getFeatures('found-place')).toMatchObject([
+    {
+      properties: { name: 'Pueblo' },
+      geometry: { coordinates: [PUEBLO.position.lon, PUEBLO.position.lat] },
+    },
+  ]);
+});
