@@ -45,6 +45,12 @@ const NATIVE_ONLY_MODULES = [
   'expo-sharing',
 ];
 
+const RESTRICTED_PACKAGES = [
+  ...NATIVE_ONLY_MODULES,
+  // Its root export adds 2 MB to the bundle.
+  { name: 'lucide-react-native', allowTypeImports: true },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'dev/preview/public', 'android', 'ios'] },
   expoConfig,
@@ -70,12 +76,7 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/device/**'],
     rules: {
-      // The root export of lucide-react-native adds 2 MB to the bundle.
-      'no-restricted-imports': [
-        'error',
-        ...NATIVE_ONLY_MODULES,
-        { name: 'lucide-react-native', allowTypeImports: true },
-      ],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES }],
     },
   },
   {
@@ -84,6 +85,8 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          // These options replace those above instead of adding to them.
+          paths: RESTRICTED_PACKAGES,
           patterns: [
             'react',
             'react-native*',

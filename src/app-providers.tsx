@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/core/components/double-tap-guard';
 import type { AppServices } from '@/core/services/app-services';
 import { ServicesContext } from '@/core/services/services-context';
 import { showToast, ToastHost, withdrawToast } from '@/core/toasts/toast-host';
@@ -60,7 +61,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProviders stores={stores}>
-            <ToastHost>{children}</ToastHost>
+            <DoubleTapGuard>
+              <ToastHost>{children}</ToastHost>
+            </DoubleTapGuard>
           </StoreProviders>
         </ServicesContext>
       </SafeAreaProvider>

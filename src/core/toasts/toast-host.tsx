@@ -7,7 +7,6 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-import { DoubleTapGuard } from '../components/double-tap-guard';
 import { translateMessage } from '../i18n/translate';
 import { durationsMs } from '../theme/tokens';
 import { ToastCard } from './_toast-card';
@@ -85,7 +84,7 @@ function computeDurationMs(toast: Toast): number {
   );
 }
 
-/** Shows toasts above `children`, and guards both against double taps. */
+/** Shows toasts above `children`. */
 export function ToastHost({ children }: { readonly children: ReactNode }) {
   const { toast } = useVisibleToast();
   const { position, topOffset, bottomOffset } = useToastPlacement();
@@ -111,7 +110,7 @@ export function ToastHost({ children }: { readonly children: ReactNode }) {
   useEffect(() => hideToast, []);
 
   return (
-    <DoubleTapGuard>
+    <>
       {children}
       <ToastManager
         config={RENDERERS}
@@ -121,6 +120,6 @@ export function ToastHost({ children }: { readonly children: ReactNode }) {
         topOffset={topOffset}
         bottomOffset={bottomOffset}
       />
-    </DoubleTapGuard>
+    </>
   );
 }

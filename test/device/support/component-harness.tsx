@@ -2,6 +2,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/core/components/double-tap-guard';
 import { ToastHost } from '@/core/toasts/toast-host';
 
 export const INSETS = { top: 24, right: 0, bottom: 48, left: 0 };
@@ -16,7 +17,9 @@ export function renderRoute(element) {
   renderRouter({
     index: () => (
       <SafeAreaInsetsContext value={INSETS}>
-        <ToastHost>{element}</ToastHost>
+        <DoubleTapGuard>
+          <ToastHost>{element}</ToastHost>
+        </DoubleTapGuard>
       </SafeAreaInsetsContext>
     ),
   });
