@@ -1,5 +1,6 @@
 import {
   computeMarginDb,
+  getClutterHeightM,
   type LinkRequest,
   LOSS_NAMES,
   type LossRow,
@@ -14,16 +15,23 @@ const SURROUNDINGS_LOSS_DB: Record<Surroundings, number> = {
   mixed: 6,
   dense: 9,
 };
+const CLUTTER_DB_PER_METER = 1;
 const PATTERN_LOSS_DB = 3;
 const ALLOWANCE_DB_PER_PERCENT = 0.4;
 const LOGISTIC_SCALE_DB = 7;
 
 /** The rows that the request's optional fields ask for. They are part of the canned `rxDbm`, and do not change it. */
 export function createExtensionRows(
-  { transmitter, receiver, reliabilityPercent }: LinkRequest,
+  request: LinkRequest,
   behaviour: StandInBehaviour
 ): LossRow[] {
-  const rows: LossRow[] = [];
+  const { transmitter, receiver, reliabilityPercent } = request;
+  const rows: LossRow[] = [
+    {
+      name: LOSS_NAMES.clutter,
+      db: getClutterHeightM(request.model) * CLUTTER_DB_PER_METER,
+    },
+  ];
   if (hasCapability(behaviour, 'surroundings')) {
     rows.push({
       name: LOSS_NAMES.surroundings,

@@ -3,6 +3,7 @@ import {
   computeEarthBulgeM,
   computeFresnelRadiusM,
   computeWavelengthM,
+  getClutterHeightM,
   type LinkRequest,
   type LinkResponse,
   type PathClass,
@@ -44,6 +45,7 @@ export function createCannedLink(
     transmitter.powerDbm + transmitter.txGainDbi + receiver.rxGainDbi - rxDbm;
   const extensionRows = createExtensionRows(request, behaviour);
   const extensionLossDb = extensionRows.reduce((sum, { db }) => sum + db, 0);
+  const clutterM = getClutterHeightM(request.model);
 
   return {
     rxDbm,
@@ -60,6 +62,10 @@ export function createCannedLink(
     ...createCannedAvailability(request, rxDbm, behaviour),
     profile: createProfile(distanceM, pathClass).map((sample) => ({
       ...sample,
+      clutterM:
+        clutterM > 0 && sample.dM > 0 && sample.dM < distanceM
+          ? clutterM
+          : undefined,
       fresnelM: behaviour.omitFresnel
         ? undefined
         : computeFresnelRadiusM(wavelengthM, sample.dM, distanceM - sample.dM),

@@ -32,6 +32,15 @@ export type GroundType = (typeof GROUND_TYPES)[number];
 export type ClutterType = (typeof CLUTTER_TYPES)[number];
 export type AreaType = (typeof AREA_TYPES)[number];
 
+/** The height of the ground cover that P.1812 assumes. */
+export const CLUTTER_HEIGHTS_M: Record<ClutterType, number> = {
+  none: 0,
+  suburban: 10,
+  urban: 15,
+  forest: 15,
+  'dense-urban': 20,
+};
+
 export interface ModelOptions {
   readonly polarization: Polarization;
   readonly groundType: GroundType;
@@ -87,4 +96,9 @@ export function selectSupportedOptions(
       selection[name] ?? DEFAULT_MODEL_OPTIONS[name],
     ])
   );
+}
+
+/** 0 for a model without the clutter option. */
+export function getClutterHeightM(selection: ModelSelection): number {
+  return CLUTTER_HEIGHTS_M[selectSupportedOptions(selection).clutter ?? 'none'];
 }

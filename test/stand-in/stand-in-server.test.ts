@@ -79,6 +79,30 @@ describe('/link', () => {
     expect(await fetchLink()).toMatchObject(behaviour);
   });
 
+  it('ignores the fields of a capability that it omits', async () => {
+    server.configure({ omittedCapabilities: ['reliability'] });
+
+    const response = await postJson('/link', {
+      ...LINK_REQUEST,
+      receiver: { ...LINK_REQUEST.receiver, surroundings: 'mixed' },
+      reliabilityPercent: 90,
+    });
+    const names = (await response.json()).losses.map(({ name }) => name);
+
+    expect(names).toContain('Surroundings');
+    expect(names).not.toContain('Reliability allowance');
+  });
+
+  it('returns an availability for P.530 with a climate', async () => {
+    const response = await postJson('/link', {
+      ...LINK_REQUEST,
+      model: { model: 'p530', climate: 'temperate' },
+    });
+    const { availability } = linkResponseSchema.parse(await response.json());
+
+    expect(availability.percent).toBeCloseTo(99.95);
+  });
+
   it('returns loss rows that sum to rxDbm', async () => {
     server.configure({ rxDbm: -90 });
 

@@ -20,6 +20,7 @@ import {
   computeAvailabilityFields,
   listAvailabilityWarnings,
 } from './availability';
+import { addClutterToProfile } from './clutter';
 import { computeSuccessProbability } from './field-terms';
 import type { LinkBudget } from './link-budget';
 import type { Radial } from './loss-term';
@@ -93,6 +94,6 @@ function createResponse(
       ...listShortPathWarnings(model.model, distanceM),
       ...listAvailabilityWarnings(request),
     ],
-    profile: samples,
+    profile: addClutterToProfile(samples, request, radial),
   };
 }

@@ -16,6 +16,7 @@ import {
   type SampledProfile,
 } from '../terrain/sampling/profile-sampler';
 import { UncomputableError } from '../uncomputable-error';
+import { itemizeClutterLoss } from './clutter';
 import {
   type LinkBudget,
   LinkBudgetCalculator,
@@ -68,7 +69,11 @@ export function preparePathBudget(
         'below-ground'
       );
     }
-    return { profile, radial, budget };
+    return {
+      profile,
+      radial,
+      budget: itemizeClutterLoss(request, radial, budget),
+    };
   };
 }
 

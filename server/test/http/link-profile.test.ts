@@ -12,6 +12,7 @@ import {
   DEMONSTRATION_SITE,
   SAMPLE_TERRAIN_DIRECTORY,
 } from '../../fixtures/requests';
+import { findRowDb } from '../link/budgets';
 import { startTestServer } from '../support/server';
 import { assertWithin } from '../support/terrain';
 
@@ -106,5 +107,62 @@ describe('the path class', () => {
       { transmitter: { lat: 37.5, lon: -105.85, heightM: 2 } }
     );
     assert.equal(pathClass, 'horizon');
+  });
+});
+
+describe("P.1812's clutter", () => {
+  const rxPoint = { lat: 37.505, lon: -105.0078 };
+  const forest = { model: 'p1812', clutter: 'forest' };
+
+  it('has a row of exactly what it costs, in rows that sum to the total', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.nat(359),
+        fc.integer({ min: 300, max: 40_000 }),
+        fc.constantFrom('suburban', 'urban', 'forest', 'dense-urban'),
+        fc.constantFrom('open', 'dense'),
+        async (bearingDeg, distanceM, clutter, surroundings) => {
+          const point = computeDestination(
+            DEMONSTRATION_SITE,
+            bearingDeg,
+            distanceM
+          );
+          const bare = await getLink(point, { model: { model: 'p1812' } });
+          const link = await getLink(point, {
+            model: { model: 'p1812', clutter },
+            receiver: { surroundings },
+          });
+          const totalDb = link.losses.reduce((sum, { db }) => sum + db, 0);
+          assertWithin(
+            findRowDb(link, 'Clutter'),
+            bare.rxDbm - link.rxDbm,
+            1e-6
+          );
+          assertWithin(40 - totalDb, link.rxDbm, 1e-6);
+        }
+      ),
+      { seed: 1812, numRuns: 25 }
+    ));
+
+  it('stands on all land beyond one 90 m interval from each antenna', async () => {
+    const { profile, distanceM } = await getLink(rxPoint, { model: forest });
+    const spacingM = distanceM / Math.ceil(distanceM / 90);
+    for (const { dM, clutterM } of profile) {
+      const isBeyond = Math.min(dM, distanceM - dM) > spacingM - 0.1;
+      assert.equal(clutterM, isBeyond ? 15 : undefined);
+    }
+  });
+
+  it('does not stand on the sea', async () => {
+    const { profile } = await getLink(
+      { lat: 0.1, lon: -125 },
+      { transmitter: { lat: 0, lon: -125 }, model: forest }
+    );
+    assert.ok(profile.every(({ clutterM }) => clutterM === undefined));
+  });
+
+  it('leaves the path class alone', async () => {
+    const { pathClass } = await getLink(rxPoint, { model: forest });
+    assert.equal(pathClass, 'los');
   });
 });
