@@ -44,7 +44,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
 
   // Changes flow one way: settings to the connection, and the project and connection to results.
   function refreshResults() {
-    coverage.getState().cancelObsoleteSweep();
+    coverage.getState().refreshCoverage();
     link.getState().refreshLink();
   }
   settings.subscribe((state) =>

@@ -39,9 +39,6 @@ export const lightPalette = {
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
   cursorPin: '#11141A',
-  comparison1: '#C2187A',
-  comparison2: '#00756F',
-  comparison3: '#3A3F4A',
 };
 
 export type ColorName = keyof typeof lightPalette;
@@ -88,9 +85,6 @@ export const darkPalette: Palette = {
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
   cursorPin: '#11141A',
-  comparison1: '#FF7AC6',
-  comparison2: '#4FE0D0',
-  comparison3: '#E6E9EF',
 };
 
 /** The initial map colours. The user can change each in Settings. */
@@ -109,6 +103,30 @@ export const mapColorSwatches = [
   { name: 'pink', color: '#E0339B' },
   { name: 'yellow', color: '#FDE047' },
 ] as const;
+
+/** Tell sites apart on the map. None is the green, amber or red of a verdict. */
+export const siteColors = {
+  light: [
+    '#1565F0',
+    '#D6248C',
+    '#00989E',
+    '#7C3AED',
+    '#8A5A2B',
+    '#46B8F5',
+    '#3A3F4A',
+    '#F08FD8',
+  ],
+  dark: [
+    '#5C9BFF',
+    '#FF5CB8',
+    '#2FD6CC',
+    '#A984FF',
+    '#C79A6B',
+    '#A8E1FF',
+    '#E6E9EF',
+    '#FFC2EE',
+  ],
+} as const;
 
 export const shadows = {
   panel: '0px 1px 2px #11141A14, 0px 8px 24px #11141A1A',

@@ -163,8 +163,8 @@ export const mapOverlays = {
   outlineWidth: 0.8,
   ringWidth: 1.5,
   ringDashPattern: [3, 2.5],
-  comparisonFillOpacity: 0.12,
-  comparisonWidth: 1.2,
+  siteOutlineWidth: 1.4,
+  hatchOpacity: 0.8,
   linkWidth: 3.5,
   linkCasingWidth: 6.5,
 } as const;

@@ -7,4 +7,6 @@ export const coverageTexts = {
     'No point in range reaches the receiver’s sensitivity. Try more height or power.',
   legendTopBand: '{level}+ {unit}',
   legendOptions: 'Coverage options',
+  siteComputing: 'Computing…',
+  siteCoveredArea: '{area} within {range}',
 } as const;

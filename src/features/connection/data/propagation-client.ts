@@ -5,6 +5,9 @@ import {
   type LinkRequest,
   type LinkResponse,
   linkResponseSchema,
+  type RasterResponse,
+  rasterResponseSchema,
+  type SweepRequest,
   type VersionResponse,
   versionResponseSchema,
 } from '@ridgelink/protocol';
@@ -35,6 +38,12 @@ export interface PropagationClient {
     body: CoverageRequest,
     signal: AbortSignal
   ) => ResponseResult<CoverageResponse>;
+  /** Needs the `raster` capability. */
+  readonly postRaster: (
+    serverUrl: string,
+    body: Omit<SweepRequest, 'format'>,
+    signal: AbortSignal
+  ) => ResponseResult<RasterResponse>;
 }
 
 export function createPropagationClient(
@@ -54,6 +63,14 @@ export function createPropagationClient(
         body,
         responseSchema: linkResponseSchema,
         timeoutMs: LINK_TIMEOUT_MS,
+        signal,
+      }),
+    postRaster: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/coverage`,
+        body: { ...body, format: 'raster' },
+        responseSchema: rasterResponseSchema,
+        timeoutMs: COVERAGE_TIMEOUT_MS,
         signal,
       }),
     postCoverage: (serverUrl, body, signal) =>

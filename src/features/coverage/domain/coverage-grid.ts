@@ -1,13 +1,19 @@
 import {
   clampToRange,
   type CoverageResponse,
-  EARTH_RADIUS_M,
   type GeoPoint,
-  RADIANS_PER_DEGREE,
+  type RasterResponse,
 } from '@ridgelink/protocol';
 
+import type { GeoBounds } from '@/core/services/map-view';
+
 import { computeRingBounds, computeRingHalfWidthDeg } from './range-ring';
-import type { CellSizeDeg, Raster } from './raster';
+import {
+  type CellSizeDeg,
+  computeCellAreaM2,
+  decodeRaster,
+  type Raster,
+} from './raster';
 import { inferCellSize, rasterizeRegularCells } from './regular-cells';
 import { rasterizeScatteredCells } from './scattered-cells';
 
@@ -16,35 +22,44 @@ const RANGE_TOLERANCE_FACTOR = 1.001;
 
 export type CoverageGrid = Raster;
 
-/**
- * Rasterises the cells of a sweep around `center`, within its range ring. A regular grid keeps its
- * cells, also when `cellSizeDeg` is absent or wrong; any other layout is resampled.
- */
+/** A `/coverage` response in either format. */
+export type SweepResponse = CoverageResponse | RasterResponse;
+
+/** The cells of a sweep around `center`, within its range ring. */
 export function createCoverageGrid(
-  { gridCells, cellSizeDeg, rangeRingM }: CoverageResponse,
+  response: SweepResponse,
   center: GeoPoint
 ): CoverageGrid {
-  const radiusM = rangeRingM * RANGE_TOLERANCE_FACTOR;
-  const bounds = computeRingBounds(center, radiusM);
-  const rasterizeWithSize = (sizeDeg: CellSizeDeg | null | undefined) =>
-    sizeDeg && rasterizeRegularCells(gridCells, sizeDeg, bounds);
+  const radiusM = response.rangeRingM * RANGE_TOLERANCE_FACTOR;
   const grid =
-    rasterizeWithSize(cellSizeDeg) ??
-    rasterizeWithSize(inferCellSize(gridCells, center.lon)) ??
-    rasterizeScatteredCells(gridCells, bounds);
+    'raster' in response
+      ? decodeRaster(response.raster, center.lon)
+      : rasterizeCells(response, computeRingBounds(center, radiusM), center);
   clearCellsOutsideRing(grid, center, radiusM);
   return grid;
 }
 
+/** A regular grid keeps its cells, also when `cellSizeDeg` is absent or wrong; any other layout is resampled. */
+function rasterizeCells(
+  { gridCells, cellSizeDeg }: CoverageResponse,
+  bounds: GeoBounds,
+  center: GeoPoint
+): Raster {
+  const rasterizeWithSize = (sizeDeg: CellSizeDeg | null | undefined) =>
+    sizeDeg && rasterizeRegularCells(gridCells, sizeDeg, bounds);
+  return (
+    rasterizeWithSize(cellSizeDeg) ??
+    rasterizeWithSize(inferCellSize(gridCells, center.lon)) ??
+    rasterizeScatteredCells(gridCells, bounds)
+  );
+}
+
 /** The area on the sphere of the cells with `rxDbm ≥ sensitivityDbm`. */
 export function computeCoveredAreaM2(
-  { southWest, cellSizeDeg, rowCount, columnCount, rxDbm }: CoverageGrid,
+  grid: CoverageGrid,
   sensitivityDbm: number
 ): number {
-  const equatorCellAreaM2 =
-    cellSizeDeg.lat *
-    cellSizeDeg.lon *
-    (RADIANS_PER_DEGREE * EARTH_RADIUS_M) ** 2;
+  const { rowCount, columnCount, rxDbm } = grid;
   let areaM2 = 0;
   for (let row = 0; row < rowCount; row++) {
     const endIndex = (row + 1) * columnCount;
@@ -52,9 +67,7 @@ export function computeCoveredAreaM2(
     for (let index = row * columnCount; index < endIndex; index++) {
       if (rxDbm[index]! >= sensitivityDbm) coveredCount++;
     }
-    const lat = southWest.lat + (row + 0.5) * cellSizeDeg.lat;
-    areaM2 +=
-      coveredCount * equatorCellAreaM2 * Math.cos(lat * RADIANS_PER_DEGREE);
+    areaM2 += coveredCount * computeCellAreaM2(grid, row);
   }
   return areaM2;
 }

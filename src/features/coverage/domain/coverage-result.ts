@@ -1,34 +1,66 @@
-import type { CoverageResponse } from '@ridgelink/protocol';
 import type { MultiPolygon, Polygon } from 'geojson';
 
 import type { Plan } from '@/features/project/domain/plan';
+import { createPlanKey } from '@/features/project/domain/plan-request';
 
 import {
   computeCoveredAreaM2,
   type CoverageGrid,
   createCoverageGrid,
+  type SweepResponse,
 } from './coverage-grid';
 
 export interface CoverageResult {
   readonly plan: Plan;
+  /** `createPlanKey(plan)`. */
+  readonly planKey: string;
   readonly grid: CoverageGrid;
-  readonly outline: Polygon | MultiPolygon;
+  /** The server's outline. Null once the grid has been reduced to save memory. */
+  readonly outline: Polygon | MultiPolygon | null;
+  /** The area in range that has no values for lack of terrain. */
+  readonly missingTerrain: Polygon | MultiPolygon | null;
   readonly rangeRingM: number;
+  /** For talk-out. */
   readonly coveredAreaM2: number;
   readonly warnings: readonly string[];
 }
 
+export type ResultsBySiteId = Readonly<Partial<Record<string, CoverageResult>>>;
+
 export function createCoverageResult(
   plan: Plan,
-  response: CoverageResponse
+  response: SweepResponse
 ): CoverageResult {
   const grid = createCoverageGrid(response, plan.transmitterPosition);
   return {
     plan,
+    planKey: createPlanKey(plan),
     grid,
     outline: response.outline,
+    missingTerrain: response.missingTerrain ?? null,
     rangeRingM: response.rangeRingM,
     coveredAreaM2: computeCoveredAreaM2(grid, plan.receiver.sensitivityDbm),
     warnings: response.warnings ?? [],
   };
+}
+
+/** Whether the site's current `plan` would give this result again. */
+export function isResultCurrent(
+  result: CoverageResult | undefined,
+  plan: Plan | null
+): boolean {
+  return !!result && plan !== null && result.planKey === createPlanKey(plan);
+}
+
+/** Whether the sweep has no value because its receiver, given above sea level, is underground at every cell. */
+export function isReceiverUnderground({
+  plan,
+  grid,
+  missingTerrain,
+}: CoverageResult): boolean {
+  return (
+    plan.receiver.heightRef === 'AMSL' &&
+    missingTerrain === null &&
+    grid.rxDbm.every(Number.isNaN)
+  );
 }

@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 /** A rectangle of labelled cells, row-major from the south-west. */
-interface LabelBlock {
+export interface LabelBlock {
   /** 0 is the background, which must fill the first and last row and column. */
   readonly labels: Uint8Array;
   /** The longitude of each column's west edge. */

@@ -6,7 +6,7 @@ import {
 
 import type { GeoBounds } from '@/core/services/map-view';
 
-import { createEmptyRaster, type Raster } from './raster';
+import { createEmptyRaster, createLayout, type Raster } from './raster';
 
 const RASTER_SIZE_RANGE = { min: 128, max: 512 };
 /**
@@ -18,22 +18,14 @@ const MAX_FILL_DISTANCE = 24;
 /** Resamples cells in any layout to a square raster over `bounds`, by nearest neighbour. */
 export function rasterizeScatteredCells(
   cells: readonly GridCell[],
-  { southWest, northEast }: GeoBounds
+  bounds: GeoBounds
 ): Raster {
   // The inscribed circle holds π/4 of the raster: about one raster cell for each sample.
   const size = clampToRange(
     Math.round(Math.sqrt((cells.length * 4) / Math.PI)),
     RASTER_SIZE_RANGE
   );
-  const raster = createEmptyRaster({
-    southWest,
-    cellSizeDeg: {
-      lat: (northEast.lat - southWest.lat) / size,
-      lon: (northEast.lon - southWest.lon) / size,
-    },
-    rowCount: size,
-    columnCount: size,
-  });
+  const raster = createEmptyRaster(createLayout(bounds, size, size));
   binCells(cells, raster);
   fillGaps(raster);
   return raster;

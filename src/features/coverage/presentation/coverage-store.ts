@@ -1,43 +1,67 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
 import { useActivePlan } from '@/features/connection/presentation/use-active-plan';
-import {
-  createActivePlan,
-  isSamePosition,
-  type Plan,
-} from '@/features/project/domain/plan';
-import {
-  buildCoverageRequest,
-  isSamePlan,
-} from '@/features/project/domain/plan-request';
+import { createSitePlan } from '@/features/project/domain/plan';
+import { findSite } from '@/features/project/domain/project';
 import {
   type ProjectStore,
   useProject,
 } from '@/features/project/presentation/project-store';
 
+import { createSweepRequester, type RequestSweep } from '../data/request-sweep';
 import {
   type CoverageResult,
-  createCoverageResult,
+  isResultCurrent,
+  type ResultsBySiteId,
 } from '../domain/coverage-result';
+import { type CoverageView, listViewSites } from '../domain/coverage-view';
+import type { Direction } from '../domain/direction';
+import {
+  limitResultSizes,
+  type RetainedResults,
+  retainResults,
+  selectGridSize,
+} from '../domain/result-memory';
+import {
+  createSweepBatch,
+  type SweepFailure,
+  type SweepProgress,
+} from './sweep-batch';
 
-type ResultsBySiteId = Readonly<Partial<Record<string, CoverageResult>>>;
+/** Reverses the change that returned it. */
+type Restore = () => void;
 
-interface CoverageState {
-  readonly status: 'idle' | 'computing';
-  /** Each site's last result. It stays while a later sweep runs or fails. */
-  readonly results: ResultsBySiteId;
-  readonly computeCoverage: () => Promise<void>;
+/** `results` holds each site's last result, which stays while a later sweep runs or fails. */
+interface CoverageState extends RetainedResults {
+  readonly failures: Readonly<Partial<Record<string, SweepFailure>>>;
+  /** Null while no sweep is running. */
+  readonly progress: SweepProgress | null;
+  readonly view: CoverageView;
+  readonly direction: Direction;
+  readonly outlinedSiteIds: readonly string[];
+  /** The camera frames the coverage whenever this increases. */
+  readonly frameRequestCount: number;
+  /** Sweeps the sites of the view that are not current, or all of them if every one is. */
+  readonly computeCoverage: () => void;
+  /** Sweeps those that are not current, if the server is available. */
+  readonly computeSites: (siteIds: readonly string[]) => void;
   readonly cancelCoverage: () => void;
-  /** Cancels the pending sweep if its transmitter has moved or its server is no longer the current one. */
-  readonly cancelObsoleteSweep: () => void;
-  readonly setResults: (results: ResultsBySiteId) => void;
+  readonly requestSweep: RequestSweep;
+  /** A view of all sites also sweeps those that have no result yet. */
+  readonly setView: (view: CoverageView) => void;
+  readonly setDirection: (direction: Direction) => void;
+  readonly toggleOutline: (siteId: string) => void;
+  /** Adds results that were computed elsewhere. */
+  readonly addResults: (results: ResultsBySiteId) => void;
+  /** Removes the site's result if it is stale. `Restore` brings back the result that it had, stale or not. */
+  readonly removeStaleResult: (siteId: string) => Restore;
+  readonly clearCoverage: () => Restore;
+  /** Cancels the sweeps and drops the results that the project or the server has made obsolete. */
+  readonly refreshCoverage: () => void;
 }
-
-type CoverageStore = StoreApi<CoverageState>;
 
 interface Dependencies {
   readonly client: PropagationClient;
@@ -49,69 +73,111 @@ export function createCoverageStore({
   client,
   project,
   connection,
-}: Dependencies): CoverageStore {
-  const requestSlot = createRequestSlot();
-  let pendingPlan: Plan | null = null;
+}: Dependencies): StoreApi<CoverageState> {
+  const requestSweep = createSweepRequester(client);
+  const getProject = () => project.getState().project;
+  const listSiteIds = (view: CoverageView) =>
+    listViewSites(view, getProject()).map(({ id }) => id);
 
-  const getPlan = () =>
-    createActivePlan(project.getState().project, connection.getState().server);
+  function getPlan(siteId: string) {
+    const site = findSite(getProject(), siteId);
+    const { server } = connection.getState();
+    return site ? createSitePlan(getProject(), site, server) : null;
+  }
 
-  async function computeCoverage() {
-    const siteId = project.getState().project.activeSiteId;
-    pendingPlan = getPlan();
-    if (siteId === null || !pendingPlan) return;
+  return createStore<CoverageState>()((set, get) => {
+    const isOutdated = (siteId: string) =>
+      !isResultCurrent(get().results[siteId], getPlan(siteId));
+    const requestFrame = () =>
+      set({ frameRequestCount: get().frameRequestCount + 1 });
 
-    store.setState({ status: 'computing' });
-    const signal = requestSlot.startRequest();
-    await connection.getState().waitForCapabilities();
-    const plan = getPlan();
-    if (signal.aborted || !plan) return;
-
-    const response = await client.postCoverage(
-      plan.server.url,
-      buildCoverageRequest(plan),
-      signal
-    );
-    if (response.isOk()) {
-      const result = createCoverageResult(plan, response.value);
-      store.setState(({ results }) => ({
-        status: 'idle',
-        results: { ...results, [siteId]: result },
-      }));
-    } else if (response.error.code !== 'cancelled') {
-      store.setState({ status: 'idle' });
-      connection
-        .getState()
-        .reportFailure(response.error, plan.server.url, computeCoverage);
+    function addResults(newResults: ResultsBySiteId) {
+      const results = { ...get().results, ...newResults };
+      set({ results: limitResultSizes(results, getProject()) });
     }
-  }
 
-  function cancelCoverage() {
-    requestSlot.abortRequest();
-    store.setState({ status: 'idle' });
-  }
+    const batch = createSweepBatch({
+      requestSweep,
+      connection,
+      getPlan,
+      getGridSize: (siteId) => selectGridSize(getProject(), siteId),
+      onProgress: (progress) => set({ progress }),
+      onResults: (results) => {
+        addResults(results);
+        refreshResults();
+      },
+      onFailure: (siteId, failure) =>
+        set({ failures: { ...get().failures, [siteId]: failure } }),
+      onComplete: requestFrame,
+    });
 
-  function cancelObsoleteSweep() {
-    if (store.getState().status === 'idle') return;
-    const plan = getPlan();
-    const isCurrent =
-      plan?.server.url === pendingPlan?.server.url &&
-      isSamePosition(
-        plan?.transmitterPosition,
-        pendingPlan?.transmitterPosition
-      );
-    if (!isCurrent) cancelCoverage();
-  }
+    function computeSites(siteIds: readonly string[]) {
+      const outdatedSiteIds = siteIds.filter(isOutdated);
+      if (outdatedSiteIds.length === 0) return;
+      const { availability, reportUnavailable } = connection.getState();
+      if (availability === 'available') batch.addSites(outdatedSiteIds);
+      else reportUnavailable(() => computeSites(siteIds));
+    }
 
-  const store = createStore<CoverageState>()((set) => ({
-    status: 'idle',
-    results: {},
-    computeCoverage,
-    cancelCoverage,
-    cancelObsoleteSweep,
-    setResults: (results) => set({ results }),
-  }));
-  return store;
+    function refreshResults() {
+      const retained = retainResults(get(), getProject());
+      if (retained !== get()) set({ ...retained, failures: {} });
+    }
+
+    return {
+      results: {},
+      removedResults: {},
+      failures: {},
+      progress: null,
+      view: 'site',
+      direction: 'talk-out',
+      outlinedSiteIds: [],
+      frameRequestCount: 0,
+      requestSweep,
+      computeSites,
+      addResults,
+      cancelCoverage: batch.cancelBatch,
+      computeCoverage: () => {
+        batch.cancelBatch();
+        const siteIds = listSiteIds(get().view);
+        const outdatedSiteIds = siteIds.filter(isOutdated);
+        batch.addSites(outdatedSiteIds.length > 0 ? outdatedSiteIds : siteIds);
+      },
+      setView: (view) => {
+        const hasOtherSites = (view === 'site') !== (get().view === 'site');
+        set({ view });
+        if (!hasOtherSites) return;
+        requestFrame();
+        if (view !== 'site')
+          computeSites(listSiteIds(view).filter((id) => !get().results[id]));
+      },
+      setDirection: (direction) => set({ direction }),
+      toggleOutline: (siteId) => {
+        const { outlinedSiteIds } = get();
+        const otherSiteIds = outlinedSiteIds.filter((id) => id !== siteId);
+        if (outlinedSiteIds.includes(siteId))
+          return set({ outlinedSiteIds: otherSiteIds });
+        set({ outlinedSiteIds: [...otherSiteIds, siteId] });
+        if (isOutdated(siteId)) computeSites([siteId]);
+        else requestFrame();
+      },
+      removeStaleResult: (siteId) => {
+        const { [siteId]: result, ...otherResults } = get().results;
+        if (isOutdated(siteId)) set({ results: otherResults });
+        return () => result && addResults({ [siteId]: result });
+      },
+      clearCoverage: () => {
+        batch.cancelBatch();
+        const { results, view, outlinedSiteIds } = get();
+        set({ results: {}, failures: {}, view: 'site', outlinedSiteIds: [] });
+        return () => set({ results, view, outlinedSiteIds });
+      },
+      refreshCoverage: () => {
+        batch.cancelObsoleteSweeps();
+        refreshResults();
+      },
+    };
+  });
 }
 
 export const {
@@ -119,6 +185,10 @@ export const {
   useApi: useCoverageApi,
   useSelector: useCoverage,
 } = createStoreContext<CoverageState>('coverage');
+
+export function useIsComputing(): boolean {
+  return useCoverage((state) => state.progress !== null);
+}
 
 /** The transmitter's last result, which may be stale. */
 export function useActiveCoverage(): CoverageResult | null {
@@ -131,5 +201,5 @@ export function useActiveCoverage(): CoverageResult | null {
 export function useIsCoverageStale(): boolean {
   const result = useActiveCoverage();
   const plan = useActivePlan();
-  return result !== null && !isSamePlan(result.plan, plan);
+  return result !== null && !isResultCurrent(result, plan);
 }

@@ -8,6 +8,7 @@ import type { CoverageResult } from '@/features/coverage/domain/coverage-result'
 import { createHeatColors } from '@/features/coverage/domain/heat-colors';
 import { createHeatScale } from '@/features/coverage/domain/heat-scale';
 import { buildHeatShapes } from '@/features/coverage/domain/heat-shapes';
+import { findOutline } from '@/features/coverage/domain/outline';
 import { buildRangeRing } from '@/features/coverage/domain/range-ring';
 import {
   type BandLevels,
@@ -55,7 +56,7 @@ function describeCoverage(
     outlines: [
       {
         name: t('kmlCoverage'),
-        geometry: coverage.outline,
+        geometry: findOutline(coverage),
         color: outlineColor,
         isFilled: true,
       },

@@ -5,7 +5,7 @@ import { FloatingPanel } from '@/core/components/floating-panel';
 import { t } from '@/core/i18n/translate';
 import { formatDistance } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
-import { useCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useIsComputing } from '@/features/coverage/presentation/coverage-store';
 import { getActiveSetup } from '@/features/project/domain/project';
 import {
   useHasTransmitter,
@@ -17,7 +17,7 @@ export function Hint() {
   const system = useLengthSystem();
   const hasTransmitter = useHasTransmitter();
   const rangeM = useProject((state) => getActiveSetup(state.project).rangeM);
-  const isComputing = useCoverage((state) => state.status === 'computing');
+  const isComputing = useIsComputing();
 
   return (
     <FloatingPanel style={styles.panel}>

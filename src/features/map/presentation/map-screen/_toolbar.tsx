@@ -9,6 +9,7 @@ import { useConnection } from '@/features/connection/presentation/connection-sto
 import {
   useActiveCoverage,
   useCoverage,
+  useIsComputing,
   useIsCoverageStale,
 } from '@/features/coverage/presentation/coverage-store';
 import { useHasTransmitter } from '@/features/project/presentation/project-store';
@@ -67,7 +68,7 @@ function ComputeButton() {
   const isAvailable = useConnection(
     (state) => state.availability === 'available'
   );
-  const isComputing = useCoverage((state) => state.status === 'computing');
+  const isComputing = useIsComputing();
   const computeCoverage = useCoverage((state) => state.computeCoverage);
   const cancelCoverage = useCoverage((state) => state.cancelCoverage);
   const isStale = useIsCoverageStale();

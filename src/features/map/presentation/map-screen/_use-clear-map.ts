@@ -14,14 +14,13 @@ export function useClearMap(): (() => void) | null {
   const hasTransmitter = useHasTransmitter();
 
   function clearMap() {
-    const { results, setResults } = coverage.getState();
     const linkSnapshot = link.getState();
-    setResults({});
+    const restoreCoverage = coverage.getState().clearCoverage();
     linkSnapshot.closeLink();
     editProject(clearTransmitter(), {
       message: { key: 'mapCleared' },
       onUndo: () => {
-        setResults(results);
+        restoreCoverage();
         linkSnapshot.restoreLink(linkSnapshot);
       },
     });

@@ -1,9 +1,6 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-import {
-  useCoverageApi,
-  useIsCoverageStale,
-} from '@/features/coverage/presentation/coverage-store';
+import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { moveSite } from '@/features/project/domain/project-actions';
 import {
   useActiveSite,
@@ -16,15 +13,13 @@ export function useDropTransmitter(): (position: GeoPoint) => void {
   const editProject = useProject((state) => state.editProject);
   const coverage = useCoverageApi();
   const site = useActiveSite();
-  const isStale = useIsCoverageStale();
 
   return (position) => {
     if (!site) return;
-    const { results, setResults } = coverage.getState();
-    if (isStale) setResults({ ...results, [site.id]: undefined });
+    const restoreCoverage = coverage.getState().removeStaleResult(site.id);
     editProject(moveSite(site.id, position), {
       message: { key: 'siteMoved', values: { name: getSiteLabel(site) } },
-      onUndo: () => setResults(results),
+      onUndo: restoreCoverage,
     });
   };
 }
