@@ -11,9 +11,10 @@ import { readImportFile } from '@/features/import/domain/read-import';
 import { countPoints } from '@/features/import/domain/simplify-route';
 
 const USAGE =
-  'Usage: inspect-import FILE [--heightUnit ft|m] [--heightMeaning antenna|ground] [--rowMeaning sites|route]';
+  'Usage: inspect-import FILE [--firstAxis lat|lon] [--heightUnit ft|m] [--heightMeaning antenna|ground] [--rowMeaning sites|route]';
 
 const answersSchema = z.object({
+  firstAxis: z.enum(['lat', 'lon']).optional(),
   heightUnit: z.enum(['ft', 'm']).optional(),
   heightMeaning: z.enum(['antenna', 'ground']).optional(),
   rowMeaning: z.enum(['sites', 'route']).optional(),
@@ -48,6 +49,7 @@ async function inspectImport(): Promise<string> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
+      firstAxis: { type: 'string' },
       heightUnit: { type: 'string' },
       heightMeaning: { type: 'string' },
       rowMeaning: { type: 'string' },

@@ -10,6 +10,17 @@ class TextEncoder {
   }
 }
 
+function atob(base64Text) {
+  const alphabet =
+    'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
+  const bits = Array.from(base64Text.replace(/=+$/, ''), (character) =>
+    alphabet.indexOf(character).toString(2).padStart(6, '0')
+  ).join('');
+  return (bits.match(/.{8}/g) ?? [])
+    .map((byte) => String.fromCharCode(parseInt(byte, 2)))
+    .join('');
+}
+
 function at(index) {
   return this[index < 0 ? this.length + index : index];
 }
@@ -21,6 +32,7 @@ for (const { prototype } of [Array, String, TypedArray]) {
 
 const { print } = globalThis;
 Object.assign(globalThis, {
+  atob,
   console: { log: print, warn: print, error: print },
   TextEncoder,
 });

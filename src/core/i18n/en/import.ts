@@ -24,7 +24,7 @@ export const importTexts = {
   importUnclosedQuote:
     'A quotation mark in row {number} is out of place or not closed.',
   importNothingFound:
-    'No sites or routes were found. A table needs columns for latitude and longitude.',
+    'No sites or routes were found. Each site needs a latitude and a longitude.',
   importAllSkipped: 'Nothing could be imported. {label}: {cause}',
 
   importRow: 'Row {number}',
@@ -54,6 +54,10 @@ export const importTexts = {
     'It links to a web address, which Ridgelink does not contact. Export the data itself.',
   importFileLink: 'It links to another file. Import that file instead.',
 
+  importFirstAxisTitle: 'The first number is',
+  importFirstAxisDetail: 'It is beyond 90 in most rows',
+  importOptionLatitude: 'Latitude',
+  importOptionLongitude: 'Longitude',
   importHeightUnitTitle: 'Heights are in',
   importHeightUnitDetail: 'The column “{title}” has no unit',
   importHeightUnitDetailUntitled: 'The heights have no unit',

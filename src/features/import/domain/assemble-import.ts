@@ -12,6 +12,7 @@ import type {
   SkippedItem,
 } from './import-result';
 import { joinTrackRows } from './join-track-rows';
+import { orderAxes } from './order-axes';
 import { createHeightReader, type HeightReader } from './read-heights';
 import { countPoints, simplifyRoute } from './simplify-route';
 import { findPointProblem, type SourceFeature } from './source-feature';
@@ -26,7 +27,8 @@ export async function assembleImport(
   answers: ImportAnswers,
   slicer: TimeSlicer
 ): Promise<Result<ImportResult, Message>> {
-  const joined = await joinTrackRows(sourceFeatures, answers, slicer);
+  const ordered = orderAxes(sourceFeatures, answers);
+  const joined = await joinTrackRows(ordered.features, answers, slicer);
   const features = limitFeatures(joined.features);
   const heightReader = createHeightReader(
     features.flatMap(({ height, points }) =>
@@ -52,9 +54,13 @@ export async function assembleImport(
   const excessCount = joined.features.length - features.length;
   if (excessCount > 0) skipped.push(describeExcess(excessCount));
 
-  if (sites.length + routes.length === 0) return err(describeEmpty(skipped));
-  const questions = [...joined.questions, ...heightReader.questions];
-  return ok({ sites, routes, skipped, questions });
+  const questions = [ordered, joined, heightReader].flatMap(
+    (step) => step.questions
+  );
+  // With a question, another answer may still give something to import.
+  return sites.length + routes.length + questions.length > 0
+    ? ok({ sites, routes, skipped, questions })
+    : err(describeEmpty(skipped));
 }
 
 /** Lines are kept before points, since some programs write every point of a track as a placemark too. */

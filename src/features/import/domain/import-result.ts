@@ -30,6 +30,7 @@ export interface SkippedItem {
 }
 
 export interface ImportAnswers {
+  readonly firstAxis?: 'lat' | 'lon';
   readonly heightUnit?: 'ft' | 'm';
   readonly heightMeaning?: 'antenna' | 'ground';
   readonly rowMeaning?: 'sites' | 'route';

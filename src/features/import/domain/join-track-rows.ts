@@ -1,8 +1,12 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-import type { ImportAnswers, ImportQuestion } from './import-result';
+import type { ImportAnswers } from './import-result';
 import { createRowMeaningQuestion } from './questions';
-import { EMPTY_FEATURE, type SourceFeature } from './source-feature';
+import {
+  EMPTY_FEATURE,
+  type InterpretedFeatures,
+  type SourceFeature,
+} from './source-feature';
 import type { TimeSlicer } from './time-slicer';
 
 /** A table with at least this many positions for each name may be a GPS log. */
@@ -13,10 +17,7 @@ export async function joinTrackRows(
   features: readonly SourceFeature[],
   answers: ImportAnswers,
   slicer: TimeSlicer
-): Promise<{
-  readonly features: readonly SourceFeature[];
-  readonly questions: readonly ImportQuestion[];
-}> {
+): Promise<InterpretedFeatures> {
   const tracks: { readonly name: string; readonly points: GeoPoint[] }[] = [];
   const otherFeatures: SourceFeature[] = [];
   await slicer.forEach(features, (feature) => {

@@ -52,3 +52,18 @@ export function createRowMeaningQuestion(
     answer,
   };
 }
+
+export function createFirstAxisQuestion(
+  answer: Answer<'firstAxis'>
+): ImportQuestion {
+  return {
+    id: 'firstAxis',
+    title: { key: 'importFirstAxisTitle' },
+    detail: { key: 'importFirstAxisDetail' },
+    options: [
+      { value: 'lat', label: { key: 'importOptionLatitude' } },
+      { value: 'lon', label: { key: 'importOptionLongitude' } },
+    ],
+    answer,
+  };
+}

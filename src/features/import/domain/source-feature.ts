@@ -4,6 +4,7 @@ import type { Message } from '@/core/i18n/translate';
 import { formatEditable } from '@/core/units/format-number';
 
 import type { SourceHeight } from './height-column';
+import type { ImportQuestion } from './import-result';
 
 /** A row, waypoint, placemark or feature as its format's reader found it, before validation. */
 export interface SourceFeature {
@@ -13,9 +14,17 @@ export interface SourceFeature {
   /** An unreadable coordinate is NaN, here and in `lines`. */
   readonly points: readonly GeoPoint[];
   readonly lines: readonly (readonly GeoPoint[])[];
+  /** True when only convention says that the first coordinate is the latitude. */
+  readonly hasUntitledAxes: boolean;
   readonly height: SourceHeight | null;
   /** Why the feature, or a part of it, cannot be imported. */
   readonly problem: Message | null;
+}
+
+/** Features after one ambiguity of their file is resolved, with the question that it raised. */
+export interface InterpretedFeatures {
+  readonly features: readonly SourceFeature[];
+  readonly questions: readonly ImportQuestion[];
 }
 
 export const EMPTY_FEATURE: SourceFeature = {
@@ -23,6 +32,7 @@ export const EMPTY_FEATURE: SourceFeature = {
   name: '',
   points: [],
   lines: [],
+  hasUntitledAxes: false,
   height: null,
   problem: null,
 };

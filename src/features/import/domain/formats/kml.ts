@@ -158,9 +158,10 @@ function findPointHeight({
 }
 
 function parseTuple(text: string): GeoPoint {
-  const [lon, lat, , extra] = text.split(',');
-  // More than three numbers are several tuples, or have decimal commas.
-  return extra?.trim() ? createPoint(NaN, NaN) : createPoint(lat, lon);
+  const values = text.split(',');
+  // Further numbers are further tuples, or the fractions after decimal commas.
+  const isOneTuple = values.length <= (text.includes('.') ? 4 : 3);
+  return isOneTuple ? createPoint(values[1], values[0]) : createPoint(NaN, NaN);
 }
 
 async function parseLine(

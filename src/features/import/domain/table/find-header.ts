@@ -109,14 +109,21 @@ function findHeight(
   );
   if (!found) return null;
   const keys = titles.map((title) => splitHeaderWords(title).join(''));
-  const qualifierIndexes = [
-    /^(?:antenna)?(?:height)?units?$/,
-    /^(?:antenna)?height(?:ref|reference)$/,
-  ]
-    .map((pattern) => keys.findIndex((key) => pattern.test(key)))
-    .filter((index) => index >= 0)
-    .filter((index) =>
-      body.some((row) => /^(?:m|met|ft|feet|agl|am?sl)/i.test(row[index] ?? ''))
+  const findQualifier = (title: RegExp, value: RegExp) =>
+    keys.findIndex(
+      (key, index) =>
+        title.test(key) && body.some((row) => value.test(row[index] ?? ''))
     );
-  return { index: found.index, column: found.column, qualifierIndexes };
+  const unitIndex = findQualifier(
+    /^(?:antenna)?(?:height)?units?$/,
+    /^(?:m|met.*|ft|feet)$/i
+  );
+  const referenceIndex = findQualifier(/ref(?:erence)?$/, /^(?:agl|am?sl)$/i);
+  const { index, column } = found;
+  return {
+    index,
+    // Only an antenna's height has a choice of reference.
+    column: referenceIndex >= 0 ? { ...column, isAntennaNamed: true } : column,
+    qualifierIndexes: [unitIndex, referenceIndex].filter((value) => value >= 0),
+  };
 }

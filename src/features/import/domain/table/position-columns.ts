@@ -43,14 +43,13 @@ export function listPositionColumns(
 
   const lat = findAxis(columns, LATITUDE_WORD, LONGITUDE_WORD, 'ns');
   const lon = findAxis(columns, LONGITUDE_WORD, LATITUDE_WORD, 'ew');
-  const [x, y] = [/^(?:point)?x(?:coord)?$/, /^(?:point)?y(?:coord)?$/].map(
-    findIndex
-  );
+  const xIndex = findIndex(/^(?:point)?x(?:coord)?$/);
+  const yIndex = findIndex(/^(?:point)?y(?:coord)?$/);
   const utmIndexes = [
-    /^(?:utm)?zone$/,
-    /^(?:utm)?(?:band|hemisphere)$/,
-    /^(?:utm)?east(?:ing)?m?$/,
-    /^(?:utm)?north(?:ing)?m?$/,
+    /^(?:(?:utm)?zone|utmz)$/,
+    /^(?:(?:utm|zone)?(?:band|letter|hemisphere)|utmch?)$/,
+    /^(?:(?:utm)?east(?:ing)?|utm[ex])m?$/,
+    /^(?:(?:utm)?north(?:ing)?|utm[ny])m?$/,
   ]
     .map(findIndex)
     .filter((index) => index >= 0);
@@ -64,11 +63,11 @@ export function listPositionColumns(
       isLongitudeFirst: false,
     });
   }
-  if (x! >= 0 && y! >= 0) {
+  if (xIndex >= 0 && yIndex >= 0) {
     candidates.push({
       kind: 'axes',
-      lat: { indexes: [y!], isNegated: false },
-      lon: { indexes: [x!], isNegated: false },
+      lat: { indexes: [yIndex], isNegated: false },
+      lon: { indexes: [xIndex], isNegated: false },
     });
   }
   columns.forEach((words, index) => {

@@ -18,6 +18,8 @@ interface PositionSpan {
   readonly start: number;
   readonly end: number;
   readonly geometry: Geometry;
+  /** True for two numbers with no hemisphere or label. */
+  readonly isBarePair?: boolean;
 }
 
 interface Token {
@@ -34,6 +36,8 @@ const MIN_POSITION_LENGTH = 6;
 const MAX_TOKEN_COUNT = 40;
 const LINK_PATTERN = /(?:https?:\/\/|geo:)\S+/i;
 const DECIMAL_PATTERN = /^[+-]?\d+\.(\d+)$/;
+/** The "e" of 1.5e+03 is not east. */
+const EXPONENT_PATTERN = /\de[+-]\d/i;
 const HEMISPHERE_PATTERN = /^(?:[nsew]|north|south|east|west)$/i;
 /** A token that may begin or end a position. */
 const EDGE_PATTERN = /\d|^(?:[nsew]|north|south|east|west|lat\w*:?|lon\w*:?)$/i;
@@ -46,7 +50,7 @@ const UNTITLED_COLUMN: HeightColumn = {
 
 /** Reads a line that no header explains: a position in any notation, with a name before or after it, and perhaps a height after it. */
 export function readFreeLine(line: string, rowNumber: number): SourceFeature {
-  const { start, end, geometry } = findPosition(line);
+  const { start, end, geometry, isBarePair = false } = findPosition(line);
   const decimalSeparator = findDecimalSeparator(line.slice(start, end));
   const trailingCells = line
     .slice(end)
@@ -59,6 +63,7 @@ export function readFreeLine(line: string, rowNumber: number): SourceFeature {
   return {
     rowNumber,
     name: name ?? '',
+    hasUntitledAxes: isBarePair,
     height: heightText
       ? { text: heightText, column: UNTITLED_COLUMN, decimalSeparator }
       : null,
@@ -127,7 +132,9 @@ function findDecimalPair(tokens: readonly Token[]): PositionSpan | undefined {
     if (HEMISPHERE_PATTERN.test(tokens[index + 2]?.text ?? '')) return [];
     const geometry = createPointGeometry(createPoint(lat.text, lon.text));
     const precision = latCount + lonCount;
-    return [{ start: lat.start, end: lon.end, geometry, precision }];
+    return [
+      { start: lat.start, end: lon.end, geometry, isBarePair: true, precision },
+    ];
   });
   return pairs.sort((left, right) => right.precision - left.precision)[0];
 }
@@ -147,7 +154,8 @@ function findMarkedPosition(
         EDGE_PATTERN.test(first.text) &&
         EDGE_PATTERN.test(last.text) &&
         candidate.length >= MIN_POSITION_LENGTH &&
-        /[^\d\s.,;|+-]/.test(candidate);
+        /[^\d\s.,;|+-]/.test(candidate) &&
+        !EXPONENT_PATTERN.test(candidate);
       const parsed = isPlausible && parseCoordinates(candidate);
       if (parsed && parsed.kind === 'position') {
         const geometry = createPointGeometry(parsed.position);

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { Message } from '@/core/i18n/translate';
 
 import type { SourceHeight } from '../height-column';
-import type { SourceFeature } from '../source-feature';
+import { EMPTY_FEATURE, type SourceFeature } from '../source-feature';
 import type { TimeSlicer } from '../time-slicer';
 import { findHeader, selectBestHeader, type TableHeader } from './find-header';
 import { listPositionIndexes } from './position-columns';
@@ -26,7 +26,8 @@ export async function readTable(
   input: string,
   slicer: TimeSlicer
 ): Promise<FeaturesResult> {
-  const text = input.replace(/\r\n?/g, '\n');
+  // GPS loggers pad their cells with NUL.
+  const text = input.replace(/\r\n?/g, '\n').replace(/\0/g, '');
   const header = selectBestHeader(
     DELIMITERS.map((delimiter) => {
       const { data } = Papa.parse<string[]>(
@@ -49,10 +50,13 @@ export async function readTable(
 
 /** Papa Parse takes a quotation mark as an opening one only directly after the delimiter. */
 function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
-  return text.split(`${delimiter} "`).join(`${delimiter}"`);
+  if (!text.includes(`${delimiter} "`)) return text;
+  // Each match takes a whole quoted cell, so text inside one stays as it is.
+  const pattern = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(pattern, '$1$2');
 }
 
-/** Also removes the apostrophe that keeps a spreadsheet from taking a cell as a formula. */
+/** Trims, and removes the apostrophe that keeps a spreadsheet from taking a cell as a formula. */
 function cleanCell(cell: string): string {
   const text = cell.trim();
   return text.startsWith("'") ? text.replace(/^'(?='*[=+\-@])/, '') : text;
@@ -107,7 +111,7 @@ function readRow(
   const geometry = hasShiftedCells(cells, header)
     ? { points: [], lines: [], problem: { key: 'importExtraCells' } as const }
     : readPosition(cells, header.position);
-  return { rowNumber, name, height, ...geometry };
+  return { ...EMPTY_FEATURE, rowNumber, name, height, ...geometry };
 }
 
 /**

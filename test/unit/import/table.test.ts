@@ -1,0 +1,198 @@
+import * as fc from 'fast-check';
+import Papa from 'papaparse';
+
+import {
+  createHeight,
+  MESTAS,
+  readRefusal,
+  readResult,
+  SEED,
+} from './import-helpers';
+
+const HEADER = 'name,lat,lon';
+const ROW = 'Mestas,37.5842,-105.2217';
+
+describe('a table as people save it', () => {
+  it.each([
+    ['semicolons and decimal commas', 'Name;Lat;Lon\nMestas;37,5842;-105,2217'],
+    ['tabs', 'NAME\tLATITUDE\tLONGITUDE\nMestas\t37.5842\t-105.2217'],
+    [
+      'a Markdown table',
+      '| Site | Lat | Lng |\n|---|---|---|\n| Mestas | 37.5842 | -105.2217 |',
+    ],
+    ['another column order', 'lon,notes,lat,site\n-105.2217,x,37.5842,Mestas'],
+    [
+      'a title and notes',
+      `Site positions\nLocation,Colorado\n\n${HEADER}\n${ROW}`,
+    ],
+    ['empty rows', `${HEADER}\n\n  \n${ROW}\n,,\n`],
+    ['a byte-order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
+    ['a code fence', `\`\`\`csv\n${HEADER}\n${ROW}\n\`\`\``],
+    [
+      'spaces before quotes',
+      'note, name, lat, lon\nx, "Mestas", "37,5842", "-105,2217"',
+    ],
+    ['a row of units', `${HEADER}\n,deg,deg\n${ROW}`],
+    ['a note past the last column', `${HEADER}\n${ROW},steep, but open`],
+    ['NUL padding', `${HEADER}\nMestas\0,37.5842\0\0,-105.2217`],
+    ['an accountant’s negative', `${HEADER}\nMestas,37.5842,(105.2217)`],
+    ['a typographic minus', `${HEADER}\nMestas,37.5842,−105.2217`],
+    ['minutes and seconds', `${HEADER}\nMestas,37°35'03.1"N,105°13'18.1"W`],
+    [
+      'a hemisphere in the title',
+      'name,Lat (°N),Lon (°W)\nMestas,37.5842,105.2217',
+    ],
+    ['hemisphere columns', 'name,lat,N/S,lon,E/W\nMestas,37.5842,N,105.2217,W'],
+    [
+      'a column for each part of an angle',
+      'name,lat_degrees,lat_minutes,lat_seconds,lat_direction,long_degrees,long_minutes,long_seconds,long_direction\nMestas,37,35,3.1,N,105,13,18.1,W',
+    ],
+    ['X and Y', 'X,Y,name\n-105.2217,37.5842,Mestas'],
+    [
+      'both coordinates in one column',
+      'name,coordinates\nMestas,"37.5842, -105.2217"',
+    ],
+    ['one column, longitude first', 'name;lon/lat\nMestas;-105,2217 37,5842'],
+    ['well-known text', 'WKT,name\n"POINT (-105.2217 37.5842)",Mestas'],
+    [
+      'a column of map links',
+      'name\tlink\nMestas\thttps://maps.google.com/?q=37.5842,-105.2217',
+    ],
+    ['UTM columns', 'name,zone,easting,northing\nMestas,13N,480426,4159706'],
+    ['an MGRS column', 'name,MGRS\nMestas,13S DB 80425 59705'],
+    [
+      'Meshtastic’s titles',
+      'ID,Long Name,Short Name,Latitude,Longitude\n!a1,Mestas,MST,37.5842,-105.2217',
+    ],
+  ])('reads %s', async (_, text) => {
+    expect(await readResult(text)).toEqual({
+      sites: [{ ...MESTAS, height: null }],
+      routes: [],
+      skipped: [],
+      questions: [],
+    });
+  });
+
+  it('reads the same sites with any separator, column order and decimal separator', async () => {
+    const site = fc.record({
+      name: fc.stringMatching(/^[A-Zé東][a-z",;|' ]{0,8}[a-z]$/),
+      lat: fc.integer({ min: 1, max: 9_000_000 }).map((value) => value / 1e5),
+      lon: fc.integer({ min: -18e6, max: 18e6 }).map((value) => value / 1e5),
+      height_m: fc.integer({ min: 0, max: 2999 }).map((value) => value / 10),
+    });
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(site, { minLength: 1, maxLength: 8 }),
+        fc.shuffledSubarray(['name', 'lat', 'lon', 'height_m'], {
+          minLength: 4,
+        }),
+        fc.constantFrom(',', ';', '\t'),
+        fc.constantFrom('.', ','),
+        async (rows, fields, delimiter, decimalSeparator) => {
+          const data = rows.map((row) =>
+            fields.map((field) =>
+              String(row[field]).replace('.', decimalSeparator)
+            )
+          );
+          const text = Papa.unparse({ fields, data }, { delimiter });
+          expect((await readResult(text)).sites).toEqual(
+            rows.map(({ name, lat, lon, height_m: heightM }) => ({
+              name: name.replace(/ +/g, ' '),
+              position: { lat, lon },
+              height: createHeight(heightM),
+            }))
+          );
+        }
+      ),
+      { ...SEED, numRuns: 300 }
+    );
+  });
+
+  it('reads quoted rows across the chunks of a long table', async () => {
+    const names = Array.from(
+      { length: 1900 },
+      (_, index) => `Site, "${index}"`
+    );
+    const data = names.map((name) => [name, 37.5, -105.2, 'a\nlong note']);
+    const text = Papa.unparse({ fields: ['name', 'lat', 'lon', 'note'], data });
+    expect((await readResult(text)).sites.map(({ name }) => name)).toEqual(
+      names
+    );
+  });
+});
+
+describe('names', () => {
+  it.each([
+    ['a missing name', '', 'Site 1'],
+    ['a formula guard', "'=1+1", '=1+1'],
+    ['a decomposed accent', 'Can\u0303on', 'Cañon'],
+    ['a line break', '"North\nridge"', 'North ridge'],
+  ])('resolves %s', async (_, cell, expected) => {
+    const { sites } = await readResult(`${HEADER}\n${cell},37.5,-105.2`);
+    expect(sites[0].name).toBe(expected);
+  });
+});
+
+describe('a skipped row', () => {
+  it.each([
+    ['375.2,-105.2', 'Latitude 375.2 is not between −90 and 90.'],
+    ['-105.2,37.5', 'may be swapped'],
+    ['37.5,205.2', 'Longitude 205.2 is not between −180 and 180.'],
+    [',', 'It has no position.'],
+    ['37.5,', '“37.5;” is not a position.'],
+    ['about 37.5,-105.2', 'is not a position'],
+    ['0,0', 'no fix'],
+    ['48,13,11,57', 'more cells than the header'],
+    [`37°65'N,105°W`, 'must be below 60'],
+  ])('with %s has its number, name and cause', async (cells, cause) => {
+    const { skipped } = await readResult(
+      `\n${HEADER}\n${ROW}\n\nBarn,${cells}`
+    );
+    expect(skipped).toEqual([expect.stringMatching(/^Row 5, “Barn”: /)]);
+    expect(skipped[0]).toContain(cause);
+  });
+
+  it('gives its cause to the refusal when no row is left', async () => {
+    expect(await readRefusal('name,x,y\nBarn,480426,4159706')).toContain(
+      'Row 2, “Barn”: Latitude 4159706'
+    );
+  });
+});
+
+it('refuses a stray quotation mark, which would swallow rows', async () => {
+  expect(await readRefusal(`${HEADER}\n${ROW}\n"Barn,1.5,2.5\n${ROW}`)).toBe(
+    'A quotation mark in row 3 is out of place or not closed.'
+  );
+});
+
+describe('routes in a table', () => {
+  const LOG = [
+    'time,lat,lon',
+    ...Array.from({ length: 30 }, (_, index) => `${index},37.${index},-105.2`),
+  ].join('\n');
+
+  it('presumes that a log without names is a route, and asks', async () => {
+    expect(await readResult(LOG)).toMatchObject({
+      sites: [],
+      routes: [{ name: 'Route 1', sourcePointCount: 30 }],
+      questions: [{ id: 'rowMeaning', answer: 'route' }],
+    });
+  });
+
+  it('reads a log as sites when the user says so', async () => {
+    const { sites } = await readResult(LOG, { rowMeaning: 'sites' });
+    expect(sites).toHaveLength(30);
+  });
+
+  it('reads a line in well-known text', async () => {
+    const { routes } = await readResult(
+      'WKT,name\n"LINESTRING (-105.2 37.5, -105.3 37.6)",Road'
+    );
+    expect(routes[0].segments).toEqual([
+      [
+        { lat: 37.5, lon: -105.2 },
+        { lat: 37.6, lon: -105.3 },
+      ],
+    ]);
+  });
+});
