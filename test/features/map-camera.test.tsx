@@ -1,4 +1,4 @@
-import { launchApp, runUntilIdle } from '../support/app-harness';
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import { PUEBLO } from '../support/test-host';
 import { openSearch, pressButton } from '../support/user-actions';
@@ -61,4 +61,14 @@ it('flags a tapped search result with its name', async () => {
       geometry: { coordinates: [PUEBLO.position.lon, PUEBLO.position.lat] },
     },
   ]);
+});
+
+it('removes the flag when the transmitter is placed', async () => {
+  const { map } = await launchApp({ isFreshInstall: true });
+  await openSearch('pueb');
+  await pressButton(/^Show on the map: Pueblo/);
+
+  await tapMap(PUEBLO.position);
+
+  expect(map.getFeatures('found-place')).toEqual([]);
 });

@@ -4,7 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/core/components/app-text';
 import { t } from '@/core/i18n/translate';
-import { compactFontScale, sizes, spacing, strokes } from '@/core/theme/tokens';
+import {
+  compactFontScale,
+  radii,
+  sizes,
+  spacing,
+  strokes,
+} from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 import { formatQuantity } from '@/core/units/quantity';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -47,7 +53,11 @@ const useStyles = createThemedStyles((palette) => ({
   container: {
     alignSelf: 'flex-end',
     alignItems: 'flex-end',
-    margin: spacing.sm,
+    margin: spacing.xs,
+    padding: spacing.xs,
+    // Keeps the bar legible over imagery and heat maps.
+    borderRadius: radii.segment,
+    backgroundColor: palette.panel,
     pointerEvents: 'none',
   },
   bar: {
