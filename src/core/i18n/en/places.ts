@@ -16,7 +16,7 @@ export const placesTexts = {
   'notation.utm': 'From UTM, on WGS 84',
   'notation.mgrs': 'From MGRS, on WGS 84',
   'notation.mapPin': 'The pin of the map link',
-  'notation.mapView': 'The centre of the map link, which has no pin',
+  'notation.mapView': 'The centre of the link’s map',
   searchUtmBandS: 'From UTM, if S is the northern band S',
   searchUtmSouth: 'From UTM, if S means south',
   searchLocatorName: 'Locator {locator}',
