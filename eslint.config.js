@@ -7,7 +7,9 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const FEATURE_LAYERS = [
   ['map', 'settings'],
   ['import', 'sharing'],
-  ['coverage', 'link', 'places', 'sites'],
+  ['network'],
+  ['sites'],
+  ['coverage', 'link', 'places'],
   ['connection', 'parameters'],
   ['project'],
   ['app-settings', 'panels'],

@@ -41,6 +41,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
   });
   const coverage = createCoverageStore({ client, project, connection });
   const link = createLinkStore({ client, project, connection, haptics });
+  const panels = createPanelStore();
 
   // Changes flow one way: settings to the connection, and the project and connection to results.
   function refreshResults() {
@@ -50,6 +51,11 @@ export function createStores(services: AppServices, toasts: Toasts) {
   settings.subscribe((state) =>
     connection.getState().setServerUrl(selectServerUrl(state))
   );
+  project.subscribe((state, previous) => {
+    if (state.project.id === previous.project.id) return;
+    link.getState().closeLink();
+    panels.getState().showSubject({ type: 'project' });
+  });
   project.subscribe(refreshResults);
   connection.subscribe(refreshResults);
 
@@ -59,7 +65,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
     connection,
     coverage,
     link,
-    panels: createPanelStore(),
+    panels,
     search: createSearchStore(services.gazetteer),
   };
 }

@@ -75,7 +75,7 @@ test('sites and search', async ({ page, capture }) => {
   await computeCoverage(page);
   await page.getByTestId('legend-scale').click();
   await capture('sites-01-legend-actions');
-  await pressButton(page, 'Save site');
+  await pressButton(page, 'Name site');
   await capture('sites-02-name');
   await pressButton(page, 'Cancel');
   await saveSite(page, 'La Veta Pass summit');
@@ -93,7 +93,5 @@ test('sites and search', async ({ page, capture }) => {
 
   await fillSearchField(page, '');
   await pressButton(page, 'Actions for La Veta Pass summit');
-  await capture('sites-04-list');
-  await pressButton(page, 'Delete');
-  await capture('sites-05-deleted');
+  await capture('sites-04-search-results');
 });

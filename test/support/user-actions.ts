@@ -89,16 +89,20 @@ export function dragProfileCursor(...pathFractions) {
 }
 
 /** Picks the pin up by its centre at (100, 200), and releases it after the translation. */
-export function dragTransmitter(translationX, translationY) {
+export function dragPin(gestureTestId, translationX, translationY) {
   const touch = { absoluteX: 100, absoluteY: 200, x: 22, y: 22 };
   return runUntilIdle(() =>
-    fireGestureHandler(getByGestureTestId('transmitter-drag'), [
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN, ...touch },
       { state: State.ACTIVE, ...touch, translationX: 0, translationY: 0 },
       { state: State.ACTIVE, translationX, translationY },
       { state: State.END, translationX, translationY },
     ])
   );
+}
+
+export function dragTransmitter(translationX, translationY) {
+  return dragPin('transmitter-drag', translationX, translationY);
 }
 
 /** The number in a figure that screen readers read as `label: 1,234.5 unit`. */

@@ -10,16 +10,22 @@ import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import AlertIcon from 'lucide-react-native/icons/circle-alert';
 import CheckCircleIcon from 'lucide-react-native/icons/circle-check';
 import FailCircleIcon from 'lucide-react-native/icons/circle-x';
+import DuplicateIcon from 'lucide-react-native/icons/copy';
 import CrosshairIcon from 'lucide-react-native/icons/crosshair';
 import EraserIcon from 'lucide-react-native/icons/eraser';
+import VisibleIcon from 'lucide-react-native/icons/eye';
+import HiddenIcon from 'lucide-react-native/icons/eye-off';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayersIcon from 'lucide-react-native/icons/layers';
 import CompareIcon from 'lucide-react-native/icons/layers-2';
+import LinkIcon from 'lucide-react-native/icons/link';
 import FlatMapIcon from 'lucide-react-native/icons/map';
 import PlaceIcon from 'lucide-react-native/icons/map-pin';
+import ProjectIcon from 'lucide-react-native/icons/map-pinned';
 import MountainIcon from 'lucide-react-native/icons/mountain';
 import RenameIcon from 'lucide-react-native/icons/pencil';
+import AddIcon from 'lucide-react-native/icons/plus';
 import RadarIcon from 'lucide-react-native/icons/radar';
 import TowerIcon from 'lucide-react-native/icons/radio-tower';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -31,6 +37,8 @@ import ShieldIcon from 'lucide-react-native/icons/shield-check';
 import SlidersIcon from 'lucide-react-native/icons/sliders-horizontal';
 import DeleteIcon from 'lucide-react-native/icons/trash-2';
 import WarningIcon from 'lucide-react-native/icons/triangle-alert';
+import UnlinkIcon from 'lucide-react-native/icons/unlink';
+import NetworkIcon from 'lucide-react-native/icons/waypoints';
 import OfflineIcon from 'lucide-react-native/icons/wifi-off';
 import CloseIcon from 'lucide-react-native/icons/x';
 
@@ -39,6 +47,7 @@ import { iconSizes } from '../theme/tokens';
 import { usePalette } from '../theme/use-theme';
 
 const GLYPHS = {
+  add: AddIcon,
   alert: AlertIcon,
   antenna: AntennaIcon,
   back: BackIcon,
@@ -53,15 +62,20 @@ const GLYPHS = {
   compare: CompareIcon,
   crosshair: CrosshairIcon,
   delete: DeleteIcon,
+  duplicate: DuplicateIcon,
   eraser: EraserIcon,
   failCircle: FailCircleIcon,
   flatMap: FlatMapIcon,
   globe: GlobeIcon,
+  hidden: HiddenIcon,
   info: InfoIcon,
   layers: LayersIcon,
+  link: LinkIcon,
   mountain: MountainIcon,
+  network: NetworkIcon,
   offline: OfflineIcon,
   place: PlaceIcon,
+  project: ProjectIcon,
   radar: RadarIcon,
   rename: RenameIcon,
   search: SearchIcon,
@@ -73,6 +87,8 @@ const GLYPHS = {
   sliders: SlidersIcon,
   swap: SwapIcon,
   tower: TowerIcon,
+  unlink: UnlinkIcon,
+  visible: VisibleIcon,
   warning: WarningIcon,
 };
 

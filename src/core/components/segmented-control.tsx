@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   readonly options: readonly Value[];
   readonly value: Value;
   readonly getOptionLabel?: (option: Value) => string;
+  /** Divides the available width between the options. */
+  readonly isStretched?: boolean;
   readonly onChange: (value: Value) => void;
 }
 
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   getOptionLabel = String,
+  isStretched = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function SegmentedControl<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[styles.target, isStretched && styles.stretchedTarget]}
         >
           <View
             style={[styles.segment, option === value && styles.selectedSegment]}
@@ -73,6 +76,7 @@ const useStyles = createThemedStyles((palette) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: TRACK_INSET + spacing.xxs,
   },
+  stretchedTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

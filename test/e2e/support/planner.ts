@@ -72,7 +72,7 @@ export async function applyParameter(page: Page, label: string, text: string) {
 }
 
 export async function saveSite(page: Page, name: string) {
-  await pressButton(page, 'Save site');
+  await pressButton(page, 'Name site');
   await page.getByLabel('Site name').fill(name);
   await pressButton(page, 'Save');
   await expect(page.getByLabel('Site name')).toBeHidden();

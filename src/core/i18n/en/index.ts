@@ -11,6 +11,7 @@ import { profileTexts } from './profile';
 import { projectTexts } from './project';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
+import { sitesTexts } from './sites';
 import { unitsTexts } from './units';
 
 /** Every text that users see. `{name}` marks a value that `t` fills in. */
@@ -28,5 +29,6 @@ export const en = {
   ...projectTexts,
   ...settingsTexts,
   ...sharingTexts,
+  ...sitesTexts,
   ...unitsTexts,
 } as const;

@@ -7,7 +7,7 @@ export const infoTexts = {
     'Ridgelink has no analytics or advertising, and never asks for your location.',
   privacyStorageTitle: 'Your values stay here',
   privacyStorageText:
-    'Settings and saved sites are stored on this device, and on iPhone in its backups. Results last until the app closes.',
+    'Settings and projects are stored on this device, and on iPhone in its backups. Results last until the app closes.',
   privacyServerTitle: 'What the server sees',
   privacyServerText:
     'The pins’ positions and the radio values go to the server in Settings when you compute. Over http they are not encrypted.',

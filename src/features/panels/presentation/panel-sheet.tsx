@@ -3,10 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
-import { Sheet, type SheetHandle } from '@/core/components/sheet';
+import {
+  Sheet,
+  SHEET_HANDLE_HEIGHT,
+  type SheetHandle,
+} from '@/core/components/sheet';
 import { useBackButton } from '@/core/components/use-back-button';
+import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
-import { compactFontScale, spacing } from '@/core/theme/tokens';
+import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 
 import { usePanels } from './panel-store';
 
@@ -21,6 +26,8 @@ interface PanelSheetProps {
   readonly headerActions?: ReactNode;
   /** The height that the content needs, if that is less than the limit. */
   readonly preferredHeight?: number;
+  /** Like `preferredHeight`, but without the header's. */
+  readonly contentHeight?: number;
   /** A `BottomSheetScrollView` or `BottomSheetFlatList`, with any fixed rows above it. */
   readonly children: ReactNode;
   readonly onClose: () => void;
@@ -32,13 +39,16 @@ export function PanelSheet({
   subtitle,
   headerActions,
   preferredHeight = Infinity,
+  contentHeight = Infinity,
   children,
   onClose,
 }: PanelSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const setSheetHeight = usePanels((state) => state.setSheetHeight);
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
   const height = Math.min(
     preferredHeight,
+    SHEET_HANDLE_HEIGHT + (headerSize.height || sizes.row) + contentHeight,
     useWindowDimensions().height * MAX_HEIGHT_FRACTION
   );
   const snapPoints = useMemo(() => [height, '100%'], [height]);
@@ -54,7 +64,7 @@ export function PanelSheet({
 
   return (
     <Sheet ref={sheetRef} snapPoints={snapPoints} onClose={onClose}>
-      <View style={styles.header}>
+      <View onLayout={handleHeaderLayout} style={styles.header}>
         <View style={styles.titles}>
           {typeof title === 'string' ? (
             <AppText

@@ -6,11 +6,20 @@ import { createStoreContext } from '@/core/stores/create-store-context';
 /** What can be open over the map. The map screen renders each type. */
 export type Panel =
   | { readonly type: 'search' }
+  | { readonly type: 'project' }
+  | { readonly type: 'projectMenu' }
+  | { readonly type: 'site'; readonly siteId: string }
+  | { readonly type: 'addSites' }
+  /** The link sheet, over a sheet that returns when the link closes. */
+  | { readonly type: 'link' }
   | {
       readonly type: 'parameters';
       /** Edits only this site, or only the mobile station that it uses. The default is the transmitter with its receiver. */
       readonly end?: { readonly siteId: string; readonly isMobile: boolean };
     };
+
+export const PROJECT_TABS = ['sites'] as const;
+export type ProjectTab = (typeof PROJECT_TABS)[number];
 
 export type CameraSubject =
   /** With a `name`, the map flags the position. */
@@ -19,6 +28,10 @@ export type CameraSubject =
       readonly position: GeoPoint;
       readonly name?: string;
     }
+  /** The position, at the current zoom. */
+  | { readonly type: 'point'; readonly position: GeoPoint }
+  /** The open project's visible sites, or the sweep range around its only one. */
+  | { readonly type: 'project' }
   /** All of the positions. */
   | { readonly type: 'positions'; readonly positions: readonly GeoPoint[] }
   /** The sweep range around the transmitter. */
@@ -33,6 +46,8 @@ interface PanelState {
   readonly panels: readonly Panel[];
   /** The height of the open `PanelSheet` before it is pulled up, or null without one. */
   readonly sheetHeight: number | null;
+  /** The tab that the project sheet shows, or last showed. */
+  readonly projectTab: ProjectTab;
   /** The camera moves whenever this is a new object. */
   readonly cameraSubject: CameraSubject | null;
   /** Replaces an open panel of the same type. */
@@ -40,6 +55,7 @@ interface PanelState {
   readonly closePanel: (type: Panel['type']) => void;
   readonly closeAllPanels: () => void;
   readonly setSheetHeight: (height: number | null) => void;
+  readonly setProjectTab: (tab: ProjectTab) => void;
   readonly showSubject: (subject: CameraSubject) => void;
 }
 
@@ -51,12 +67,14 @@ export function createPanelStore(): StoreApi<PanelState> {
     return {
       panels: [],
       sheetHeight: null,
+      projectTab: 'sites',
       cameraSubject: null,
       openPanel: (panel) =>
         set({ panels: [...listOtherPanels(panel.type), panel] }),
       closePanel: (type) => set({ panels: listOtherPanels(type) }),
       closeAllPanels: () => set({ panels: [] }),
       setSheetHeight: (sheetHeight) => set({ sheetHeight }),
+      setProjectTab: (projectTab) => set({ projectTab }),
       showSubject: (cameraSubject) => set({ cameraSubject }),
     };
   });

@@ -19,8 +19,8 @@ const EXAMPLE_POSITION: GeoPoint = { lat: 37.5842, lon: -105.2217 };
 interface PlaceResultsProps {
   readonly onShow: (position: GeoPoint, name: string) => void;
   /** The buttons that put a pin on a result. */
-  readonly renderActions: (position: GeoPoint) => ReactNode;
-  /** True when the query matches something else on screen, such as a saved site. */
+  readonly renderActions: (position: GeoPoint, placeName?: string) => ReactNode;
+  /** True when the query matches something else on screen, such as a site. */
   readonly hasOtherResults: boolean;
 }
 
@@ -120,7 +120,7 @@ function PlaceList({ results, onShow, renderActions }: PlaceListProps) {
           isExpanded={id === expandedId}
           onToggle={() => setExpandedId(id === expandedId ? undefined : id)}
         >
-          {renderActions(position)}
+          {renderActions(position, icon === 'place' ? name : undefined)}
         </ResultRow>
       ))}
     </Section>

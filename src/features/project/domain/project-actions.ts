@@ -22,7 +22,10 @@ export function combineActions(...actions: ProjectAction[]): ProjectAction {
     actions.reduce((current, action) => action(current), project);
 }
 
-function updateSite(siteId: string, changes: Partial<Site>): ProjectAction {
+export function updateSite(
+  siteId: string,
+  changes: Partial<Site>
+): ProjectAction {
   return (project) =>
     findSite(project, siteId)
       ? {
@@ -60,7 +63,7 @@ export function activateSite(siteId: string): ProjectAction {
 }
 
 /** Leaves the project without a transmitter, and keeps its values for the next one. */
-function deactivateSite(project: Project): Project {
+export function deactivateSite(project: Project): Project {
   return {
     ...project,
     activeSiteId: null,

@@ -1,4 +1,10 @@
-import { getOpenProject, type Workspace } from './project';
+import {
+  createId,
+  createWorkspace,
+  getOpenProject,
+  type Project,
+  type Workspace,
+} from './project';
 import type { ProjectAction } from './project-actions';
 
 /** A named change to the document. It returns the same object when it does not apply. */
@@ -15,5 +21,58 @@ export function editOpenProject(action: ProjectAction): WorkspaceAction {
         candidate === project ? editedProject : candidate
       ),
     };
+  };
+}
+
+/** Adds `project` and opens it. The caller makes its name unique. */
+export function addProject(project: Project): WorkspaceAction {
+  return ({ projects }) => ({
+    projects: [...projects, project],
+    openProjectId: project.id,
+  });
+}
+
+export function openProject(projectId: string): WorkspaceAction {
+  return (workspace) =>
+    projectId !== workspace.openProjectId &&
+    workspace.projects.some(({ id }) => id === projectId)
+      ? { ...workspace, openProjectId: projectId }
+      : workspace;
+}
+
+export function renameOpenProject(name: string): WorkspaceAction {
+  return editOpenProject((project) => ({ ...project, name }));
+}
+
+/** Adds a copy and opens it. Its sites and routes get new IDs, because results are stored by ID. */
+export function duplicateOpenProject(name: string): WorkspaceAction {
+  return (workspace) => {
+    const project = getOpenProject(workspace);
+    const sites = project.sites.map((site) => ({ ...site, id: createId() }));
+    const activeIndex = project.sites.findIndex(
+      ({ id }) => id === project.activeSiteId
+    );
+    return addProject({
+      ...project,
+      id: createId(),
+      name,
+      sites,
+      routes: project.routes.map((route) => ({ ...route, id: createId() })),
+      activeSiteId: sites[activeIndex]?.id ?? null,
+    })(workspace);
+  };
+}
+
+/** Opens the newest remaining project, or an empty one if none remains. */
+export function removeOpenProject(): WorkspaceAction {
+  return (workspace) => {
+    const removedProject = getOpenProject(workspace);
+    const projects = workspace.projects.filter(
+      (project) => project !== removedProject
+    );
+    const nextProject = projects.at(-1);
+    return nextProject
+      ? { projects, openProjectId: nextProject.id }
+      : createWorkspace();
   };
 }

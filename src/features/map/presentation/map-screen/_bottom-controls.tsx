@@ -12,7 +12,7 @@ import { useActiveCoverage } from '@/features/coverage/presentation/coverage-sto
 import { Legend } from '@/features/coverage/presentation/legend';
 import { useHasTransmitter } from '@/features/project/presentation/project-store';
 import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
-import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
+import { NameSiteButton } from '@/features/sites/presentation/name-site-button';
 
 import { FloatingButton } from './_floating-button';
 import { Hint } from './_hint';
@@ -60,7 +60,7 @@ export function BottomControls({
             <Legend
               actions={
                 <>
-                  <SaveSiteButton />
+                  <NameSiteButton />
                   <ShareKmlButton />
                 </>
               }

@@ -4,14 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { ButtonGroup } from '@/core/components/button-group';
 import { KeyboardScrollView } from '@/core/components/keyboard-scroll-view';
 import { useBackButton } from '@/core/components/use-back-button';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { useLink } from '@/features/link/presentation/link-store';
 import type { CameraSubject } from '@/features/panels/presentation/panel-store';
-import { normalizeText } from '@/features/places/domain/search-key';
 import { PlaceResults } from '@/features/places/presentation/place-results';
 import { useSearch } from '@/features/places/presentation/search-store';
 import { normalizePosition } from '@/features/project/domain/normalize-position';
@@ -20,19 +18,11 @@ import {
   useHasTransmitter,
   useProject,
 } from '@/features/project/presentation/project-store';
-import { SaveSiteButton } from '@/features/sites/presentation/save-site-button';
-import { SiteList } from '@/features/sites/presentation/site-list';
+import { searchSites } from '@/features/sites/domain/search-sites';
+import { SiteSearchResults } from '@/features/sites/presentation/site-search-results';
+import { useAddSite } from '@/features/sites/presentation/use-add-site';
 
 import { overlayStyles } from './_overlay-styles';
-
-/** Names in other scripts have no normalised form, so they are compared in lower case. */
-function matchesQuery(name: string, query: string): boolean {
-  const key = normalizeText(query);
-  return (
-    name.toLowerCase().includes(query.toLowerCase()) ||
-    (key !== '' && normalizeText(name).includes(key))
-  );
-}
 
 export function SearchResults({
   onClose,
@@ -41,15 +31,17 @@ export function SearchResults({
 }) {
   const insets = useSafeAreaInsets();
   const query = useSearch((state) => state.query.trim());
-  const sites = useProject((state) => state.project.sites).filter(
-    (site) => site.name !== null && matchesQuery(site.name, query)
+  const sites = searchSites(
+    useProject((state) => state.project.sites),
+    query
   );
+  const addSite = useAddSite();
   const hasTransmitter = useHasTransmitter();
   const editProject = useProject((state) => state.editProject);
   const placeReceiver = useLink((state) => state.placeReceiver);
   useBackButton(onClose);
 
-  function renderPinButtons(position: GeoPoint) {
+  function renderPinButtons(position: GeoPoint, placeName?: string) {
     return (
       <>
         <Button
@@ -67,6 +59,13 @@ export function SearchResults({
           onPress={() => {
             placeReceiver(normalizePosition(position));
             onClose({ type: 'link' });
+          }}
+        />
+        <Button
+          label={t('addSite')}
+          icon="add"
+          onPress={() => {
+            if (addSite(position, { placeName })) onClose({ type: 'project' });
           }}
         />
         {!hasTransmitter && (
@@ -87,17 +86,8 @@ export function SearchResults({
           { paddingBottom: insets.bottom + spacing.xl },
         ]}
       >
-        {hasTransmitter && query === '' && (
-          <ButtonGroup>
-            <SaveSiteButton />
-          </ButtonGroup>
-        )}
         {sites.length > 0 && (
-          <SiteList
-            sites={sites}
-            renderActions={renderPinButtons}
-            onLoad={() => onClose({ type: 'range' })}
-          />
+          <SiteSearchResults sites={sites} onChoose={() => onClose()} />
         )}
         <PlaceResults
           hasOtherResults={sites.length > 0}

@@ -21,6 +21,7 @@ interface TopControlsProps {
   readonly onOpenSearch: () => void;
   readonly onCloseSearch: () => void;
   readonly onShowSubject: (subject: CameraSubject) => void;
+  readonly onOpenProject: () => void;
   readonly onOpenParameters: () => void;
   /** Reports the controls' layout while search is closed. */
   readonly onLayout: ViewProps['onLayout'];
@@ -31,6 +32,7 @@ export function TopControls({
   onOpenSearch,
   onCloseSearch,
   onShowSubject,
+  onOpenProject,
   onOpenParameters,
   onLayout,
 }: TopControlsProps) {
@@ -66,6 +68,13 @@ export function TopControls({
       >
         <View style={overlayStyles.row}>
           <SearchField onFocus={onOpenSearch} />
+          {!isSearchOpen && (
+            <FloatingButton
+              icon="project"
+              label={t('projectButton')}
+              onPress={onOpenProject}
+            />
+          )}
           {isSearchOpen ? (
             <FloatingButton
               icon="close"

@@ -12,7 +12,10 @@ import {
   type CameraSubject,
   usePanels,
 } from '@/features/panels/presentation/panel-store';
-import { useActiveSite } from '@/features/project/presentation/project-store';
+import {
+  useActiveSite,
+  useProjectApi,
+} from '@/features/project/presentation/project-store';
 
 import {
   computeMetresPerPoint,
@@ -23,6 +26,7 @@ import {
 import { useGlobeZoom } from './_use-globe-zoom';
 
 const PLACE_ZOOM = 11;
+const MIN_POINT_ZOOM = 6;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_LINK_SPAN_M = 300;
 /** The maximum padding as a fraction of the window height, so that bounds still fit with large text. */
@@ -42,6 +46,7 @@ interface PanelHeights {
 export function useMapCamera(panelHeights: PanelHeights) {
   const window = useWindowDimensions();
   const activeSite = useActiveSite();
+  const projectStore = useProjectApi();
   const link = useOpenLink();
   const coverage = useActiveCoverage();
   const mapRef = useRef<MapHandle>(null);
@@ -82,6 +87,15 @@ export function useMapCamera(panelHeights: PanelHeights) {
     );
   }
 
+  function fitProject(): MapViewport | null {
+    const { project } = projectStore.getState();
+    const sites = project.sites.filter(({ isVisible }) => isVisible);
+    const [site] = sites;
+    return site && sites.length === 1
+      ? createViewport(site.position, 2 * site.rangeM, freeSize)
+      : fitPositions(sites.map(({ position }) => position));
+  }
+
   function findViewport(target: CameraSubject): MapViewport | null {
     if (target.type === 'place')
       return { center: target.position, zoom: PLACE_ZOOM };
@@ -92,7 +106,14 @@ export function useMapCamera(panelHeights: PanelHeights) {
         : null;
     if (target.type === 'positions') return fitPositions(target.positions);
 
+    if (target.type === 'project') return fitProject();
+
     const viewport = viewportStore.getState();
+    if (target.type === 'point')
+      return {
+        center: target.position,
+        zoom: Math.max(viewport?.zoom ?? 0, MIN_POINT_ZOOM),
+      };
     if (!link || !viewport) return null;
     const start = link.transmitter.position;
     const end = link.receiver.position;
@@ -108,11 +129,11 @@ export function useMapCamera(panelHeights: PanelHeights) {
     return { center: spanPoints <= visibleSpanPoints ? center : end, zoom };
   }
 
-  const [initialViewport] = useState(() => findViewport({ type: 'range' }));
+  const [initialViewport] = useState(fitProject);
 
   useGlobeZoom({
     getViewport: viewportStore.getState,
-    getHomeViewport: () => findViewport({ type: 'range' }),
+    getHomeViewport: fitProject,
     showViewport: (viewport) =>
       mapRef.current?.showViewport(viewport, NO_PADDING),
   });

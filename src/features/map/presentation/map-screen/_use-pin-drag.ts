@@ -7,7 +7,7 @@ import type { ScreenPoint } from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
 import { durationsMs, sizes } from '@/core/theme/tokens';
 
-/** In points. A shorter drag does not move the transmitter. */
+/** In points. A shorter drag does not move the site. */
 const MIN_DRAG_DISTANCE = 4;
 
 export interface PinDrag {
@@ -18,6 +18,7 @@ export interface PinDrag {
 }
 
 export function usePinDrag(
+  testId: string,
   getPositionAt: (point: ScreenPoint) => Promise<GeoPoint> | undefined,
   onDrop: (position: GeoPoint) => void
 ): PinDrag {
@@ -42,7 +43,7 @@ export function usePinDrag(
   }
 
   const gesture = Gesture.Pan()
-    .withTestId('transmitter-drag')
+    .withTestId(testId)
     .runOnJS(true)
     .activateAfterLongPress(durationsMs.longPress)
     .onStart(({ absoluteX, absoluteY, x, y }) => {

@@ -3,6 +3,12 @@ import {
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
 import { ParametersSheet } from '@/features/parameters/presentation/parameters-sheet';
+import { AddSitesSheet } from '@/features/sites/presentation/add-sites-sheet';
+import { SiteCallout } from '@/features/sites/presentation/site-callout';
+
+import { ProjectMenu } from '../project-menu';
+import { ProjectSheet } from '../project-sheet';
+import { LinkPanel } from './_link-panel';
 
 /** The sheet of the topmost panel. */
 export function VisiblePanel() {
@@ -15,6 +21,16 @@ export function VisiblePanel() {
     case 'search':
       // The search field's controls render its results.
       return null;
+    case 'project':
+      return <ProjectSheet onClose={onClose} />;
+    case 'projectMenu':
+      return <ProjectMenu onClose={onClose} />;
+    case 'site':
+      return <SiteCallout onClose={onClose} />;
+    case 'addSites':
+      return <AddSitesSheet onClose={onClose} />;
+    case 'link':
+      return <LinkPanel onClose={onClose} />;
     case 'parameters':
       return <ParametersSheet onClose={onClose} />;
   }

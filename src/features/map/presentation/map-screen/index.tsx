@@ -93,6 +93,7 @@ export function MapScreen() {
             onShowSubject={showSubject}
             isSearchOpen={panelType === 'search'}
             onOpenSearch={() => openPanel({ type: 'search' })}
+            onOpenProject={() => openPanel({ type: 'project' })}
             onCloseSearch={() => closePanel('search')}
             onOpenParameters={openParameters}
             onLayout={handleTopLayout}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MapPin } from '@/core/components/map-pin';
@@ -10,25 +10,41 @@ import type { PinDrag } from './_use-pin-drag';
 
 const DRAGGED_SCALE = 1.3;
 
-const pin = <MapPin icon="tower" size="medium" fill="pin" onFill="pinBorder" />;
+interface PinProps {
+  readonly drag: PinDrag;
+  readonly isTransmitter: boolean;
+}
 
-export function TransmitterPin({ drag }: { readonly drag: PinDrag }) {
+function TowerPin({ isTransmitter }: Pick<PinProps, 'isTransmitter'>) {
+  const fill = isTransmitter ? 'pin' : 'cursorPin';
+  return <MapPin icon="tower" size="medium" fill={fill} onFill="pinBorder" />;
+}
+
+export function SitePin({
+  drag,
+  isTransmitter,
+  onPress,
+}: PinProps & { readonly onPress: () => void }) {
+  const tap = Gesture.Tap()
+    .withTestId(isTransmitter ? 'transmitter-tap' : 'selected-site-tap')
+    .runOnJS(true)
+    .onStart(onPress);
   return (
-    <GestureDetector gesture={drag.gesture}>
+    <GestureDetector gesture={Gesture.Race(drag.gesture, tap)}>
       <View
         accessible
-        aria-label={t('transmitterPin')}
+        aria-label={t(isTransmitter ? 'transmitterPin' : 'selectedSitePin')}
         accessibilityHint={t('transmitterPinHint')}
         style={[styles.target, drag.isDragging && styles.origin]}
       >
-        {pin}
+        <TowerPin isTransmitter={isTransmitter} />
       </View>
     </GestureDetector>
   );
 }
 
 /** Follows the finger above the map, since a marker cannot draw outside its own bounds. */
-export function DraggedPin({ drag: { center } }: { readonly drag: PinDrag }) {
+export function DraggedPin({ drag: { center }, isTransmitter }: PinProps) {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: center.get().x },
@@ -38,7 +54,7 @@ export function DraggedPin({ drag: { center } }: { readonly drag: PinDrag }) {
   }));
   return (
     <Animated.View style={[styles.target, styles.dragged, positionStyle]}>
-      {pin}
+      <TowerPin isTransmitter={isTransmitter} />
     </Animated.View>
   );
 }

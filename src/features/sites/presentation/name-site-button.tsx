@@ -6,7 +6,7 @@ import { useActiveSite } from '@/features/project/presentation/project-store';
 
 import { SiteNameDialog } from './site-name-dialog';
 
-export function SaveSiteButton() {
+export function NameSiteButton() {
   const [isNaming, setIsNaming] = useState(false);
   const site = useActiveSite();
   if (site?.name !== null) return null;
@@ -16,7 +16,7 @@ export function SaveSiteButton() {
       <Button
         icon="bookmarkAdd"
         appearance="neutral"
-        label={t('saveSite')}
+        label={t('nameSite')}
         onPress={() => setIsNaming(true)}
       />
       {isNaming && (

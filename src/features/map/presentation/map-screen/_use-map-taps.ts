@@ -1,0 +1,67 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+
+import type { MapHit } from '@/core/services/map-view';
+import { useServices } from '@/core/services/services-context';
+import { useLinkApi } from '@/features/link/presentation/link-store';
+import {
+  usePanels,
+  useVisiblePanel,
+} from '@/features/panels/presentation/panel-store';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
+import { placeTransmitter } from '@/features/project/domain/project-actions';
+import {
+  useHasTransmitter,
+  useProject,
+} from '@/features/project/presentation/project-store';
+import { useAddSite } from '@/features/sites/presentation/use-add-site';
+import { useSiteCommands } from '@/features/sites/presentation/use-site-commands';
+import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
+
+/** Routes a tap: first by the open panel, then by the feature under it, and otherwise as a tap on the ground. */
+export function useMapTaps() {
+  const { haptics } = useServices();
+  const link = useLinkApi();
+  const panel = useVisiblePanel();
+  const { sheetHeight, closePanel, showSubject } = usePanels((state) => state);
+  const editProject = useProject((state) => state.editProject);
+  const hasTransmitter = useHasTransmitter();
+  const addSite = useAddSite();
+  const { openCallout } = useSiteCommands();
+
+  function handlePress(position: GeoPoint, hit: MapHit | null) {
+    switch (panel?.type) {
+      case 'addSites':
+        // The second tap of a double tap lands on the site that the first added.
+        if (hit?.layerId !== SITE_LAYER_ID)
+          addSite(position, { isSilent: true });
+        return;
+    }
+
+    switch (hit?.layerId) {
+      case SITE_LAYER_ID:
+        return openCallout(hit.featureId);
+    }
+
+    if (panel && sheetHeight !== null) return closePanel(panel.type);
+    handleGroundPress(normalizePosition(position));
+  }
+
+  /** The first tap places the transmitter, and later taps the receiver. */
+  function handleGroundPress(position: GeoPoint) {
+    if (!hasTransmitter) {
+      editProject(placeTransmitter(position));
+      return haptics.playImpact();
+    }
+    const { selection, placeReceiver } = link.getState();
+    placeReceiver(position);
+    // The sheet that opens may cover the tapped point.
+    if (!selection) showSubject({ type: 'tappedLink' });
+  }
+
+  function handleLongPress(position: GeoPoint, hit: MapHit | null) {
+    if (hit?.layerId === SITE_LAYER_ID) handlePress(position, hit);
+    else addSite(position, { isSilent: panel?.type === 'addSites' });
+  }
+
+  return { handlePress, handleLongPress };
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
+import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
+import {
+  PROJECT_TABS,
+  type ProjectTab,
+  usePanels,
+} from '@/features/panels/presentation/panel-store';
+import { useProject } from '@/features/project/presentation/project-store';
+import { formatSiteCount } from '@/features/project/presentation/project-texts';
+import { SitesTab } from '@/features/sites/presentation/sites-tab';
+
+import { ProjectTitle } from './_project-title';
+
+const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
+  sites: <SitesTab />,
+};
+
+export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {
+  const { projectTab, setProjectTab, showSubject } = usePanels(
+    (state) => state
+  );
+  const siteCount = useProject((state) => state.project.sites.length);
+
+  useEffect(() => showSubject({ type: 'project' }), [showSubject]);
+
+  return (
+    <PanelSheet
+      title={<ProjectTitle subtitle={formatSiteCount(siteCount)} />}
+      onClose={onClose}
+    >
+      {PROJECT_TABS.length > 1 && (
+        <View style={styles.tabs}>
+          <SegmentedControl
+            isStretched
+            label={t('projectTabsLabel')}
+            options={PROJECT_TABS}
+            value={projectTab}
+            getOptionLabel={(tab) => t(`projectTab.${tab}`)}
+            onChange={setProjectTab}
+          />
+        </View>
+      )}
+      {TAB_CONTENTS[projectTab]}
+    </PanelSheet>
+  );
+}
+
+const styles = StyleSheet.create({ tabs: { paddingHorizontal: spacing.lg } });

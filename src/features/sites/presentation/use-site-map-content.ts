@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { type PinDefinition, usePinContent } from '@/core/map/use-pin-content';
+import type { MapContent } from '@/core/services/map-content';
+import { usePalette } from '@/core/theme/use-theme';
+import { useProject } from '@/features/project/presentation/project-store';
+
+import { useSelectedSite } from './use-selected-site';
+
+export const SITE_LAYER_ID = 'sites';
+
+/** The visible sites under their names. The transmitter and the selected site lie under draggable markers. */
+export function useSiteMapContent(): MapContent {
+  const palette = usePalette();
+  const sites = useProject((state) => state.project.sites);
+  const activeSiteId = useProject((state) => state.project.activeSiteId);
+  const selectedSiteId = useSelectedSite()?.id;
+
+  const pins = useMemo(
+    () =>
+      sites
+        .filter(({ id, isVisible }) => isVisible || id === selectedSiteId)
+        .map(
+          ({ id, name, position }): PinDefinition => ({
+            id,
+            position,
+            name: name ?? undefined,
+            icon: 'tower',
+            color: id === activeSiteId ? palette.pin : palette.cursorPin,
+            isLarge: id === activeSiteId || id === selectedSiteId,
+          })
+        )
+        // Earlier pins keep their names when names collide.
+        .sort((pin, other) => Number(other.isLarge) - Number(pin.isLarge)),
+    [sites, activeSiteId, selectedSiteId, palette]
+  );
+  return usePinContent(SITE_LAYER_ID, pins);
+}
