@@ -10,7 +10,8 @@ const FEATURE_LAYERS = [
   ['network'],
   ['sites'],
   ['coverage', 'link', 'places'],
-  ['connection', 'parameters'],
+  ['parameters'],
+  ['connection'],
   ['project'],
   ['app-settings', 'panels'],
 ];

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { launchApp, pressAndroidBack, tapMap } from '../support/app-harness';
 import { MESA, VALLEY } from '../support/project-fixtures';
@@ -6,6 +7,7 @@ import {
   applyParameters,
   getButton,
   pressButton,
+  pressElement,
   pressRadioOption,
   selectPickerOption,
   typeText,
@@ -60,14 +62,61 @@ describe('Apply', () => {
   });
 
   it('is blocked by an inline error', async () => {
-    await openSheet();
-
+    const { services } = await openSheet();
     await typeText('Transmitter: Sweep range', '250');
+
+    await pressButton('Apply');
 
     expect(
       screen.getByText('Enter a range from 0.1 to 200 mi.')
     ).toBeOnTheScreen();
-    expect(getButton('Apply')).toBeDisabled();
+    expect(services.storage.setString).not.toHaveBeenCalled();
+  });
+
+  it('goes to the invalid field', async () => {
+    await openSheet();
+    await typeText('Receiver: Sensitivity', '5');
+    const { focus } = TextInput.prototype;
+    focus.mockClear();
+
+    await pressButton('Apply');
+
+    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(
+      ['Receiver: Sensitivity']
+    );
+  });
+
+  it('needs a longitude once there is a latitude', async () => {
+    await openSheet({ isFreshInstall: true });
+
+    await typeText('Transmitter: Latitude', '37');
+
+    expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
+  });
+
+  it('keeps the values for a transmitter that is not placed yet', async () => {
+    const { readStoredTransmitter } = await launchApp({ isFreshInstall: true });
+    await applyParameters({ 'Transmitter: Height': '100' });
+
+    await tapMap(MESA);
+
+    expect(readStoredTransmitter().station.heightM).toBe(30.48);
+  });
+
+  it('keeps no part of an invalid rain rate that another model hides', async () => {
+    const { readStoredProject } = await openSheet({
+      propagation: { model: 'p530', rainRateMmH: 22 },
+    });
+    await typeText('Propagation: Rain rate', '30');
+    await typeText('Propagation: Rain rate', '300');
+    await selectPickerOption('Model', 'Hata');
+
+    await pressButton('Apply');
+
+    expect(readStoredProject().propagation).toMatchObject({
+      model: 'hata',
+      rainRateMmH: 22,
+    });
   });
 
   it('is not blocked by a frequency outside the model’s band', async () => {
@@ -171,6 +220,26 @@ describe('models', () => {
     );
   });
 
+  it('offer one that fits the frequency, in one tap', async () => {
+    await openSheet();
+    await typeText('Transmitter: Frequency', '11 GHz');
+
+    await pressElement(
+      screen.getAllByRole('button', { name: 'Use ITU-R P.530' })[0]
+    );
+
+    expect(getButton('Model')).toHaveTextContent(/P\.530/);
+  });
+
+  it('set the rain rate from a rain region', async () => {
+    await openSheet({ propagation: { model: 'p530' } });
+
+    await selectPickerOption('Rain region', 'Equatorial');
+
+    // Rain zone P of ITU-R P.837-1.
+    expect(getField('Propagation: Rain rate')).toHaveDisplayValue('145');
+  });
+
   it('send the chosen option and no other', async () => {
     const { server } = await openSheet();
     await selectPickerOption('Model', 'Hata');
@@ -227,15 +296,56 @@ describe('fields', () => {
     expect(getField('Transmitter: Frequency')).toHaveDisplayValue('5800');
   });
 
-  it('use the decimal separator of the device', async () => {
-    await openSheet({
-      propagation: { freqMHz: 146.52 },
-      services: {
-        numberFormat: { decimalSeparator: ',', groupSeparator: '.' },
-      },
-    });
+  it('convert their value to the unit that is chosen', async () => {
+    await openSheet({ propagation: { freqMHz: 5800 } });
 
-    expect(getField('Transmitter: Frequency')).toHaveDisplayValue('146,52');
+    await pressButton('Change the unit of Transmitter: Frequency, now MHz');
+    await pressRadioOption('GHz');
+
+    expect(getField('Transmitter: Frequency')).toHaveDisplayValue('5.8');
+  });
+
+  it('read typed text in the unit that is chosen', async () => {
+    const { readStoredTransmitter } = await openSheet();
+    await pressButton('Change the unit of Transmitter: Height, now ft');
+    await pressRadioOption('m');
+    await typeText('Transmitter: Height', '12');
+
+    await pressButton('Apply');
+
+    expect(readStoredTransmitter().station.heightM).toBe(12);
+  });
+
+  it('read text that was invalid again in the new unit', async () => {
+    await openSheet();
+    await typeText('Transmitter: Power', '-5');
+
+    await pressRadioOption('dBm');
+
+    expect(screen.getByText(/^−2\.0 dBm · /)).toBeOnTheScreen();
+  });
+
+  it('keep the exact power through any series of units', async () => {
+    const { readStoredTransmitter } = await openSheet({
+      transmitter: { powerDbm: 21.23456 },
+    });
+    for (const unit of ['mW', 'dBW', 'dBm', 'W']) await pressRadioOption(unit);
+
+    await pressButton('Apply');
+
+    expect(readStoredTransmitter().station).toMatchObject({
+      powerDbm: 21.23456,
+      powerUnit: null,
+    });
+  });
+
+  it('keep saying how a grouping comma was read after losing focus', async () => {
+    await openSheet();
+    await typeText('Transmitter: Power', '2,500');
+
+    fireEvent(getField('Transmitter: Power'), 'blur');
+
+    expect(screen.getByText(/^Read as 2500 W/)).toBeOnTheScreen();
   });
 
   it('update the EIRP while typing', async () => {
@@ -259,6 +369,15 @@ describe('a preset', () => {
     expect(getButton('Radio preset')).toHaveTextContent(
       /5\.8 GHz point-to-point/
     );
+  });
+
+  it('replaces invalid text', async () => {
+    await openSheet();
+    await typeText('Transmitter: Frequency', 'x');
+
+    await selectPickerOption('Radio preset', 'LoRa 915');
+
+    expect(getField('Transmitter: Frequency')).toHaveDisplayValue('915');
   });
 
   it('becomes Custom after an edit', async () => {

@@ -17,7 +17,7 @@ export const MESA = { lat: 37.4, lon: -105.1 };
 
 export const SERVER = {
   url: 'https://radio.example.org',
-  capabilities: ['surroundings', 'reliability'],
+  capabilities: ['surroundings', 'reliability', 'availability'],
 };
 
 /** A site whose ID is its name. `station` and `propagation` hold changes to the first-launch values. */
@@ -81,6 +81,7 @@ export function createTestProject({
 export function createStoredTexts({
   settings,
   otherProjects = [],
+  radios = [],
   ...projectChanges
 } = {}) {
   const project = createTestProject(projectChanges);
@@ -90,6 +91,7 @@ export function createStoredTexts({
       version: 3,
       projects: [project, ...otherProjects],
       openProjectId: project.id,
+      radios,
     }),
   };
 }

@@ -9,10 +9,12 @@ import {
 } from '@/features/project/domain/project';
 import {
   clearTransmitter,
-  getSiteParameters,
   placeTransmitter,
-  setActiveParameters,
 } from '@/features/project/domain/project-actions';
+import {
+  getSiteParameters,
+  setSiteParameters,
+} from '@/features/project/domain/site-parameters';
 
 import { createTestProject } from './project-fixtures';
 import { createTestHost } from './test-host';
@@ -74,7 +76,10 @@ export async function startStores(options) {
     setParameters: awaitRequests((changes) => {
       const project = createTestProject(changes);
       editProject(
-        setActiveParameters(getSiteParameters(project, getActiveSetup(project)))
+        setSiteParameters(
+          getTransmitter().id,
+          getSiteParameters(project, getActiveSetup(project))
+        )
       );
     }),
     updateSettings: awaitRequests(updateSettings),

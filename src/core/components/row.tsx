@@ -8,6 +8,8 @@ import { Touchable } from './touchable';
 
 interface RowProps {
   readonly label: string;
+  /** Read by screen readers in place of the content of a row with `onPress`. */
+  readonly accessibilityLabel?: string;
   readonly labelVariant?: TextVariant;
   readonly labelColor?: ColorName;
   /** Controls or values at the trailing edge. They wrap below the label when the row is too narrow. */
@@ -19,6 +21,7 @@ interface RowProps {
 
 export function Row({
   label,
+  accessibilityLabel,
   labelVariant,
   labelColor,
   children,
@@ -34,7 +37,12 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} aria-expanded={isExpanded} style={styles.row}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      aria-expanded={isExpanded}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

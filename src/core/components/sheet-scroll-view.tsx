@@ -2,13 +2,31 @@ import {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {
+  type HostInstance,
+  Keyboard,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme/tokens';
 
+export interface SheetScrollViewHandle {
+  readonly scrollToField: (field: HostInstance) => void;
+}
+
 interface SheetScrollViewProps {
+  readonly ref?: Ref<SheetScrollViewHandle>;
   readonly children: ReactNode;
   readonly testID?: string;
 }
@@ -17,19 +35,28 @@ interface SheetScrollViewProps {
  * The scrolling content of a sheet. The sheet shrinks its content above the keyboard but does not
  * scroll it, so this brings the focused field, with room for its error, to the top.
  */
-export function SheetScrollView({ children, testID }: SheetScrollViewProps) {
+export function SheetScrollView({
+  ref,
+  children,
+  testID,
+}: SheetScrollViewProps) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
 
-  const scrollToFocusedField = useCallback(() => {
-    if (!contentRef.current || !Keyboard.isVisible()) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - sizes.row) })
+  const scrollToField = useCallback((field: HostInstance) => {
+    if (!contentRef.current) return;
+    field.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - sizes.row) })
     );
   }, []);
+  useImperativeHandle(ref, () => ({ scrollToField }), [scrollToField]);
+
+  const scrollToFocusedField = useCallback(() => {
+    const field =
+      Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    if (field) scrollToField(field);
+  }, [scrollToField]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener(

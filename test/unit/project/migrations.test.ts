@@ -13,7 +13,7 @@ import {
   findActiveSite,
   getActiveSetup,
 } from '@/features/project/domain/project';
-import { getSiteParameters } from '@/features/project/domain/project-actions';
+import { getSiteParameters } from '@/features/project/domain/site-parameters';
 
 import VERSION_1 from '../../fixtures/preferences-v1.json';
 import VERSION_2 from '../../fixtures/preferences-v2.json';
@@ -38,7 +38,15 @@ function convertToVersion2(project, setup, settings) {
     project,
     setup
   );
-  const { freqMHz, reliabilityPercent: _reliability, ...model } = propagation;
+  const {
+    freqMHz,
+    model,
+    polarization,
+    groundType,
+    clutter,
+    areaType,
+    rainRateMmH,
+  } = propagation;
   const powerUnit = station.powerUnit ?? settings.powerUnit;
   return {
     transmitter: {
@@ -58,7 +66,7 @@ function convertToVersion2(project, setup, settings) {
       rxCableLossDb: mobile.cableLossDb,
       sensitivityDbm: mobile.sensitivityDbm,
     },
-    model,
+    model: { model, polarization, groundType, clutter, areaType, rainRateMmH },
   };
 }
 

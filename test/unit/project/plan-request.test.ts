@@ -40,7 +40,7 @@ describe('buildCoverageRequest', () => {
     ['p1812', ['polarization', 'clutter']],
     ['hata', ['areaType']],
     ['cost231', ['areaType']],
-    ['p530', ['polarization', 'rainRateMmH']],
+    ['p530', ['polarization', 'rainRateMmH', 'climate']],
   ])('sends only the options that %s supports', (model, optionNames) => {
     expect(Object.keys(buildRequest({ propagation: { model } }).model)).toEqual(
       ['model', ...optionNames]
@@ -58,6 +58,13 @@ describe('buildCoverageRequest', () => {
       coverageRequestSchema.safeParse(buildRequest(changes)).error
     ).toBeUndefined();
   });
+});
+
+it('sends typed climate figures in place of a climate', () => {
+  const figures = { geoclimaticFactor: 2e-5, refractivityIncreaseN: 12 };
+  const propagation = { model: 'p530', climate: 'figures', ...figures };
+
+  expect(buildRequest({ propagation }).model.climate).toEqual(figures);
 });
 
 describe('on a server without capabilities', () => {

@@ -6,12 +6,14 @@ import {
 import {
   activateSite,
   clearTransmitter,
-  getSiteParameters,
   moveSite,
   placeTransmitter,
   removeSite,
-  setActiveParameters,
 } from '@/features/project/domain/project-actions';
+import {
+  getSiteParameters,
+  setSiteParameters,
+} from '@/features/project/domain/site-parameters';
 
 import {
   createNamedSite,
@@ -83,10 +85,10 @@ describe('clearTransmitter', () => {
   });
 });
 
-describe('setActiveParameters', () => {
+describe('setSiteParameters', () => {
   function setFrequency(project, freqMHz) {
     const parameters = getSiteParameters(project, getActiveSetup(project));
-    return setActiveParameters({
+    return setSiteParameters(project.activeSiteId, {
       ...parameters,
       propagation: { ...parameters.propagation, freqMHz },
     })(project);

@@ -29,6 +29,8 @@ export const projectTexts = {
     'This server leaves out surroundings, so the margin is optimistic.',
   'missingCapability.reliability':
     'This server leaves out the reliability allowance, so the margin is for 50 %.',
+  'missingCapability.availability':
+    'This server does not compute availability.',
   siteMoved: 'Moved “{name}”',
   storageProblemTitle: 'Your projects could not be opened',
   'storageProblem.damaged':

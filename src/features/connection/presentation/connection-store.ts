@@ -19,6 +19,8 @@ interface ConnectionState {
   readonly availability: Availability;
   /** Null when neither the user nor the build names one. */
   readonly server: PropagationServer | null;
+  /** Whether `server` has answered `/version`. */
+  readonly areCapabilitiesKnown: boolean;
   readonly isProbing: boolean;
   readonly setServerUrl: (serverUrl: string | null) => void;
   /** Resolves at once if the server has answered a probe, and otherwise when the pending probe ends. */
@@ -64,7 +66,6 @@ export function createConnectionStore({
   let isOnline = true;
   let isReachable = true;
   let server = createServer(initialServerUrl);
-  let hasAnswered = false;
   let pendingProbe: Promise<unknown> | undefined;
 
   function deriveAvailability(): Availability {
@@ -102,7 +103,7 @@ export function createConnectionStore({
     if (failureCode === 'cancelled') return result;
 
     if (result.isOk()) {
-      hasAnswered = true;
+      store.setState({ areCapabilitiesKnown: true });
       const capabilities = result.value.capabilities ?? [];
       if (capabilities.join() !== knownCapabilities.join())
         server = { url, capabilities };
@@ -136,17 +137,18 @@ export function createConnectionStore({
   const store = createStore<ConnectionState>()(() => ({
     availability: deriveAvailability(),
     server,
+    areCapabilitiesKnown: false,
     isProbing: false,
     setServerUrl: (url) => {
       if (url === (server?.url ?? null)) return;
       stopProbing();
       server = createServer(url);
-      hasAnswered = false;
+      store.setState({ areCapabilitiesKnown: false });
       setReachable(true);
       void probeServer();
     },
     waitForCapabilities: async () => {
-      if (!hasAnswered) await pendingProbe;
+      if (!store.getState().areCapabilitiesKnown) await pendingProbe;
     },
     probeServer,
     stopProbing,

@@ -1,83 +1,98 @@
-import { isInRange } from '@ridgelink/protocol';
+import { clampToRange, type NumberRange } from '@ridgelink/protocol';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { Message } from '@/core/i18n/translate';
 import {
-  floorToTenth,
   formatEditable,
   formatTrimmed,
+  roundToDecimals,
 } from '@/core/units/format-number';
-import { type DecimalSeparator, parseNumber } from '@/core/units/parse-number';
+import { parseQuantity } from '@/core/units/parse-quantity';
+import type { Unit } from '@/core/units/unit';
+import type { NumberParameter } from '@/features/project/domain/parameter-declaration';
 
-import type { NumberField } from './number-fields';
+import { QUANTITY_FORMATS } from './quantity-formats';
 
-/** Editable text for a stored value: in the shown unit, ungrouped, with the locale's decimal separator. */
-export function formatFieldText(
-  field: NumberField,
-  storedValue: number,
-  decimalSeparator: DecimalSeparator
-): string {
-  const shownValue = storedValue / field.storedPerShown;
-  return formatEditable(shownValue, field.countDecimals(shownValue)).replace(
-    '.',
-    decimalSeparator
+const DEFAULT_DECIMAL_COUNT = 2;
+const MAX_DECIMAL_COUNT = 10;
+/** Larger than the floating-point error of a limit that is typed in another unit. */
+const LIMIT_TOLERANCE = 1e-9;
+
+export interface FieldReading {
+  /** In the parameter's base unit, or the message that says what to change. */
+  readonly value: Result<number, Message>;
+  /** Says how an ambiguous separator was read. */
+  readonly notice: Message | null;
+}
+
+/** At least `minCount`, and enough for a small value to keep `digitCount` significant digits. */
+function countDecimals(value: number, digitCount: number, minCount: number) {
+  if (value === 0) return minCount;
+  return clampToRange(
+    digitCount - 1 - Math.floor(Math.log10(Math.abs(value))),
+    {
+      min: minCount,
+      max: MAX_DECIMAL_COUNT,
+    }
   );
 }
 
-/** Returns the stored value for typed text, or the message that says what to change. */
-export function parseFieldText(
-  field: NumberField,
-  text: string,
-  decimalSeparator: DecimalSeparator
-): Result<number, Message> {
-  const value = readValue(field, text, decimalSeparator);
-  // `433,920` is out of range with a group separator, but may be meant with a decimal comma.
-  const isCommaAmbiguous =
-    value.isErr() &&
-    decimalSeparator === '.' &&
-    readValue(field, text, ',').isOk();
-  return isCommaAmbiguous ? err({ key: 'errorAmbiguousComma' }) : value;
+/** The editable text of `baseValue` in `unit`. */
+export function formatFieldText(
+  { quantity }: NumberParameter,
+  baseValue: number,
+  unit: Unit
+): string {
+  const { minDecimalCount = DEFAULT_DECIMAL_COUNT } =
+    QUANTITY_FORMATS[quantity];
+  const value = unit.convertFromBase(baseValue);
+  return formatEditable(value, countDecimals(value, 3, minDecimalCount));
 }
 
-function readValue(
-  field: NumberField,
+/** Reads `text` in `unit`, unless it names another. */
+export function readFieldText(
+  parameter: NumberParameter,
   text: string,
-  decimalSeparator: DecimalSeparator
-): Result<number, Message> {
-  return parseNumber(text, decimalSeparator)
-    .mapErr((error): Message => ({
-      key:
-        error === 'ambiguous' ? 'errorAmbiguousNumber' : field.syntaxErrorKey,
-    }))
-    .andThen(({ value, unit }): Result<number, Message> => {
-      const convertToStored = field.typedUnits.get(
-        unit || field.unit.toLowerCase()
-      );
-      if (!convertToStored)
-        return err({
-          key: 'errorUnknownUnit',
-          values: { typedUnit: unit, unit: field.unit },
-        });
-      const storedValue = convertToStored(value);
-      return isInRange(storedValue, field.range)
-        ? ok(storedValue)
-        : err(describeRange(field));
-    });
+  unit: Unit
+): FieldReading {
+  const format = QUANTITY_FORMATS[parameter.quantity];
+  const parsed = parseQuantity(text, unit, [
+    ...format.units,
+    ...(format.typedUnits ?? []),
+  ]);
+  if (parsed.isErr()) {
+    const key = format.syntaxErrorKey;
+    return { value: err(key ? { key } : parsed.error), notice: null };
+  }
+
+  const { baseValue, notice } = parsed.value;
+  const clampedValue = clampToRange(baseValue, parameter.range);
+  return {
+    value:
+      Math.abs(clampedValue - baseValue) < LIMIT_TOLERANCE
+        ? ok(clampedValue)
+        : err({
+            key: format.rangeErrorKey,
+            values: {
+              ...formatRange(parameter.range, unit),
+              unit: unit.symbol,
+            },
+          }),
+    notice,
+  };
 }
 
 /** The limits are rounded inward, so that both are accepted when typed. */
-function describeRange({
-  range,
-  rangeErrorKey,
-  storedPerShown,
-  unit,
-}: NumberField): Message {
+function formatRange({ min, max }: NumberRange, unit: Unit) {
+  function formatLimit(baseValue: number, round: (value: number) => number) {
+    const value = unit.convertFromBase(baseValue);
+    const decimalCount = countDecimals(value, 1, 1);
+    const scale = 10 ** decimalCount;
+    const scaledValue = roundToDecimals(value * scale, 6);
+    return formatTrimmed(round(scaledValue) / scale, decimalCount);
+  }
   return {
-    key: rangeErrorKey,
-    values: {
-      min: formatTrimmed(-floorToTenth(-range.min / storedPerShown), 1),
-      max: formatTrimmed(floorToTenth(range.max / storedPerShown), 1),
-      unit,
-    },
+    min: formatLimit(min, Math.ceil),
+    max: formatLimit(max, Math.floor),
   };
 }

@@ -1,11 +1,24 @@
-import { convertPower } from '@/core/units/power';
+import type { Surroundings } from '@ridgelink/protocol';
 
-import { type Draft, evaluateDraft, setNumbers } from './draft';
+import { isSameRadio } from '@/features/project/domain/radio';
+import type { SiteParameters } from '@/features/project/domain/site-parameters';
+
+import { RADIO_PRESETS, type RadioPresetId } from './radio-presets';
+
+interface SystemPreset {
+  readonly freqMHz: number;
+  readonly transmitter: RadioPresetId;
+  readonly receiver: RadioPresetId;
+  /** For a system whose antennas are always sited in the same way. */
+  readonly surroundings?: Surroundings;
+}
 
 export const PRESET_IDS = [
   'repeater2m',
   'repeater70cm',
   'gmrs',
+  'meshtastic915',
+  'meshtastic868',
   'lora868',
   'lora915',
   'pointToPoint',
@@ -13,102 +26,73 @@ export const PRESET_IDS = [
 ] as const;
 export type PresetId = (typeof PRESET_IDS)[number];
 
-interface RadioPreset {
-  readonly freqMHz: number;
-  readonly powerW: number;
-  readonly txGainDbi: number;
-  readonly txCableLossDb: number;
-  readonly rxGainDbi: number;
-  readonly rxCableLossDb: number;
-  readonly sensitivityDbm: number;
-}
-
-/** Typical equipment. Heights, range and model belong to the site, so a preset does not change them. */
-export const PRESETS: Record<PresetId, RadioPreset> = {
+/** A frequency and both radios. Heights, range and model belong to the site, so a preset does not change them. */
+export const PRESETS: Record<PresetId, SystemPreset> = {
   repeater2m: {
     freqMHz: 146.94,
-    powerW: 50,
-    txGainDbi: 6,
-    txCableLossDb: 2,
-    rxGainDbi: 0,
-    rxCableLossDb: 0,
-    sensitivityDbm: -116,
+    transmitter: 'repeater2m',
+    receiver: 'handheld',
   },
   repeater70cm: {
     freqMHz: 444,
-    powerW: 40,
-    txGainDbi: 8,
-    txCableLossDb: 3,
-    rxGainDbi: 0,
-    rxCableLossDb: 0,
-    sensitivityDbm: -116,
+    transmitter: 'repeater70cm',
+    receiver: 'handheld',
   },
-  gmrs: {
-    freqMHz: 462.675,
-    powerW: 15,
-    txGainDbi: 5,
-    txCableLossDb: 1.5,
-    rxGainDbi: 0,
-    rxCableLossDb: 0,
-    sensitivityDbm: -116,
+  gmrs: { freqMHz: 462.675, transmitter: 'gmrsBase', receiver: 'handheld' },
+  meshtastic915: {
+    freqMHz: 906.875,
+    transmitter: 'longFast',
+    receiver: 'longFast',
   },
-  lora868: {
-    freqMHz: 868.1,
-    powerW: 0.025,
-    txGainDbi: 2,
-    txCableLossDb: 0,
-    rxGainDbi: 2,
-    rxCableLossDb: 0,
-    sensitivityDbm: -130,
+  meshtastic868: {
+    freqMHz: 869.525,
+    transmitter: 'longFast',
+    receiver: 'longFast',
   },
-  lora915: {
-    freqMHz: 915,
-    powerW: 0.158,
-    txGainDbi: 3,
-    txCableLossDb: 0,
-    rxGainDbi: 2,
-    rxCableLossDb: 0,
-    sensitivityDbm: -130,
-  },
+  lora868: { freqMHz: 868.1, transmitter: 'lora868', receiver: 'lora868' },
+  lora915: { freqMHz: 915, transmitter: 'lora915', receiver: 'lora915' },
   pointToPoint: {
     freqMHz: 5800,
-    powerW: 0.25,
-    txGainDbi: 23,
-    txCableLossDb: 0,
-    rxGainDbi: 23,
-    rxCableLossDb: 0,
-    sensitivityDbm: -80,
+    transmitter: 'bridge',
+    receiver: 'bridge',
+    surroundings: 'open',
   },
-  drone: {
-    freqMHz: 2440,
-    powerW: 0.25,
-    txGainDbi: 5,
-    txCableLossDb: 0,
-    rxGainDbi: 2,
-    rxCableLossDb: 0,
-    sensitivityDbm: -100,
-  },
+  drone: { freqMHz: 2440, transmitter: 'droneController', receiver: 'drone' },
 };
 
-export function applyPreset(draft: Draft, presetId: PresetId): Draft {
-  const { powerW, ...numbers } = PRESETS[presetId];
-  return setNumbers(draft, {
-    ...numbers,
-    power: convertPower(powerW, 'W', draft.powerUnit),
+export function findMatchingPreset({
+  propagation,
+  station,
+  mobile,
+}: SiteParameters): PresetId | undefined {
+  return PRESET_IDS.find((presetId) => {
+    const { freqMHz, transmitter, receiver } = PRESETS[presetId];
+    return (
+      propagation.freqMHz === freqMHz &&
+      isSameRadio(station, RADIO_PRESETS[transmitter]) &&
+      isSameRadio(mobile, RADIO_PRESETS[receiver])
+    );
   });
 }
 
-/** The preset whose values the draft holds, if any. */
-export function findMatchingPreset(draft: Draft): PresetId | null {
-  const serializeNumbers = (candidate: Draft) =>
-    Object.values(evaluateDraft(candidate).numbers)
-      .map((value) => value.toFixed(6))
-      .join();
-  const currentNumbers = serializeNumbers(draft);
-  return (
-    PRESET_IDS.find(
-      (presetId) =>
-        serializeNumbers(applyPreset(draft, presetId)) === currentNumbers
-    ) ?? null
-  );
+export function applyPreset<Values extends SiteParameters>(
+  values: Values,
+  presetId: PresetId
+): Values {
+  const preset = PRESETS[presetId];
+  const previousId = findMatchingPreset(values);
+  // The surroundings that one preset chose must not make the next one optimistic.
+  const isPresetSurroundings = previousId && PRESETS[previousId].surroundings;
+  const surroundings = preset.surroundings ?? (isPresetSurroundings && 'mixed');
+  const siting = surroundings && { surroundings };
+  return {
+    ...values,
+    propagation: { ...values.propagation, freqMHz: preset.freqMHz },
+    station: {
+      ...values.station,
+      ...RADIO_PRESETS[preset.transmitter],
+      ...siting,
+    },
+    mobile: { ...values.mobile, ...RADIO_PRESETS[preset.receiver], ...siting },
+  };
 }

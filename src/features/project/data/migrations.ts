@@ -121,6 +121,8 @@ function convertRadio(
       freqMHz: transmitter.freqMHz,
       ...model,
       reliabilityPercent: 50,
+      // A climate would change the request of a P.530 site.
+      climate: 'none',
     },
     mobile: {
       heightM: convertLength(

@@ -25,7 +25,7 @@ function createValueSchema(parameter: Parameter): z.ZodType<unknown> {
 /** The schema of a group's values, in which each parameter recovers by itself. */
 export function createGroupSchema<Group extends ParameterGroup>(
   group: Group,
-  fallbacks: ValuesOf<Group>,
+  fallbacks: NoInfer<ValuesOf<Group>>,
   recover: Recovery
 ): z.ZodType<ValuesOf<Group>> {
   const shape = Object.entries(group).map(([name, parameter]) => [

@@ -10,6 +10,7 @@ import {
   SWEEP_PARAMETERS,
 } from '../domain/parameters';
 import { DEFAULT_SITE_SETUP, findSite, type Project } from '../domain/project';
+import { RADIO_PARAMETERS, type SavedRadio } from '../domain/radio';
 import { createGroupSchema, type Recovery } from './parameter-schema';
 
 const idSchema = z.string().min(1);
@@ -28,6 +29,18 @@ function createListSchema<Item>(
     .array(recover<Item | null>(itemSchema, null))
     .transform((items) => items.filter((item) => item !== null));
   return recover(itemsSchema, []);
+}
+
+export function createRadiosSchema(recover: Recovery): z.ZodType<SavedRadio[]> {
+  const radioSchema = createGroupSchema(
+    RADIO_PARAMETERS,
+    DEFAULT_MOBILE_STATION,
+    recover
+  );
+  return createListSchema(
+    z.object({ name: nameSchema }).and(radioSchema),
+    recover
+  );
 }
 
 export function createProjectSchema(recover: Recovery): z.ZodType<Project> {

@@ -5,7 +5,7 @@ import type { DocumentFormat } from '@/core/storage/stored-document';
 import { createWorkspace, type Workspace } from '../domain/project';
 import { migrateVersion1, migrateVersion2 } from './migrations';
 import { recoverWithFallback } from './parameter-schema';
-import { createProjectSchema } from './project-schema';
+import { createProjectSchema, createRadiosSchema } from './project-schema';
 
 export const WORKSPACE_FORMAT: DocumentFormat<Workspace> = {
   key: 'projects',
@@ -14,6 +14,7 @@ export const WORKSPACE_FORMAT: DocumentFormat<Workspace> = {
     projects: z.array(createProjectSchema(recoverWithFallback)).min(1),
     // An unknown ID opens the first project.
     openProjectId: z.string().catch(''),
+    radios: createRadiosSchema(recoverWithFallback),
   }),
   createDefault: createWorkspace,
 };

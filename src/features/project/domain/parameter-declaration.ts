@@ -2,6 +2,8 @@ import type { NumberRange } from '@ridgelink/protocol';
 
 /** What a number measures. It selects the units that a form shows and accepts. */
 export type QuantityKind =
+  | 'latitude'
+  | 'longitude'
   | 'height'
   | 'distance'
   | 'frequency'
@@ -9,7 +11,8 @@ export type QuantityKind =
   | 'gain'
   | 'loss'
   | 'sensitivity'
-  | 'rainRate';
+  | 'rainRate'
+  | 'dimensionless';
 
 export interface NumberParameter<Value extends number | null = number | null> {
   readonly type: 'number';

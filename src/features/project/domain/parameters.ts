@@ -1,5 +1,7 @@
 import {
   AREA_TYPES,
+  CLIMATE_FIGURES,
+  CLIMATES,
   CLUTTER_TYPES,
   DEFAULT_MODEL_OPTIONS,
   GROUND_TYPES,
@@ -9,6 +11,7 @@ import {
   METRES_PER_MILE,
   MODEL_IDS,
   POLARIZATIONS,
+  RAIN_RATES_MM_H,
   SURROUNDINGS,
 } from '@ridgelink/protocol';
 
@@ -36,7 +39,7 @@ export const STATION_PARAMETERS = {
   /** Null for a station that only receives. */
   powerDbm: declareOptionalNumber('power', POWER_RANGE_DBM),
   /** The unit in which the power is shown. Null selects the default unit of the settings. */
-  powerUnit: declareChoice([null, ...POWER_UNITS], null),
+  powerUnit: declareChoice([null, 'mW', ...POWER_UNITS], null),
   gainDbi: declareNumber('gain', LIMITS.gainDbi, 0),
   cableLossDb: declareNumber('loss', { min: 0, max: 60 }, 0),
   sensitivityDbm: declareNumber('sensitivity', LIMITS.sensitivityDbm, -110),
@@ -56,9 +59,26 @@ export const PROPAGATION_PARAMETERS = {
   rainRateMmH: declareNumber(
     'rainRate',
     LIMITS.rainRateMmH,
-    DEFAULT_MODEL_OPTIONS.rainRateMmH
+    RAIN_RATES_MM_H.temperate
+  ),
+  /** For P.530's availability. `figures` selects the next two parameters, and `none` requests no availability. */
+  climate: declareChoice([...CLIMATES, 'figures', 'none'], 'temperate'),
+  geoclimaticFactor: declareNumber(
+    'dimensionless',
+    LIMITS.geoclimaticFactor,
+    CLIMATE_FIGURES.temperate.geoclimaticFactor
+  ),
+  refractivityIncreaseN: declareNumber(
+    'dimensionless',
+    LIMITS.refractivityIncreaseN,
+    CLIMATE_FIGURES.temperate.refractivityIncreaseN
   ),
   reliabilityPercent: declareChoice([50, 90, 95, 99] as const, 50),
+};
+
+export const POSITION_PARAMETERS = {
+  lat: declareOptionalNumber('latitude', LIMITS.lat),
+  lon: declareOptionalNumber('longitude', LIMITS.lon),
 };
 
 export const SWEEP_PARAMETERS = {

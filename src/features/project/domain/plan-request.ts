@@ -31,9 +31,20 @@ function hasReliabilityAllowance({ propagation }: Plan): boolean {
   );
 }
 
+/** Undefined when the plan asks for no availability. */
+function selectClimate({ propagation }: Plan) {
+  const { model, climate, geoclimaticFactor, refractivityIncreaseN } =
+    propagation;
+  if (model !== 'p530' || climate === 'none') return undefined;
+  return climate === 'figures'
+    ? { geoclimaticFactor, refractivityIncreaseN }
+    : climate;
+}
+
 /** The protocol has no cable loss, so both ends' losses are subtracted from the power. */
 export function buildCoverageRequest(plan: Plan): CoverageRequest {
   const { server, transmitter, receiver, propagation } = plan;
+  const climate = hasCapability(server, 'availability') && selectClimate(plan);
   const powerDbm =
     transmitter.powerDbm - transmitter.cableLossDb - receiver.cableLossDb;
   return {
@@ -55,7 +66,11 @@ export function buildCoverageRequest(plan: Plan): CoverageRequest {
       sensitivityDbm: receiver.sensitivityDbm,
       ...buildStationExtensions(receiver, server),
     },
-    model: { model: propagation.model, ...selectSupportedOptions(propagation) },
+    model: {
+      model: propagation.model,
+      ...selectSupportedOptions(propagation),
+      ...(climate && { climate }),
+    },
     ...(hasReliabilityAllowance(plan) &&
       hasCapability(server, 'reliability') && {
         reliabilityPercent: propagation.reliabilityPercent,
@@ -72,6 +87,7 @@ export function listMissingCapabilities(plan: Plan) {
       isUsed: stations.some(({ surroundings }) => surroundings !== 'open'),
     },
     { capability: 'reliability', isUsed: hasReliabilityAllowance(plan) },
+    { capability: 'availability', isUsed: selectClimate(plan) !== undefined },
   ] as const;
   return usages
     .filter(

@@ -1,17 +1,14 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-import { canTransmit, type Propagation, type Station } from './parameters';
+import { canTransmit, type Station } from './parameters';
 import {
   copySetup,
   createSite,
   findActiveSite,
   findSite,
   getActiveSetup,
-  getMobile,
-  getPropagation,
   type Project,
   type Site,
-  type SiteSetup,
 } from './project';
 
 /** A named change to one project. It returns the same object when it does not apply. */
@@ -118,53 +115,4 @@ export function setMobile(siteId: string, mobile: Station): ProjectAction {
     findSite(project, siteId)?.mobile
       ? updateSite(siteId, { mobile })(project)
       : { ...project, mobile };
-}
-
-/** Every value that a request from one site depends on, with overrides resolved. */
-export interface SiteParameters {
-  readonly station: Station;
-  readonly rangeM: number;
-  readonly propagation: Propagation;
-  readonly mobile: Station;
-}
-
-export function getSiteParameters(
-  project: Project,
-  setup: SiteSetup
-): SiteParameters {
-  return {
-    station: setup.station,
-    rangeM: setup.rangeM,
-    propagation: getPropagation(project, setup),
-    mobile: getMobile(project, setup),
-  };
-}
-
-/**
- * Sets the transmitter's values, whether or not it is placed. Propagation settings and the mobile
- * station go to the site where it overrides them, and to the project otherwise.
- */
-export function setActiveParameters({
-  station,
-  rangeM,
-  propagation,
-  mobile,
-}: SiteParameters): ProjectAction {
-  return (project) => {
-    const current = getActiveSetup(project);
-    const setup = {
-      station,
-      rangeM,
-      propagation: current.propagation && propagation,
-      mobile: current.mobile && mobile,
-    };
-    const updated = {
-      ...project,
-      propagation: current.propagation ? project.propagation : propagation,
-      mobile: current.mobile ? project.mobile : mobile,
-    };
-    return project.activeSiteId === null
-      ? { ...updated, pendingSetup: setup }
-      : updateSite(project.activeSiteId, setup)(updated);
-  };
 }

@@ -9,6 +9,7 @@ import {
   type Station,
   SWEEP_PARAMETERS,
 } from './parameters';
+import type { SavedRadio } from './radio';
 
 /** Counts named sites, so that a full project can still place a transmitter. */
 export const MAX_SITE_COUNT = 200;
@@ -61,6 +62,8 @@ export interface Workspace {
   /** Never empty. */
   readonly projects: readonly Project[];
   readonly openProjectId: string;
+  /** The user's own radios, which every project offers. */
+  readonly radios: readonly SavedRadio[];
 }
 
 export const DEFAULT_SITE_SETUP: SiteSetup = {
@@ -109,7 +112,7 @@ export function createProject(name: string | null): Project {
 
 export function createWorkspace(): Workspace {
   const project = createProject(null);
-  return { projects: [project], openProjectId: project.id };
+  return { projects: [project], openProjectId: project.id, radios: [] };
 }
 
 export function getOpenProject({

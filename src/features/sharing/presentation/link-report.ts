@@ -27,15 +27,21 @@ function formatLine({ label, value }: LabelledValue): string {
 function listModelValues(config: Propagation): LabelledValue[] {
   const optionValues = {
     polarization: {
-      label: t('polarization'),
+      label: t('field.polarization'),
       value: t(`polarization.${config.polarization}`),
     },
     groundType: {
-      label: t('groundType'),
+      label: t('field.groundType'),
       value: t(`groundType.${config.groundType}`),
     },
-    clutter: { label: t('clutter'), value: t(`clutter.${config.clutter}`) },
-    areaType: { label: t('areaType'), value: t(`areaType.${config.areaType}`) },
+    clutter: {
+      label: t('field.clutter'),
+      value: t(`clutter.${config.clutter}`),
+    },
+    areaType: {
+      label: t('field.areaType'),
+      value: t(`areaType.${config.areaType}`),
+    },
     rainRateMmH: {
       label: t('field.rainRateMmH'),
       value: formatQuantity({
@@ -45,7 +51,7 @@ function listModelValues(config: Propagation): LabelledValue[] {
     },
   };
   return [
-    { label: t('model'), value: t(`model.${config.model}`) },
+    { label: t('field.model'), value: t(`model.${config.model}`) },
     ...SUPPORTED_OPTIONS[config.model].map((name) => optionValues[name]),
   ];
 }

@@ -32,6 +32,6 @@ export function VisiblePanel() {
     case 'link':
       return <LinkPanel onClose={onClose} />;
     case 'parameters':
-      return <ParametersSheet onClose={onClose} />;
+      return <ParametersSheet end={panel.end} onClose={onClose} />;
   }
 }

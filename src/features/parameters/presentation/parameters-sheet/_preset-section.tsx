@@ -1,8 +1,7 @@
+import { PickerRow } from '@/core/components/picker-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
-import { formatNumber } from '@/core/units/format-number';
 import { describeFrequency } from '@/core/units/frequency';
-import { convertPower, describePower } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 
 import {
@@ -12,28 +11,29 @@ import {
   type PresetId,
   PRESETS,
 } from '../../domain/presets';
-import type { FormProps } from './_form-props';
-import { PickerRow } from './_picker-row';
+import { useForm } from '../form/form-context';
+import type { SectionProps } from './_use-form-values';
 
-export function PresetSection({ draft, updateDraft }: FormProps) {
-  const presetId = findMatchingPreset(draft);
+function describePreset(presetId: PresetId): string {
+  const { freqMHz, transmitter, receiver } = PRESETS[presetId];
+  return t(transmitter === receiver ? 'presetSymmetric' : 'presetEnds', {
+    frequency: formatQuantity(describeFrequency(freqMHz)),
+    transmitter: t(`radio.${transmitter}`),
+    receiver: t(`radio.${receiver}`),
+  });
+}
 
-  function describePreset(id: PresetId): string {
-    const { freqMHz, powerW, sensitivityDbm } = PRESETS[id];
-    return [
-      describeFrequency(freqMHz),
-      describePower(
-        convertPower(powerW, 'W', draft.powerUnit),
-        draft.powerUnit
-      ),
-      { figure: formatNumber(sensitivityDbm, 0), unit: 'dBm' },
-    ]
-      .map(formatQuantity)
-      .join(' · ');
+export function PresetSection({ values, updateValues }: SectionProps) {
+  const { resetTypedTexts } = useForm();
+  const presetId = findMatchingPreset(values);
+
+  function selectPreset(id: PresetId) {
+    updateValues(applyPreset(values, id));
+    resetTypedTexts();
   }
 
   return (
-    <Section footer={presetId ? t('presetNote') : undefined}>
+    <Section footer={presetId && t('presetNote')}>
       <PickerRow
         label={t('preset')}
         options={PRESET_IDS}
@@ -41,7 +41,7 @@ export function PresetSection({ draft, updateDraft }: FormProps) {
         placeholder={t('presetCustom')}
         getOptionLabel={(id) => t(`preset.${id}`)}
         getOptionDetail={describePreset}
-        onChange={(id) => updateDraft((current) => applyPreset(current, id))}
+        onChange={selectPreset}
       />
     </Section>
   );

@@ -1,82 +1,77 @@
-import {
-  AREA_TYPES,
-  CLUTTER_TYPES,
-  GROUND_TYPES,
-  MODEL_IDS,
-  POLARIZATIONS,
-  SUPPORTED_OPTIONS,
-} from '@ridgelink/protocol';
+import { SUPPORTED_OPTIONS } from '@ridgelink/protocol';
 import { View } from 'react-native';
 
-import { RowMessage } from '@/core/components/inline-message';
+import { PickerRow } from '@/core/components/picker-row';
 import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
+import { PROPAGATION_PARAMETERS } from '@/features/project/domain/parameters';
 
-import { describeBandWarning } from './_band-warning';
-import { bindChoice, type FormProps } from './_form-props';
-import { NumberRow } from './_number-row';
-import { PickerRow } from './_picker-row';
+import { bindFields, getChoiceProps } from '../form/bind-fields';
+import { BandWarning } from './_band-warning';
+import { useIsOffered } from './_station-rows';
+import type { SectionProps } from './_use-form-values';
+import { WeatherSection } from './_weather-section';
 
-export function PropagationSection(form: FormProps) {
-  const { model } = form.draft.choices;
-  const options = SUPPORTED_OPTIONS[model];
-  const warning = describeBandWarning(form.draft);
-  const hasRain = options.includes('rainRateMmH');
+export function PropagationSection(form: SectionProps) {
+  const { propagation } = form.values;
+  const options = SUPPORTED_OPTIONS[propagation.model];
+  const hasReliability = useIsOffered('reliability');
+  const section = t('propagation');
+  const bind = bindFields(
+    section,
+    PROPAGATION_PARAMETERS,
+    propagation,
+    form.updatePropagation
+  );
 
   return (
-    <Section
-      title={t('propagation')}
-      footer={t(hasRain ? 'rainRateNote' : `modelHelp.${model}`)}
-    >
-      <View>
-        <PickerRow
-          label={t('model')}
-          options={MODEL_IDS}
-          getOptionLabel={(id) => t(`model.${id}`)}
-          getOptionDetail={(id) => t(`modelHelp.${id}`)}
-          {...bindChoice(form, 'model')}
-        />
-        {warning && <RowMessage tone="warning" text={warning} />}
-      </View>
-      {options.includes('polarization') && (
-        <Row label={t('polarization')}>
-          <SegmentedControl
-            label={t('polarization')}
-            options={POLARIZATIONS}
-            getOptionLabel={(id) => t(`polarization.${id}`)}
-            {...bindChoice(form, 'polarization')}
+    <>
+      <Section title={section} footer={t(`modelHelp.${propagation.model}`)}>
+        <View>
+          <PickerRow
+            {...getChoiceProps(bind('model'))}
+            getOptionLabel={(id) => t(`model.${id}`)}
+            getOptionDetail={(id) => t(`modelHelp.${id}`)}
           />
-        </Row>
-      )}
-      {options.includes('groundType') && (
-        <PickerRow
-          label={t('groundType')}
-          options={GROUND_TYPES}
-          getOptionLabel={(id) => t(`groundType.${id}`)}
-          {...bindChoice(form, 'groundType')}
-        />
-      )}
-      {options.includes('clutter') && (
-        <PickerRow
-          label={t('clutter')}
-          options={CLUTTER_TYPES}
-          getOptionLabel={(id) => t(`clutter.${id}`)}
-          {...bindChoice(form, 'clutter')}
-        />
-      )}
-      {options.includes('areaType') && (
-        <PickerRow
-          label={t('areaType')}
-          options={AREA_TYPES}
-          getOptionLabel={(id) => t(`areaType.${id}`)}
-          {...bindChoice(form, 'areaType')}
-        />
-      )}
-      {hasRain && (
-        <NumberRow {...form} section={t('propagation')} name="rainRateMmH" />
-      )}
-    </Section>
+          <BandWarning {...form} />
+        </View>
+        {options.includes('polarization') && (
+          <Row label={t('field.polarization')}>
+            <SegmentedControl
+              {...getChoiceProps(bind('polarization'))}
+              getOptionLabel={(id) => t(`polarization.${id}`)}
+            />
+          </Row>
+        )}
+        {options.includes('groundType') && (
+          <PickerRow
+            {...getChoiceProps(bind('groundType'))}
+            getOptionLabel={(id) => t(`groundType.${id}`)}
+          />
+        )}
+        {options.includes('clutter') && (
+          <PickerRow
+            {...getChoiceProps(bind('clutter'))}
+            getOptionLabel={(id) => t(`clutter.${id}`)}
+          />
+        )}
+        {options.includes('areaType') && (
+          <PickerRow
+            {...getChoiceProps(bind('areaType'))}
+            getOptionLabel={(id) => t(`areaType.${id}`)}
+          />
+        )}
+        {hasReliability && (
+          <PickerRow
+            {...getChoiceProps(bind('reliabilityPercent'))}
+            getOptionLabel={(percent) => t('reliabilityOption', { percent })}
+            getOptionDetail={(percent) => t(`reliabilityHelp.${percent}`)}
+          />
+        )}
+      </Section>
+      {propagation.model === 'p530' && <WeatherSection {...form} />}
+    </>
   );
 }

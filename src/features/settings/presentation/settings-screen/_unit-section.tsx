@@ -20,7 +20,7 @@ export function UnitSection() {
           onChange={(lengthSystem) => updateSettings({ lengthSystem })}
         />
       </Row>
-      <Row label={t('field.power')}>
+      <Row label={t('field.powerDbm')}>
         <SegmentedControl
           label={t('powerUnit')}
           options={POWER_UNITS}

@@ -7,12 +7,19 @@ import { t } from '@/core/i18n/translate';
 import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 
 interface SheetHeaderProps {
-  readonly canApply: boolean;
+  readonly title: string;
+  /** Apply then goes to the invalid field. */
+  readonly hasInvalidInput: boolean;
   readonly onCancel: () => void;
   readonly onApply: () => void;
 }
 
-export function SheetHeader({ canApply, onCancel, onApply }: SheetHeaderProps) {
+export function SheetHeader({
+  title,
+  hasInvalidInput,
+  onCancel,
+  onApply,
+}: SheetHeaderProps) {
   return (
     <View style={styles.header}>
       <Touchable onPress={onCancel} style={styles.cancel}>
@@ -24,15 +31,16 @@ export function SheetHeader({ canApply, onCancel, onApply }: SheetHeaderProps) {
         role="heading"
         variant="heading"
         numberOfLines={1}
+        ellipsizeMode="middle"
         maxFontSizeMultiplier={compactFontScale}
         style={styles.title}
       >
-        {t('parametersTitle')}
+        {title}
       </AppText>
       <Button
-        appearance="filled"
+        appearance={hasInvalidInput ? 'destructive' : 'filled'}
+        icon={hasInvalidInput ? 'alert' : undefined}
         label={t('apply')}
-        isDisabled={!canApply}
         onPress={onApply}
       />
     </View>
@@ -51,5 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: spacing.lg,
   },
-  title: { flex: 1, textAlign: 'center' },
+  title: { flex: 1, textAlign: 'center', paddingRight: spacing.sm },
 });
