@@ -7,6 +7,7 @@ import { PROPAGATION_MODELS } from '../src/propagation';
 import { createItmPredictor } from '../src/propagation/itm/prediction';
 import { UncomputableError } from '../src/uncomputable-error';
 import { assertClose } from '../test/propagation/assertions';
+import { buildSampledPath, computeLoss } from '../test/propagation/paths';
 import { readVectors } from './reference-data';
 
 const vectors = readVectors('itm');
@@ -49,17 +50,14 @@ function buildPath({ profileId, startIndex, pointCount, inputs }) {
   const { elevationM, spacingM } = vectors.profiles.find(
     ({ id }) => id === profileId
   );
-  return {
-    profile: {
-      elevationsM: Float64Array.from(
-        elevationM.slice(startIndex, startIndex + pointCount)
-      ),
-      distanceM: (pointCount - 1) * spacingM,
-    },
+  return buildSampledPath({
+    elevationsM: Float64Array.from(
+      elevationM.slice(startIndex, startIndex + pointCount)
+    ),
+    spacingM,
     txHeightM: inputs.txHeightM,
     rxHeightM: inputs.rxHeightM,
-    centreLatDeg: 0,
-  };
+  });
 }
 
 function predictCase(testCase) {
@@ -137,8 +135,10 @@ describe('ITM errorCases', () => {
 
     if (inputName.endsWith('HeightM')) {
       it(`${testCase.id} is computed with a warning, where NTIA rejects it`, () => {
-        const { warnings } = PROPAGATION_MODELS.itm(parameters)(
-          buildPath(testCase)
+        const { warnings } = computeLoss(
+          'itm',
+          buildPath(testCase),
+          parameters
         );
         assert.match(warnings.join(), /above ground/);
       });

@@ -3,10 +3,19 @@ import { describe, it } from 'node:test';
 import { computeBearingDeg, computeDestination } from '@ridgelink/protocol';
 
 import { createP1812Predictor } from '../src/propagation/p1812/prediction';
+import { listZoneSections } from '../src/propagation/p1812/zone-sections';
+import { createRadioPath } from '../src/propagation/physics/path-geometry';
+import { PreparedProfile } from '../src/propagation/profile/prepared-profile';
 import { assertClose } from '../test/propagation/assertions';
 import { readVectors } from './reference-data';
 
 const vectors = readVectors('p1812');
+
+function prepareProfile(elevationsM, distancesM) {
+  const profile = new PreparedProfile();
+  profile.loadAtDistances(elevationsM, distancesM);
+  return profile;
+}
 
 function buildPath({ profileId, pointCount, inputs }) {
   const profile = vectors.profiles.find(({ id }) => id === profileId);
@@ -16,23 +25,24 @@ function buildPath({ profileId, pointCount, inputs }) {
   const elevationsM = readColumn('elevationM');
   const tx = { lat: inputs.txLatDeg, lon: inputs.txLonDeg };
   const rx = { lat: inputs.rxLatDeg, lon: inputs.rxLonDeg };
-  const centre = computeDestination(
+  const center = computeDestination(
     tx,
     computeBearingDeg(tx, rx),
     distancesM.at(-1) / 2
   );
+  const clutteredElevationsM = readColumn('clutterHeightM').map(
+    (heightM, index) => elevationsM[index] + heightM
+  );
   return {
-    terrain: {
-      distancesM,
-      elevationsM,
-      txAltitudeM: elevationsM[0] + inputs.txHeightM,
-      rxAltitudeM: elevationsM.at(-1) + inputs.rxHeightM,
-    },
-    clutteredElevationsM: readColumn('clutterHeightM').map(
-      (heightM, index) => elevationsM[index] + heightM
+    terrain: createRadioPath(
+      prepareProfile(elevationsM, distancesM),
+      pointCount - 1,
+      inputs.txHeightM,
+      inputs.rxHeightM,
+      center.lat
     ),
-    zones: readColumn('zoneCode'),
-    centreLatDeg: centre.lat,
+    clutteredProfile: prepareProfile(clutteredElevationsM, distancesM),
+    sections: listZoneSections(pointCount, (index) => profile.zoneCode[index]),
     txCoastDistanceKm: inputs.txCoastDistanceKm,
     rxCoastDistanceKm: inputs.rxCoastDistanceKm,
   };

@@ -6,6 +6,7 @@ import {
 } from '@ridgelink/protocol';
 
 import { describeAntennaBelowGround, describePowerTooLow } from '../messages';
+import { PreparedProfile } from '../propagation/profile/prepared-profile';
 import { roundToDecimals } from '../round';
 import { UncomputableError } from '../uncomputable-error';
 import type { LinkPath, LossTerm, Radial } from './loss-term';
@@ -42,11 +43,10 @@ export class LinkBudgetCalculator {
   readonly #terms: readonly LossTerm[];
   readonly #cellTotal = new LossTotal();
   readonly #unreportedCellTotal = new LossTotal();
-  #radial: Radial = {
-    bearingDeg: 0,
-    spacingM: 0,
-    elevationsM: new Float64Array(),
-  };
+  readonly #profile = new PreparedProfile();
+  #bearingDeg = 0;
+  /** The change in the latitude of a path's midpoint for each sample of its length. */
+  #centerLatStepDeg = 0;
   #txHeightM = 0;
 
   /** @throws {UncomputableError} The power or frequency cannot be computed. */
@@ -68,12 +68,18 @@ export class LinkBudgetCalculator {
    *
    * @throws {UncomputableError} The transmitter is below the ground.
    */
-  loadRadial(radial: Radial): void {
-    this.#txHeightM = computeTxHeightM(
-      this.#request.transmitter,
-      radial.elevationsM[0]!
+  loadRadial({ bearingDeg, spacingM, elevationsM }: Radial): void {
+    const { transmitter } = this.#request;
+    const intervalCount = elevationsM.length - 1;
+    const center = computeDestination(
+      transmitter,
+      bearingDeg,
+      (intervalCount * spacingM) / 2
     );
-    this.#radial = radial;
+    this.#txHeightM = computeTxHeightM(transmitter, elevationsM[0]!);
+    this.#profile.load(elevationsM, spacingM);
+    this.#bearingDeg = bearingDeg;
+    this.#centerLatStepDeg = (center.lat - transmitter.lat) / intervalCount;
   }
 
   /** The level at sample `rxIndex`, or NaN if the receiver is below the ground. Ascending indices are fastest. */
@@ -92,7 +98,7 @@ export class LinkBudgetCalculator {
 
   /** The budget at the radial's last sample, or undefined if the receiver is below the ground. */
   computeBudget(): LinkBudget | undefined {
-    const path = this.#createPath(this.#radial.elevationsM.length - 1);
+    const path = this.#createPath(this.#profile.elevationsM.length - 1);
     if (!path) return undefined;
     const total = new ItemizedLossTotal();
     return {
@@ -106,23 +112,25 @@ export class LinkBudgetCalculator {
 
   #createPath(rxIndex: number): LinkPath | undefined {
     const { transmitter, receiver } = this.#request;
-    const { bearingDeg, spacingM, elevationsM } = this.#radial;
+    const profile = this.#profile;
     const rxHeightM = computeHeightAboveGroundM(
       receiver.altitudeM,
       receiver.altitudeRef,
-      elevationsM[rxIndex]!
+      profile.elevationsM[rxIndex]!
     );
     if (rxHeightM === undefined) return undefined;
-    const distanceM = rxIndex * spacingM;
+    // One literal, because spreading a RadioPath into it would cost a sweep a third of its time.
     return {
-      origin: transmitter,
-      bearingDeg,
-      distanceM,
-      profile: { elevationsM: elevationsM.subarray(0, rxIndex + 1), distanceM },
+      profile,
+      rxIndex,
+      distanceM: profile.distancesM[rxIndex]!,
       txHeightM: this.#txHeightM,
       rxHeightM,
-      centreLatDeg: computeDestination(transmitter, bearingDeg, distanceM / 2)
-        .lat,
+      txAltitudeM: profile.elevationsM[0]! + this.#txHeightM,
+      rxAltitudeM: profile.elevationsM[rxIndex]! + rxHeightM,
+      centerLatDeg: transmitter.lat + rxIndex * this.#centerLatStepDeg,
+      origin: transmitter,
+      bearingDeg: this.#bearingDeg,
     };
   }
 

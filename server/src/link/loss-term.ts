@@ -15,7 +15,6 @@ export interface Radial {
 export interface LinkPath extends RadioPath {
   readonly origin: GeoPoint;
   readonly bearingDeg: number;
-  readonly distanceM: number;
 }
 
 /** Records the losses that one cause adds to `path`. It runs for every cell of a sweep. */

@@ -24,14 +24,9 @@ export function createLossTerms(request: CoverageRequest): LossTerm[] {
 }
 
 function createModelTerm({ transmitter, model }: CoverageRequest): LossTerm {
-  const computePathLoss = PROPAGATION_MODELS[model.model]({
+  return PROPAGATION_MODELS[model.model]({
     ...DEFAULT_MODEL_OPTIONS,
     ...selectSupportedOptions(model),
     freqMHz: transmitter.freqMHz,
   });
-  return (path, recorder) => {
-    const { losses, warnings } = computePathLoss(path);
-    for (const { name, db } of losses) recorder.addLoss(name, db);
-    for (const warning of warnings) recorder.addWarning(warning);
-  };
 }

@@ -1,22 +1,29 @@
 import {
   type AreaType,
-  clampToRange,
   computeWavelengthM,
+  EFFECTIVE_EARTH_RADIUS_M,
   isInRange,
   METRES_PER_KILOMETRE,
   type NumberRange,
 } from '@ridgelink/protocol';
 
 import { formatDistance, formatHeight } from '../format-quantity';
-import type { PathLossFunction, PropagationModel, RadioPath } from './model';
-import { computeDeygoutLossDb } from './physics/deygout';
-import { computeFreeSpaceRow } from './physics/free-space';
-import { buildSampledPath, flattenPath } from './physics/sampled-path';
-import { getModelName, listBandWarnings } from './validity';
+import type { PathLossFunction, PropagationModel } from './model';
+import { createDeygoutLoss, type EdgeLossFunction } from './physics/deygout';
+import {
+  computeFlatMainEdgeNu,
+  createFlatGroundRay,
+} from './physics/flat-ground';
+import { recordFreeSpaceLoss } from './physics/free-space';
+import { computeKnifeEdgeLossDb } from './physics/knife-edge';
+import { createBandCheck, getModelName } from './validity';
 
 const BASE_HEIGHTS_M = { min: 30, max: 200 };
 const MOBILE_HEIGHTS_M = { min: 1, max: 10 };
 const MAX_DISTANCE_M = 20_000;
+
+/** Keeps the logarithm of a base station on the ground finite. */
+const MIN_BASE_HEIGHT_M = 0.01;
 
 /** Hata (1980), with the small and medium city form for urban areas. */
 export const createHataModel: PropagationModel = ({ freqMHz, areaType }) => {
@@ -64,77 +71,86 @@ function createHataFormModel(
   interceptDb: number
 ): PathLossFunction {
   const name = getModelName(model);
-  const wavelengthM = computeWavelengthM(freqMHz);
-  const bandWarnings = listBandWarnings(model, freqMHz);
+  const computeTerrainLossDb = createTerrainLoss(computeWavelengthM(freqMHz));
+  const logFrequency = Math.log10(freqMHz);
+  const checkBand = createBandCheck(model, freqMHz);
   const baseWarning = describeHeightLimit(name, 'higher', BASE_HEIGHTS_M);
   const mobileWarning = describeHeightLimit(name, 'lower', MOBILE_HEIGHTS_M);
   const distanceWarning = `${name} covers paths up to ${formatDistance(MAX_DISTANCE_M)}. Farther out, the result is rough.`;
 
-  return (path) => {
-    const { distanceM } = path.profile;
+  return (path, recorder) => {
+    const { distanceM } = path;
     const baseHeightM = Math.max(path.txHeightM, path.rxHeightM);
     const mobileHeightM = Math.min(path.txHeightM, path.rxHeightM);
     const medianDb =
       interceptDb +
-      computeGeometryTermsDb(
-        freqMHz,
-        distanceM,
-        clampToRange(baseHeightM, BASE_HEIGHTS_M),
-        clampToRange(mobileHeightM, MOBILE_HEIGHTS_M)
-      );
-    const freeSpace = computeFreeSpaceRow(path, freqMHz);
+      computeBaseTermsDb(distanceM, baseHeightM) -
+      computeMobileGainDb(logFrequency, mobileHeightM);
+    const freeSpaceDb = recordFreeSpaceLoss(path, freqMHz, recorder);
+    recorder.addLoss(
+      'Excess over free space',
+      Math.max(medianDb - freeSpaceDb, 0)
+    );
+    recorder.addLoss('Terrain diffraction', computeTerrainLossDb(path));
 
-    const warnings = [...bandWarnings];
-    if (!isInRange(baseHeightM, BASE_HEIGHTS_M)) warnings.push(baseWarning);
-    if (!isInRange(mobileHeightM, MOBILE_HEIGHTS_M)) {
-      warnings.push(mobileWarning);
-    }
-    if (distanceM > MAX_DISTANCE_M) warnings.push(distanceWarning);
-    return {
-      losses: [
-        freeSpace,
-        {
-          name: 'Excess over free space',
-          db: Math.max(medianDb - freeSpace.db, 0),
-        },
-        {
-          name: 'Terrain diffraction',
-          db: computeTerrainLossDb(path, wavelengthM),
-        },
-      ],
-      warnings,
-    };
+    checkBand(recorder);
+    if (!isInRange(baseHeightM, BASE_HEIGHTS_M))
+      recorder.addWarning(baseWarning);
+    if (!isInRange(mobileHeightM, MOBILE_HEIGHTS_M))
+      recorder.addWarning(mobileWarning);
+    if (distanceM > MAX_DISTANCE_M) recorder.addWarning(distanceWarning);
   };
 }
 
-/** The height and distance terms, which both models share. */
-function computeGeometryTermsDb(
-  freqMHz: number,
-  distanceM: number,
-  baseHeightM: number,
-  mobileHeightM: number
-): number {
-  const logFrequency = Math.log10(freqMHz);
-  const logBaseHeight = Math.log10(baseHeightM);
-  const mobileGainDb =
-    (1.1 * logFrequency - 0.7) * mobileHeightM - (1.56 * logFrequency - 0.8);
-  const dbPerDecade = 44.9 - 6.55 * logBaseHeight;
+/**
+ * The terms in distance and base station height, which both models share. Below Hata's lowest base
+ * station, the loss grows by b(Hb) of the extended Hata model in Report ITU-R SM.2028.
+ */
+function computeBaseTermsDb(distanceM: number, baseHeightM: number): number {
+  const hataHeightM = Math.max(baseHeightM, BASE_HEIGHTS_M.min);
+  const logHeight = Math.log10(hataHeightM);
+  const dbPerDecade = 44.9 - 6.55 * logHeight;
+  const lowBaseDb =
+    20 * Math.log10(hataHeightM / Math.max(baseHeightM, MIN_BASE_HEIGHT_M));
   return (
     dbPerDecade * Math.log10(distanceM / METRES_PER_KILOMETRE) -
-    13.82 * logBaseHeight -
-    mobileGainDb
+    13.82 * logHeight +
+    lowBaseDb
   );
 }
 
-/** The formulas already contain the loss of flat ground, so only the Deygout loss beyond that is added. */
-function computeTerrainLossDb(path: RadioPath, wavelengthM: number): number {
-  const terrain = buildSampledPath(path);
-  const flat = flattenPath(terrain, path.txHeightM, path.rxHeightM);
-  return Math.max(
-    computeDeygoutLossDb(terrain, wavelengthM) -
-      computeDeygoutLossDb(flat, wavelengthM),
-    0
+/** a(Hm). Above Hata's highest mobile, the gain grows as in Report ITU-R SM.2028. */
+function computeMobileGainDb(
+  logFrequency: number,
+  mobileHeightM: number
+): number {
+  const hataHeightM = Math.min(mobileHeightM, MOBILE_HEIGHTS_M.max);
+  const highMobileDb =
+    20 * Math.log10(Math.max(mobileHeightM / MOBILE_HEIGHTS_M.max, 1));
+  return (
+    (1.1 * logFrequency - 0.7) * hataHeightM -
+    (1.56 * logFrequency - 0.8) +
+    highMobileDb
   );
+}
+
+/** The formulas already contain the loss of flat ground, which has one edge, so only the Deygout loss beyond that is added. */
+function createTerrainLoss(wavelengthM: number): EdgeLossFunction {
+  const computeDeygoutLossDb = createDeygoutLoss(wavelengthM);
+  return (path) => {
+    const terrainDb = computeDeygoutLossDb(path);
+    if (terrainDb === 0) return 0;
+    const flatRay = createFlatGroundRay(
+      path,
+      path.txHeightM,
+      path.rxHeightM,
+      EFFECTIVE_EARTH_RADIUS_M
+    );
+    const flatDb = computeKnifeEdgeLossDb(
+      computeFlatMainEdgeNu(flatRay, wavelengthM)
+    );
+    return Math.max(terrainDb - flatDb, 0);
+  };
 }
 
 function describeHeightLimit(
@@ -142,5 +158,5 @@ function describeHeightLimit(
   antenna: 'higher' | 'lower',
   { min, max }: NumberRange
 ): string {
-  return `${name} needs the ${antenna} antenna ${formatHeight(min)} to ${formatHeight(max)} above ground. The nearest height was used.`;
+  return `${name} needs the ${antenna} antenna ${formatHeight(min)} to ${formatHeight(max)} above ground. At this height the result is rough.`;
 }

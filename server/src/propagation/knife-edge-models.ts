@@ -9,16 +9,16 @@ import type {
   RadioParameters,
 } from './model';
 import {
-  computeDeygoutLossDb,
-  computeSingleEdgeLossDb,
+  createDeygoutLoss,
+  createSingleEdgeLoss,
+  type EdgeLossFunction,
 } from './physics/deygout';
-import { computeFreeSpaceRow } from './physics/free-space';
-import { createGasRow } from './physics/gas';
+import { recordFreeSpaceLoss } from './physics/free-space';
+import { createGasLoss } from './physics/gas';
 import { GROUND_CONSTANTS } from './physics/ground';
 import { computeReflectionLossDb } from './physics/ground-reflection';
 import { GRAZING_LOSS_DB } from './physics/knife-edge';
 import { raiseAntennas } from './physics/path-geometry';
-import { buildSampledPath, type SampledPath } from './physics/sampled-path';
 import {
   buildSmoothPath,
   computeDiffractionSurface,
@@ -30,43 +30,50 @@ import {
   computeSphericalEarthLossDb,
   SPHERICAL_EARTH_HEIGHTS_M,
 } from './physics/spherical-earth';
-import { createHeightCheck, listBandWarnings } from './validity';
+import { createBandCheck, createHeightCheck } from './validity';
 
 export const createBasicModel: PropagationModel = (parameters) =>
-  createKnifeEdgeModel('basic', computeSingleEdgeLossDb, parameters);
+  createKnifeEdgeModel('basic', createSingleEdgeLoss, parameters);
 
 export const createDeygoutModel: PropagationModel = (parameters) =>
-  createKnifeEdgeModel('deygout', computeDeygoutLossDb, parameters);
+  createKnifeEdgeModel('deygout', createDeygoutLoss, parameters);
 
-/** Free space, knife edges, two-ray reflection and gas. Basic and Deygout differ only in the edges that they count. */
 function createKnifeEdgeModel(
   model: 'basic' | 'deygout',
-  computeEdgeLossDb: (path: SampledPath, wavelengthM: number) => number,
+  createEdgeLoss: (wavelengthM: number) => EdgeLossFunction,
+  parameters: RadioParameters
+): PathLossFunction {
+  const recordLosses = createKnifeEdgeLosses(createEdgeLoss, parameters);
+  const checkBand = createBandCheck(model, parameters.freqMHz);
+  const checkHeights = createHeightCheck(model, SPHERICAL_EARTH_HEIGHTS_M);
+  return (path, recorder) => {
+    recordLosses(path, recorder);
+    checkBand(recorder);
+    checkHeights(path, recorder);
+  };
+}
+
+/** Free space, knife edges, two-ray reflection and gas. Basic and Deygout differ only in the edges that they count. */
+export function createKnifeEdgeLosses(
+  createEdgeLoss: (wavelengthM: number) => EdgeLossFunction,
   { freqMHz, polarization, groundType }: RadioParameters
 ): PathLossFunction {
   const wave = { freqMHz, polarization, ground: GROUND_CONSTANTS[groundType] };
-  const wavelengthM = computeWavelengthM(freqMHz);
+  const computeEdgeLossDb = createEdgeLoss(computeWavelengthM(freqMHz));
   const grounds = [
     { impedanceMagnitude: computeImpedanceMagnitude(wave), fraction: 1 },
   ];
-  const computeGasRow = createGasRow(freqMHz);
-  const bandWarnings = listBandWarnings(model, freqMHz);
-  const listHeightWarnings = createHeightCheck(
-    model,
-    SPHERICAL_EARTH_HEIGHTS_M
-  );
+  const recordGasLoss = createGasLoss(freqMHz);
 
-  return (path) => {
-    const sampled = buildSampledPath(
-      raiseAntennas(path, SPHERICAL_EARTH_HEIGHTS_M.min)
-    );
-    const fitted = fitSmoothSurface(sampled);
+  return (path, recorder) => {
+    const raised = raiseAntennas(path, SPHERICAL_EARTH_HEIGHTS_M.min);
+    const fitted = fitSmoothSurface(raised);
     const smooth = buildSmoothPath(
-      sampled,
-      computeDiffractionSurface(sampled, fitted),
+      raised,
+      computeDiffractionSurface(raised, fitted),
       EFFECTIVE_EARTH_RADIUS_M
     );
-    const edgeDb = computeEdgeLossDb(sampled, wavelengthM);
+    const edgeDb = computeEdgeLossDb(raised);
     const sphericalDb = computeSphericalEarthLossDb(smooth, freqMHz, grounds);
 
     // The reflected ray fades out as an edge rises to the direct ray.
@@ -77,7 +84,7 @@ function createKnifeEdgeModel(
           computeReflectionLossDb(
             smooth,
             wave,
-            computeRmsRoughnessM(sampled, fitted)
+            computeRmsRoughnessM(raised, fitted)
           )
         : 0;
 
@@ -86,14 +93,9 @@ function createKnifeEdgeModel(
     const floorDb = sphericalDb > 0 ? sphericalDb : -Infinity;
     const excessDb = Math.max(edgeDb + reflectionDb, floorDb);
     const diffractionDb = Math.max(edgeDb, floorDb);
-    return {
-      losses: [
-        computeFreeSpaceRow(path, freqMHz),
-        { name: 'Diffraction', db: diffractionDb },
-        { name: 'Ground reflection', db: excessDb - diffractionDb },
-        computeGasRow(path),
-      ],
-      warnings: [...bandWarnings, ...listHeightWarnings(path)],
-    };
+    recordFreeSpaceLoss(path, freqMHz, recorder);
+    recorder.addLoss('Diffraction', diffractionDb);
+    recorder.addLoss('Ground reflection', excessDb - diffractionDb);
+    recordGasLoss(path, recorder);
   };
 }

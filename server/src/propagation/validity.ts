@@ -9,7 +9,7 @@ import {
 
 import { formatDistance, formatHeight, formatNumber } from '../format-quantity';
 import { UncomputableError } from '../uncomputable-error';
-import type { RadioPath } from './model';
+import type { LossRecorder, RadioPath } from './model';
 
 const MODEL_NAMES: Record<ModelId, string> = {
   basic: 'Basic',
@@ -47,10 +47,15 @@ export function assertInBand(model: ModelId, freqMHz: number): void {
 }
 
 /** For the models that extrapolate outside their band. */
-export function listBandWarnings(model: ModelId, freqMHz: number): string[] {
-  return isInRange(freqMHz, MODEL_BANDS_MHZ[model])
-    ? []
-    : [`${describeBand(model)} At this frequency the result is rough.`];
+export function createBandCheck(
+  model: ModelId,
+  freqMHz: number
+): (recorder: LossRecorder) => void {
+  const isInBand = isInRange(freqMHz, MODEL_BANDS_MHZ[model]);
+  const warning = `${describeBand(model)} At this frequency the result is rough.`;
+  return (recorder) => {
+    if (!isInBand) recorder.addWarning(warning);
+  };
 }
 
 /** For a single link. The models do not call it, because every sweep contains short paths. */
@@ -69,18 +74,16 @@ export function listShortPathWarnings(
 export function createHeightCheck(
   model: ModelId,
   heightsM: NumberRange
-): (path: RadioPath) => string[] {
+): (path: RadioPath, recorder: LossRecorder) => void {
   const name = MODEL_NAMES[model];
   const lowWarning = `An antenna was raised to ${formatHeight(heightsM.min)} above ground, the lowest that ${name} covers.`;
   const highWarning = `${name} covers antennas up to ${formatHeight(heightsM.max)} above ground. Higher up, the result is rough.`;
-  return ({ txHeightM, rxHeightM }) => {
-    const warnings = [];
+  return ({ txHeightM, rxHeightM }, recorder) => {
     if (Math.min(txHeightM, rxHeightM) < heightsM.min) {
-      warnings.push(lowWarning);
+      recorder.addWarning(lowWarning);
     }
     if (Math.max(txHeightM, rxHeightM) > heightsM.max) {
-      warnings.push(highWarning);
+      recorder.addWarning(highWarning);
     }
-    return warnings;
   };
 }

@@ -4,11 +4,10 @@ import { describe, it } from 'node:test';
 import { computeEarthBulgeM, computeWavelengthM } from '@ridgelink/protocol';
 
 import {
-  computeDeygoutLossDb,
-  computeSingleEdgeLossDb,
+  createDeygoutLoss,
+  createSingleEdgeLoss,
 } from '../../src/propagation/physics/deygout';
 import { computeKnifeEdgeLossDb } from '../../src/propagation/physics/knife-edge';
-import { buildSampledPath } from '../../src/propagation/physics/sampled-path';
 import { assertAtLeast, assertAtMost, assertClose } from './assertions';
 import { buildPath, computeLoss, createRidges } from './paths';
 
@@ -22,10 +21,10 @@ const SMOOTH_EARTH_CASES = [
 ];
 
 function computeEdgeLosses(pathOptions) {
-  const path = buildSampledPath(buildPath(pathOptions));
+  const path = buildPath(pathOptions);
   return {
-    singleDb: computeSingleEdgeLossDb(path, WAVELENGTH_M),
-    deygoutDb: computeDeygoutLossDb(path, WAVELENGTH_M),
+    singleDb: createSingleEdgeLoss(WAVELENGTH_M)(path),
+    deygoutDb: createDeygoutLoss(WAVELENGTH_M)(path),
   };
 }
 

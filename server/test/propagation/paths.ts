@@ -1,6 +1,26 @@
 import { DEFAULT_MODEL_OPTIONS } from '@ridgelink/protocol';
 
 import { PROPAGATION_MODELS } from '../../src/propagation';
+import { createRadioPath } from '../../src/propagation/physics/path-geometry';
+import { PreparedProfile } from '../../src/propagation/profile/prepared-profile';
+
+export function buildSampledPath({
+  elevationsM,
+  spacingM,
+  txHeightM,
+  rxHeightM,
+  centerLatDeg = 40,
+}) {
+  const profile = new PreparedProfile();
+  profile.load(elevationsM, spacingM);
+  return createRadioPath(
+    profile,
+    elevationsM.length - 1,
+    txHeightM,
+    rxHeightM,
+    centerLatDeg
+  );
+}
 
 /** A path sampled as the server samples it: every 90 m, in 16 to 4,000 intervals. */
 export function buildPath({
@@ -8,19 +28,20 @@ export function buildPath({
   txHeightM = 30,
   rxHeightM = 10,
   getElevationM = (_distanceM) => 0,
-  centreLatDeg = 40,
+  centerLatDeg = 40,
 }) {
   const intervalCount = Math.min(Math.max(Math.ceil(distanceM / 90), 16), 4000);
   const elevationsM = Float64Array.from(
     { length: intervalCount + 1 },
     (_, index) => getElevationM((distanceM * index) / intervalCount)
   );
-  return {
-    profile: { elevationsM, distanceM },
+  return buildSampledPath({
+    elevationsM,
+    spacingM: distanceM / intervalCount,
     txHeightM,
     rxHeightM,
-    centreLatDeg,
-  };
+    centerLatDeg,
+  });
 }
 
 /** An elevation function with triangular ridges on a plain at sea level. */
@@ -35,25 +56,36 @@ export function createRidges(...ridges) {
     );
 }
 
-export function reversePath(path) {
-  return {
-    ...path,
-    profile: {
-      ...path.profile,
-      elevationsM: path.profile.elevationsM.toReversed(),
-    },
-    txHeightM: path.rxHeightM,
-    rxHeightM: path.txHeightM,
-  };
+export function reversePath({ profile, txHeightM, rxHeightM, centerLatDeg }) {
+  return buildSampledPath({
+    elevationsM: profile.elevationsM.toReversed(),
+    spacingM: profile.spacingM,
+    txHeightM: rxHeightM,
+    rxHeightM: txHeightM,
+    centerLatDeg,
+  });
 }
 
-/** Runs `model` at 450 MHz with the default options, unless `parameters` overrides them. */
-export function computeLoss(model, path, parameters = {}) {
-  const { losses, warnings } = PROPAGATION_MODELS[model]({
+/** `model` at 450 MHz with the default options, unless `parameters` overrides them. */
+export function createModel(model, parameters = {}) {
+  return PROPAGATION_MODELS[model]({
     ...DEFAULT_MODEL_OPTIONS,
     freqMHz: 450,
     ...parameters,
-  })(path);
+  });
+}
+
+export function computeLoss(model, path, parameters = {}) {
+  return collectLoss(createModel(model, parameters), path);
+}
+
+export function collectLoss(recordLoss, path) {
+  const losses = [];
+  const warnings = [];
+  recordLoss(path, {
+    addLoss: (name, db) => losses.push({ name, db }),
+    addWarning: (text) => warnings.push(text),
+  });
   const totalDb = losses.reduce((sum, { db }) => sum + db, 0);
   return {
     losses,

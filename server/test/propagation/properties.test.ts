@@ -62,7 +62,7 @@ const geometryArbitrary = fc.record({
   distanceM: generateLogUniform({ min: 1, max: 1_000_000 }),
   txHeightM: heightArbitrary,
   rxHeightM: heightArbitrary,
-  centreLatDeg: fc.integer(LIMITS.lat),
+  centerLatDeg: fc.integer(LIMITS.lat),
   terrain: fc.oneof(
     fc.constant(SEA),
     generateTerrain(0.005),

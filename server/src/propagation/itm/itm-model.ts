@@ -1,6 +1,7 @@
-import { createDeygoutModel } from '../knife-edge-models';
+import { createKnifeEdgeLosses } from '../knife-edge-models';
 import type { PropagationModel } from '../model';
-import { computeFreeSpaceRow } from '../physics/free-space';
+import { createDeygoutLoss } from '../physics/deygout';
+import { recordFreeSpaceLoss } from '../physics/free-space';
 import { GROUND_CONSTANTS } from '../physics/ground';
 import { raiseAntennas } from '../physics/path-geometry';
 import { assertInBand, createHeightCheck } from '../validity';
@@ -27,8 +28,11 @@ const FALLBACK_WARNING =
 export const createItmModel: PropagationModel = (parameters) => {
   const { freqMHz, polarization, groundType } = parameters;
   assertInBand('itm', freqMHz);
-  const listHeightWarnings = createHeightCheck('itm', HEIGHTS_M);
-  const computeFallbackLoss = createDeygoutModel(parameters);
+  const checkHeights = createHeightCheck('itm', HEIGHTS_M);
+  const recordFallbackLosses = createKnifeEdgeLosses(
+    createDeygoutLoss,
+    parameters
+  );
   const predictAttenuation = createItmPredictor({
     freqMHz,
     polarization,
@@ -37,27 +41,23 @@ export const createItmModel: PropagationModel = (parameters) => {
     variability: VARIABILITY,
   });
 
-  return (path) => {
+  return (path, recorder) => {
     const { mode, referenceAttenuationDb, attenuationDb } = predictAttenuation(
       raiseAntennas(path, HEIGHTS_M.min)
     );
-    if (!Number.isFinite(attenuationDb)) {
-      return {
-        losses: computeFallbackLoss(path).losses,
-        warnings: [FALLBACK_WARNING, ...listHeightWarnings(path)],
-      };
+    if (Number.isFinite(attenuationDb)) {
+      recordFreeSpaceLoss(path, freqMHz, recorder);
+      recorder.addLoss(
+        mode === 'troposcatter'
+          ? 'Troposcatter'
+          : 'Diffraction and ground reflection',
+        referenceAttenuationDb
+      );
+      recorder.addLoss('Climate', attenuationDb - referenceAttenuationDb);
+    } else {
+      recordFallbackLosses(path, recorder);
+      recorder.addWarning(FALLBACK_WARNING);
     }
-    const mechanismName =
-      mode === 'troposcatter'
-        ? 'Troposcatter'
-        : 'Diffraction and ground reflection';
-    return {
-      losses: [
-        computeFreeSpaceRow(path, freqMHz),
-        { name: mechanismName, db: referenceAttenuationDb },
-        { name: 'Climate', db: attenuationDb - referenceAttenuationDb },
-      ],
-      warnings: listHeightWarnings(path),
-    };
+    checkHeights(path, recorder);
   };
 };

@@ -1,6 +1,6 @@
 /**
  * Returns the value that `values[0..count)` would hold at index `rank` if sorted in ascending
- * order, by Hoare's selection. Reorders those values.
+ * order, by quickselect. Reorders those values.
  */
 export function selectOrderStatistic(
   values: Float64Array,
@@ -11,19 +11,22 @@ export function selectOrderStatistic(
   let high = count - 1;
   while (low < high) {
     const pivot = values[rank]!;
-    let left = low;
-    let right = high;
-    while (left <= right) {
-      while (values[left]! < pivot) left++;
-      while (values[right]! > pivot) right--;
-      if (left <= right) {
-        const leftValue = values[left]!;
-        values[left++] = values[right]!;
-        values[right--] = leftValue;
-      }
+    values[rank] = values[high]!;
+    // Lomuto's partition. It adds each comparison as a number, because a branch on it would be unpredictable.
+    let pivotIndex = low;
+    let duplicateCount = 0;
+    for (let index = low; index < high; index++) {
+      const value = values[index]!;
+      values[index] = values[pivotIndex]!;
+      values[pivotIndex] = value;
+      pivotIndex += +(value < pivot);
+      duplicateCount += +(value === pivot);
     }
-    if (right < rank) low = left;
-    if (left > rank) high = right;
+    values[high] = values[pivotIndex]!;
+    values[pivotIndex] = pivot;
+    if (rank < pivotIndex) high = pivotIndex - 1;
+    else if (rank > pivotIndex + duplicateCount) low = pivotIndex + 1;
+    else return pivot;
   }
   return values[rank]!;
 }

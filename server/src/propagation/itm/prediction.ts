@@ -3,9 +3,10 @@ import { isInRange } from '@ridgelink/protocol';
 import type { RadioPath } from '../model';
 import { computeSurfaceImpedance, type GroundWave } from '../physics/ground';
 import { fitDiffractionLine } from './diffraction';
+import { createIrregularityFunction } from './irregularity';
 import { evaluateLineDb, type ItmPath, type ItmWave } from './itm-path';
 import { computeLineOfSightDb } from './line-of-sight';
-import { analyseTerrain } from './terrain-analysis';
+import { analyzeTerrain } from './terrain-analysis';
 import { findScatterRegion } from './troposcatter';
 import { createVariability, type VariabilitySettings } from './variability';
 
@@ -46,10 +47,15 @@ export function createItmPredictor(
     wavenumberPerM: settings.freqMHz / 47.7,
     groundImpedance: computeSurfaceImpedance(settings),
   };
+  const computeIrregularityM = createIrregularityFunction();
   const applyVariability = createVariability(settings.variability, wave);
 
   return (radioPath) => {
-    const path = analyseTerrain(radioPath, settings.seaLevelRefractivityN);
+    const path = analyzeTerrain(
+      radioPath,
+      settings.seaLevelRefractivityN,
+      computeIrregularityM
+    );
     const { mode, attenuationDb } = computeModeAttenuation(path, wave);
     const referenceAttenuationDb = Math.max(attenuationDb, 0);
     return {
@@ -70,7 +76,7 @@ function computeModeAttenuation(path: ItmPath, wave: ItmWave): ModeAttenuation {
     };
   }
   const scatter = findScatterRegion(path, wave, diffraction);
-  if (scatter !== null && path.distanceM > scatter.startM) {
+  if (scatter !== null) {
     return {
       mode: 'troposcatter',
       attenuationDb:

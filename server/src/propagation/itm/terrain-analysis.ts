@@ -1,12 +1,10 @@
-import type { RadioPath, TerrainProfile } from '../model';
-import {
-  getRxAltitudeM,
-  getSpacingM,
-  getTxAltitudeM,
-} from '../physics/path-geometry';
-import { computeIrregularityM } from './irregularity';
+import type { RadioPath } from '../model';
+import { measureObstruction } from '../physics/obstruction';
+import { computeRaySlopes } from '../physics/ray-angles';
+import type { PreparedProfile } from '../profile/prepared-profile';
+import type { IrregularityFunction } from './irregularity';
 import type { ItmPath, ItmTerminal } from './itm-path';
-import { fitLine, type FittedLine } from './line-fit';
+import { type FittedLine, fitTerrain } from './line-fit';
 
 interface Horizons {
   readonly txDistanceM: number;
@@ -21,15 +19,15 @@ interface Terminals {
 }
 
 /** Reduces a profile to ITM's path parameters, as the point-to-point mode prescribes. */
-export function analyseTerrain(
+export function analyzeTerrain(
   path: RadioPath,
-  seaLevelRefractivityN: number
+  seaLevelRefractivityN: number,
+  computeIrregularityM: IrregularityFunction
 ): ItmPath {
-  const { profile } = path;
-  const { distanceM } = profile;
+  const { profile, distanceM } = path;
   // TN101 equations 4.3 and 4.4.
   const surfaceRefractivityN =
-    seaLevelRefractivityN * Math.exp(-computeMeanElevationM(profile) / 9460);
+    seaLevelRefractivityN * Math.exp(-computeMeanElevationM(path) / 9460);
   const earthRadiusM =
     1 / (157e-9 * (1 - 0.04665 * Math.exp(surfaceRefractivityN / 179.3)));
   const horizons = findHorizons(path, earthRadiusM);
@@ -66,70 +64,64 @@ export function analyseTerrain(
 }
 
 /** The mean over the central 80 % of the path. */
-function computeMeanElevationM({ elevationsM }: TerrainProfile): number {
-  const firstIndex = Math.trunc(0.1 * (elevationsM.length - 1));
-  const endIndex = elevationsM.length - firstIndex;
-  let sumM = 0;
-  for (let index = firstIndex; index < endIndex; index++) {
-    sumM += elevationsM[index]!;
-  }
-  return sumM / (endIndex - firstIndex);
+function computeMeanElevationM({ profile, rxIndex }: RadioPath): number {
+  const { elevationsM, spacingM } = profile;
+  const { areasM2, datumM } = profile.getIntegrals();
+  const firstIndex = Math.trunc(0.1 * rxIndex);
+  const lastIndex = rxIndex - firstIndex;
+  // The integral gives half weight to the two end samples, and ITM gives them full weight.
+  const sumM =
+    (areasM2[lastIndex]! - areasM2[firstIndex]!) / spacingM +
+    (elevationsM[firstIndex]! + elevationsM[lastIndex]!) / 2 -
+    datumM;
+  return datumM + sumM / (lastIndex - firstIndex + 1);
 }
 
 /** The highest elevation angle from each antenna (TN101 equation 6.15). On a clear path, that is the other antenna. */
 function findHorizons(path: RadioPath, earthRadiusM: number): Horizons {
-  const { elevationsM, distanceM } = path.profile;
-  const lastIndex = elevationsM.length - 1;
-  const spacingM = getSpacingM(path.profile);
-  const txAltitudeM = getTxAltitudeM(path);
-  const rxAltitudeM = getRxAltitudeM(path);
-  const halfCurvaturePerM = 1 / (2 * earthRadiusM);
-  const raySlope = (rxAltitudeM - txAltitudeM) / distanceM;
-
-  let txAngleRad = raySlope - distanceM * halfCurvaturePerM;
-  let rxAngleRad = -raySlope - distanceM * halfCurvaturePerM;
-  let txDistanceM = distanceM;
-  let rxDistanceM = distanceM;
-  // The distances accumulate as in NTIA's implementation. They are later truncated to indices,
-  // where the last bit of `index * spacingM` would move a result by up to 4 dB.
-  let fromTxM = 0;
-  let fromRxM = distanceM;
-  for (let index = 1; index < lastIndex; index++) {
-    fromTxM += spacingM;
-    fromRxM -= spacingM;
-    const elevationM = elevationsM[index]!;
-    const txRiseM = elevationM - txAltitudeM - fromTxM ** 2 * halfCurvaturePerM;
-    if (txRiseM > txAngleRad * fromTxM) {
-      txAngleRad = txRiseM / fromTxM;
-      txDistanceM = fromTxM;
-    }
-    const rxRiseM = elevationM - rxAltitudeM - fromRxM ** 2 * halfCurvaturePerM;
-    if (rxRiseM > rxAngleRad * fromRxM) {
-      rxAngleRad = rxRiseM / fromRxM;
-      rxDistanceM = fromRxM;
-    }
-  }
-  return { txDistanceM, rxDistanceM, txAngleRad, rxAngleRad };
+  const { distanceM, rxIndex } = path;
+  const { spacingM } = path.profile;
+  const obstruction = measureObstruction(path, earthRadiusM);
+  const { maxHeightM, txHorizonIndex, rxHorizonIndex } = obstruction;
+  const { txSlope, rxSlope } = computeRaySlopes(
+    path,
+    obstruction,
+    earthRadiusM
+  );
+  const isClear = maxHeightM <= 0;
+  return {
+    txDistanceM: isClear
+      ? distanceM
+      : computeHorizonDistanceM(0, txHorizonIndex, spacingM),
+    rxDistanceM: isClear
+      ? distanceM
+      : computeHorizonDistanceM(rxIndex, rxIndex - rxHorizonIndex, spacingM),
+    txAngleRad: txSlope,
+    rxAngleRad: rxSlope,
+  };
 }
 
-/** Fits the smallest range of samples that contains `startM..endM`, where `startM < endM`. */
-function fitTerrain(
-  profile: TerrainProfile,
-  startM: number,
-  endM: number
-): FittedLine {
-  const spacingM = getSpacingM(profile);
-  const lastIndex = profile.elevationsM.length - 1;
-  return fitLine(
-    profile.elevationsM,
-    Math.trunc(startM / spacingM),
-    lastIndex - Math.trunc(lastIndex - endM / spacingM)
-  );
+/**
+ * `endCount · spacingM`. NTIA's implementation reaches it from `startCount · spacingM` in steps of
+ * one spacing, and later truncates a tenth of it to an index. Where that tenth is a whole number
+ * of samples, the last bit moves a result by up to 4 dB, so the steps are repeated here.
+ */
+function computeHorizonDistanceM(
+  startCount: number,
+  endCount: number,
+  spacingM: number
+): number {
+  if (endCount % 10 !== 0) return endCount * spacingM;
+  const stepM = endCount > startCount ? spacingM : -spacingM;
+  let distanceM = startCount * spacingM;
+  for (let count = Math.abs(endCount - startCount); count > 0; count--)
+    distanceM += stepM;
+  return distanceM;
 }
 
 /** The height of the ground at `index` above `line`, at least 0. */
 function computeProminenceM(
-  { elevationsM }: TerrainProfile,
+  { elevationsM }: PreparedProfile,
   line: FittedLine,
   index: number
 ): number {
@@ -139,15 +131,19 @@ function computeProminenceM(
 
 /** An obstructed path: each antenna has its true horizon, and a line fitted to the terrain before it. */
 function measureTerminals(
-  { profile, txHeightM, rxHeightM }: RadioPath,
+  { profile, rxIndex, distanceM, txHeightM, rxHeightM }: RadioPath,
   startM: number,
   endM: number,
   horizons: Horizons
 ): Terminals {
-  const lastIndex = profile.elevationsM.length - 1;
-  const rxStartM = profile.distanceM - 0.9 * horizons.rxDistanceM;
-  const txLine = fitTerrain(profile, startM, 0.9 * horizons.txDistanceM);
-  const rxLine = fitTerrain(profile, rxStartM, endM);
+  const rxStartM = distanceM - 0.9 * horizons.rxDistanceM;
+  const txLine = fitTerrain(
+    profile,
+    rxIndex,
+    startM,
+    0.9 * horizons.txDistanceM
+  );
+  const rxLine = fitTerrain(profile, rxIndex, rxStartM, endM);
   return {
     tx: {
       heightM: txHeightM,
@@ -158,7 +154,7 @@ function measureTerminals(
     rx: {
       heightM: rxHeightM,
       effectiveHeightM:
-        rxHeightM + computeProminenceM(profile, rxLine, lastIndex),
+        rxHeightM + computeProminenceM(profile, rxLine, rxIndex),
       horizonDistanceM: horizons.rxDistanceM,
       horizonAngleRad: horizons.rxAngleRad,
     },
@@ -167,16 +163,15 @@ function measureTerminals(
 
 /** A clear path: one line is fitted to all of it, and the horizons are statistical estimates. */
 function estimateTerminals(
-  { profile, txHeightM, rxHeightM }: RadioPath,
+  { profile, rxIndex, distanceM, txHeightM, rxHeightM }: RadioPath,
   startM: number,
   endM: number,
   irregularityM: number,
   earthRadiusM: number
 ): Terminals {
-  const lastIndex = profile.elevationsM.length - 1;
-  const line = fitTerrain(profile, startM, endM);
+  const line = fitTerrain(profile, rxIndex, startM, endM);
   const txEffectiveM = txHeightM + computeProminenceM(profile, line, 0);
-  const rxEffectiveM = rxHeightM + computeProminenceM(profile, line, lastIndex);
+  const rxEffectiveM = rxHeightM + computeProminenceM(profile, line, rxIndex);
   const tx = estimateTerminal(
     txHeightM,
     txEffectiveM,
@@ -190,10 +185,10 @@ function estimateTerminals(
     earthRadiusM
   );
   const horizonSumM = tx.horizonDistanceM + rx.horizonDistanceM;
-  if (horizonSumM > profile.distanceM) return { tx, rx };
+  if (horizonSumM > distanceM) return { tx, rx };
 
   // The estimated horizons of a clear path must meet, so both effective heights are scaled up.
-  const scale = (profile.distanceM / horizonSumM) ** 2;
+  const scale = (distanceM / horizonSumM) ** 2;
   return {
     tx: estimateTerminal(
       txHeightM,

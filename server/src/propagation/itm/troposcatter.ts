@@ -29,12 +29,19 @@ interface ScatterRegion {
   readonly slopeDbPerM: number;
 }
 
-/** Returns null when the antennas are too low, in wavelengths, for scatter to be defined. */
+/** Returns null when the path ends before the region, or the antennas are too low, in wavelengths, for scatter to be defined. */
 export function findScatterRegion(
   path: ItmPath,
   wave: ItmWave,
   diffraction: AttenuationLine
 ): ScatterRegion | null {
+  const minStartM = Math.max(
+    path.smoothHorizonSumM,
+    path.horizonSumM +
+      1.088 * computeDiffractionScaleM(path, wave) * Math.log(wave.freqMHz)
+  );
+  if (path.distanceM <= minStartM) return null;
+
   const nearM = path.horizonSumM + FIT_SPACING_M;
   const farM = nearM + FIT_SPACING_M;
   const farGainDb = computeFrequencyGainDb(path, wave, farM);
@@ -51,13 +58,8 @@ export function findScatterRegion(
   const crossingM =
     (nearDb - slopeDbPerM * nearM - diffraction.interceptDb) /
     (diffraction.slopeDbPerM - slopeDbPerM);
-  const minStartM =
-    path.horizonSumM +
-    1.088 * computeDiffractionScaleM(path, wave) * Math.log(wave.freqMHz);
-  return {
-    startM: Math.max(path.smoothHorizonSumM, minStartM, crossingM),
-    slopeDbPerM,
-  };
+  const startM = Math.max(minStartM, crossingM);
+  return path.distanceM > startM ? { startM, slopeDbPerM } : null;
 }
 
 /** The near point takes the far point's H0 when either exceeds 15 dB. */

@@ -1,16 +1,17 @@
 import { computeWavelengthM, METRES_PER_KILOMETRE } from '@ridgelink/protocol';
 
+import type { RadioPath } from '../model';
 import {
+  computeFlatBullingtonNu,
+  createFlatGroundRay,
+} from '../physics/flat-ground';
+import {
+  computeBullingtonNu,
   computeCorrectionWeight,
   computeKnifeEdgeLossDb,
   findMainEdge,
 } from '../physics/knife-edge';
 import { measureObstruction } from '../physics/obstruction';
-import {
-  flattenPath,
-  getPathLengthM,
-  type SampledPath,
-} from '../physics/sampled-path';
 import { buildSmoothPath, type SmoothSurface } from '../physics/smooth-surface';
 import {
   computeSphericalEarthLossDb,
@@ -19,7 +20,7 @@ import {
 
 export interface DiffractionPath {
   /** The profile with its clutter. */
-  readonly cluttered: SampledPath;
+  readonly cluttered: RadioPath;
   readonly surface: SmoothSurface;
   readonly grounds: readonly GroundShare[];
   readonly freqMHz: number;
@@ -34,34 +35,45 @@ export function computeDeltaBullingtonDb(
   earthRadiusM: number
 ): number {
   const wavelengthM = computeWavelengthM(freqMHz);
-  const actualDb = computeBullingtonDb(cluttered, earthRadiusM, wavelengthM);
+  const actualDb = computeBullingtonDb(
+    computeTerrainNu(cluttered, earthRadiusM, wavelengthM),
+    cluttered.distanceM
+  );
   const smooth = buildSmoothPath(cluttered, surface, earthRadiusM);
   const sphericalDb = computeSphericalEarthLossDb(smooth, freqMHz, grounds);
   if (sphericalDb <= 0) return actualDb;
 
-  const flat = flattenPath(cluttered, smooth.txHeightM, smooth.rxHeightM);
-  const flatDb = computeBullingtonDb(flat, earthRadiusM, wavelengthM);
+  const flatRay = createFlatGroundRay(
+    cluttered,
+    smooth.txHeightM,
+    smooth.rxHeightM,
+    earthRadiusM
+  );
+  const flatDb = computeBullingtonDb(
+    computeFlatBullingtonNu(flatRay, wavelengthM),
+    cluttered.distanceM
+  );
   return actualDb + Math.max(sphericalDb - flatDb, 0);
 }
 
-/** Equations 13 to 21. */
-function computeBullingtonDb(
-  path: SampledPath,
+/** Equations 13 to 19: the main edge of a clear path, and the Bullington edge of an obstructed one. */
+function computeTerrainNu(
+  path: RadioPath,
   earthRadiusM: number,
   wavelengthM: number
 ): number {
-  const lengthM = getPathLengthM(path);
   const { maxHeightM, txSlope, rxSlope } = measureObstruction(
     path,
     earthRadiusM
   );
-  // An obstructed path has one edge where the two horizon rays cross. With their slopes measured
-  // from the direct ray, equations 18 and 19 reduce to this square root.
-  const nu =
-    maxHeightM < 0
-      ? findMainEdge(path, earthRadiusM, wavelengthM).nu
-      : Math.sqrt((2 * txSlope * rxSlope * lengthM) / wavelengthM);
+  return maxHeightM < 0
+    ? findMainEdge(path, earthRadiusM, wavelengthM).nu
+    : computeBullingtonNu(txSlope, rxSlope, path.distanceM, wavelengthM);
+}
+
+/** Equations 20 and 21. */
+function computeBullingtonDb(nu: number, distanceM: number): number {
   const edgeDb = computeKnifeEdgeLossDb(nu);
-  const correctionDb = 10 + (0.02 * lengthM) / METRES_PER_KILOMETRE;
+  const correctionDb = 10 + (0.02 * distanceM) / METRES_PER_KILOMETRE;
   return edgeDb + computeCorrectionWeight(edgeDb) * correctionDb;
 }

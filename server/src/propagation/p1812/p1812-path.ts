@@ -3,10 +3,9 @@
 
 import type { Polarization } from '@ridgelink/protocol';
 
-import type { SampledPath } from '../physics/sampled-path';
-
-/** The radio-climatic zones, by the codes of the ITU-R's profile files. */
-export const ZONE = { sea: 1, coastalLand: 3, inland: 4 } as const;
+import type { RadioPath } from '../model';
+import type { PreparedProfile } from '../profile/prepared-profile';
+import type { ZoneSection } from './zone-sections';
 
 export interface P1812Settings {
   readonly freqMHz: number;
@@ -23,12 +22,11 @@ export interface P1812Settings {
 
 export interface P1812Path {
   /** Bare ground, with both antennas above it. */
-  readonly terrain: SampledPath;
-  /** Ground plus representative clutter height. The first and last values are not read. */
-  readonly clutteredElevationsM: Float64Array;
-  /** A value of {@link ZONE} for each sample. */
-  readonly zones: Float64Array;
-  readonly centreLatDeg: number;
+  readonly terrain: RadioPath;
+  /** Ground plus representative clutter height. The samples under the antennas do not count. */
+  readonly clutteredProfile: PreparedProfile;
+  /** Of the whole profile, which may continue beyond the receiver. */
+  readonly sections: readonly ZoneSection[];
   /** Along the path, and 0 for a terminal at sea. */
   readonly txCoastDistanceKm: number;
   readonly rxCoastDistanceKm: number;

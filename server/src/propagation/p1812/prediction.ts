@@ -1,9 +1,10 @@
 import { computeWavelengthM, EARTH_RADIUS_M } from '@ridgelink/protocol';
 
+import type { RadioPath } from '../model';
 import { computeFreeSpaceLossDb } from '../physics/free-space';
 import { GROUND_CONSTANTS } from '../physics/ground';
 import { computeNormalDeviate } from '../physics/normal-deviate';
-import { getPathLengthM, type SampledPath } from '../physics/sampled-path';
+import { computeSlantRangeM, replaceProfile } from '../physics/path-geometry';
 import { computeImpedanceMagnitude } from '../physics/spherical-earth';
 import {
   combineMechanismsDb,
@@ -15,9 +16,9 @@ import {
   type DiffractionPath,
 } from './delta-bullington';
 import { computeDuctingLossDb } from './ducting';
-import { type P1812Path, type P1812Settings, ZONE } from './p1812-path';
-import { analyseProfile, type ProfileAnalysis } from './profile-analysis';
-import { analyseRadioClimate, type RadioClimate } from './radio-climate';
+import type { P1812Path, P1812Settings } from './p1812-path';
+import { analyzeProfile, type ProfileAnalysis } from './profile-analysis';
+import { analyzeRadioClimate, type RadioClimate } from './radio-climate';
 
 /** Equation 8 rounds the free-space loss at 1 km and 1 GHz to 92.4 dB. */
 const FREE_SPACE_ROUNDING_DB = 92.4 - computeFreeSpaceLossDb(1000, 1000);
@@ -52,9 +53,9 @@ export function createP1812Predictor(
     -computeNormalDeviate(settings.locationPercent) * settings.locationSigmaDb;
 
   return (path) => {
-    const profile = analyseProfile(path.terrain, earthRadiusM, wavelengthM);
-    const climate = analyseRadioClimate(path);
-    const { beta0Percent, seaFraction } = climate;
+    const profile = analyzeProfile(path.terrain, earthRadiusM, wavelengthM);
+    const climate = analyzeRadioClimate(path);
+    const { beta0Percent, seaFraction, isRxAtSea } = climate;
     const beta0Weight = computeBeta0Weight(timePercent, beta0Percent);
 
     const diffractionPath = buildDiffractionPath(path, profile, seaFraction);
@@ -89,7 +90,6 @@ export function createP1812Predictor(
         0.573 * profile.angularDistanceMrad,
     };
 
-    const isRxAtSea = path.zones[path.zones.length - 1] === ZONE.sea;
     const basicLossDb = Math.max(
       lineOfSightDb,
       combineMechanismsDb(mechanisms, profile) + (isRxAtSea ? 0 : locationDb)
@@ -113,16 +113,11 @@ function createDiffractionPathBuilder({
     ground: GROUND_CONSTANTS['sea-water'],
   });
   return (
-    { terrain, clutteredElevationsM }: P1812Path,
+    { terrain, clutteredProfile }: P1812Path,
     profile: ProfileAnalysis,
     seaFraction: number
   ): DiffractionPath => ({
-    cluttered: {
-      distancesM: terrain.distancesM,
-      elevationsM: clutteredElevationsM,
-      txAltitudeM: terrain.txAltitudeM,
-      rxAltitudeM: terrain.rxAltitudeM,
-    },
+    cluttered: replaceProfile(terrain, clutteredProfile),
     surface: profile.diffractionSurface,
     grounds: [
       { impedanceMagnitude: landImpedance, fraction: 1 - seaFraction },
@@ -133,10 +128,11 @@ function createDiffractionPathBuilder({
 }
 
 /** Lbfs (equation 8). */
-function computeFreeSpaceDb(path: SampledPath, freqMHz: number): number {
-  const riseM = path.rxAltitudeM - path.txAltitudeM;
-  const slantRangeM = Math.hypot(getPathLengthM(path), riseM);
-  return computeFreeSpaceLossDb(slantRangeM, freqMHz) + FREE_SPACE_ROUNDING_DB;
+function computeFreeSpaceDb(path: RadioPath, freqMHz: number): number {
+  return (
+    computeFreeSpaceLossDb(computeSlantRangeM(path), freqMHz) +
+    FREE_SPACE_ROUNDING_DB
+  );
 }
 
 /** The correction for multipath and focusing (equation 9). */

@@ -1,8 +1,9 @@
 import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
 
+import type { RadioPath } from '../model';
 import { findMainEdge } from '../physics/knife-edge';
 import { measureObstruction, type Obstruction } from '../physics/obstruction';
-import { getPathLengthM, type SampledPath } from '../physics/sampled-path';
+import { computeRaySlopes } from '../physics/ray-angles';
 import {
   buildSmoothPath,
   computeDiffractionSurface,
@@ -31,22 +32,19 @@ export interface ProfileAnalysis {
 }
 
 /** The path parameters of Attachment 1, over bare ground and the median effective earth. */
-export function analyseProfile(
-  path: SampledPath,
+export function analyzeProfile(
+  path: RadioPath,
   earthRadiusM: number,
   wavelengthM: number
 ): ProfileAnalysis {
-  const lengthM = getPathLengthM(path);
-  const { txSlope, txHorizonIndex, rxSlope, rxHorizonIndex } = findHorizons(
-    path,
-    earthRadiusM,
-    wavelengthM
-  );
-  // Equations 76 to 81, with each horizon's slope measured from the direct ray.
-  const raySlope = (path.rxAltitudeM - path.txAltitudeM) / lengthM;
-  const dip = lengthM / (2 * earthRadiusM);
-  const txAngleMrad = 1000 * Math.atan(txSlope + raySlope - dip);
-  const rxAngleMrad = 1000 * Math.atan(rxSlope - raySlope - dip);
+  const lengthM = path.distanceM;
+  const { distancesM } = path.profile;
+  const horizons = findHorizons(path, earthRadiusM, wavelengthM);
+  const { txHorizonIndex, rxHorizonIndex } = horizons;
+  // Equations 76 to 81.
+  const { txSlope, rxSlope } = computeRaySlopes(path, horizons, earthRadiusM);
+  const txAngleMrad = 1000 * Math.atan(txSlope);
+  const rxAngleMrad = 1000 * Math.atan(rxSlope);
 
   const fitted = fitSmoothSurface(path);
   const ductingSurface = limitToGround(path, fitted);
@@ -56,14 +54,13 @@ export function analyseProfile(
     earthRadiusKm: earthRadiusM / METRES_PER_KILOMETRE,
     tx: {
       horizonAngleMrad: txAngleMrad,
-      horizonDistanceKm:
-        path.distancesM[txHorizonIndex]! / METRES_PER_KILOMETRE,
+      horizonDistanceKm: distancesM[txHorizonIndex]! / METRES_PER_KILOMETRE,
       ductingHeightM: ducting.txHeightM,
     },
     rx: {
       horizonAngleMrad: rxAngleMrad,
       horizonDistanceKm:
-        (lengthM - path.distancesM[rxHorizonIndex]!) / METRES_PER_KILOMETRE,
+        (lengthM - distancesM[rxHorizonIndex]!) / METRES_PER_KILOMETRE,
       ductingHeightM: ducting.rxHeightM,
     },
     angularDistanceMrad:
@@ -80,7 +77,7 @@ export function analyseProfile(
 
 /** On a clear path both horizon angles follow the direct ray, and both distances end at the main edge. */
 function findHorizons(
-  path: SampledPath,
+  path: RadioPath,
   earthRadiusM: number,
   wavelengthM: number
 ): Obstruction {
@@ -98,18 +95,20 @@ function findHorizons(
 
 /** The greatest height of the terrain above `surface`, between and including the two horizons. */
 function computeRoughnessM(
-  path: SampledPath,
+  path: RadioPath,
   { txElevationM, rxElevationM }: SmoothSurface,
   txHorizonIndex: number,
   rxHorizonIndex: number
 ): number {
-  const { distancesM, elevationsM } = path;
-  const slope = (rxElevationM - txElevationM) / getPathLengthM(path);
-  let roughnessM = -Infinity;
-  for (let index = txHorizonIndex; index <= rxHorizonIndex; index++) {
-    const heightM =
-      elevationsM[index]! - txElevationM - slope * distancesM[index]!;
-    if (heightM > roughnessM) roughnessM = heightM;
+  const { distancesM, elevationsM, hull } = path.profile;
+  const slope = (rxElevationM - txElevationM) / path.distanceM;
+  let maxM = elevationsM[txHorizonIndex]! - slope * distancesM[txHorizonIndex]!;
+  // Two different horizons are vertices of the hull, and so is the highest sample between them.
+  const vertexCount = hull.updateVertices(path.rxIndex);
+  for (let vertex = 0; vertex < vertexCount; vertex++) {
+    const index = hull.vertexIndices[vertex]!;
+    if (index <= txHorizonIndex || index > rxHorizonIndex) continue;
+    maxM = Math.max(maxM, elevationsM[index]! - slope * distancesM[index]!);
   }
-  return roughnessM;
+  return maxM - txElevationM;
 }

@@ -1,26 +1,28 @@
 import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
 
-import { getPathLengthM } from '../physics/sampled-path';
-import { type P1812Path, ZONE } from './p1812-path';
+import type { P1812Path } from './p1812-path';
+import { ZONE } from './zone-sections';
 
 export interface RadioClimate {
   /** ω. */
   readonly seaFraction: number;
+  readonly isRxAtSea: boolean;
   /** τ (equation 3), which rises from 0 to 1 with the longest inland section. */
   readonly inlandFactor: number;
   /** β0, the share of time in which the lapse rate near the ground exceeds 100 N-units/km. */
   readonly beta0Percent: number;
 }
 
-export function analyseRadioClimate(path: P1812Path): RadioClimate {
-  const { seaM, longestLandM, longestInlandM } = measureZones(path);
+export function analyzeRadioClimate(path: P1812Path): RadioClimate {
+  const { seaM, longestLandM, longestInlandM, isRxAtSea } = measureZones(path);
   const inlandFactor =
     1 - Math.exp(-4.12e-4 * (longestInlandM / METRES_PER_KILOMETRE) ** 2.41);
   return {
-    seaFraction: seaM / getPathLengthM(path.terrain),
+    seaFraction: seaM / path.terrain.distanceM,
+    isRxAtSea,
     inlandFactor,
     beta0Percent: computeBeta0Percent(
-      Math.abs(path.centreLatDeg),
+      Math.abs(path.terrain.centerLatDeg),
       longestLandM / METRES_PER_KILOMETRE,
       inlandFactor
     ),
@@ -28,24 +30,24 @@ export function analyseRadioClimate(path: P1812Path): RadioClimate {
 }
 
 /** A zone ends halfway between two samples. */
-function measureZones({ terrain, zones }: P1812Path) {
-  const { distancesM } = terrain;
+function measureZones({ terrain, sections }: P1812Path) {
+  const { rxIndex, distanceM } = terrain;
+  const { distancesM } = terrain.profile;
   let seaM = 0;
   let landM = 0;
   let longestLandM = 0;
   let longestInlandM = 0;
   let sectionStartM = 0;
-  let endIndex = 0;
-  while (endIndex < zones.length) {
-    const zone = zones[endIndex]!;
-    while (endIndex < zones.length && zones[endIndex] === zone) endIndex++;
-
+  let isRxAtSea = false;
+  for (const { zone, firstIndex, lastIndex } of sections) {
+    if (firstIndex > rxIndex) break;
     const sectionEndM =
-      endIndex < zones.length
-        ? (distancesM[endIndex - 1]! + distancesM[endIndex]!) / 2
-        : getPathLengthM(terrain);
+      lastIndex < rxIndex
+        ? (distancesM[lastIndex]! + distancesM[lastIndex + 1]!) / 2
+        : distanceM;
     const sectionM = sectionEndM - sectionStartM;
     sectionStartM = sectionEndM;
+    isRxAtSea = zone === ZONE.sea;
     if (zone === ZONE.sea) seaM += sectionM;
     landM = zone === ZONE.sea ? 0 : landM + sectionM;
     longestLandM = Math.max(longestLandM, landM);
@@ -53,7 +55,7 @@ function measureZones({ terrain, zones }: P1812Path) {
       longestInlandM = Math.max(longestInlandM, sectionM);
     }
   }
-  return { seaM, longestLandM, longestInlandM };
+  return { seaM, longestLandM, longestInlandM, isRxAtSea };
 }
 
 /** Equations 2, 4 and 5. */

@@ -6,12 +6,11 @@ import {
 
 import { formatDistance } from '../../format-quantity';
 import type { PropagationModel, RadioParameters, RadioPath } from '../model';
-import { computeFreeSpaceRow } from '../physics/free-space';
-import { createGasRow } from '../physics/gas';
+import { recordFreeSpaceLoss } from '../physics/free-space';
+import { createGasLoss } from '../physics/gas';
 import { GROUND_CONSTANTS } from '../physics/ground';
 import { findMainEdge } from '../physics/knife-edge';
 import { computeSlantRangeM, raiseAntennas } from '../physics/path-geometry';
-import { buildSampledPath } from '../physics/sampled-path';
 import {
   buildSmoothPath,
   computeDiffractionSurface,
@@ -22,7 +21,7 @@ import {
   computeSphericalEarthLossDb,
   SPHERICAL_EARTH_HEIGHTS_M,
 } from '../physics/spherical-earth';
-import { createHeightCheck, listBandWarnings } from '../validity';
+import { createBandCheck, createHeightCheck } from '../validity';
 import { computeAverageTerrainLossDb } from './diffraction';
 import { computeRainLossDb } from './rain';
 import { createRainCoefficients } from './rain-coefficients';
@@ -42,44 +41,36 @@ export const createP530Model: PropagationModel = (parameters) => {
   const grounds = [
     { impedanceMagnitude: computeImpedanceMagnitude(wave), fraction: 1 },
   ];
-  const computeGasRow = createGasRow(freqMHz);
+  const recordGasLoss = createGasLoss(freqMHz);
   const computePathRainDb = createRainLoss(parameters);
-  const bandWarnings = listBandWarnings('p530', freqMHz);
-  const listHeightWarnings = createHeightCheck(
-    'p530',
-    SPHERICAL_EARTH_HEIGHTS_M
-  );
+  const checkBand = createBandCheck('p530', freqMHz);
+  const checkHeights = createHeightCheck('p530', SPHERICAL_EARTH_HEIGHTS_M);
 
-  return (path) => {
-    const sampled = buildSampledPath(
-      raiseAntennas(path, SPHERICAL_EARTH_HEIGHTS_M.min)
-    );
+  return (path, recorder) => {
+    const raised = raiseAntennas(path, SPHERICAL_EARTH_HEIGHTS_M.min);
     const smooth = buildSmoothPath(
-      sampled,
-      computeDiffractionSurface(sampled, fitSmoothSurface(sampled)),
+      raised,
+      computeDiffractionSurface(raised, fitSmoothSurface(raised)),
       EFFECTIVE_EARTH_RADIUS_M
     );
-    const { nu } = findMainEdge(sampled, EFFECTIVE_EARTH_RADIUS_M, wavelengthM);
+    const { nu } = findMainEdge(raised, EFFECTIVE_EARTH_RADIUS_M, wavelengthM);
     const diffractionDb = Math.max(
       computeAverageTerrainLossDb(nu),
       computeSphericalEarthLossDb(smooth, freqMHz, grounds)
     );
     const rainDb = computePathRainDb(path);
 
-    const warnings = [...bandWarnings, ...listHeightWarnings(path)];
-    if (nu > 0) warnings.push(OBSTRUCTION_WARNING);
-    if (rainDb > 0 && path.profile.distanceM > MAX_RAIN_DISTANCE_M) {
-      warnings.push(RAIN_DISTANCE_WARNING);
+    recordFreeSpaceLoss(path, freqMHz, recorder);
+    recorder.addLoss('Diffraction', diffractionDb);
+    recordGasLoss(path, recorder);
+    recorder.addLoss('Rain', rainDb);
+
+    checkBand(recorder);
+    checkHeights(path, recorder);
+    if (nu > 0) recorder.addWarning(OBSTRUCTION_WARNING);
+    if (rainDb > 0 && path.distanceM > MAX_RAIN_DISTANCE_M) {
+      recorder.addWarning(RAIN_DISTANCE_WARNING);
     }
-    return {
-      losses: [
-        computeFreeSpaceRow(path, freqMHz),
-        { name: 'Diffraction', db: diffractionDb },
-        computeGasRow(path),
-        { name: 'Rain', db: rainDb },
-      ],
-      warnings,
-    };
   };
 };
 
@@ -96,7 +87,7 @@ function createRainLoss({
   );
   return (path) => {
     const slantRangeM = computeSlantRangeM(path);
-    const elevationRad = Math.acos(path.profile.distanceM / slantRangeM);
+    const elevationRad = Math.acos(path.distanceM / slantRangeM);
     return computeRainLossDb(
       { freqGHz, rainRateMmH, distanceKm: slantRangeM / METRES_PER_KILOMETRE },
       computeCoefficients(elevationRad)

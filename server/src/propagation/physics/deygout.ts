@@ -1,137 +1,160 @@
-import {
-  computeFresnelRadiusM,
-  EFFECTIVE_EARTH_RADIUS_M,
-} from '@ridgelink/protocol';
+import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
+import type { RadioPath } from '../model';
+import { BLOCK_SIZE } from '../profile/block-bounds';
+import { RevisionTracker } from '../profile/revision-tracker';
 import {
-  CLEAR_NU,
   computeCorrectionWeight,
   computeKnifeEdgeLossDb,
-  convertRankToNu,
+  computeRankAtLoss,
+  computeSampleLossDb,
   findMainEdge,
 } from './knife-edge';
-import type { SampledPath } from './sampled-path';
+import { boundBlockRank, computeRank, createDirectRay } from './ray';
+import { SideEdgeFinder } from './side-edge-finder';
 
-/** A valley of smaller mean depth is within the error of elevation data, and does not separate two edges. */
-const MIN_VALLEY_DEPTH_M = 3;
+/** The decibels added to a substitute main edge for each decibel by which it is weaker than the true one. */
+const SUBSTITUTE_PENALTY = 10;
 
-/** The further mean depth that separates two edges fully is the larger of these. */
-const SEPARATING_DEPTH_M = 15;
-const SEPARATING_DEPTH_FRESNEL_RADII = 0.6;
+/** Samples below the hull fade out as substitutes while the main edge's ν rises from 0 to this. */
+const HULL_ONLY_NU = 0.5;
 
-/** Keeps rounding error on even ground from passing as a crest. */
-const MIN_CREST_HEIGHT_M = 0.01;
+/** The diffraction loss of a path, at the wavelength that the function was created for. */
+export type EdgeLossFunction = (path: RadioPath) => number;
 
-/** Diffraction loss of the main edge alone. */
-export function computeSingleEdgeLossDb(
-  path: SampledPath,
-  wavelengthM: number
-): number {
-  const { nu } = findMainEdge(path, EFFECTIVE_EARTH_RADIUS_M, wavelengthM);
-  return computeKnifeEdgeLossDb(nu);
+/** The loss of the main edge alone. */
+export function createSingleEdgeLoss(wavelengthM: number): EdgeLossFunction {
+  return (path) =>
+    computeKnifeEdgeLossDb(
+      findMainEdge(path, EFFECTIVE_EARTH_RADIUS_M, wavelengthM).nu
+    );
+}
+
+export function createDeygoutLoss(wavelengthM: number): EdgeLossFunction {
+  const construction = new DeygoutConstruction(wavelengthM);
+  return (path) => construction.computeLossDb(path);
 }
 
 /**
  * Deygout's construction limited to three edges: the main edge, and the worst edge between its top
  * and each antenna. The side edges fade in with the main edge's loss, so a clear path has none.
+ *
+ * The side edges depend on which edge is the main one, so the plain construction jumps where two
+ * edges trade that role. Here a weaker edge may substitute for the main one, at a penalty that grows
+ * from 0 with its shortfall. The least of these losses does not jump.
  */
-export function computeDeygoutLossDb(
-  path: SampledPath,
-  wavelengthM: number
-): number {
-  const { index, nu } = findMainEdge(
-    path,
-    EFFECTIVE_EARTH_RADIUS_M,
-    wavelengthM
-  );
-  const mainDb = computeKnifeEdgeLossDb(nu);
-  if (mainDb === 0) return 0;
-  const sideDb =
-    computeSideEdgeLossDb(path, index, 'tx', wavelengthM) +
-    computeSideEdgeLossDb(path, index, 'rx', wavelengthM);
-  return mainDb + computeCorrectionWeight(mainDb) * sideDb;
-}
+class DeygoutConstruction {
+  readonly #wavelengthM: number;
+  readonly #txFinder: SideEdgeFinder;
+  readonly #rxFinder: SideEdgeFinder;
+  /** The transmitter's side does not depend on the receiver, so the paths of one radial share it. */
+  readonly #txSideDbByMainIndex = new Map<number, number>();
+  readonly #revisionTracker = new RevisionTracker();
+  #txAltitudeM = NaN;
 
-/**
- * The loss of the worst edge between the top of the main edge and one antenna.
- * A side edge is a crest that a valley separates from the main edge. Without that condition the
- * neighbouring samples of one ridge would each add a grazing loss.
- */
-function computeSideEdgeLossDb(
-  path: SampledPath,
-  mainIndex: number,
-  side: 'tx' | 'rx',
-  wavelengthM: number
-): number {
-  const { distancesM, elevationsM } = path;
-  const endIndex = side === 'tx' ? 0 : distancesM.length - 1;
-  const step = side === 'tx' ? -1 : 1;
-  const antennaAltitudeM = side === 'tx' ? path.txAltitudeM : path.rxAltitudeM;
-  const mainDistanceM = distancesM[mainIndex]!;
-  const mainElevationM = elevationsM[mainIndex]!;
-  const lengthM = Math.abs(distancesM[endIndex]! - mainDistanceM);
-  const raySlope = (antennaAltitudeM - mainElevationM) / lengthM;
-  const halfCurvaturePerM = 1 / (2 * EFFECTIVE_EARTH_RADIUS_M);
+  constructor(wavelengthM: number) {
+    this.#wavelengthM = wavelengthM;
+    this.#txFinder = new SideEdgeFinder('tx', wavelengthM);
+    this.#rxFinder = new SideEdgeFinder('rx', wavelengthM);
+  }
 
-  let maxLossDb = 0;
-  // Only an edge above this rank can raise `maxLossDb`. It starts at the rank of `CLEAR_NU`.
-  let minRank = (-(CLEAR_NU ** 2) * wavelengthM) / (2 * lengthM);
-  let heightSumM = 0;
-  for (let index = mainIndex + step; index !== endIndex; index += step) {
-    const offsetM = Math.abs(distancesM[index]! - mainDistanceM);
-    const product = offsetM * (lengthM - offsetM);
-    const rayAltitudeM =
-      mainElevationM + offsetM * raySlope - product * halfCurvaturePerM;
-    const heightM = elevationsM[index]! - rayAltitudeM;
-    const signedSquare = heightM * Math.abs(heightM);
-    if (signedSquare > minRank * product && isCrest(elevationsM, index)) {
-      // The mean height of the chord from the main edge to this crest, less that of the terrain.
-      const meanHeightM =
-        (heightSumM + heightM / 2) / Math.abs(index - mainIndex);
-      const valleyDepthM = heightM / 2 - meanHeightM;
-      if (valleyDepthM > MIN_VALLEY_DEPTH_M) {
-        const rank = signedSquare / product;
-        const nu = convertRankToNu(rank, lengthM, wavelengthM);
-        const separation = computeSeparation(
-          valleyDepthM,
-          offsetM,
-          wavelengthM
-        );
-        maxLossDb = Math.max(
-          maxLossDb,
-          separation * computeKnifeEdgeLossDb(nu)
-        );
-        if (separation === 1) minRank = rank;
+  computeLossDb(path: RadioPath): number {
+    const main = findMainEdge(
+      path,
+      EFFECTIVE_EARTH_RADIUS_M,
+      this.#wavelengthM
+    );
+    const mainDb = computeKnifeEdgeLossDb(main.nu);
+    if (mainDb === 0) return 0;
+    const weight = computeCorrectionWeight(mainDb);
+    let sidesDb =
+      weight *
+      (this.#getTxSideDb(path, main.index) +
+        this.#rxFinder.findLossDb(path, main.index));
+    if (sidesDb === 0) return mainDb;
+
+    const ray = createDirectRay(path, EFFECTIVE_EARTH_RADIUS_M);
+    const { hull } = path.profile;
+    const vertexCount = hull.updateVertices(path.rxIndex);
+    const minVertexRank = computeRankAtLoss(
+      ray,
+      mainDb - sidesDb / SUBSTITUTE_PENALTY,
+      this.#wavelengthM
+    );
+    for (let vertex = 0; vertex < vertexCount; vertex++) {
+      const index = hull.vertexIndices[vertex]!;
+      if (index === main.index || computeRank(ray, index) <= minVertexRank)
+        continue;
+      const penaltyDb =
+        SUBSTITUTE_PENALTY *
+        (mainDb - computeSampleLossDb(ray, index, this.#wavelengthM));
+      sidesDb = this.#trySubstitute(path, index, penaltyDb, weight, sidesDb);
+    }
+    if (main.nu >= HULL_ONLY_NU) return mainDb + sidesDb;
+
+    // On a clear path the main edge may lie below the hull, and so may its substitutes.
+    const penalty =
+      SUBSTITUTE_PENALTY / (1 - Math.max(main.nu, 0) / HULL_ONLY_NU);
+    const minRank = computeRankAtLoss(
+      ray,
+      mainDb - sidesDb / penalty,
+      this.#wavelengthM
+    );
+    const blocks = path.profile.getBlocks();
+    for (
+      let blockIndex = 0;
+      blockIndex * BLOCK_SIZE < path.rxIndex;
+      blockIndex++
+    ) {
+      if (boundBlockRank(ray, blocks, blockIndex) <= minRank) continue;
+      const endIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, path.rxIndex);
+      for (
+        let index = Math.max(blockIndex * BLOCK_SIZE, 1);
+        index < endIndex;
+        index++
+      ) {
+        if (index === main.index || computeRank(ray, index) <= minRank)
+          continue;
+        const penaltyDb =
+          penalty *
+          (mainDb - computeSampleLossDb(ray, index, this.#wavelengthM));
+        sidesDb = this.#trySubstitute(path, index, penaltyDb, weight, sidesDb);
       }
     }
-    heightSumM += heightM;
+    return mainDb + sidesDb;
   }
-  return maxLossDb;
-}
 
-/**
- * From 0 for two crests of one ridge to 1 for two separate edges. A step instead of this ramp would
- * draw radial streaks on a coverage map.
- */
-function computeSeparation(
-  valleyDepthM: number,
-  valleyWidthM: number,
-  wavelengthM: number
-): number {
-  const fresnelRadiusM = computeFresnelRadiusM(
-    wavelengthM,
-    valleyWidthM / 2,
-    valleyWidthM / 2
-  );
-  const separatingDepthM = Math.max(
-    SEPARATING_DEPTH_M,
-    SEPARATING_DEPTH_FRESNEL_RADII * fresnelRadiusM
-  );
-  return Math.min((valleyDepthM - MIN_VALLEY_DEPTH_M) / separatingDepthM, 1);
-}
+  /** The lesser of `sidesDb`, and `penaltyDb` plus the weighted side edges of a main edge at `index`. */
+  #trySubstitute(
+    path: RadioPath,
+    index: number,
+    penaltyDb: number,
+    weight: number,
+    sidesDb: number
+  ): number {
+    if (penaltyDb >= sidesDb) return sidesDb;
+    const rxLimitDb =
+      (sidesDb - penaltyDb) / weight - this.#getTxSideDb(path, index);
+    if (rxLimitDb <= 0) return sidesDb;
+    const rxSideDb = this.#rxFinder.findLossDb(path, index, rxLimitDb);
+    return rxSideDb >= rxLimitDb
+      ? sidesDb
+      : sidesDb - weight * (rxLimitDb - rxSideDb);
+  }
 
-/** Whether the sample at `index` stands above the chord between its neighbours. */
-function isCrest(elevationsM: Float64Array, index: number): boolean {
-  const chordM = (elevationsM[index - 1]! + elevationsM[index + 1]!) / 2;
-  return elevationsM[index]! - chordM > MIN_CREST_HEIGHT_M;
+  #getTxSideDb(path: RadioPath, mainIndex: number): number {
+    if (
+      this.#revisionTracker.detectChange(path.profile) ||
+      path.txAltitudeM !== this.#txAltitudeM
+    ) {
+      this.#txSideDbByMainIndex.clear();
+      this.#txAltitudeM = path.txAltitudeM;
+    }
+    let lossDb = this.#txSideDbByMainIndex.get(mainIndex);
+    if (lossDb === undefined) {
+      lossDb = this.#txFinder.findLossDb(path, mainIndex);
+      this.#txSideDbByMainIndex.set(mainIndex, lossDb);
+    }
+    return lossDb;
+  }
 }

@@ -1,6 +1,6 @@
-import { computeWavelengthM, type LossRow } from '@ridgelink/protocol';
+import { computeWavelengthM } from '@ridgelink/protocol';
 
-import type { RadioPath } from '../model';
+import type { LossRecorder, RadioPath } from '../model';
 import { computeSlantRangeM } from './path-geometry';
 
 /** `20·log10(4π·r/λ)` (ITU-R P.525). The far-field formula turns into a gain near the antenna, so `r` is at least λ. */
@@ -12,10 +12,13 @@ export function computeFreeSpaceLossDb(
   return 20 * Math.log10(4 * Math.PI * wavelengthCount);
 }
 
-/** The first row of every model. */
-export function computeFreeSpaceRow(path: RadioPath, freqMHz: number): LossRow {
-  return {
-    name: 'Free-space loss',
-    db: computeFreeSpaceLossDb(computeSlantRangeM(path), freqMHz),
-  };
+/** Records the first row of every model, and returns its loss. */
+export function recordFreeSpaceLoss(
+  path: RadioPath,
+  freqMHz: number,
+  recorder: LossRecorder
+): number {
+  const lossDb = computeFreeSpaceLossDb(computeSlantRangeM(path), freqMHz);
+  recorder.addLoss('Free-space loss', lossDb);
+  return lossDb;
 }

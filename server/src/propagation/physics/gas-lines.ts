@@ -58,7 +58,7 @@ export const OXYGEN_LINES: readonly SpectralLine[] = [
 ];
 
 /** ITU-R P.676-13, Annex 1, table 2: f0 and b1 to b6. */
-export const WATER_VAPOUR_LINES: readonly SpectralLine[] = [
+export const WATER_VAPOR_LINES: readonly SpectralLine[] = [
   [22.23508, 0.1079, 2.144, 26.38, 0.76, 5.087, 1],
   [67.80396, 0.0011, 8.732, 28.58, 0.69, 4.93, 0.82],
   [119.99594, 0.0007, 8.353, 29.48, 0.7, 4.78, 0.79],

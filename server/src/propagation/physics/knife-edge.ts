@@ -1,10 +1,12 @@
-import { getPathLengthM, type SampledPath } from './sampled-path';
+import type { RadioPath } from '../model';
+import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
+import { boundBlockRank, computeRank, createDirectRay, type Ray } from './ray';
 
 /** The ν below which an edge costs nothing. It is a clearance of 0.55 Fresnel radii. */
 export const CLEAR_NU = -0.78;
 export const GRAZING_LOSS_DB = 6;
 
-interface Edge {
+export interface Edge {
   readonly index: number;
   /** The diffraction parameter ν: √2 times the edge's height above the ray, in Fresnel radii. */
   readonly nu: number;
@@ -21,10 +23,7 @@ export function computeCorrectionWeight(edgeLossDb: number): number {
   return 1 - Math.exp(-edgeLossDb / GRAZING_LOSS_DB);
 }
 
-/**
- * ν for the rank `h·|h| / (d1·d2)` of an edge of height h. The rank orders the edges of a path as
- * ν does, and needs no square root for each sample.
- */
+/** ν for the rank of an edge on a ray of length `lengthM`. */
 export function convertRankToNu(
   rank: number,
   lengthM: number,
@@ -35,33 +34,85 @@ export function convertRankToNu(
   );
 }
 
+/** J(ν) of the sample at `index`, as the only edge along `ray`. */
+export function computeSampleLossDb(
+  ray: Ray,
+  index: number,
+  wavelengthM: number
+): number {
+  return computeKnifeEdgeLossDb(
+    convertRankToNu(computeRank(ray, index), ray.lengthM, wavelengthM)
+  );
+}
+
+/** The rank above which an edge along `ray` costs more than `lossDb`, by the inverse of J(ν). */
+export function computeRankAtLoss(
+  ray: Ray,
+  lossDb: number,
+  wavelengthM: number
+): number {
+  const nu =
+    lossDb > 0 ? 0.1 + Math.sinh(((lossDb - 6.9) * Math.LN10) / 20) : CLEAR_NU;
+  return (nu * Math.abs(nu) * wavelengthM) / (2 * ray.lengthM);
+}
+
+/**
+ * ν of the edge where the two horizon rays cross (Bullington's construction). With their slopes
+ * measured from the direct ray, P.1812's equations 18 and 19 reduce to this square root.
+ */
+export function computeBullingtonNu(
+  txSlope: number,
+  rxSlope: number,
+  lengthM: number,
+  wavelengthM: number
+): number {
+  return convertRankToNu(txSlope * rxSlope, lengthM, wavelengthM);
+}
+
 /** The sample between the antennas with the largest ν (P.1812 equation 15). */
 export function findMainEdge(
-  path: SampledPath,
+  path: RadioPath,
   earthRadiusM: number,
   wavelengthM: number
 ): Edge {
-  const { distancesM, elevationsM, txAltitudeM } = path;
-  const lengthM = getPathLengthM(path);
-  const raySlope = (path.rxAltitudeM - txAltitudeM) / lengthM;
-  const halfCurvaturePerM = 1 / (2 * earthRadiusM);
-
+  const ray = createDirectRay(path, earthRadiusM);
+  const { hull } = path.profile;
+  const vertexCount = hull.updateVertices(path.rxIndex);
   let maxRank = -Infinity;
   let edgeIndex = 0;
-  for (let index = 1; index < distancesM.length - 1; index++) {
-    const fromTxM = distancesM[index]!;
-    const product = fromTxM * (lengthM - fromTxM);
-    const rayAltitudeM =
-      txAltitudeM + fromTxM * raySlope - product * halfCurvaturePerM;
-    const heightM = elevationsM[index]! - rayAltitudeM;
-    const signedSquare = heightM * Math.abs(heightM);
-    if (signedSquare >= maxRank * product) {
-      maxRank = signedSquare / product;
+  for (let vertex = 0; vertex < vertexCount; vertex++) {
+    const index = hull.vertexIndices[vertex]!;
+    const rank = computeRank(ray, index);
+    if (rank >= maxRank) {
+      maxRank = rank;
       edgeIndex = index;
+    }
+  }
+  // Only on a clear path can the main edge lie below the hull.
+  if (maxRank < 0) {
+    const blocks = path.profile.getBlocks();
+    for (
+      let blockIndex = getBlockIndex(path.rxIndex - 1);
+      blockIndex >= 0;
+      blockIndex--
+    ) {
+      if (boundBlockRank(ray, blocks, blockIndex) < maxRank) continue;
+      const endIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, path.rxIndex);
+      for (
+        let index = Math.max(blockIndex * BLOCK_SIZE, 1);
+        index < endIndex;
+        index++
+      ) {
+        const rank = computeRank(ray, index);
+        if (rank > maxRank) {
+          maxRank = rank;
+          edgeIndex = index;
+        }
+      }
     }
   }
   return {
     index: edgeIndex,
-    nu: convertRankToNu(maxRank, lengthM, wavelengthM),
+    nu: convertRankToNu(maxRank, path.distanceM, wavelengthM),
   };
 }

@@ -1,4 +1,5 @@
-import { getPathLengthM, type SampledPath } from './sampled-path';
+import type { RadioPath } from '../model';
+import { computeRayAltitudeM, createDirectRay } from './ray';
 
 /**
  * The extremes of the terrain's height above the direct ray, over the samples between the
@@ -16,25 +17,24 @@ export interface Obstruction {
 
 /** An `earthRadiusM` of infinity leaves out the earth's curvature. */
 export function measureObstruction(
-  path: SampledPath,
+  path: RadioPath,
   earthRadiusM: number
 ): Obstruction {
-  const { distancesM, elevationsM, txAltitudeM } = path;
-  const lengthM = getPathLengthM(path);
-  const raySlope = (path.rxAltitudeM - txAltitudeM) / lengthM;
-  const halfCurvaturePerM = 1 / (2 * earthRadiusM);
+  const { distancesM, elevationsM, hull } = path.profile;
+  const ray = createDirectRay(path, earthRadiusM);
+  const vertexCount = hull.updateVertices(path.rxIndex);
+  const { vertexIndices } = hull;
 
   let maxHeightM = -Infinity;
   let txSlope = -Infinity;
   let rxSlope = -Infinity;
   let txHorizonIndex = 0;
   let rxHorizonIndex = 0;
-  for (let index = 1; index < distancesM.length - 1; index++) {
+  for (let vertex = 0; vertex < vertexCount; vertex++) {
+    const index = vertexIndices[vertex]!;
     const fromTxM = distancesM[index]!;
-    const fromRxM = lengthM - fromTxM;
-    const rayAltitudeM =
-      txAltitudeM + fromTxM * (raySlope - fromRxM * halfCurvaturePerM);
-    const heightM = elevationsM[index]! - rayAltitudeM;
+    const fromRxM = ray.lengthM - fromTxM;
+    const heightM = elevationsM[index]! - computeRayAltitudeM(ray, fromTxM);
     if (heightM > maxHeightM) maxHeightM = heightM;
     if (heightM > txSlope * fromTxM) {
       txSlope = heightM / fromTxM;

@@ -1,38 +1,64 @@
-import type { RadioPath, TerrainProfile } from '../model';
+import type { RadioPath } from '../model';
+import type { PreparedProfile } from '../profile/prepared-profile';
 
-export function getSpacingM(profile: TerrainProfile): number {
-  return profile.distanceM / (profile.elevationsM.length - 1);
-}
-
-function getTxGroundM({ elevationsM }: TerrainProfile): number {
-  return elevationsM[0]!;
-}
-
-function getRxGroundM({ elevationsM }: TerrainProfile): number {
-  return elevationsM[elevationsM.length - 1]!;
-}
-
-/** Above sea level. */
-export function getTxAltitudeM(path: RadioPath): number {
-  return getTxGroundM(path.profile) + path.txHeightM;
-}
-
-/** Above sea level. */
-export function getRxAltitudeM(path: RadioPath): number {
-  return getRxGroundM(path.profile) + path.rxHeightM;
+export function createRadioPath(
+  profile: PreparedProfile,
+  rxIndex: number,
+  txHeightM: number,
+  rxHeightM: number,
+  centerLatDeg: number
+): RadioPath {
+  return {
+    profile,
+    rxIndex,
+    distanceM: profile.distancesM[rxIndex]!,
+    txHeightM,
+    rxHeightM,
+    txAltitudeM: profile.elevationsM[0]! + txHeightM,
+    rxAltitudeM: profile.elevationsM[rxIndex]! + rxHeightM,
+    centerLatDeg,
+  };
 }
 
 export function computeSlantRangeM(path: RadioPath): number {
-  const riseM = getRxAltitudeM(path) - getTxAltitudeM(path);
-  return Math.sqrt(path.profile.distanceM ** 2 + riseM ** 2);
+  const riseM = path.rxAltitudeM - path.txAltitudeM;
+  return Math.sqrt(path.distanceM ** 2 + riseM ** 2);
 }
 
 /** Returns `path` with both antennas at least `minHeightM` above ground. */
 export function raiseAntennas(path: RadioPath, minHeightM: number): RadioPath {
+  if (Math.min(path.txHeightM, path.rxHeightM) >= minHeightM) return path;
+  return createRadioPath(
+    path.profile,
+    path.rxIndex,
+    Math.max(path.txHeightM, minHeightM),
+    Math.max(path.rxHeightM, minHeightM),
+    path.centerLatDeg
+  );
+}
+
+/** The antennas of `path`, at the same altitudes, over another profile with the same sample distances. */
+export function replaceProfile(
+  path: RadioPath,
+  profile: PreparedProfile
+): RadioPath {
+  const {
+    rxIndex,
+    distanceM,
+    txHeightM,
+    rxHeightM,
+    txAltitudeM,
+    rxAltitudeM,
+    centerLatDeg,
+  } = path;
   return {
-    profile: path.profile,
-    txHeightM: Math.max(path.txHeightM, minHeightM),
-    rxHeightM: Math.max(path.rxHeightM, minHeightM),
-    centreLatDeg: path.centreLatDeg,
+    profile,
+    rxIndex,
+    distanceM,
+    txHeightM,
+    rxHeightM,
+    txAltitudeM,
+    rxAltitudeM,
+    centerLatDeg,
   };
 }

@@ -1,8 +1,13 @@
 import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
-import { measureObstruction } from './obstruction';
-import { buildSampledPath, getPathLengthM } from './sampled-path';
+import { measureObstruction, type Obstruction } from './obstruction';
+
+/** The tangents of the ray's elevation angles, above the local horizontal at each antenna. */
+export interface RaySlopes {
+  readonly txSlope: number;
+  readonly rxSlope: number;
+}
 
 /** Above the local horizontal at each antenna. */
 export interface RayAngles {
@@ -11,17 +16,28 @@ export interface RayAngles {
 }
 
 /** The ray leaves toward the other antenna on a clear path, and toward the horizon on a blocked one. */
-export function computeRayAngles(radioPath: RadioPath): RayAngles {
-  const path = buildSampledPath(radioPath);
-  const lengthM = getPathLengthM(path);
-  const { txSlope, rxSlope } = measureObstruction(
+export function computeRaySlopes(
+  path: RadioPath,
+  obstruction: Obstruction,
+  earthRadiusM: number
+): RaySlopes {
+  const directSlope = (path.rxAltitudeM - path.txAltitudeM) / path.distanceM;
+  const dip = path.distanceM / (2 * earthRadiusM);
+  return {
+    txSlope: Math.max(obstruction.txSlope, 0) + directSlope - dip,
+    rxSlope: Math.max(obstruction.rxSlope, 0) - directSlope - dip,
+  };
+}
+
+/** The angles of {@link computeRaySlopes} in the standard atmosphere. */
+export function computeRayAngles(path: RadioPath): RayAngles {
+  const { txSlope, rxSlope } = computeRaySlopes(
     path,
+    measureObstruction(path, EFFECTIVE_EARTH_RADIUS_M),
     EFFECTIVE_EARTH_RADIUS_M
   );
-  const raySlope = (path.rxAltitudeM - path.txAltitudeM) / lengthM;
-  const dip = lengthM / (2 * EFFECTIVE_EARTH_RADIUS_M);
   return {
-    txElevationRad: Math.atan(Math.max(txSlope, 0) + raySlope - dip),
-    rxElevationRad: Math.atan(Math.max(rxSlope, 0) - raySlope - dip),
+    txElevationRad: Math.atan(txSlope),
+    rxElevationRad: Math.atan(rxSlope),
   };
 }

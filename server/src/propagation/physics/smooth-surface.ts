@@ -1,5 +1,5 @@
+import type { RadioPath } from '../model';
 import { measureObstruction } from './obstruction';
-import { getPathLengthM, type SampledPath } from './sampled-path';
 
 /** A straight line along the profile, by its elevation above sea level at each end. */
 export interface SmoothSurface {
@@ -16,48 +16,34 @@ export interface SmoothPath {
 }
 
 /** The least-squares line through the profile (P.1812 equations 83 to 86). */
-export function fitSmoothSurface(path: SampledPath): SmoothSurface {
-  const { distancesM, elevationsM } = path;
-  let v1 = 0;
-  let v2 = 0;
-  let startM = 0;
-  let startElevationM = elevationsM[0]!;
-  for (let index = 1; index < distancesM.length; index++) {
-    const endM = distancesM[index]!;
-    const endElevationM = elevationsM[index]!;
-    const widthM = endM - startM;
-    v1 += widthM * (endElevationM + startElevationM);
-    v2 +=
-      widthM *
-      (endElevationM * (2 * endM + startM) +
-        startElevationM * (endM + 2 * startM));
-    startM = endM;
-    startElevationM = endElevationM;
-  }
-  const lengthM = getPathLengthM(path);
+export function fitSmoothSurface({
+  profile,
+  rxIndex,
+  distanceM,
+}: RadioPath): SmoothSurface {
+  const { areasM2, momentsM3, datumM } = profile.getIntegrals();
+  const v1 = 2 * areasM2[rxIndex]!;
+  const v2 = 6 * momentsM3[rxIndex]!;
   return {
-    txElevationM: (2 * v1 * lengthM - v2) / lengthM ** 2,
-    rxElevationM: (v2 - v1 * lengthM) / lengthM ** 2,
+    txElevationM: datumM + (2 * v1 * distanceM - v2) / distanceM ** 2,
+    rxElevationM: datumM + (v2 - v1 * distanceM) / distanceM ** 2,
   };
 }
 
 /** Lowers each end of `surface` to the ground under the antenna where it is higher (P.1812 equations 89 and 90). */
 export function limitToGround(
-  { elevationsM }: SampledPath,
+  { profile: { elevationsM }, rxIndex }: RadioPath,
   surface: SmoothSurface
 ): SmoothSurface {
   return {
     txElevationM: Math.min(surface.txElevationM, elevationsM[0]!),
-    rxElevationM: Math.min(
-      surface.rxElevationM,
-      elevationsM[elevationsM.length - 1]!
-    ),
+    rxElevationM: Math.min(surface.rxElevationM, elevationsM[rxIndex]!),
   };
 }
 
 /** The surface for diffraction: `fitted`, lowered by the height of the highest obstruction (P.1812 equations 87 to 89). */
 export function computeDiffractionSurface(
-  path: SampledPath,
+  path: RadioPath,
   fitted: SmoothSurface
 ): SmoothSurface {
   const { maxHeightM, txSlope, rxSlope } = measureObstruction(path, Infinity);
@@ -71,29 +57,27 @@ export function computeDiffractionSurface(
 
 /** The antennas at their effective heights above `surface` (P.1812 equations 37 and 92). */
 export function buildSmoothPath(
-  path: SampledPath,
+  path: RadioPath,
   surface: SmoothSurface,
   earthRadiusM: number
 ): SmoothPath {
   return {
-    lengthM: getPathLengthM(path),
+    lengthM: path.distanceM,
     txHeightM: path.txAltitudeM - surface.txElevationM,
     rxHeightM: path.rxAltitudeM - surface.rxElevationM,
     earthRadiusM,
   };
 }
 
-/** The RMS deviation of the profile from `surface`. */
+/** The RMS deviation of the profile from `fitted`, which must be its least-squares line. */
 export function computeRmsRoughnessM(
-  path: SampledPath,
-  { txElevationM, rxElevationM }: SmoothSurface
+  { profile, rxIndex, distanceM }: RadioPath,
+  fitted: SmoothSurface
 ): number {
-  const { distancesM, elevationsM } = path;
-  const slope = (rxElevationM - txElevationM) / getPathLengthM(path);
-  let squareSum = 0;
-  for (let index = 0; index < distancesM.length; index++) {
-    const surfaceM = txElevationM + slope * distancesM[index]!;
-    squareSum += (elevationsM[index]! - surfaceM) ** 2;
-  }
-  return Math.sqrt(squareSum / distancesM.length);
+  const { squaresM3, datumM } = profile.getIntegrals();
+  const meanM = (fitted.txElevationM + fitted.rxElevationM) / 2 - datumM;
+  const riseM = fitted.rxElevationM - fitted.txElevationM;
+  const varianceM2 =
+    squaresM3[rxIndex]! / distanceM - meanM ** 2 - riseM ** 2 / 12;
+  return Math.sqrt(Math.max(varianceM2, 0));
 }

@@ -1,0 +1,96 @@
+import type { RadioPath } from '../model';
+import { BLOCK_SIZE, type BlockBounds } from '../profile/block-bounds';
+import type { PreparedProfile } from '../profile/prepared-profile';
+
+/** A straight line between points above two samples, over an earth of a given curvature. */
+export interface Ray {
+  readonly profile: PreparedProfile;
+  readonly startIndex: number;
+  readonly endIndex: number;
+  readonly startM: number;
+  readonly lengthM: number;
+  readonly startAltitudeM: number;
+  readonly slope: number;
+  readonly halfCurvaturePerM: number;
+}
+
+/** `startIndex` is below `endIndex`. An `earthRadiusM` of infinity leaves out the earth's curvature. */
+export function createRay(
+  profile: PreparedProfile,
+  startIndex: number,
+  startAltitudeM: number,
+  endIndex: number,
+  endAltitudeM: number,
+  earthRadiusM: number
+): Ray {
+  const startM = profile.distancesM[startIndex]!;
+  const lengthM = profile.distancesM[endIndex]! - startM;
+  return {
+    profile,
+    startIndex,
+    endIndex,
+    startM,
+    lengthM,
+    startAltitudeM,
+    slope: (endAltitudeM - startAltitudeM) / lengthM,
+    halfCurvaturePerM: 1 / (2 * earthRadiusM),
+  };
+}
+
+/** The ray between the antennas. */
+export function createDirectRay(path: RadioPath, earthRadiusM: number): Ray {
+  return createRay(
+    path.profile,
+    0,
+    path.txAltitudeM,
+    path.rxIndex,
+    path.rxAltitudeM,
+    earthRadiusM
+  );
+}
+
+/** Above sea level, `offsetM` from the ray's start. */
+export function computeRayAltitudeM(ray: Ray, offsetM: number): number {
+  return (
+    ray.startAltitudeM +
+    offsetM * (ray.slope - (ray.lengthM - offsetM) * ray.halfCurvaturePerM)
+  );
+}
+
+/**
+ * The rank `h·|h| / (d1·d2)` of the sample at `index`, which is h above `ray`. It orders the edges
+ * along a ray as ν does, and needs no square root.
+ */
+export function computeRank(ray: Ray, index: number): number {
+  const offsetM = ray.profile.distancesM[index]! - ray.startM;
+  const heightM =
+    ray.profile.elevationsM[index]! - computeRayAltitudeM(ray, offsetM);
+  return (heightM * Math.abs(heightM)) / (offsetM * (ray.lengthM - offsetM));
+}
+
+/** An upper bound on the ranks of a block's samples between the ends of `ray`. */
+export function boundBlockRank(
+  ray: Ray,
+  blocks: BlockBounds,
+  blockIndex: number
+): number {
+  const { distancesM, elevationsM } = ray.profile;
+  const startIndex = blockIndex * BLOCK_SIZE;
+  const endIndex = Math.min(startIndex + BLOCK_SIZE, elevationsM.length - 1);
+  const nearM = distancesM[startIndex]! - ray.startM;
+  const farM = distancesM[endIndex]! - ray.startM;
+  const startHeightM =
+    elevationsM[startIndex]! - computeRayAltitudeM(ray, nearM);
+  const endHeightM = elevationsM[endIndex]! - computeRayAltitudeM(ray, farM);
+  const maxHeightM =
+    (startHeightM > endHeightM ? startHeightM : endHeightM) +
+    blocks.excessesM[blockIndex]! +
+    ((farM - nearM) / 2) ** 2 * ray.halfCurvaturePerM;
+  // Within the block, d1·d2 is at most the first of these products and at least the second.
+  if (maxHeightM <= 0)
+    return -(maxHeightM ** 2) / (farM * (ray.lengthM - nearM));
+  const minProductM2 = nearM * (ray.lengthM - farM);
+  return nearM > 0 && minProductM2 > 0
+    ? maxHeightM ** 2 / minProductM2
+    : Infinity;
+}
