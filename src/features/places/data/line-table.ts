@@ -1,12 +1,8 @@
 /** Lines that stay in one string, so that a scan runs in native `indexOf`, not in the interpreter. */
 export interface LineTable {
   readonly getLine: (lineIndex: number) => string;
-  /** The first `limit` lines that contain `pattern` and pass `isAccepted`. A newline matches the start or end of a line. */
-  readonly findLines: (
-    pattern: string,
-    limit: number,
-    isAccepted?: (lineIndex: number) => boolean
-  ) => number[];
+  /** The first `limit` lines that contain `pattern`. A newline matches the start or end of a line. */
+  readonly findLines: (pattern: string, limit: number) => number[];
 }
 
 export function createLineTable(lines: string): LineTable {
@@ -23,12 +19,12 @@ export function createLineTable(lines: string): LineTable {
     getLine: (lineIndex) =>
       text.slice(lineOffsets[lineIndex]! + 1, lineOffsets[lineIndex + 1]),
 
-    findLines(pattern, limit, isAccepted = () => true) {
+    findLines(pattern, limit) {
       const lineIndexes: number[] = [];
       let offset = text.indexOf(pattern);
       while (offset >= 0) {
         const lineIndex = findLineIndex(lineOffsets, offset);
-        if (isAccepted(lineIndex)) lineIndexes.push(lineIndex);
+        lineIndexes.push(lineIndex);
         if (lineIndexes.length === limit) break;
         offset = text.indexOf(pattern, lineOffsets[lineIndex + 1]);
       }

@@ -27,12 +27,11 @@ export function isAlternateMatch(match: NameMatch): boolean {
 
 /** Looks places up by search key. A place's index is its rank by population. */
 export interface PlaceIndex {
-  /** The first `limit` places, in ascending order, whose key matches and that pass `isAccepted`. */
+  /** The first `limit` places, in ascending order, whose key matches. */
   readonly findPlaces: (
     key: string,
     match: NameMatch,
-    limit: number,
-    isAccepted?: (placeIndex: number) => boolean
+    limit: number
   ) => number[];
   /** The keywords of the place's region, with a space before and after each. */
   readonly getRegionKeywords: (placeIndex: number) => string;
@@ -54,17 +53,17 @@ export function createPlaceIndex(data: GazetteerData): PlaceIndex {
   let nonLatinKeys: LineTable | undefined;
 
   return {
-    findPlaces(key, match, limit, isAccepted) {
+    findPlaces(key, match, limit) {
       const [before, after] = DELIMITERS[match];
       const pattern = before + key + after;
       const isAlternate = isAlternateMatch(match);
       if (isLatinKey(key)) {
         const table = isAlternate ? alternateKeys : keys;
-        return table.findLines(pattern, limit, isAccepted);
+        return table.findLines(pattern, limit);
       }
       if (!isAlternate) return [];
       nonLatinKeys ??= createLineTable(data.nonLatinKeys);
-      return nonLatinKeys.findLines(pattern, limit, isAccepted);
+      return nonLatinKeys.findLines(pattern, limit);
     },
 
     getRegionKeywords: (placeIndex) =>

@@ -23,6 +23,12 @@ interface QualifiedName {
   readonly regionWords: readonly string[];
 }
 
+/** The places with the name of a {@link QualifiedName}, in any region. */
+interface QualifiedMatch {
+  readonly placeIndexes: readonly number[];
+  readonly regionWords: readonly string[];
+}
+
 /** Returns the best matches first: by the order of the searches below, then by population. */
 export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
@@ -52,34 +58,45 @@ export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
       .forEach(({ placeIndex }) => results.add(placeIndex));
   };
 
-  const addByRegion = (match: NameMatch, lastWord: 'whole' | 'prefix') => {
-    for (const { key, regionWords } of qualifiedNames) {
-      if (results.size >= MAX_RESULT_COUNT) return;
+  const findQualified = (match: NameMatch): QualifiedMatch[] =>
+    qualifiedNames.map(({ key, regionWords }) => ({
+      regionWords,
+      placeIndexes: index.findPlaces(key, match, Infinity),
+    }));
+
+  const addByRegion = (
+    matches: readonly QualifiedMatch[],
+    lastWord: 'whole' | 'prefix'
+  ): void => {
+    for (const { regionWords, placeIndexes } of matches) {
       const patterns = regionWords.map((word, wordIndex) =>
         lastWord === 'prefix' && wordIndex === regionWords.length - 1
           ? ` ${word}`
           : ` ${word} `
       );
-      index
-        .findPlaces(key, match, MAX_RESULT_COUNT, (placeIndex) => {
-          const keywords = index.getRegionKeywords(placeIndex);
-          return patterns.every((pattern) => keywords.includes(pattern));
-        })
-        .forEach((placeIndex) => results.add(placeIndex));
+      for (const placeIndex of placeIndexes) {
+        if (results.size >= MAX_RESULT_COUNT) return;
+        const keywords = index.getRegionKeywords(placeIndex);
+        if (patterns.every((pattern) => keywords.includes(pattern))) {
+          results.add(placeIndex);
+        }
+      }
     }
   };
 
+  const exactMatches = findQualified('exact');
   addByName('exact', 'alternateExact');
   // "Franklin PA" means Pennsylvania before Franklin Park, and "Jackson MI" Michigan before Mississippi.
-  addByRegion('exact', 'whole');
+  addByRegion(exactMatches, 'whole');
   addByName('prefix');
   addByName('wordPrefix');
   addByName('alternatePrefix');
   addByName('substring');
-  addByRegion('exact', 'prefix');
+  addByRegion(exactMatches, 'prefix');
   // "Frankfurt, Germany" is Frankfurt am Main.
-  if (results.size === 0) addByRegion('leadingWords', 'prefix');
-  if (results.size === 0) addByRegion('alternateExact', 'prefix');
+  if (results.size === 0) addByRegion(findQualified('leadingWords'), 'prefix');
+  if (results.size === 0)
+    addByRegion(findQualified('alternateExact'), 'prefix');
 
   return [...results].slice(0, MAX_RESULT_COUNT).map(index.getPlace);
 }
