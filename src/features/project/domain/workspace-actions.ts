@@ -26,8 +26,9 @@ export function editOpenProject(action: ProjectAction): WorkspaceAction {
 
 /** Adds `project` and opens it. The caller makes its name unique. */
 export function addProject(project: Project): WorkspaceAction {
-  return ({ projects }) => ({
-    projects: [...projects, project],
+  return (workspace) => ({
+    ...workspace,
+    projects: [...workspace.projects, project],
     openProjectId: project.id,
   });
 }
@@ -72,7 +73,7 @@ export function removeOpenProject(): WorkspaceAction {
     );
     const nextProject = projects.at(-1);
     return nextProject
-      ? { projects, openProjectId: nextProject.id }
-      : createWorkspace();
+      ? { ...workspace, projects, openProjectId: nextProject.id }
+      : { ...createWorkspace(), radios: workspace.radios };
   };
 }
