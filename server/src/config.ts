@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { MAX_GRID_CELL_COUNT } from '@ridgelink/protocol';
 import * as z from 'zod';
 
-import { expandUrlTemplate } from './terrain/catalog/tile-downloader';
+import { expandUrlTemplate } from './terrain/catalog/url-template';
 import { findRasterExtension, RASTER_EXTENSIONS } from './terrain/formats';
 
 export interface ServerConfig {
@@ -126,4 +126,17 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     maxPendingSweepCount: data.MAX_PENDING_SWEEPS,
     logLevel: data.LOG_LEVEL,
   };
+}
+
+/** @throws {ConfigError} */
+export function allocateCacheBuffer({
+  terrainCacheBytes,
+}: ServerConfig): SharedArrayBuffer {
+  try {
+    return new SharedArrayBuffer(terrainCacheBytes);
+  } catch {
+    throw new ConfigError(
+      `TERRAIN_CACHE_MB is too large: cannot reserve ${terrainCacheBytes} bytes`
+    );
+  }
 }

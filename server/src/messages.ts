@@ -5,6 +5,8 @@ import {
 } from '@ridgelink/protocol';
 
 import { formatDistance, formatHeight, formatNumber } from './format-quantity';
+import { describeTerrainGap } from './terrain/messages';
+import type { TerrainGap } from './terrain/sampling/terrain-gap';
 import { formatTileName, type TileId } from './terrain/tile';
 
 // The text of 422 responses and of warnings, which the app shows to its user.
@@ -34,21 +36,24 @@ export function describePowerTooLow(minPowerDbm: number): string {
 }
 
 export function describeMissingTerrainOnPath(
-  tileIds: readonly TileId[]
+  tileIds: readonly TileId[],
+  gap?: TerrainGap
 ): string {
-  return `Move the transmitter or receiver, or use a server that covers this path. ${describeMissingTiles(tileIds)}`;
+  return `Move the transmitter or receiver, or use a server that covers this path. ${describeMissingTiles(tileIds, gap)}`;
 }
 
 export function describeMissingTerrainAtTransmitter(
-  tileIds: readonly TileId[]
+  tileIds: readonly TileId[],
+  gap?: TerrainGap
 ): string {
-  return `Move the transmitter, or use a server that covers it. ${describeMissingTiles(tileIds)}`;
+  return `Move the transmitter, or use a server that covers it. ${describeMissingTiles(tileIds, gap)}`;
 }
 
 export function describeMissingTerrainInSweep(
-  tileIds: readonly TileId[]
+  tileIds: readonly TileId[],
+  gap?: TerrainGap
 ): string {
-  return `Part of this area has no terrain data and is left out. ${describeMissingTiles(tileIds)}`;
+  return `Part of this area has no terrain data and is left out. ${describeMissingTiles(tileIds, gap)}`;
 }
 
 export function describeReceiverBelowAllGround(
@@ -69,8 +74,17 @@ export const TOO_MUCH_TERRAIN_ON_PATH =
   'This link crosses more terrain than this server has memory for. Move the receiver closer.';
 
 /** Comes last in a message, because the list can be long and the app may truncate it. */
-function describeMissingTiles(tileIds: readonly TileId[]): string {
-  return `This server lacks terrain in ${formatTileList(tileIds)}.`;
+function describeMissingTiles(
+  tileIds: readonly TileId[],
+  gap?: TerrainGap
+): string {
+  const absentIds = tileIds.filter((id) => id !== gap?.tileId);
+  const sentences = gap ? [describeTerrainGap(gap)] : [];
+  if (absentIds.length > 0)
+    sentences.push(
+      `This server lacks terrain in ${formatTileList(absentIds)}.`
+    );
+  return sentences.join(' ');
 }
 
 function formatTileList(tileIds: readonly TileId[]): string {

@@ -1,4 +1,4 @@
-import { ConfigError, type ServerConfig } from './config';
+import { allocateCacheBuffer, ConfigError, type ServerConfig } from './config';
 import { createApp, type LogStream } from './http/create-app';
 import { registerRoutes } from './http/register-routes';
 import { openTerrainStore } from './terrain/open-terrain-store';
@@ -21,6 +21,7 @@ export async function startServer(
   config: ServerConfig,
   { logStream, workerEntryUrl = WORKER_ENTRY_URL }: ServerOptions = {}
 ): Promise<RunningServer> {
+  const cacheBuffer = allocateCacheBuffer(config);
   const app = createApp(config.logLevel, logStream);
   const workers = new WorkerPool({
     workerCount: config.workerCount,
@@ -30,9 +31,16 @@ export async function startServer(
   app.addHook('onClose', () => workers.close());
 
   const [terrain] = await Promise.all([
-    openTerrainStore(config, workers, app.log),
+    openTerrainStore({
+      ...config,
+      cacheBuffer,
+      decodeTile: (task) => workers.runTask('decodeTile', task),
+      concurrentDecodeCount: workers.workerCount,
+      logger: app.log,
+    }),
     workers.waitUntilReady(),
   ]);
+  app.addHook('onClose', async () => terrain.close());
   await registerRoutes(app, {
     terrain,
     workers,

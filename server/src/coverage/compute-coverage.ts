@@ -82,7 +82,9 @@ function listWarnings(sweep: Sweep): string[] {
     warnings.push(describeReceiverBelowAllGround(sweep.lowestElevationM));
   }
   if (sweep.missingCellIndices.length > 0) {
-    warnings.push(describeMissingTerrainInSweep(sweep.missingTileIds));
+    warnings.push(
+      describeMissingTerrainInSweep(sweep.missingTileIds, sweep.nearestGap)
+    );
   }
   return warnings;
 }

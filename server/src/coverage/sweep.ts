@@ -1,10 +1,20 @@
-import type { CoverageRequest } from '@ridgelink/protocol';
+import {
+  computeDistanceM,
+  type CoverageRequest,
+  type GeoPoint,
+  getCellCenter,
+} from '@ridgelink/protocol';
 
 import type { Job } from '../concurrency/job';
 import { mapConcurrently } from '../concurrency/map-concurrently';
 import { computeTxHeightM, LinkBudgetCalculator } from '../link/link-budget';
 import { describeMissingTerrainAtTransmitter } from '../messages';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
+import {
+  findGapAtPoint,
+  findGapOnPath,
+  type TerrainGap,
+} from '../terrain/sampling/terrain-gap';
 import {
   listTilesAtPoint,
   TerrainSampler,
@@ -21,6 +31,8 @@ export interface Sweep extends ComputedArea {
   /** The cells whose paths cross missing terrain. */
   readonly missingCellIndices: readonly number[];
   readonly missingTileIds: readonly TileId[];
+  /** The cause of the nearest missing cell, if it is not an absent file. */
+  readonly nearestGap?: TerrainGap;
   /** The lowest ground among the other cells. Infinite if there are none. */
   readonly lowestElevationM: number;
   readonly warnings: readonly string[];
@@ -50,7 +62,22 @@ export async function runSweep(
   const results = await mapConcurrently(sectors, job.concurrency, (sector) =>
     job.runTask('computeSector', { request, snapshot, grid: area.grid, sector })
   );
-  return combineSectors(area, results);
+  const sweep = combineSectors(area, results);
+  return { ...sweep, nearestGap: findNearestGap(sweep, snapshot) };
+}
+
+function findNearestGap(
+  { area, missingCellIndices }: Sweep,
+  snapshot: TerrainSnapshot
+): TerrainGap | undefined {
+  let nearest: { center: GeoPoint; distanceM: number } | undefined;
+  for (const cellIndex of missingCellIndices) {
+    const center = getCellCenter(area.grid, cellIndex);
+    const distanceM = computeDistanceM(area.center, center);
+    if (!nearest || distanceM < nearest.distanceM)
+      nearest = { center, distanceM };
+  }
+  return nearest && findGapOnPath(snapshot, area.center, nearest.center);
 }
 
 /** @throws {UncomputableError} The request's power or frequency cannot be computed. */
@@ -65,7 +92,10 @@ function assertTransmitterOnTerrain(
   const { elevationM } = new TerrainSampler(snapshot).samplePoint(transmitter);
   if (Number.isNaN(elevationM)) {
     throw new UncomputableError(
-      describeMissingTerrainAtTransmitter(listTilesAtPoint(transmitter))
+      describeMissingTerrainAtTransmitter(
+        listTilesAtPoint(transmitter),
+        findGapAtPoint(snapshot, transmitter)
+      )
     );
   }
   computeTxHeightM(transmitter, elevationM);

@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { QueueFullError } from '../concurrency/request-limiter';
 import { formatNumber } from '../format-quantity';
+import { TerrainUnavailableError } from '../terrain/terrain-unavailable-error';
 import { UncomputableError } from '../uncomputable-error';
 import { InvalidRequestError } from './parse-request';
 
@@ -27,6 +28,10 @@ export function handleError(
   if (error instanceof QueueFullError) {
     reply.header('retry-after', RETRY_AFTER_SECONDS);
     return sendMessage(429, 'The server is busy. Try again in a few seconds.');
+  }
+  if (error instanceof TerrainUnavailableError) {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+    return sendMessage(503, error.message);
   }
   if (error.name === 'AbortError') {
     return sendMessage(CLIENT_CLOSED_REQUEST, 'The request was cancelled.');

@@ -15,6 +15,7 @@ import {
   ProfileSampler,
   type SampledProfile,
 } from '../terrain/sampling/profile-sampler';
+import { findGapOnPath } from '../terrain/sampling/terrain-gap';
 import { UncomputableError } from '../uncomputable-error';
 import { itemizeClutterLoss } from './clutter';
 import {
@@ -52,7 +53,10 @@ export function preparePathBudget(
     const profile = sampler.sampleProfile(rxPoint, distanceM);
     if (profile.kind === 'missing-terrain') {
       throw new UncomputableError(
-        describeMissingTerrainOnPath(profile.tileIds),
+        describeMissingTerrainOnPath(
+          profile.tileIds,
+          findGapOnPath(snapshot, txPoint, rxPoint)
+        ),
         'missing-terrain'
       );
     }

@@ -1,48 +1,57 @@
-import type { FastifyBaseLogger } from 'fastify';
-
-import { ConfigError, type ServerConfig } from '../config';
-import type { WorkerPool } from '../workers/worker-pool';
+import type { DecodeResult, DecodeTask } from './cache/decode-tile';
 import { TileCache } from './cache/tile-cache';
 import { TerrainCatalog } from './catalog/catalog';
 import { type FileFailure, scanDirectory } from './catalog/scan-directory';
 import { TileDownloader } from './catalog/tile-downloader';
-import { TerrainStore } from './terrain-store';
+import { MAX_DOWNLOAD_WAIT_MS, TerrainStore } from './terrain-store';
 
-/** Indexes `config.terrainDirectory` and connects the cache and the downloader to it. */
-export async function openTerrainStore(
-  config: ServerConfig,
-  workers: WorkerPool,
-  logger: FastifyBaseLogger
-): Promise<TerrainStore> {
+export interface TerrainOptions {
+  readonly terrainDirectory: string;
+  readonly terrainUrlTemplate: string | undefined;
+  readonly downloadTimeoutMs: number;
+  readonly cacheBuffer: SharedArrayBuffer;
+  /** Runs `decodeTile` off the main thread. */
+  readonly decodeTile: (task: DecodeTask) => Promise<DecodeResult>;
+  readonly concurrentDecodeCount: number;
+  readonly logger: Record<'info' | 'warn', (message: string) => void>;
+}
+
+/** Indexes `terrainDirectory` and connects the cache and the downloader to it. */
+export async function openTerrainStore({
+  terrainDirectory,
+  terrainUrlTemplate,
+  downloadTimeoutMs,
+  cacheBuffer,
+  decodeTile,
+  concurrentDecodeCount,
+  logger,
+}: TerrainOptions): Promise<TerrainStore> {
   function logFileFailure({ path, cause }: FileFailure) {
     logger.warn(`Skipped terrain file ${path}: ${cause}`);
   }
 
-  const { sources, failures } = await scanDirectory(config.terrainDirectory);
+  const { sources, failures } = await scanDirectory(terrainDirectory);
   failures.forEach(logFileFailure);
   const catalog = new TerrainCatalog();
   for (const source of sources) catalog.addSource(source);
   logger.info(
-    `Indexed ${sources.length} elevation rasters in ${catalog.tileCount} one-degree tiles`
+    `Indexed ${sources.length} elevation rasters in ${catalog.listTileIds().length} one-degree tiles`
   );
 
-  const cache = new TileCache(
-    allocateCacheBuffer(config.terrainCacheBytes),
-    async (task) => {
-      const result = await workers.runTask('decodeTile', task);
-      result.failures.forEach(logFileFailure);
-      return result;
-    }
-  );
+  const cache = new TileCache(cacheBuffer, async (task) => {
+    const result = await decodeTile(task);
+    result.tile.excludedFiles.forEach(logFileFailure);
+    return result;
+  });
 
   const downloader =
-    config.terrainUrlTemplate === undefined
+    terrainUrlTemplate === undefined
       ? undefined
       : new TileDownloader({
-          urlTemplate: config.terrainUrlTemplate,
-          terrainDirectory: config.terrainDirectory,
-          timeoutMs: config.downloadTimeoutMs,
-          onSource: (source) => catalog.addSource(source),
+          urlTemplate: terrainUrlTemplate,
+          terrainDirectory,
+          timeoutMs: downloadTimeoutMs,
+          catalog,
           onFailure: (cause) => logger.warn(`Tile download failed: ${cause}`),
         });
 
@@ -50,16 +59,7 @@ export async function openTerrainStore(
     catalog,
     cache,
     downloader,
-    concurrentDecodeCount: workers.workerCount,
+    concurrentDecodeCount,
+    downloadWaitMs: Math.min(downloadTimeoutMs, MAX_DOWNLOAD_WAIT_MS),
   });
-}
-
-function allocateCacheBuffer(byteCount: number): SharedArrayBuffer {
-  try {
-    return new SharedArrayBuffer(byteCount);
-  } catch {
-    throw new ConfigError(
-      `TERRAIN_CACHE_MB is too large: cannot reserve ${byteCount} bytes`
-    );
-  }
 }

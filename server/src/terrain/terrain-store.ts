@@ -1,9 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { forEachConcurrently } from '../concurrency/for-each-concurrently';
 import { doBoundsContain } from './bounds';
 import type { TerrainSnapshot, TerrainTile } from './cache/layer';
 import type { TileCache } from './cache/tile-cache';
 import type { TerrainCatalog } from './catalog/catalog';
 import type { TileDownloader } from './catalog/tile-downloader';
+import { DOWNLOAD_FAILED, DOWNLOAD_IN_PROGRESS } from './messages';
+import { TerrainUnavailableError } from './terrain-unavailable-error';
 import { getTileBounds, type TileId } from './tile';
 
 export interface TerrainStoreParts {
@@ -11,9 +15,14 @@ export interface TerrainStoreParts {
   readonly cache: TileCache;
   readonly downloader: TileDownloader | undefined;
   readonly concurrentDecodeCount: number;
+  /** How long a request waits for its downloads. Defaults to `MAX_DOWNLOAD_WAIT_MS`. */
+  readonly downloadWaitMs?: number;
 }
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
+
+/** Leaves time to decode and answer before the app gives up on a link, after 20 s. */
+export const MAX_DOWNLOAD_WAIT_MS = 15_000;
 
 /** Provides requests with decoded terrain. */
 export class TerrainStore {
@@ -23,28 +32,44 @@ export class TerrainStore {
     this.#parts = parts;
   }
 
-  /** Downloads the tiles that no file covers. Sea tiles are tried too: the land mask may lack an islet. */
+  /**
+   * Downloads the tiles that no file covers. Sea tiles are tried too: the mask may lack an islet. Downloads
+   * that outlast the request continue in the background.
+   *
+   * @throws {TerrainUnavailableError} Land without any file could not be downloaded, or not in time.
+   */
   async downloadTiles(
     ids: readonly TileId[],
     signal: AbortSignal
   ): Promise<void> {
-    const { catalog, downloader } = this.#parts;
+    const { downloader, downloadWaitMs = MAX_DOWNLOAD_WAIT_MS } = this.#parts;
     if (!downloader) return;
-    await forEachConcurrently(ids, CONCURRENT_DOWNLOAD_COUNT, async (id) => {
-      signal.throwIfAborted();
-      const isCovered = catalog
-        .getPlan(id)
-        .layers.some(({ bounds }) =>
-          doBoundsContain(bounds, getTileBounds(id))
-        );
-      if (!isCovered) await downloader.ensureTile(id);
-    });
-  }
+    signal.throwIfAborted();
+    const pendingIds = new Set(ids.filter((id) => !this.#isTileCovered(id)));
+    if (pendingIds.size === 0) return;
 
-  /** Whether the tile holds land and no file overlaps it. */
-  isTileMissing(id: TileId): boolean {
-    const plan = this.#parts.catalog.getPlan(id);
-    return plan.hasLand && plan.layers.length === 0;
+    const failedIds: TileId[] = [];
+    const downloads = forEachConcurrently(
+      [...pendingIds],
+      CONCURRENT_DOWNLOAD_COUNT,
+      async (id) => {
+        if ((await downloader.ensureTile(id)) === 'failed') failedIds.push(id);
+        pendingIds.delete(id);
+      }
+    );
+    await Promise.race([
+      downloads,
+      setTimeout(downloadWaitMs, undefined, { signal, ref: false }),
+    ]);
+
+    const isRequired = (id: TileId) => {
+      const { surface, layers } = this.#parts.catalog.getPlan(id);
+      return surface !== 'sea' && layers.length === 0;
+    };
+    if (failedIds.some(isRequired))
+      throw new TerrainUnavailableError(DOWNLOAD_FAILED);
+    if ([...pendingIds].some(isRequired))
+      throw new TerrainUnavailableError(DOWNLOAD_IN_PROGRESS);
   }
 
   /** The index of the first tile that does not fit in the cache with those before it, or −1. */
@@ -65,10 +90,15 @@ export class TerrainStore {
   ): Promise<Result> {
     const { catalog, cache, concurrentDecodeCount } = this.#parts;
     const plans = [...new Set(ids)].map((id) => catalog.getPlan(id));
-    const filePlans = plans.filter((plan) => plan.layers.length > 0);
+    const filePlans = plans.filter((plan) => plan.byteCount > 0);
     const tiles: TerrainTile[] = plans
-      .filter((plan) => plan.layers.length === 0)
-      .map((plan) => ({ id: plan.id, layers: [], isSea: !plan.hasLand }));
+      .filter((plan) => plan.byteCount === 0)
+      .map(({ id, surface }) => ({
+        id,
+        layers: [],
+        isSea: surface === 'sea',
+        excludedFiles: [],
+      }));
 
     const lease = await cache.acquireLease(filePlans, signal);
     try {
@@ -80,9 +110,35 @@ export class TerrainStore {
           tiles.push(await lease.loadTile(plan));
         }
       );
-      return await consume({ buffer: cache.buffer, tiles });
+      if (!this.#discardDamagedDownloads(tiles)) {
+        return await consume({ buffer: cache.buffer, tiles });
+      }
     } finally {
       lease.release();
     }
+    await this.downloadTiles(ids, signal);
+    return this.withSnapshot(ids, signal, consume);
+  }
+
+  close(): void {
+    this.#parts.downloader?.close();
+  }
+
+  #isTileCovered(id: TileId): boolean {
+    const { layers } = this.#parts.catalog.getPlan(id);
+    return layers.some(({ bounds }) =>
+      doBoundsContain(bounds, getTileBounds(id))
+    );
+  }
+
+  /** Returns whether there was any. */
+  #discardDamagedDownloads(tiles: readonly TerrainTile[]): boolean {
+    const discardedFiles = tiles
+      .flatMap(({ excludedFiles }) => excludedFiles)
+      .filter(
+        ({ path, conflictingPath }) =>
+          !conflictingPath && this.#parts.downloader?.discardFile(path)
+      );
+    return discardedFiles.length > 0;
   }
 }

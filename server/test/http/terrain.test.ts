@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';
 import {
   createCoverageRequest,
@@ -12,6 +13,18 @@ import { writeTerrainDirectory } from '../support/terrain';
 
 const VOID = -32768;
 const PLATEAU_TILE = encodeHgt('N40W101', () => 800);
+
+const encodeLevelCrop = (elevationM) =>
+  encodeGeoTiff({
+    columnCount: 31,
+    rowCount: 31,
+    originX: -100.6,
+    originY: 38.7,
+    cellWidth: 0.001,
+    cellHeight: 0.001,
+    rasterType: 'point',
+    getValue: () => elevationM,
+  });
 
 // The cache holds two tiles of 2.9 MB.
 const server = await startTestServer({
@@ -29,6 +42,8 @@ const server = await startTestServer({
     ),
     'N46W101.hgt.gz': gzipSync(PLATEAU_TILE).fill(0xff, 100, 1000),
     'N48W101.hgt': PLATEAU_TILE.subarray(0, 100),
+    'a.tif': encodeLevelCrop(800),
+    'b.tif': encodeLevelCrop(900),
     'N31E035.hgt': encodeHgt('N31E035', () => -415),
   }),
 });
@@ -54,8 +69,12 @@ describe('voids', () => {
     assert.deepEqual(overVoid.body.losses, overPlateau.body.losses);
   });
 
-  it('refuse a link if they are large', async () => {
-    assertError(await postLinkFrom(44.5, -100.5), 422, /tile N44W101/);
+  it('refuse a link if they are large, and say where', async () => {
+    assertError(
+      await postLinkFrom(44.5, -100.5),
+      422,
+      /void.* at 44\.600, -100\.500 in tile N44W101/
+    );
   });
 
   it('end the radials of a sweep if they are large', async () => {
@@ -93,10 +112,24 @@ describe('an unreadable file', () => {
   });
 
   it('is logged and counts as missing if its samples are bad', async () => {
-    assertError(await postLinkFrom(46.5, -100.5), 422, /tile N46W101/);
+    assertError(
+      await postLinkFrom(46.5, -100.5),
+      422,
+      /cannot read .*N46W101\.hgt\.gz/
+    );
     assert.match(
       server.logLines.join(''),
       /Skipped terrain file .*N46W101\.hgt\.gz: \w/
+    );
+  });
+});
+
+describe('files that disagree', () => {
+  it('are named when they leave a transmitter without terrain', async () => {
+    assertError(
+      await postCoverage({ lat: 38.69, lon: -100.59, rangeM: 1000 }),
+      422,
+      /a\.tif and b\.tif disagree/
     );
   });
 });

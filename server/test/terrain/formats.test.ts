@@ -71,6 +71,13 @@ describe('.hgt files', () => {
     assertWithin(await terrain.getElevationM(POINT), 900, 1e-6);
   });
 
+  it('reads a 1/2 arc-second tile', async () => {
+    const terrain = await openTerrain({
+      'N37W106.hgt': encodeHgt('N37W106', getSlopeElevationM, 7201),
+    });
+    assertWithin(await terrain.getElevationM(POINT), 900, 1e-6);
+  });
+
   for (const [name, south, west] of [
     ['N46E008', 46, 8],
     ['S26E028', -26, 28],
@@ -117,6 +124,28 @@ describe('GeoTIFF files', () => {
   it('converts elevations in feet', async () => {
     const overrides = { verticalUnitCode: 9002, getValue: () => 1000 };
     assertWithin(await readElevationM(overrides), 304.8, 0.01);
+  });
+
+  const sidecarCases = [
+    ['a scale and an offset', '<Offset>100</Offset><Scale>0.1</Scale>', 150.5],
+    ['a unit', '<UnitType>ft</UnitType>', 505 * 0.3048],
+  ];
+  for (const [name, bandXml, expectedM] of sidecarCases) {
+    it(`applies ${name} from .aux.xml`, async () => {
+      const terrain = await openTerrain({
+        'dem.tif': encodeRaster({}),
+        'dem.tif.aux.xml': `<PAMDataset><PAMRasterBand band="1">${bandXml}</PAMRasterBand></PAMDataset>`,
+      });
+      assertWithin(await terrain.getElevationM(POINT), expectedM, 0.01);
+    });
+  }
+
+  it('refuses a file whose .aux.xml is cut off', async () => {
+    const { failures } = await openTerrain({
+      'dem.tif': encodeRaster({}),
+      'dem.tif.aux.xml': '<PAMDataset><PAMRasterBand band="1"><Sca',
+    });
+    assert.match(failures[0].cause, /not valid XML/);
   });
 
   it('reads UTM', async () => {
@@ -198,11 +227,13 @@ describe('a directory', () => {
     ['page.tif', Buffer.from('<html>Sign in</html>'), /byte order/],
     ['partial.tif', encodeRaster({}).subarray(0, -10), /truncated/],
     [
-      'albers.tif',
-      encodeRaster({ projectedEpsgCode: 5070 }),
-      /EPSG:5070 is not supported/,
+      'unknown.tif',
+      encodeRaster({ projectedEpsgCode: 1234 }),
+      /EPSG:1234.* is not supported/,
     ],
     ['Copernicus_N37_00_W106_00_HEM.tif', encodeRaster({}), /quality mask/],
+    ['N45W074T86.hgt', SLOPE_TILE, /part of a tile/],
+    ['dem_slope.tif', encodeRaster({}), /ends in "slope"/],
     ['dem.img', Buffer.alloc(10), /extension is none of/],
   ];
   for (const [name, bytes, causePattern] of badFiles) {

@@ -1,6 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
-
-import { doBoundsContain, METRES_PER_DEGREE } from '../bounds';
+import { doBoundsContain, doBoundsOverlap } from '../bounds';
 import { createFileFailure, type FileFailure } from '../catalog/scan-directory';
 import {
   getStoredGeometry,
@@ -9,16 +7,21 @@ import {
 } from '../catalog/tile-plan';
 import { readRasterElevations } from '../formats';
 import { createProjectionLattice } from '../formats/projection';
-import { getResolutionM } from '../formats/raster';
 import { getTileBounds } from '../tile';
+import { getSeaLevelM } from '../world/sea-mask';
+import { CoastZones } from './coast-zones';
+import { findConflictingFiles } from './conflicts';
+import type { FileLayer } from './file-layer';
 import { fillSmallVoids } from './fill-voids';
 import {
+  type ExcludedFile,
   getLayerSamples,
-  type TerrainLayer,
   type TerrainTile,
   VOID_SAMPLE,
 } from './layer';
 import { quantizeElevations } from './quantize';
+import { levelSea, writeSeaLayer } from './sea';
+import { voidZeroFill } from './zero-fill';
 
 export interface DecodeTask {
   readonly plan: TilePlan;
@@ -29,95 +32,127 @@ export interface DecodeTask {
 
 export interface DecodeResult {
   readonly tile: TerrainTile;
+  /** The files that could not be read. */
   readonly failures: readonly FileFailure[];
 }
 
+/** A layer no wider than this is the margin by which a neighboring tile's file overlaps this tile. */
+const MAX_MARGIN_CELL_COUNT = 16;
+
+/** Settles everything about a tile's ground, so that sampling is nothing but interpolation. */
 export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
   const { plan, buffer } = task;
-  const layers: TerrainLayer[] = [];
-  const failures: FileFailure[] = [];
-  let { byteOffset } = task;
+  const coast = new CoastZones(plan.id);
+  const { files, failures, endByteOffset } = await readFiles(task, coast);
+  const conflicts = findConflictingFiles(files, coast);
+  const usableFiles = files.filter((file) => !conflicts.has(file));
+  resolveSeaAndVoids(usableFiles, plan, coast);
 
-  for (const layerPlan of plan.layers) {
-    try {
-      const layer = await decodeLayer(layerPlan, buffer, byteOffset);
-      layers.push(layer);
-      byteOffset += getLayerSamples(buffer, layer).byteLength;
-      if (hidesLaterLayers(layer, plan)) break;
-    } catch (error) {
-      failures.push(createFileFailure(layerPlan.source.path, error));
-    }
+  const completeIndex = usableFiles.findIndex((file) => coversTile(file, plan));
+  const layers = usableFiles
+    .slice(0, completeIndex < 0 ? undefined : completeIndex + 1)
+    .map(({ layer, hasVoids }) => ({ ...layer, hasVoids }));
+  // An unreadable file may hold an island that the mask lacks.
+  const usesMask = failures.length === 0;
+  if (usesMask && plan.hasSeaLayer && completeIndex < 0) {
+    layers.push(writeSeaLayer(plan.id, coast, buffer, endByteOffset));
   }
-
-  fillVoidsWithoutFallback(layers, buffer);
-
-  // An unreadable file may hold an island that the land mask lacks.
-  const isSea = !plan.hasLand && failures.length === 0;
-  return { tile: { id: plan.id, layers, isSea }, failures };
+  return {
+    tile: {
+      id: plan.id,
+      layers,
+      isSea: usesMask && plan.surface === 'sea',
+      excludedFiles: [...failures, ...conflicts.values()],
+    },
+    failures,
+  };
 }
 
-async function decodeLayer(
+async function readFiles(task: DecodeTask, coast: CoastZones) {
+  const { plan } = task;
+  const files: FileLayer[] = [];
+  const failures: ExcludedFile[] = [];
+  let { byteOffset } = task;
+  for (const layerPlan of plan.layers) {
+    const { source, window, bounds } = layerPlan;
+    const isMargin =
+      Math.min(window.columnCount, window.rowCount) <= MAX_MARGIN_CELL_COUNT;
+    if (isMargin && files.some((file) => coversTile(file, plan))) continue;
+    try {
+      const file = await readFile(layerPlan, { ...task, byteOffset });
+      if (source.format === 'geotiff') voidZeroFill(file, coast);
+      files.push(file);
+      byteOffset += file.samples.byteLength;
+    } catch (error) {
+      failures.push({ ...createFileFailure(source.path, error), bounds });
+    }
+  }
+  return { files, failures, endByteOffset: byteOffset };
+}
+
+async function readFile(
   plan: LayerPlan,
-  buffer: SharedArrayBuffer,
-  byteOffset: number
-): Promise<TerrainLayer> {
+  { plan: tilePlan, buffer, byteOffset }: DecodeTask
+): Promise<FileLayer> {
   const { source, window, bounds } = plan;
   const geometry = getStoredGeometry(plan);
+  const samples = getLayerSamples(buffer, { geometry, byteOffset });
   const quantization = quantizeElevations(
     await readRasterElevations(source, window),
     window.columnCount,
-    getLayerSamples(buffer, { geometry, byteOffset })
+    samples,
+    tilePlan.surface === 'land' ? undefined : getSeaLevelM(tilePlan.id)
   );
-  return {
+  const layer = {
+    isSeaMask: false,
     geometry,
     bounds,
     lattice: source.projection
       ? createProjectionLattice(source.projection, bounds)
       : undefined,
-    resolutionM: getResolutionM(source),
+    resolutionM: source.cellHeightM,
     byteOffset,
     ...quantization,
   };
+  return { plan, layer, samples, hasVoids: layer.hasVoids };
 }
 
-function hidesLaterLayers(layer: TerrainLayer, plan: TilePlan): boolean {
+function coversTile({ layer, hasVoids }: FileLayer, plan: TilePlan): boolean {
   // The bounds of a projected layer include corners that it has no cells for.
   return (
     !layer.lattice &&
-    doBoundsContain(layer.bounds, getTileBounds(plan.id)) &&
-    !layer.hasVoids
+    !hasVoids &&
+    doBoundsContain(layer.bounds, getTileBounds(plan.id))
   );
 }
 
-/** Interpolates a layer's small voids, unless a later layer has an elevation for every point of it. */
-function fillVoidsWithoutFallback(
-  layers: readonly TerrainLayer[],
-  buffer: SharedArrayBuffer
+/** Works from the last file to the first, since a void is best filled from a later file. */
+function resolveSeaAndVoids(
+  files: readonly FileLayer[],
+  plan: TilePlan,
+  coast: CoastZones
 ): void {
-  const voidFreeLayers: TerrainLayer[] = [];
-  for (const layer of layers.toReversed()) {
-    const samples = getLayerSamples(buffer, layer);
-    const hasFallback = voidFreeLayers.some(({ bounds }) =>
-      doBoundsContain(bounds, layer.bounds)
-    );
-    if (layer.hasVoids && !hasFallback) fillLayerVoids(layer, samples);
-    const hasRemainingVoids = layer.hasVoids && samples.includes(VOID_SAMPLE);
-    if (!hasRemainingVoids) voidFreeLayers.push(layer);
-  }
-}
+  for (let index = files.length - 1; index >= 0; index--) {
+    const file = files[index]!;
+    const { bounds } = file.layer;
+    const laterFiles = files
+      .slice(index + 1)
+      .filter(({ layer }) => doBoundsOverlap(layer.bounds, bounds));
+    if (plan.surface !== 'land')
+      levelSea(file, laterFiles, coast, getSeaLevelM(plan.id));
 
-function fillLayerVoids(layer: TerrainLayer, samples: Int16Array): void {
-  const { columnCount, stepX, stepY } = layer.geometry;
-  const centreLat = (layer.bounds.south + layer.bounds.north) / 2;
-  const [metresPerUnitX, metresPerUnitY] = layer.lattice
-    ? [1, 1]
-    : [
-        METRES_PER_DEGREE * Math.cos(centreLat * RADIANS_PER_DEGREE),
-        METRES_PER_DEGREE,
-      ];
-  fillSmallVoids(samples, {
-    columnCount,
-    cellWidthM: Math.abs(stepX) * metresPerUnitX,
-    cellHeightM: Math.abs(stepY) * metresPerUnitY,
-  });
+    const hasFallback = laterFiles.some(
+      ({ layer, hasVoids }) =>
+        !hasVoids && doBoundsContain(layer.bounds, bounds)
+    );
+    if (file.hasVoids && !hasFallback) {
+      const { source, window } = file.plan;
+      fillSmallVoids(file.samples, {
+        columnCount: file.layer.geometry.columnCount,
+        cellWidthM: source.cellWidthM * window.stride,
+        cellHeightM: source.cellHeightM * window.stride,
+      });
+    }
+    file.hasVoids &&= file.samples.includes(VOID_SAMPLE);
+  }
 }

@@ -1,5 +1,10 @@
+import type { GeoPoint } from '@ridgelink/protocol';
+
 import { type Bounds, METRES_PER_DEGREE } from '../bounds';
-import type { ProjectionLattice } from '../formats/projection-lattice';
+import {
+  interpolateLattice,
+  type ProjectionLattice,
+} from '../formats/projection-lattice';
 import type { RasterGeometry } from '../formats/raster';
 import type { TileId } from '../tile';
 
@@ -15,10 +20,12 @@ export const APRON_CELL_COUNT = 2;
 
 /** The decoded part of one file in one tile. A cell's elevation is `offsetM + scaleM · sample`. */
 export interface TerrainLayer {
+  /** True for the layer that holds the sea outside every file. */
+  readonly isSeaMask: boolean;
   /** Includes the apron. */
   readonly geometry: RasterGeometry;
   readonly bounds: Bounds;
-  /** Present if `geometry` is in metres. */
+  /** Present if `geometry` is not in WGS 84 degrees. */
   readonly lattice: ProjectionLattice | undefined;
   readonly resolutionM: number;
   /** Where the int16 samples start in the shared buffer. */
@@ -28,12 +35,22 @@ export interface TerrainLayer {
   readonly offsetM: number;
 }
 
+/** A file that overlaps a tile and is not used in it. */
+export interface ExcludedFile {
+  readonly path: string;
+  readonly cause: string;
+  readonly bounds: Bounds;
+  /** The file that it disagrees with. Absent if it is unreadable. */
+  readonly conflictingPath?: string;
+}
+
 export interface TerrainTile {
   readonly id: TileId;
   /** In order of precedence. */
   readonly layers: readonly TerrainLayer[];
   /** Whether a point that no layer covers is at sea level, rather than missing. */
   readonly isSea: boolean;
+  readonly excludedFiles: readonly ExcludedFile[];
 }
 
 /** The terrain of one request. Posting it to a worker copies no samples. */
@@ -48,4 +65,32 @@ export function getLayerSamples(
 ): Int16Array {
   const cellCount = geometry.columnCount * geometry.rowCount;
   return new Int16Array(buffer, byteOffset, cellCount);
+}
+
+/** The sample that stands for `elevationM`. It may lie outside the range of int16. */
+export function convertToSample(
+  { scaleM, offsetM }: TerrainLayer,
+  elevationM: number
+): number {
+  return Math.round((elevationM - offsetM) / scaleM);
+}
+
+/** The index of the cell nearest to `point`, or undefined if the layer does not reach it. */
+export function findNearestCell(
+  { geometry, lattice }: TerrainLayer,
+  { lat, lon }: GeoPoint
+): number | undefined {
+  const x = lattice
+    ? interpolateLattice(lattice, lattice.eastingsM, lat, lon)
+    : lon;
+  const y = lattice
+    ? interpolateLattice(lattice, lattice.northingsM, lat, lon)
+    : lat;
+  const column = Math.round((x - geometry.originX) / geometry.stepX);
+  const row = Math.round((y - geometry.originY) / geometry.stepY);
+  const isInside =
+    Math.min(column, row) >= APRON_CELL_COUNT &&
+    column < geometry.columnCount - APRON_CELL_COUNT &&
+    row < geometry.rowCount - APRON_CELL_COUNT;
+  return isInside ? row * geometry.columnCount + column : undefined;
 }

@@ -1,9 +1,5 @@
-import type { RasterElevations } from '../formats/raster';
+import { isGround, type RasterElevations } from '../formats/raster';
 import { APRON_CELL_COUNT, VOID_SAMPLE } from './layer';
-
-// No ground lies outside this range, so it also masks no-data values that a file does not declare.
-const MIN_ELEVATION_M = -1000;
-const MAX_ELEVATION_M = 9000;
 
 const MAX_SAMPLE = 32767;
 
@@ -15,13 +11,16 @@ interface Scale {
 /**
  * Stores `elevationsM` and an apron in `samples`, at half the memory of float32. The scale is a power
  * of two and the offset an integer, so whole metres stay exact; other values move by at most 0.125 m.
+ *
+ * @param seaLevelM A level that the scale must be able to hold as well.
  */
 export function quantizeElevations(
   elevationsM: RasterElevations,
   columnCount: number,
-  samples: Int16Array
+  samples: Int16Array,
+  seaLevelM: number | undefined
 ): Scale & { readonly hasVoids: boolean } {
-  const scale = chooseScale(elevationsM);
+  const scale = chooseScale(elevationsM, seaLevelM);
   const storedColumnCount = columnCount + 2 * APRON_CELL_COUNT;
   let hasVoids = false;
   for (let row = 0; row < elevationsM.length / columnCount; row++) {
@@ -61,13 +60,12 @@ function quantizeRow(
   return isComplete;
 }
 
-function isGround(elevationM: number): boolean {
-  return elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
-}
-
-function chooseScale(elevationsM: RasterElevations): Scale {
+function chooseScale(
+  elevationsM: RasterElevations,
+  seaLevelM: number | undefined
+): Scale {
   if (elevationsM instanceof Int16Array) return { scaleM: 1, offsetM: 0 };
-  const { lowestM, highestM } = findElevationRange(elevationsM);
+  const { lowestM, highestM } = findElevationRange(elevationsM, seaLevelM);
   const halfRangeM = (highestM - lowestM) / 2 + 1;
   return {
     scaleM: 2 ** Math.ceil(Math.log2(halfRangeM / MAX_SAMPLE)),
@@ -75,9 +73,12 @@ function chooseScale(elevationsM: RasterElevations): Scale {
   };
 }
 
-function findElevationRange(elevationsM: Float32Array) {
-  let lowestM = Infinity;
-  let highestM = -Infinity;
+function findElevationRange(
+  elevationsM: Float32Array,
+  seaLevelM: number | undefined
+) {
+  let lowestM = seaLevelM ?? Infinity;
+  let highestM = seaLevelM ?? -Infinity;
   for (let index = 0; index < elevationsM.length; index++) {
     const elevationM = elevationsM[index]!;
     if (elevationM < lowestM && isGround(elevationM)) lowestM = elevationM;

@@ -8,8 +8,9 @@ export class TerrainCatalog {
   readonly #sourcesByTile = new Map<TileId, RasterSource[]>();
   readonly #planByTile = new Map<TileId, TilePlan>();
 
-  get tileCount(): number {
-    return this.#sourcesByTile.size;
+  /** The tiles that a file overlaps. */
+  listTileIds(): TileId[] {
+    return [...this.#sourcesByTile.keys()];
   }
 
   addSource(source: RasterSource): void {
@@ -26,7 +27,16 @@ export class TerrainCatalog {
     }
   }
 
-  /** Returns the same object until a source is added to the tile, so it can serve as a cache key. */
+  removeFile(path: string): void {
+    for (const [id, sources] of this.#sourcesByTile) {
+      const keptSources = sources.filter((source) => source.path !== path);
+      if (keptSources.length === sources.length) continue;
+      this.#sourcesByTile.set(id, keptSources);
+      this.#planByTile.delete(id);
+    }
+  }
+
+  /** Returns the same object until the tile's sources change, so it can serve as a cache key. */
   getPlan(id: TileId): TilePlan {
     let plan = this.#planByTile.get(id);
     if (!plan) {

@@ -17,7 +17,7 @@ export interface DirectoryScan {
 
 /** Hidden files, and the documentation and metadata that come with elevation downloads. */
 const IGNORED_NAME_PATTERN =
-  /^\.|\.(md|txt|json|xml|html|pdf|kml|jpg|png|prj|tfw|ovr|num|swb)$/i;
+  /^\.|\.(md|txt|json|xml|html|pdf|kml|jpg|png|prj|tfw|ovr|aux|msk|dbf|cpg|properties|num|swb)$/i;
 
 const CONCURRENT_READ_COUNT = 16;
 

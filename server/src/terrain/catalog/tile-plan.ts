@@ -10,13 +10,17 @@ import { APRON_CELL_COUNT, ARC_SECOND_M } from '../cache/layer';
 import { projectBounds } from '../formats/projection';
 import {
   computeSourceBounds,
-  getResolutionM,
   type RasterGeometry,
   type RasterSource,
   type RasterWindow,
 } from '../formats/raster';
 import { getTileBounds, type TileId } from '../tile';
-import { hasLand } from './land-mask';
+import {
+  getSeaLevelM,
+  getTileSurface,
+  SEA_MASK_SIZE,
+  type TileSurface,
+} from '../world/sea-mask';
 
 /** The part of one file that lies in one tile. */
 export interface LayerPlan {
@@ -30,7 +34,9 @@ export interface LayerPlan {
 /** What decoding a tile will read and store, known from file headers alone. */
 export interface TilePlan {
   readonly id: TileId;
-  readonly hasLand: boolean;
+  readonly surface: TileSurface;
+  /** Whether the sea that no file covers is stored as a last layer. It is not if the whole tile is at 0 m. */
+  readonly hasSeaLayer: boolean;
   /** In order of precedence. */
   readonly layers: readonly LayerPlan[];
   readonly byteCount: number;
@@ -41,6 +47,8 @@ const MAX_UNDECIMATED_CELL_COUNT = 40_000_000;
 
 /** Keeps rounding error from adding a row or column to a window that is aligned with the tile. */
 const CELL_TOLERANCE = 1e-4;
+
+const SEA_LAYER_CELL_COUNT = (SEA_MASK_SIZE + 2 * APRON_CELL_COUNT) ** 2;
 
 export function planTile(
   id: TileId,
@@ -53,16 +61,24 @@ export function planTile(
       planLayer(source, tileBounds, computeArcSecondStride(source))
     );
   }
+  const surface = getTileSurface(id);
+  const hasSeaLayer =
+    surface === 'coast' || (surface === 'sea' && getSeaLevelM(id) !== 0);
+  const cellCount =
+    sumCellCounts(layers) + (hasSeaLayer ? SEA_LAYER_CELL_COUNT : 0);
   return {
     id,
-    hasLand: hasLand(id),
+    surface,
+    hasSeaLayer,
     layers: layers.sort(compareLayers),
-    byteCount: sumCellCounts(layers) * Int16Array.BYTES_PER_ELEMENT,
+    byteCount: cellCount * Int16Array.BYTES_PER_ELEMENT,
   };
 }
 
 /** The geometry of the stored layer: that of the window plus the apron. */
-export function getStoredGeometry({ geometry }: LayerPlan): RasterGeometry {
+export function getStoredGeometry({
+  geometry,
+}: Pick<LayerPlan, 'geometry'>): RasterGeometry {
   return {
     ...geometry,
     columnCount: geometry.columnCount + 2 * APRON_CELL_COUNT,
@@ -82,14 +98,13 @@ function sumCellCounts(layers: readonly LayerPlan[]): number {
 }
 
 function computeArcSecondStride(source: RasterSource): number {
-  const cellsPerArcSecond = ARC_SECOND_M / getResolutionM(source);
+  const cellsPerArcSecond = ARC_SECOND_M / source.cellHeightM;
   return Math.max(1, Math.floor(cellsPerArcSecond + CELL_TOLERANCE));
 }
 
 /** Finest first, then largest. The path makes the order the same on every replica. */
 function compareLayers(a: LayerPlan, b: LayerPlan): number {
-  const resolutionDifferenceM =
-    getResolutionM(a.source) - getResolutionM(b.source);
+  const resolutionDifferenceM = a.source.cellHeightM - b.source.cellHeightM;
   if (Math.abs(resolutionDifferenceM) > 0.001) return resolutionDifferenceM;
   return (
     computeBoundsArea(b.bounds) - computeBoundsArea(a.bounds) ||

@@ -1,13 +1,17 @@
+import { stat } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
 
+import { Float16Array } from '@petamoriken/float16';
 import {
   BaseDecoder,
   type DecoderWorker,
+  fromFile,
   type GeoTIFFImage,
   getDecoder,
   type TypedArray,
 } from 'geotiff';
 
+import { undoFloat32Predictor } from './float-predictor';
 import { decodeLzw } from './lzw';
 
 // `GeoTIFFImage.readRasters` does the work of this file, but takes seconds longer for each tile from
@@ -19,8 +23,11 @@ const DEFLATE_COMPRESSIONS = [8, 32946];
 const PREDICTOR_NONE = 1;
 const PREDICTOR_HORIZONTAL = 2;
 const PREDICTOR_FLOATING_POINT = 3;
+const SAMPLE_FORMAT_FLOAT = 3;
 
-/** Reads the tile or strip at a position in the grid of blocks. Undefined if it is stored as no-data. */
+const MIN_CHUNK_BYTE_COUNT = 64;
+
+/** Reads the tile or strip at a position in the grid of blocks. Undefined if it is sparse. */
 export type BlockReader = (
   blockColumn: number,
   blockRow: number
@@ -28,39 +35,77 @@ export type BlockReader = (
 
 class DeflateDecoder extends BaseDecoder {
   override decodeBlock(buffer: ArrayBufferLike): ArrayBuffer {
-    return new Uint8Array(
-      inflateSync(new Uint8Array(buffer), { chunkSize: 1 << 18 })
-    ).buffer;
+    // With room for the whole block in one chunk, zlib allocates once and copies nothing.
+    const byteCount = countBlockBytes(this.parameters);
+    const bytes = inflateSync(new Uint8Array(buffer), {
+      chunkSize: byteCount + MIN_CHUNK_BYTE_COUNT,
+      maxOutputLength: byteCount,
+    });
+    return bytes.buffer.slice(
+      bytes.byteOffset,
+      bytes.byteOffset + bytes.length
+    );
   }
 }
 
 class LzwDecoder extends BaseDecoder {
   override decodeBlock(buffer: ArrayBufferLike): ArrayBuffer {
-    const { tileWidth, tileHeight, bitsPerSample } = this.parameters;
-    const byteCount = (tileWidth * tileHeight * Number(bitsPerSample)) / 8;
+    const byteCount = countBlockBytes(this.parameters);
     return decodeLzw(new Uint8Array(buffer), byteCount).slice().buffer;
   }
 }
 
-/** @throws {Error} The file is truncated at `fileByteCount`, or its encoding is unsupported. */
+function countBlockBytes({
+  tileWidth,
+  tileHeight,
+  bitsPerSample,
+}: BaseDecoder['parameters']): number {
+  return (tileWidth * tileHeight * Number(bitsPerSample)) / 8;
+}
+
+export async function withImage<Result>(
+  path: string,
+  read: (image: GeoTIFFImage) => Promise<Result>
+): Promise<Result> {
+  const tiff = await fromFile(path);
+  try {
+    return await read(await tiff.getImage());
+  } finally {
+    await tiff.close();
+  }
+}
+
+/** @throws {Error} The file at `path` is truncated, or its encoding is unsupported. */
 export async function createBlockReader(
   image: GeoTIFFImage,
-  fileByteCount: number
+  path: string
 ): Promise<BlockReader> {
-  const byteCounts = await readBlockByteCounts(image, fileByteCount);
+  const byteCounts = await readBlockByteCounts(image, (await stat(path)).size);
   const decoder = await createDecoder(image);
-  const blockColumnCount = Math.ceil(image.getWidth() / image.getTileWidth());
+  const blockWidth = image.getTileWidth();
+  const blockColumnCount = Math.ceil(image.getWidth() / blockWidth);
+  const isFloat16 =
+    image.getSampleFormat() === SAMPLE_FORMAT_FLOAT &&
+    image.getBitsPerSample() === 16;
   return async (blockColumn, blockRow) => {
-    const isSparse =
-      byteCounts[blockRow * blockColumnCount + blockColumn] === 0;
-    if (isSparse && image.getGDALNoData() !== null) return undefined;
+    // A sparse block was never written, whether or not the file has a no-data value.
+    if (byteCounts[blockRow * blockColumnCount + blockColumn] === 0)
+      return undefined;
     const { data } = await image.getTileOrStrip(
       blockColumn,
       blockRow,
       0,
       decoder
     );
-    return image.getArrayForSample(0, data);
+    const values = isFloat16
+      ? Float32Array.from(new Float16Array(data))
+      : image.getArrayForSample(0, data);
+    if (values.length < blockWidth * image.getBlockHeight(blockRow)) {
+      throw new Error(
+        `block ${blockColumn}, ${blockRow} ends after ${values.length} samples`
+      );
+    }
+    return values;
   };
 }
 
@@ -124,37 +169,6 @@ async function selectDecoder(
   if (DEFLATE_COMPRESSIONS.includes(compression))
     return new DeflateDecoder(parameters);
   return getDecoder(compression, parameters);
-}
-
-/** TIFF Technical Note 3: each row holds byte differences of its four byte planes, most significant first. */
-function undoFloat32Predictor(
-  block: ArrayBufferLike,
-  columnCount: number
-): void {
-  const planes = new Uint8Array(4 * columnCount);
-  for (let offset = 0; offset < block.byteLength; offset += planes.length) {
-    accumulateBytes(new Uint8Array(block, offset, planes.length), planes);
-    interleavePlanes(planes, new Int32Array(block, offset, columnCount));
-  }
-}
-
-function accumulateBytes(differences: Uint8Array, sums: Uint8Array): void {
-  const count = differences.length | 0;
-  for (let index = 0, sum = 0; index < count; index++) {
-    sum = (sum + differences[index]!) | 0;
-    sums[index] = sum;
-  }
-}
-
-function interleavePlanes(planes: Uint8Array, words: Int32Array): void {
-  const count = words.length | 0;
-  for (let index = 0; index < count; index++) {
-    words[index] =
-      (planes[index]! << 24) |
-      (planes[count + index]! << 16) |
-      (planes[2 * count + index]! << 8) |
-      planes[3 * count + index]!;
-  }
 }
 
 function swapBytes(block: ArrayBufferLike, bitsPerSample: number): void {

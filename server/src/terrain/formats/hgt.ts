@@ -1,13 +1,28 @@
 import { open, readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 
 import { getTileBounds, parseTileName } from '../tile';
-import type { RasterGeometry, RasterSource } from './raster';
+import {
+  measureCellSize,
+  type RasterSource,
+  type RasterWindow,
+} from './raster';
 import { listZipEntries, readZipEntry } from './zip';
 
-/** Samples along one side of a tile at 3 and 1 arc-seconds. */
-const SIDE_SAMPLE_COUNTS = [1201, 3601];
+/** Columns and rows of a tile at 3, 2 × 1, 1, 1/2 and 1/3 arc-seconds. */
+const TILE_SIZES = [
+  [1201, 1201],
+  [1801, 3601],
+  [3601, 3601],
+  [7201, 7201],
+  [10_801, 10_801],
+] as const;
+
+/** A tile name with an index, such as `N45W074T86`. Such a file has a whole tile's size, but covers a part of it. */
+const SUB_TILE_NAME_PATTERN = /[NS]\d{2}[EW]\d{3}([A-Z]?\d|[._-][TF]\d{2})/i;
+
 const BYTES_PER_SAMPLE = 2;
 const GZIP_MAGIC_NUMBER = 0x1f8b;
 
@@ -17,15 +32,15 @@ export async function readHgtHeader(
   fileName: string
 ): Promise<RasterSource[]> {
   const { size } = await stat(path);
-  return [{ path, format: 'hgt', geometry: createGeometry(fileName, size) }];
+  return [{ path, format: 'hgt', ...describeTile(fileName, size) }];
 }
 
 export async function readGzipHgtHeader(
   path: string,
   fileName: string
 ): Promise<RasterSource[]> {
-  const geometry = createGeometry(fileName, await readGzipDataSize(path));
-  return [{ path, format: 'hgt.gz', geometry }];
+  const byteCount = await readGzipDataSize(path);
+  return [{ path, format: 'hgt.gz', ...describeTile(fileName, byteCount) }];
 }
 
 export async function readZipHeader(path: string): Promise<RasterSource[]> {
@@ -38,13 +53,14 @@ export async function readZipHeader(path: string): Promise<RasterSource[]> {
     path,
     format: 'zip',
     entryName: fileName,
-    geometry: createGeometry(basename(fileName), uncompressedSize),
+    ...describeTile(basename(fileName), uncompressedSize),
   }));
 }
 
-/** Reads the whole tile. A void is −32768. */
+/** A void is −32768. */
 export async function readHgtElevations(
-  source: RasterSource
+  source: RasterSource,
+  window: RasterWindow
 ): Promise<Int16Array> {
   const sampleCount = source.geometry.columnCount * source.geometry.rowCount;
   const byteCount = sampleCount * BYTES_PER_SAMPLE;
@@ -53,7 +69,24 @@ export async function readHgtElevations(
     throw new Error(`expected ${byteCount} bytes, read ${bytes.length}`);
   }
   bytes.swap16();
-  return new Int16Array(bytes.buffer, bytes.byteOffset, sampleCount);
+  const samples = new Int16Array(bytes.buffer, bytes.byteOffset, sampleCount);
+  return cropSamples(samples, source.geometry.columnCount, window);
+}
+
+function cropSamples(
+  samples: Int16Array,
+  fileColumnCount: number,
+  { firstColumn, firstRow, columnCount, rowCount, stride }: RasterWindow
+): Int16Array {
+  if (columnCount * rowCount === samples.length) return samples;
+  const cropped = new Int16Array(columnCount * rowCount);
+  for (let row = 0, index = 0; row < rowCount; row++) {
+    const start = (firstRow + row * stride) * fileColumnCount + firstColumn;
+    for (let column = 0; column < columnCount; column++) {
+      cropped[index++] = samples[start + column * stride]!;
+    }
+  }
+  return cropped;
 }
 
 async function readBytes(
@@ -63,33 +96,46 @@ async function readBytes(
   if (entryName !== undefined) return readZipEntry(path, entryName);
   const bytes = await readFile(path);
   return format === 'hgt.gz'
-    ? gunzipSync(bytes, {
+    ? promisify(gunzip)(bytes, {
         chunkSize: byteCount + 1,
         maxOutputLength: byteCount,
       })
     : bytes;
 }
 
-function createGeometry(fileName: string, byteCount: number): RasterGeometry {
+function describeTile(fileName: string, byteCount: number) {
   const tileId = parseTileName(fileName);
   if (tileId === undefined) {
     throw new Error(`the name ${fileName} holds no tile name such as N37W106`);
   }
-  const sideSampleCount = Math.sqrt(byteCount / BYTES_PER_SAMPLE);
-  if (!SIDE_SAMPLE_COUNTS.includes(sideSampleCount)) {
+  if (SUB_TILE_NAME_PATTERN.test(fileName)) {
     throw new Error(
-      `${byteCount} bytes is not the size of a 1 or 3 arc-second tile; the file may be truncated`
+      `the name ${fileName} is that of a part of a tile, whose position the format does not define`
     );
   }
+  const size = TILE_SIZES.find(
+    ([columns, rows]) => columns * rows * BYTES_PER_SAMPLE === byteCount
+  );
+  if (!size) {
+    throw new Error(
+      `${byteCount} bytes is not the size of a one-degree tile; the file may be truncated`
+    );
+  }
+  const [columnCount, rowCount] = size;
   const { north, west } = getTileBounds(tileId);
-  const stepDeg = 1 / (sideSampleCount - 1);
-  return {
-    columnCount: sideSampleCount,
-    rowCount: sideSampleCount,
+  const geometry = {
+    columnCount,
+    rowCount,
     originX: west,
     originY: north,
-    stepX: stepDeg,
-    stepY: -stepDeg,
+    stepX: 1 / (columnCount - 1),
+    stepY: -1 / (rowCount - 1),
+  };
+  return {
+    geometry,
+    crsName: 'EPSG:4326',
+    ...measureCellSize(geometry),
+    encoding: { noData: -32768, scale: 1, offset: 0, unitM: 1 },
   };
 }
 

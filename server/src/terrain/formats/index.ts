@@ -1,6 +1,10 @@
 import { basename } from 'node:path';
 
-import { readGeoTiffElevations, readGeoTiffHeader } from './geotiff';
+import {
+  readGeoTiffElevations,
+  verifyGeoTiffBlocks,
+} from './geotiff-elevations';
+import { readGeoTiffHeader } from './geotiff-header';
 import {
   readGzipHgtHeader,
   readHgtElevations,
@@ -52,14 +56,26 @@ export async function readRasterHeaders(
   return sources;
 }
 
-/** The window of an `.hgt` source is always the whole tile. */
 export function readRasterElevations(
   source: RasterSource,
   window: RasterWindow
 ): Promise<RasterElevations> {
   return source.format === 'geotiff'
     ? readGeoTiffElevations(source, window)
-    : readHgtElevations(source);
+    : readHgtElevations(source, window);
+}
+
+/** Decompresses all samples, which checks whatever checksums the format has. @throws {Error} The file is damaged. */
+export async function verifyRaster(source: RasterSource): Promise<void> {
+  if (source.format === 'geotiff') return verifyGeoTiffBlocks(source);
+  const firstCell = {
+    firstColumn: 0,
+    firstRow: 0,
+    columnCount: 1,
+    rowCount: 1,
+    stride: 1,
+  };
+  await readHgtElevations(source, firstCell);
 }
 
 function assertOnEarth(source: RasterSource): void {

@@ -1,38 +1,18 @@
-import { unwrapLongitude } from '@ridgelink/protocol';
+import { type GeoPoint, unwrapLongitude } from '@ridgelink/protocol';
 import proj4 from 'proj4';
 
-import { type Bounds, computePointBounds } from '../bounds';
+import { type Bounds, computePointBounds, doBoundsContain } from '../bounds';
 import type { ProjectionLattice } from './projection-lattice';
-
-/** EPSG code ranges of UTM zones on datums within about 2 m of WGS 84. */
-const UTM_CODE_RANGES = [
-  { firstCode: 32601, firstZone: 1, lastZone: 60, isSouth: false }, // WGS 84
-  { firstCode: 32701, firstZone: 1, lastZone: 60, isSouth: true }, // WGS 84
-  { firstCode: 26901, firstZone: 1, lastZone: 23, isSouth: false }, // NAD83
-  { firstCode: 6330, firstZone: 1, lastZone: 19, isSouth: false }, // NAD83(2011)
-  { firstCode: 25828, firstZone: 28, lastZone: 38, isSouth: false }, // ETRS89
-  { firstCode: 28348, firstZone: 48, lastZone: 58, isSouth: true }, // GDA94
-  { firstCode: 7846, firstZone: 46, lastZone: 59, isSouth: true }, // GDA2020
-  { firstCode: 31977, firstZone: 17, lastZone: 25, isSouth: true }, // SIRGAS 2000
-];
 
 /** Bilinear interpolation between nodes this far apart is within 0.1 m of UTM. */
 const LATTICE_STEP_DEG = 1 / 64;
 
 const EDGE_INTERVAL_COUNT = 32;
 
-/** The proj4 definition of `epsgCode`, or undefined if it is not a supported UTM zone. */
-export function findUtmProjection(epsgCode: number): string | undefined {
-  for (const { firstCode, firstZone, lastZone, isSouth } of UTM_CODE_RANGES) {
-    const zone = firstZone + epsgCode - firstCode;
-    if (zone >= firstZone && zone <= lastZone) {
-      return `+proj=utm +zone=${zone} ${isSouth ? '+south ' : ''}+datum=WGS84`;
-    }
-  }
-  return undefined;
-}
+/** The projections in which a raster can surround a pole. */
+const POLAR_PROJECTION_PATTERN = /\+proj=(stere|laea) .*\+lat_0=-?90\b/;
 
-/** The box in metres around a box in degrees. */
+/** The box in the coordinates of `projection` around a box in degrees. */
 export function projectBounds(projection: string, bounds: Bounds): Bounds {
   const converter = proj4(projection);
   const points = listEdgePoints(bounds).map((point) =>
@@ -44,17 +24,41 @@ export function projectBounds(projection: string, bounds: Bounds): Bounds {
   );
 }
 
-/** The box in degrees around a box in metres. Longitudes are continuous across 180°. */
+/** The box in degrees around a box in the coordinates of `projection`. Longitudes are continuous across 180°. */
 export function unprojectBounds(projection: string, bounds: Bounds): Bounds {
   const converter = proj4(projection);
   const points = listEdgePoints(bounds).map((point) =>
     converter.inverse(point)
   );
   const [firstLon] = points[0]!;
-  return computePointBounds(
+  const edgeBounds = computePointBounds(
     points.map(([lon]) => unwrapLongitude(lon, firstLon)),
     points.map(([, lat]) => lat)
   );
+  const poleLat = edgeBounds.north > 0 ? 90 : -90;
+  const [poleX, poleY] = POLAR_PROJECTION_PATTERN.test(projection)
+    ? converter.forward([0, poleLat])
+    : [NaN, NaN];
+  return doBoundsContain(bounds, computePointBounds([poleX!], [poleY!]))
+    ? {
+        south: Math.min(edgeBounds.south, poleLat),
+        north: Math.max(edgeBounds.north, poleLat),
+        west: -180,
+        east: 180,
+      }
+    : edgeBounds;
+}
+
+/** Returns the function that gives the position of a point in a file's coordinates. */
+export function createUnprojector(
+  projection: string | undefined
+): (x: number, y: number) => GeoPoint {
+  if (!projection) return (lon, lat) => ({ lat, lon });
+  const converter = proj4(projection);
+  return (x, y) => {
+    const [lon, lat] = converter.inverse<[number, number]>([x, y]);
+    return { lat, lon };
+  };
 }
 
 export function createProjectionLattice(

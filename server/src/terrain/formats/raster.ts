@@ -1,12 +1,14 @@
+import { computeDistanceM, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
+
 import {
   type Bounds,
   computePointBounds,
   METRES_PER_DEGREE,
   padBounds,
 } from '../bounds';
-import { unprojectBounds } from './projection';
+import { createUnprojector, unprojectBounds } from './projection';
 
-/** Cell centres at `originX + column·stepX`, `originY + row·stepY`: degrees, or metres if projected. */
+/** Cell centres at `originX + column·stepX`, `originY + row·stepY`: degrees, or the coordinates of the file's projection. */
 export interface RasterGeometry {
   readonly columnCount: number;
   readonly rowCount: number;
@@ -25,8 +27,22 @@ export interface RasterSource {
   /** The member of a zip archive. */
   readonly entryName?: string;
   readonly geometry: RasterGeometry;
-  /** A proj4 definition, absent for longitude and latitude. */
+  /** A proj4 definition with its datum shift. Absent for WGS 84 longitude and latitude. */
   readonly projection?: string;
+  readonly crsName: string;
+  /** The size of a cell on the ground, at the center of the file. */
+  readonly cellWidthM: number;
+  readonly cellHeightM: number;
+  readonly encoding: ValueEncoding;
+}
+
+/** An elevation is `(value · scale + offset) · unitM` metres. */
+export interface ValueEncoding {
+  /** NaN if the file has none. */
+  readonly noData: number;
+  readonly scale: number;
+  readonly offset: number;
+  readonly unitM: number;
 }
 
 /** Every `stride`-th cell of a rectangle. The counts are those after decimation. */
@@ -41,10 +57,42 @@ export interface RasterWindow {
 /** Metres above sea level in row-major order. A void is NaN or a value that no ground has. */
 export type RasterElevations = Int16Array | Float32Array;
 
-/** The north-south cell size, which unlike the east-west size does not depend on latitude. */
-export function getResolutionM(source: RasterSource): number {
-  const metresPerUnit = source.projection ? 1 : METRES_PER_DEGREE;
-  return Math.abs(source.geometry.stepY) * metresPerUnit;
+/** No ground lies outside this range, so it also masks no-data values that a file does not declare. */
+export const MIN_ELEVATION_M = -1000;
+export const MAX_ELEVATION_M = 9000;
+
+export function isGround(elevationM: number): boolean {
+  return elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
+}
+
+export function computeCenter(
+  geometry: RasterGeometry
+): [x: number, y: number] {
+  const { columnCount, rowCount, originX, originY, stepX, stepY } = geometry;
+  return [
+    originX + ((columnCount - 1) / 2) * stepX,
+    originY + ((rowCount - 1) / 2) * stepY,
+  ];
+}
+
+export function measureCellSize(
+  geometry: RasterGeometry,
+  projection?: string
+): Pick<RasterSource, 'cellWidthM' | 'cellHeightM'> {
+  const { stepX, stepY } = geometry;
+  const [x, y] = computeCenter(geometry);
+  if (!projection) {
+    return {
+      cellWidthM:
+        Math.abs(stepX) * METRES_PER_DEGREE * Math.cos(y * RADIANS_PER_DEGREE),
+      cellHeightM: Math.abs(stepY) * METRES_PER_DEGREE,
+    };
+  }
+  const unproject = createUnprojector(projection);
+  return {
+    cellWidthM: computeDistanceM(unproject(x, y), unproject(x + stepX, y)),
+    cellHeightM: computeDistanceM(unproject(x, y), unproject(x, y + stepY)),
+  };
 }
 
 /** The box around the cell centres plus `paddingCells` on each side, in degrees. Longitudes may pass ±180. */

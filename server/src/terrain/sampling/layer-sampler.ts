@@ -48,24 +48,44 @@ export class LayerSampler {
     return count;
   }
 
+  /** The number of samples from the start of `span`, which the layer lacks, to the next that it has. */
+  measureGap(span: Span): number {
+    const { x, y, xStep, yStep } = this.#convertToCells(span);
+    const { columnCount, rowCount } = this.layer.geometry;
+    const maxCount = span.endIndex - span.startIndex;
+    for (let step = 1; step < maxCount; step++) {
+      const column = x + step * xStep;
+      const row = y + step * yStep;
+      const isInside =
+        Math.min(column, row, columnCount - 1 - column, rowCount - 1 - row) >=
+        EDGE_CELL_COUNT;
+      if (isInside && !this.#touchesVoid(column, row)) return step;
+    }
+    return maxCount;
+  }
+
   #countStepsBeforeVoid(line: CellLine, maxCount: number): number {
-    const samples = this.#samples;
-    const { columnCount } = this.layer.geometry;
     let { x, y } = line;
     for (let step = 0; step < maxCount; step++) {
-      const topIndex = (y | 0) * columnCount + (x | 0);
-      const bottomIndex = topIndex + columnCount;
-      const lowestSample = Math.min(
-        samples[topIndex]!,
-        samples[topIndex + 1]!,
-        samples[bottomIndex]!,
-        samples[bottomIndex + 1]!
-      );
-      if (lowestSample === VOID_SAMPLE) return step;
+      if (this.#touchesVoid(x, y)) return step;
       x += line.xStep;
       y += line.yStep;
     }
     return maxCount;
+  }
+
+  #touchesVoid(x: number, y: number): boolean {
+    const samples = this.#samples;
+    const { columnCount } = this.layer.geometry;
+    const topIndex = (y | 0) * columnCount + (x | 0);
+    const bottomIndex = topIndex + columnCount;
+    const lowestSample = Math.min(
+      samples[topIndex]!,
+      samples[topIndex + 1]!,
+      samples[bottomIndex]!,
+      samples[bottomIndex + 1]!
+    );
+    return lowestSample === VOID_SAMPLE;
   }
 
   /** The innermost loop of a sweep. `| 0` keeps each index a 32-bit integer without an overflow check. */

@@ -17,38 +17,23 @@ export class TileSampler {
 
   /** Writes the elevations of `span`, with NaN for missing terrain, and returns whether none is missing. */
   fillSpan(span: Span, elevationsM: Float64Array): boolean {
-    const { endIndex } = span;
     const defaultElevationM = this.isSea ? 0 : NaN;
-    const samplers = this.#selectSamplers(span);
-    const firstSampler = samplers[0];
-    if (!firstSampler) {
-      elevationsM.fill(defaultElevationM, span.startIndex, endIndex);
-      return this.isSea;
-    }
-
-    let isComplete = true;
-    let index = span.startIndex + firstSampler.fillSpan(span, elevationsM);
-    while (index < endIndex) {
-      // The first layer lacks this sample, and may resume after it.
-      if (
-        !fillSample(samplers, sliceSpan(span, index, index + 1), elevationsM)
-      ) {
-        elevationsM[index] = defaultElevationM;
-        isComplete &&= this.isSea;
-      }
-      index++;
-      index += firstSampler.fillSpan(
-        sliceSpan(span, index, endIndex),
-        elevationsM
-      );
-    }
-    return isComplete;
+    const isCovered = fillFromLayers(
+      this.#selectSamplers(span),
+      0,
+      span,
+      elevationsM,
+      defaultElevationM
+    );
+    return isCovered || this.isSea;
   }
 
   /** The elevation at a span of one sample with index 0, and the resolution of the layer that has it. */
   samplePoint(point: Span) {
     const elevationsM = new Float64Array(1);
-    const sampler = fillSample(this.#layerSamplers, point, elevationsM);
+    const sampler = this.#layerSamplers.find(
+      (candidate) => candidate.fillSpan(point, elevationsM) > 0
+    );
     return (
       sampler && {
         elevationM: elevationsM[0]!,
@@ -68,13 +53,41 @@ export class TileSampler {
   }
 }
 
-/** Returns the sampler that wrote the sample, if any did. */
-function fillSample(
+/** Fills `span` from the sampler at `samplerIndex`, and its gaps from the later ones. Returns whether they cover it. */
+function fillFromLayers(
   samplers: readonly LayerSampler[],
-  point: Span,
-  elevationsM: Float64Array
-): LayerSampler | undefined {
-  return samplers.find((sampler) => sampler.fillSpan(point, elevationsM) > 0);
+  samplerIndex: number,
+  span: Span,
+  elevationsM: Float64Array,
+  defaultElevationM: number
+): boolean {
+  const { startIndex, endIndex } = span;
+  const sampler = samplers[samplerIndex];
+  if (!sampler) {
+    elevationsM.fill(defaultElevationM, startIndex, endIndex);
+    return false;
+  }
+  let isCovered = true;
+  let index = startIndex + sampler.fillSpan(span, elevationsM);
+  while (index < endIndex) {
+    const gapEndIndex =
+      index + sampler.measureGap(sliceSpan(span, index, endIndex));
+    const gap = sliceSpan(span, index, gapEndIndex);
+    if (
+      !fillFromLayers(
+        samplers,
+        samplerIndex + 1,
+        gap,
+        elevationsM,
+        defaultElevationM
+      )
+    )
+      isCovered = false;
+    index =
+      gapEndIndex +
+      sampler.fillSpan(sliceSpan(span, gapEndIndex, endIndex), elevationsM);
+  }
+  return isCovered;
 }
 
 /** Includes one step past the last sample, which absorbs rounding at the tile's edge. */

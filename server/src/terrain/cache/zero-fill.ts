@@ -1,0 +1,84 @@
+import { type CoastZones, INLAND, SEA } from './coast-zones';
+import type { FileLayer } from './file-layer';
+import { type CellRun, floodFill } from './flood-fill';
+import { convertToSample, VOID_SAMPLE } from './layer';
+import { computeMedian } from './median';
+
+/** Real ground at 0 m meets its surroundings in a lower step than this. */
+const MIN_FILL_STEP_M = 10;
+
+/**
+ * Voids the zeros that a warp, a clip or a mosaic leaves around the data when it has no no-data value. They
+ * reach the edge of the layer, are not sea, and end in a cliff.
+ */
+export function voidZeroFill(file: FileLayer, coast: CoastZones): void {
+  const { layer, samples } = file;
+  const { columnCount } = layer.geometry;
+  const zeroSample = convertToSample(layer, 0);
+  const seedIndices = listEdgeIndices(file).filter(
+    (index) => samples[index] === zeroSample
+  );
+  if (zeroSample === VOID_SAMPLE || seedIndices.length === 0) return;
+
+  const locateCell = coast.createLocator(file);
+  const getZone = (index: number) => coast.zones[locateCell(index)];
+  const isZeroOnLand = (index: number) =>
+    samples[index] === zeroSample && getZone(index) !== SEA;
+  const regions = seedIndices.flatMap((index) =>
+    isZeroOnLand(index)
+      ? [floodFill(samples, columnCount, index, VOID_SAMPLE, isZeroOnLand)]
+      : []
+  );
+
+  for (const region of regions) {
+    const groundIndices = listAdjacentGround(file, region, zeroSample);
+    // A cliff at the shore is real.
+    const stepsM = groundIndices
+      .filter((index) => getZone(index) === INLAND)
+      .map((index) => Math.abs(samples[index]! - zeroSample) * layer.scaleM);
+    if (
+      groundIndices.length === 0 ||
+      computeMedian(stepsM) >= MIN_FILL_STEP_M
+    ) {
+      file.hasVoids = true;
+    } else {
+      for (const { startIndex, endIndex } of region)
+        samples.fill(zeroSample, startIndex, endIndex);
+    }
+  }
+}
+
+function listEdgeIndices({ layer }: FileLayer): number[] {
+  const { columnCount, rowCount } = layer.geometry;
+  const indices: number[] = [];
+  for (let column = 0; column < columnCount; column++) {
+    indices.push(column, (rowCount - 1) * columnCount + column);
+  }
+  for (let row = 0; row < rowCount; row++) {
+    indices.push(row * columnCount, (row + 1) * columnCount - 1);
+  }
+  return indices;
+}
+
+/** The cells beside `region` that are neither void nor zero. */
+function listAdjacentGround(
+  { layer, samples }: FileLayer,
+  region: readonly CellRun[],
+  zeroSample: number
+): number[] {
+  const { columnCount } = layer.geometry;
+  const indices: number[] = [];
+  function addIfGround(index: number) {
+    const sample = samples[index] ?? VOID_SAMPLE;
+    if (sample !== VOID_SAMPLE && sample !== zeroSample) indices.push(index);
+  }
+  for (const { startIndex, endIndex } of region) {
+    if (startIndex % columnCount !== 0) addIfGround(startIndex - 1);
+    if (endIndex % columnCount !== 0) addIfGround(endIndex);
+    for (let index = startIndex; index < endIndex; index++) {
+      addIfGround(index - columnCount);
+      addIfGround(index + columnCount);
+    }
+  }
+  return indices;
+}

@@ -1,0 +1,117 @@
+import { METRES_PER_FOOT } from '@ridgelink/protocol';
+
+import { isElevationPlausible } from '../world/relief';
+import { readGeoTiffElevations } from './geotiff-elevations';
+import { createUnprojector } from './projection';
+import { isGround, type RasterSource } from './raster';
+
+/** What a file says about its units. */
+export interface UnitDeclarations {
+  /** Empty if the band has none. */
+  readonly bandUnitName: string;
+  readonly verticalCrsUnitM: number | undefined;
+  readonly horizontalUnitM: number | undefined;
+}
+
+const UNITS_BY_NAME: readonly [namePattern: RegExp, unitM: number][] = [
+  [/ft|foot|feet/i, METRES_PER_FOOT],
+  [/^(mm|millimet)/i, 0.001],
+  [/^(cm|centimet)/i, 0.01],
+  [/^(dm|decimet)/i, 0.1],
+  [/^(km|kilomet)/i, 1000],
+  [/^(m\b|met)/i, 1],
+];
+
+const NON_LENGTH_UNIT_PATTERN = /^(deg|°|rad|percent|%|db\b)/i;
+
+/** GDAL takes these names from a vertical CRS, and `gdalwarp` keeps them when it converts the values to metres. */
+const INHERITED_FOOT_NAME_PATTERN = /^(US survey )?foot$/;
+
+const PROBES_PER_SIDE = 5;
+
+/** The share of probes by which one reading must be the more plausible. */
+const MIN_PLAUSIBILITY_LEAD = 0.25;
+
+/**
+ * Metres in one unit of the values of `source`, whose own `unitM` must be 1.
+ *
+ * @throws {Error} The unit is not a length, or cannot be determined.
+ */
+export async function resolveVerticalUnitM(
+  source: RasterSource,
+  { bandUnitName, verticalCrsUnitM, horizontalUnitM }: UnitDeclarations
+): Promise<number> {
+  if (NON_LENGTH_UNIT_PATTERN.test(bandUnitName)) {
+    throw new Error(
+      `the values are in "${bandUnitName}", not a unit of length`
+    );
+  }
+  const bandUnitM = UNITS_BY_NAME.find(([pattern]) =>
+    pattern.test(bandUnitName)
+  )?.[1];
+  const unitM = bandUnitM ?? verticalCrsUnitM;
+
+  // A grid in feet holds feet as counties publish it, but metres after a plain reprojection.
+  const isUndeclared = unitM === undefined && isFoot(horizontalUnitM);
+  const mayBeStale =
+    INHERITED_FOOT_NAME_PATTERN.test(bandUnitName) &&
+    !isFoot(verticalCrsUnitM ?? horizontalUnitM);
+  const isContradicted = bandUnitM === 1 && isFoot(verticalCrsUnitM);
+  return isUndeclared || mayBeStale || isContradicted
+    ? chooseFeetOrMetres(source, unitM ?? 1)
+    : (unitM ?? 1);
+}
+
+export function isFoot(unitM: number | undefined): boolean {
+  return unitM !== undefined && Math.abs(unitM - METRES_PER_FOOT) < 1e-4;
+}
+
+/** The reading that fits the world's relief, or `defaultUnitM` if neither does. */
+async function chooseFeetOrMetres(
+  source: RasterSource,
+  defaultUnitM: number
+): Promise<number> {
+  const probes = await readProbes(source);
+  const computePlausibleShare = (unitM: number) =>
+    probes.filter(({ point, value }) =>
+      isElevationPlausible(point, value * unitM)
+    ).length / Math.max(probes.length, 1);
+  const feetShare = computePlausibleShare(METRES_PER_FOOT);
+  const metresShare = computePlausibleShare(1);
+
+  if (Math.max(feetShare, metresShare) < 0.5) return defaultUnitM;
+  if (Math.abs(feetShare - metresShare) < MIN_PLAUSIBILITY_LEAD) {
+    throw new Error(
+      'the values could be feet or metres; declare them with `gdal_edit.py -units ft` or `-units m`'
+    );
+  }
+  return feetShare > metresShare ? METRES_PER_FOOT : 1;
+}
+
+/** A sparse grid of the file's values, without voids and zero fill. */
+async function readProbes(source: RasterSource) {
+  const { geometry } = source;
+  const stride = Math.ceil(
+    Math.min(geometry.columnCount, geometry.rowCount) / PROBES_PER_SIDE
+  );
+  const first = Math.floor((stride - 1) / 2);
+  const columnCount = Math.ceil((geometry.columnCount - first) / stride);
+  const rowCount = Math.ceil((geometry.rowCount - first) / stride);
+  const values = await readGeoTiffElevations(source, {
+    firstColumn: first,
+    firstRow: first,
+    columnCount,
+    rowCount,
+    stride,
+  });
+  const unproject = createUnprojector(source.projection);
+  return Array.from(values, (value, index) => ({
+    value,
+    point: unproject(
+      geometry.originX +
+        (first + (index % columnCount) * stride) * geometry.stepX,
+      geometry.originY +
+        (first + Math.floor(index / columnCount) * stride) * geometry.stepY
+    ),
+  })).filter(({ value }) => value !== 0 && isGround(value * METRES_PER_FOOT));
+}

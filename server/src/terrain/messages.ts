@@ -1,0 +1,26 @@
+import { basename } from 'node:path';
+
+import type { TerrainGap } from './sampling/terrain-gap';
+import { formatTileName } from './tile';
+
+// Text that the app shows to its user.
+
+export const DOWNLOAD_FAILED =
+  'The server could not download the terrain for this area. Try again in a moment.';
+
+export const DOWNLOAD_IN_PROGRESS =
+  'The server is still downloading the terrain for this area. Try again in a moment.';
+
+export function describeTerrainGap({
+  tileId,
+  point,
+  excludedFile: file,
+}: TerrainGap): string {
+  const tileName = formatTileName(tileId);
+  if (!file) {
+    return `This server's terrain has a void, where no ground was measured, at ${point.lat.toFixed(3)}, ${point.lon.toFixed(3)} in tile ${tileName}.`;
+  }
+  return file.conflictingPath
+    ? `This server's terrain files ${basename(file.path)} and ${basename(file.conflictingPath)} disagree in tile ${tileName}. Its operator must remove one.`
+    : `This server cannot read its terrain file ${basename(file.path)} for tile ${tileName}.`;
+}

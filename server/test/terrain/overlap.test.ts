@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { encodeGeoTiff } from '../../fixtures/geotiff';
+import { encodeHgt } from '../../fixtures/hgt';
+import { assertWithin, openTerrain } from '../support/terrain';
+
+/** The ground here is at about 2,200 m. */
+const COLORADO = { lat: 37.52, lon: -105.06 };
+/** The ground here is at about 30 m. */
+const FLORIDA = { lat: 28.5, lon: -81.5 };
+
+/** 101 × 101 cells, centered on `point`. */
+function encodeCrop({ lat, lon }, getValue, cellSize = 0.001) {
+  return encodeGeoTiff({
+    columnCount: 101,
+    rowCount: 101,
+    originX: lon - 50 * cellSize,
+    originY: lat + 50 * cellSize,
+    cellWidth: cellSize,
+    cellHeight: cellSize,
+    rasterType: 'point',
+    getValue,
+  });
+}
+
+async function readElevationM(files, point) {
+  return (await openTerrain(files)).getElevationM(point);
+}
+
+describe('zeros in a GeoTIFF', () => {
+  const encodeBordered = (point, elevationM) =>
+    encodeCrop(
+      point,
+      (column, row) => (column + row < 130 ? 0 : elevationM),
+      0.0005
+    );
+
+  it('yield to the data beneath them if they are a border', async () => {
+    const files = {
+      'warped.tif': encodeBordered(COLORADO, 2200),
+      'dem.tif': encodeCrop(COLORADO, () => 2195),
+    };
+    assert.equal(await readElevationM(files, COLORADO), 2195);
+  });
+
+  it('are missing terrain if they are a border over nothing', async () => {
+    assert.equal(
+      await readElevationM(
+        { 'warped.tif': encodeBordered(FLORIDA, 30) },
+        FLORIDA
+      ),
+      NaN
+    );
+  });
+
+  it('are missing terrain if they fill an inland file', async () => {
+    assert.equal(
+      await readElevationM(
+        { 'dem.tif': encodeCrop(COLORADO, () => 0) },
+        COLORADO
+      ),
+      NaN
+    );
+  });
+
+  it('are ground if the land rises gently from them', async () => {
+    const bytes = encodeCrop(FLORIDA, (column) => Math.max(column - 70, 0));
+    assert.equal(await readElevationM({ 'dem.tif': bytes }, FLORIDA), 0);
+  });
+});
+
+describe('files that overlap', () => {
+  const getHillsM = (column, row) => 2200 + 3 * (column - 50) + (row - 50);
+  const dem = encodeCrop(COLORADO, getHillsM);
+  const wrongValues = {
+    'an aspect raster': (column, row) => (37 * column + 101 * row) % 360,
+    'a class raster': (column) => 40 + (column % 3),
+    'undeclared feet': (column, row) => getHillsM(column, row) / 0.3048,
+  };
+  for (const [name, getValue] of Object.entries(wrongValues)) {
+    it(`give the elevations beneath ${name}`, async () => {
+      const files = {
+        'a.tif': encodeCrop(COLORADO, getValue, 0.0005),
+        'dem.tif': dem,
+      };
+      assertWithin(await readElevationM(files, COLORADO), 2200, 0.1);
+    });
+  }
+
+  it('give a surface model that lies a forest above the bare earth', async () => {
+    const files = {
+      'a.tif': encodeCrop(
+        COLORADO,
+        (column, row) => getHillsM(column, row) + 30
+      ),
+      'dem.tif': dem,
+    };
+    assertWithin(await readElevationM(files, COLORADO), 2230, 0.1);
+  });
+
+  it('give an .hgt file over a GeoTIFF that differs', async () => {
+    const files = {
+      'a.tif': encodeCrop(COLORADO, () => 2400, 0.0005),
+      'N37W106.hgt': encodeHgt('N37W106', () => 2200),
+    };
+    assert.equal(await readElevationM(files, COLORADO), 2200);
+  });
+
+  it('give nothing if either could be the elevations', async () => {
+    const files = { 'a.tif': encodeCrop(COLORADO, () => 2400), 'dem.tif': dem };
+    assert.equal(await readElevationM(files, COLORADO), NaN);
+  });
+});
