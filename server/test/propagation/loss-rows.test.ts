@@ -10,7 +10,7 @@ const ROW_NAMES = {
   basic: ['Diffraction', 'Ground reflection', 'Gas'],
   deygout: ['Diffraction', 'Ground reflection', 'Gas'],
   itm: ['Diffraction and ground reflection', 'Climate'],
-  p1812: ['Diffraction and clutter', 'Other mechanisms'],
+  p1812: ['Diffraction', 'Other mechanisms'],
   hata: ['Excess over free space', 'Terrain diffraction'],
   cost231: ['Excess over free space', 'Terrain diffraction'],
   p530: ['Diffraction', 'Gas', 'Rain'],

@@ -1,4 +1,4 @@
-import type { ClutterType } from '@ridgelink/protocol';
+import { CLUTTER_HEIGHTS_M } from '@ridgelink/protocol';
 
 import type { PropagationModel } from '../model';
 import { recordFreeSpaceLoss } from '../physics/free-space';
@@ -8,14 +8,6 @@ import { LandCover } from './land-cover';
 import { createP1812Predictor } from './prediction';
 
 const HEIGHTS_M = { min: 1, max: 3000 };
-
-const CLUTTER_HEIGHTS_M: Record<ClutterType, number> = {
-  none: 0,
-  suburban: 10,
-  urban: 15,
-  forest: 15,
-  'dense-urban': 20,
-};
 
 export const createP1812Model: PropagationModel = (parameters) => {
   const { freqMHz, polarization, clutter } = parameters;
@@ -37,7 +29,8 @@ export const createP1812Model: PropagationModel = (parameters) => {
       landCover.buildPath(raiseAntennas(path, HEIGHTS_M.min))
     );
     const freeSpaceDb = recordFreeSpaceLoss(path, freqMHz, recorder);
-    recorder.addLoss('Diffraction and clutter', excessDiffractionDb);
+    // Includes the clutter, which only a link separates: that takes a second prediction.
+    recorder.addLoss('Diffraction', excessDiffractionDb);
     recorder.addLoss(
       'Other mechanisms',
       basicLossDb - freeSpaceDb - excessDiffractionDb

@@ -1,6 +1,7 @@
 import {
   computeWavelengthM,
   EFFECTIVE_EARTH_RADIUS_M,
+  LOSS_NAMES,
   METRES_PER_KILOMETRE,
 } from '@ridgelink/protocol';
 
@@ -63,7 +64,7 @@ export const createP530Model: PropagationModel = (parameters) => {
     recordFreeSpaceLoss(path, freqMHz, recorder);
     recorder.addLoss('Diffraction', diffractionDb);
     recordGasLoss(path, recorder);
-    recorder.addLoss('Rain', rainDb);
+    recorder.addLoss(LOSS_NAMES.rain, rainDb);
 
     checkBand(recorder);
     checkHeights(path, recorder);
