@@ -37,7 +37,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
   const connection = createConnectionStore({
     client,
     serverUrl: selectServerUrl(settings.getState()),
-    showToast,
+    toasts,
   });
   const coverage = createCoverageStore({ client, project, connection });
   const link = createLinkStore({ client, project, connection, haptics });

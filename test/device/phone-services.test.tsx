@@ -109,6 +109,16 @@ describe('NetInfo', () => {
     expect(getButton('Compute coverage')).toBeEnabled();
   });
 
+  it('withdraws the outage toast when the network returns', async () => {
+    await launchOnNetInfo();
+    await emitState({ type: 'none', isConnected: false });
+    expect(screen.getByTestId('toast')).toBeOnTheScreen();
+
+    await emitState({ type: 'wifi', isConnected: true });
+
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
   it('sends no reachability probe of its own', async () => {
     const globalFetch = jest
       .spyOn(globalThis, 'fetch')

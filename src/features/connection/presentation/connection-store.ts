@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { type Failure, UNREACHABLE_FAILURE } from '@/core/errors/failure';
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
-import { createFailureToast, type ShowToast } from '@/core/toasts/toast';
+import { createFailureToast, type Toasts } from '@/core/toasts/toast';
 import type { PropagationServer } from '@/features/project/domain/plan';
 
 import type { PropagationClient } from '../data/propagation-client';
@@ -48,7 +48,7 @@ export type ConnectionStore = StoreApi<ConnectionState>;
 interface Dependencies {
   readonly client: PropagationClient;
   readonly serverUrl: string | null;
-  readonly showToast: ShowToast;
+  readonly toasts: Toasts;
 }
 
 function createServer(url: string | null): PropagationServer | null {
@@ -58,7 +58,7 @@ function createServer(url: string | null): PropagationServer | null {
 export function createConnectionStore({
   client,
   serverUrl: initialServerUrl,
-  showToast,
+  toasts: { showToast, withdrawToast },
 }: Dependencies): ConnectionStore {
   const probeSlot = createRequestSlot();
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -170,8 +170,14 @@ export function createConnectionStore({
   store.subscribe(({ availability }, previous) => {
     const isDown = availability === 'offline' || availability === 'unreachable';
     if (isDown && previous.availability === 'available') {
-      showToast({ tone: 'error', message: UNREACHABLE_FAILURE.message });
+      showToast({
+        tone: 'error',
+        message: UNREACHABLE_FAILURE.message,
+        cause: 'outage',
+      });
     }
+    if (availability === 'available' && previous.availability !== 'available')
+      withdrawToast('outage');
   });
 
   return store;
