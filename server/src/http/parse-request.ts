@@ -60,7 +60,7 @@ function describeIssue(issue: z.core.$ZodIssue): string {
     return `The length of ${field} must be at most ${formatNumber(Number(issue.maximum))}.`;
   }
   const formatLimit =
-    LIMIT_FORMATTER_BY_KEY[issue.path.at(-1)!] ?? formatNumber;
+    LIMIT_FORMATTER_BY_KEY[issue.path.at(-1)!] ?? formatPlainLimit;
   switch (issue.code) {
     case 'too_small':
       return `${field} must be at least ${formatLimit(Number(issue.minimum))}.`;
@@ -75,4 +75,9 @@ function describeIssue(issue: z.core.$ZodIssue): string {
     default:
       return `${field} is not valid.`;
   }
+}
+
+/** `formatNumber` would round a small limit, such as 1e-8, to 0. */
+function formatPlainLimit(limit: number): string {
+  return Math.abs(limit) < 1 ? String(limit) : formatNumber(limit);
 }

@@ -126,6 +126,11 @@ describe('availability', () => {
     assertError(await postBackhaul({ climate: 'arctic' }), 400, /climate/);
   });
 
+  it('states the limit of a typed figure that exceeds it', async () => {
+    const climate = { geoclimaticFactor: 5, refractivityIncreaseN: 10 };
+    assertError(await postBackhaul({ climate }), 400, /at most 0\.01\./);
+  });
+
   it('is a valid figure or a cause, for any link', () => {
     const inRange = (range) => fc.double({ ...range, noNaN: true });
     return fc.assert(
