@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 
 /** Reads the place list that is packaged with the app. */
 export async function readGazetteerAsset(): Promise<string> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves an asset to its registry number.
   const asset = Asset.fromModule(require('../../assets/gazetteer.data'));
   // In a release build this makes no request. On Android it copies the resource into the cache.
   const { localUri } = await asset.downloadAsync();

@@ -12,6 +12,7 @@ it.each([
   ['antennaHeightM', '9', 9],
   ['AGL [m]', '9,5', 9.5],
   ['Height above ground, feet', '30', 9.144],
+  ['Antennenhöhe über Grund (m)', '9', 9],
   ['mast', '30 ft', 9.144],
   ['height', "30'", 9.144],
   ['height_m', '30 ft', 9.144],

@@ -56,6 +56,14 @@ it('presumes longitude first, and asks, where latitude cannot be', async () => {
   });
 });
 
+it('asks for the order of the axes under titles that it does not know', async () => {
+  const text = 'Название;Долгота;Широта\nМосква;37,61;55,75';
+  expect(await readResult(text, { firstAxis: 'lon' })).toMatchObject({
+    sites: [{ position: { lat: 55.75, lon: 37.61 } }],
+    questions: [{ id: 'firstAxis' }],
+  });
+});
+
 it('never throws, and gives no position out of range', async () => {
   const unit = fc.constantFrom(
     ...'019 .,;-°\'"\n\tNW',

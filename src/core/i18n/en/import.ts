@@ -55,7 +55,8 @@ export const importTexts = {
   importFileLink: 'It links to another file. Import that file instead.',
 
   importFirstAxisTitle: 'The first number is',
-  importFirstAxisDetail: 'It is beyond 90 in most rows',
+  importFirstAxisBeyond90: 'It is beyond 90 in most rows',
+  importFirstAxisUnknownTitles: 'The column titles were not recognised',
   importOptionLatitude: 'Latitude',
   importOptionLongitude: 'Longitude',
   importHeightUnitTitle: 'Heights are in',

@@ -30,7 +30,8 @@ const ANTENNA_WORD =
   /^(?:antenna|ant|aerial|antenne|antena|mast|tower|pole|agl|hag|(?:antenna|antennen|mast|tower)(?:height|hohe))$/;
 const HEIGHT_WORD = /^(?:height|ht|hgt|hohe|hauteur|altura)$/;
 const SEA_LEVEL_WORD = /^(?:amsl|asl|msl|sea)$/;
-const FILLER_WORD = /^(?:above|ground|level|mean|in|of|tx|site)$/;
+const FILLER_WORD =
+  /^(?:above|ground|level|mean|in|of|tx|site|rad|radiation|center|centre|uber|grund)$/;
 
 /** Returns null unless `title` may name an antenna's height. Elevations and altitudes are the ground. */
 export function parseHeightTitle(title: string): HeightColumn | null {

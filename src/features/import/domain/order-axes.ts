@@ -5,30 +5,35 @@ import { createFirstAxisQuestion } from './questions';
 import type { InterpretedFeatures, SourceFeature } from './source-feature';
 
 /**
- * Lines without a header are latitude first, unless most cannot be, as in Garmin's lists of points.
- * Then the longitude is presumed to come first, with a question.
+ * Lines without a header are latitude first. That becomes a question where most cannot be, as in
+ * Garmin's lists of points, or where a first row that may be a header was not understood.
  */
 export function orderAxes(
   features: readonly SourceFeature[],
   answers: ImportAnswers
 ): InterpretedFeatures {
-  const untitled = features.filter(
-    ({ hasUntitledAxes, points }) => hasUntitledAxes && points.length > 0
+  const points = features.flatMap((feature) =>
+    feature.hasUntitledAxes ? feature.points : []
   );
-  const swappedCount = untitled.filter(({ points }) =>
-    points.every(
-      ({ lat, lon }) =>
-        !isInRange(lat, LIMITS.lat) &&
-        isInRange(lat, LIMITS.lon) &&
-        isInRange(lon, LIMITS.lat)
-    )
-  ).length;
-  if (swappedCount <= untitled.length / 2) return { features, questions: [] };
+  const swappable = points.filter(
+    ({ lat, lon }) => isInRange(lat, LIMITS.lon) && isInRange(lon, LIMITS.lat)
+  );
+  const isSwapLikely =
+    swappable.filter(({ lat }) => !isInRange(lat, LIMITS.lat)).length >
+    points.length / 2;
+  const isOrderUnknown =
+    features[0]?.points.length === 0 &&
+    points.length > 0 &&
+    swappable.length === points.length;
+  if (!isSwapLikely && !isOrderUnknown) return { features, questions: [] };
 
-  const answer = answers.firstAxis ?? 'lon';
+  const answer = answers.firstAxis ?? (isSwapLikely ? 'lon' : 'lat');
+  const detailKey = isSwapLikely
+    ? 'importFirstAxisBeyond90'
+    : 'importFirstAxisUnknownTitles';
   return {
     features: answer === 'lon' ? features.map(swapAxes) : features,
-    questions: [createFirstAxisQuestion(answer)],
+    questions: [createFirstAxisQuestion(detailKey, answer)],
   };
 }
 

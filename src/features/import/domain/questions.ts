@@ -1,3 +1,5 @@
+import type { TextKey } from '@/core/i18n/translate';
+
 import type { ImportAnswers, ImportQuestion } from './import-result';
 
 type Answer<Id extends keyof ImportAnswers> = NonNullable<ImportAnswers[Id]>;
@@ -54,12 +56,13 @@ export function createRowMeaningQuestion(
 }
 
 export function createFirstAxisQuestion(
+  detailKey: TextKey,
   answer: Answer<'firstAxis'>
 ): ImportQuestion {
   return {
     id: 'firstAxis',
     title: { key: 'importFirstAxisTitle' },
-    detail: { key: 'importFirstAxisDetail' },
+    detail: { key: detailKey },
     options: [
       { value: 'lat', label: { key: 'importOptionLatitude' } },
       { value: 'lon', label: { key: 'importOptionLongitude' } },
