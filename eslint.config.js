@@ -9,7 +9,7 @@ const FEATURE_LAYERS = [
   ['import', 'sharing'],
   ['network'],
   ['sites'],
-  ['coverage', 'link', 'places'],
+  ['coverage', 'link', 'map-options', 'places'],
   ['parameters'],
   ['connection'],
   ['project'],

@@ -12,6 +12,7 @@ import { showToast, ToastHost, withdrawToast } from '@/core/toasts/toast-host';
 import { SettingsProvider } from '@/features/app-settings/presentation/settings-store';
 import { ConnectionProvider } from '@/features/connection/presentation/connection-store';
 import { monitorConnection } from '@/features/connection/presentation/monitor-connection';
+import { CoverageSceneProvider } from '@/features/coverage/presentation/coverage-scene';
 import { CoverageProvider } from '@/features/coverage/presentation/coverage-store';
 import { LinkProvider } from '@/features/link/presentation/link-store';
 import { PanelProvider } from '@/features/panels/presentation/panel-store';
@@ -36,6 +37,7 @@ function StoreProviders({ stores, children }: StoreProvidersProps) {
     <ProjectProvider key="project" value={stores.project} />,
     <ConnectionProvider key="connection" value={stores.connection} />,
     <CoverageProvider key="coverage" value={stores.coverage} />,
+    <CoverageSceneProvider key="coverageScene" />,
     <LinkProvider key="link" value={stores.link} />,
     <PanelProvider key="panels" value={stores.panels} />,
     <SearchProvider key="search" value={stores.search} />,

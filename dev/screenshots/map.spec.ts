@@ -53,7 +53,9 @@ test('coverage', async ({ page, context, capture }) => {
   await computeCoverage(page);
   await capture('map-10-nothing-covered');
 
-  await pressButton(page, 'Show the globe');
+  await pressButton(page, 'Map options');
+  await page.getByRole('radio', { name: 'Globe' }).click();
+  await pressButton(page, 'Close');
 
   await capture('map-11-globe');
   await pressButton(page, 'Clear');

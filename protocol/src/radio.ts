@@ -4,7 +4,7 @@ import { EARTH_RADIUS_M } from './geodesy';
 export const EFFECTIVE_EARTH_RADIUS_M = (4 / 3) * EARTH_RADIUS_M;
 
 /** The smallest margin whose verdict is `closes`. */
-const CLOSING_MARGIN_DB = 10;
+export const CLOSING_MARGIN_DB = 10;
 
 export type Verdict = 'closes' | 'marginal' | 'fails';
 

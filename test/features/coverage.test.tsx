@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { durationsMs } from '@/core/theme/tokens';
+
 import {
   launchApp,
   relaunchApp,
@@ -18,6 +20,8 @@ import {
   typeText,
 } from '../support/user-actions';
 
+const advanceTime = (durationMs) =>
+  runUntilIdle(() => jest.advanceTimersByTime(durationMs));
 const getLegend = () => screen.getByTestId('legend');
 
 async function launchWithCoverage({ behaviour = {}, ...options } = {}) {
@@ -53,6 +57,7 @@ describe('Compute', () => {
     const { map } = await launchWithCoverage();
 
     // 15 mi is 0.2171° of latitude.
+    await advanceTime(durationsMs.shapeDecoding);
     const [[bounds]] = map.fitBounds.mock.calls;
     expect(bounds.southWest.lat).toBeCloseTo(SUMMIT.lat - 0.2171, 3);
     expect(bounds.northEast.lat).toBeCloseTo(SUMMIT.lat + 0.2171, 3);
@@ -65,11 +70,12 @@ describe('Compute', () => {
       fireEvent(element, 'layout', {
         nativeEvent: { layout: { width: 390, height } },
       });
-    layOutPanel(getButton('Show the globe'), 150);
+    layOutPanel(getButton('Map options'), 150);
     layOutPanel(getButton('Clear'), 80);
 
     await pressButton('Compute coverage');
 
+    await advanceTime(durationsMs.shapeDecoding);
     const [[, padding]] = map.fitBounds.mock.calls;
     expect(padding.top).toBeGreaterThanOrEqual(150);
     expect(padding.bottom).toBeGreaterThanOrEqual(80);
@@ -111,7 +117,7 @@ describe('the legend', () => {
     await launchWithCoverage();
 
     expect(getLegend()).toHaveTextContent(
-      /Margin above −110 dBm.*010203040\+ dB/
+      /Margin above −110 dBm.*010 closes203040\+ dB/
     );
   });
 
@@ -146,12 +152,13 @@ describe('the legend', () => {
     expect(getLegend()).toHaveTextContent(/The mast is too low\./);
   });
 
-  it('is hidden while the link panel is open', async () => {
+  it('shrinks to a slim scale while the link panel is open', async () => {
     await launchWithCoverage();
 
     await tapMap(VALLEY);
 
     expect(screen.queryByTestId('legend')).toBeNull();
+    expect(screen.getByTestId('slim-legend')).toHaveTextContent('040+ dB');
   });
 });
 

@@ -1,7 +1,11 @@
 import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import { PUEBLO } from '../support/test-host';
-import { openSearch, pressButton } from '../support/user-actions';
+import {
+  openSearch,
+  pressButton,
+  pressRadioOption,
+} from '../support/user-actions';
 
 const REGION_VIEWPORT = { center: VALLEY, zoom: 9 };
 const WORLD_VIEWPORT = { center: VALLEY, zoom: 1.5 };
@@ -11,8 +15,13 @@ function moveCamera(map, viewport) {
 }
 
 describe('leaving the globe', () => {
-  const showGlobe = () => pressButton('Show the globe');
-  const showFlatMap = () => pressButton(/flat map/);
+  async function selectView(name) {
+    await pressButton('Map options');
+    await pressRadioOption(name);
+    await pressButton('Close');
+  }
+  const showGlobe = () => selectView('Globe');
+  const showFlatMap = () => selectView('Flat');
 
   it('returns to the earlier view, also without a transmitter', async () => {
     const { map } = await launchApp({ isFreshInstall: true });

@@ -14,6 +14,7 @@ import {
   getToast,
   pressButton,
   pressElement,
+  pressRadioOption,
   pressToastAction,
 } from '../support/user-actions';
 
@@ -70,7 +71,8 @@ describe('the map', () => {
     const { map } = await launchApp();
     expect(map.getProps().projection).toBe('flat');
 
-    await pressButton('Show the globe');
+    await pressButton('Map options');
+    await pressRadioOption('Globe');
     await relaunchApp();
 
     expect(map.getProps().projection).toBe('globe');

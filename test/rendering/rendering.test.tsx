@@ -26,7 +26,7 @@ import {
 } from '../support/user-actions';
 
 describe('the heat shapes on the Mapbox map', () => {
-  const { buildHeatShapes } = heatShapes;
+  const { tracePatches } = heatShapes;
   let workCounts;
 
   async function tapNativeMap({ lat, lon }) {
@@ -38,9 +38,10 @@ describe('the heat shapes on the Mapbox map', () => {
 
   beforeEach(async () => {
     workCounts = { builds: 0, serializations: 0 };
-    jest.spyOn(heatShapes, 'buildHeatShapes').mockImplementation((...args) => {
+    jest.spyOn(heatShapes, 'tracePatches').mockImplementation((...args) => {
+      if (args[0].length === 0) return tracePatches(...args);
       workCounts.builds++;
-      const shapes = buildHeatShapes(...args);
+      const shapes = tracePatches(...args);
       function toJSON() {
         workCounts.serializations++;
         return shapes;

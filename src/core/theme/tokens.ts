@@ -40,6 +40,8 @@ export const sizes = {
   swatch: 28,
   dot: 14,
   ramp: 10,
+  slimRampWidth: 63,
+  sliderWidth: 168,
   lossBarHeight: 4,
   numberFieldMinWidth: 32,
   sheetHandleWidth: 38,
@@ -68,6 +70,10 @@ export const durationsMs = {
   fade: 160,
   slide: 280,
   camera: 700,
+  /** How long the map gets to decode new shapes before the camera moves. */
+  shapeDecoding: 250,
+  /** How long the camera rests before detail loads. It exceeds `shapeDecoding`, so that framing comes first. */
+  cameraRest: 400,
   doubleTap: 350,
   longPress: 300,
   toast: 5000,
@@ -157,7 +163,7 @@ export const mapPins = {
 
 export const mapOverlays = {
   staleOpacity: 0.35,
-  heatOpacity: 0.62,
+  heatOpacity: 0.6,
   outlineFillOpacity: 0.08,
   outlineOpacity: 0.8,
   outlineWidth: 0.8,

@@ -57,7 +57,8 @@ describe('bands', () => {
     [-50.01, -110, 7],
     [-50, -110, 8],
     [-148, -148, 0],
-    [-148.01, -148, 'transparent'],
+    [-139, -148, 1],
+    [-150.01, -148, 'transparent'],
   ])(
     'absolute mode gives %d dBm at a sensitivity of %d dBm the band %s',
     (rxDbm, sensitivityDbm, expected) => {

@@ -9,8 +9,6 @@ export const mapTexts = {
   toolbarCancelLabel: 'Cancel computing',
   toolbarClear: 'Clear',
   mapCleared: 'Map cleared',
-  showGlobe: 'Show the globe',
-  showFlatMap: 'Show the flat map',
   summaryLabel: 'Edit parameters: {summary}',
   hintPlaceTitle: 'Place your transmitter',
   hintPlaceText: 'Tap the map, or search for a place.',

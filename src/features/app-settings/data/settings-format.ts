@@ -4,7 +4,13 @@ import type { DocumentFormat } from '@/core/storage/stored-document';
 import { LENGTH_SYSTEMS } from '@/core/units/length';
 import { POWER_UNITS } from '@/core/units/power';
 
-import { type AppSettings, DEFAULT_SETTINGS } from '../domain/app-settings';
+import {
+  type AppSettings,
+  BASE_MAPS,
+  DEFAULT_SETTINGS,
+  HEAT_PALETTES,
+  MAP_MODES,
+} from '../domain/app-settings';
 import { normalizeServerUrl } from '../domain/server-url';
 
 const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
@@ -20,7 +26,11 @@ const settingsSchema = z.object({
   heatLowColor: colorSchema.catch(DEFAULT_SETTINGS.heatLowColor),
   heatHighColor: colorSchema.catch(DEFAULT_SETTINGS.heatHighColor),
   heatMode: z.enum(['margin', 'absolute']).catch(DEFAULT_SETTINGS.heatMode),
-  mapMode: z.enum(['flat', 'globe']).catch(DEFAULT_SETTINGS.mapMode),
+  heatPalette: z.enum(HEAT_PALETTES).catch(DEFAULT_SETTINGS.heatPalette),
+  heatOpacity: z.number().min(0).max(1).catch(DEFAULT_SETTINGS.heatOpacity),
+  mapMode: z.enum(MAP_MODES).catch(DEFAULT_SETTINGS.mapMode),
+  baseMap: z.enum(BASE_MAPS).catch(DEFAULT_SETTINGS.baseMap),
+  isTilted: z.boolean().catch(DEFAULT_SETTINGS.isTilted),
   lengthSystem: z.enum(LENGTH_SYSTEMS).catch(DEFAULT_SETTINGS.lengthSystem),
   powerUnit: z.enum(POWER_UNITS).catch(DEFAULT_SETTINGS.powerUnit),
 });

@@ -4,8 +4,8 @@ import type { GeoBounds } from '@/core/services/map-view';
 
 import { UNBOUNDED } from './bounds';
 import type { CoverageResult } from './coverage-result';
-import { cutBlocks } from './label-raster';
-import type { Raster } from './raster';
+import { classifyLevels } from './heat-scale';
+import { cutBlocks, type LabelRaster } from './label-raster';
 import { type PolygonRings, traceRegions } from './region-tracing';
 
 /** The area with `rxDbm ≥ thresholdDbm`: the server's outline if it is the one for that power. */
@@ -13,38 +13,30 @@ export function findOutline(
   { outline, grid, plan }: CoverageResult,
   thresholdDbm = plan.receiver.sensitivityDbm
 ): Polygon | MultiPolygon {
-  return outline && thresholdDbm === plan.receiver.sensitivityDbm
-    ? outline
-    : {
-        type: 'MultiPolygon',
-        coordinates: tracePolygons(grid, thresholdDbm, UNBOUNDED),
-      };
+  if (outline && thresholdDbm === plan.receiver.sensitivityDbm) return outline;
+  const scale = { floorLevel: thresholdDbm, bandWidthDb: 1, bandCount: 1 };
+  const covered = { ...grid, labels: classifyLevels(grid.rxDbm, scale) };
+  return {
+    type: 'MultiPolygon',
+    coordinates: tracePolygons(covered, UNBOUNDED),
+  };
 }
 
-/** The border of the cells with `rxDbm ≥ thresholdDbm` inside `clip`, without the parts that run along `clip` itself. */
+/** The border of the cells with label 1 inside `clip`, without the parts that run along `clip` itself. */
 export function traceBorderLines(
-  grid: Raster,
-  thresholdDbm: number,
+  covered: LabelRaster,
   clip: GeoBounds
 ): Position[][] {
-  return tracePolygons(grid, thresholdDbm, clip)
+  return tracePolygons(covered, clip)
     .flat()
     .flatMap((ring) => splitRingAtClip(ring, clip));
 }
 
-function tracePolygons(
-  grid: Raster,
-  thresholdDbm: number,
-  clip: GeoBounds
-): PolygonRings[] {
-  const { rxDbm } = grid;
-  const labels = new Uint8Array(rxDbm.length);
-  for (let index = 0, count = labels.length; index < count; index++) {
-    if (rxDbm[index]! >= thresholdDbm) labels[index] = 1;
-  }
+/** Every label of `covered` is 0 or 1. */
+function tracePolygons(covered: LabelRaster, clip: GeoBounds): PolygonRings[] {
   const polygons: PolygonRings[] = [];
-  const blockSize = Math.max(grid.rowCount, grid.columnCount);
-  for (const block of cutBlocks({ ...grid, labels }, clip, blockSize))
+  const blockSize = Math.max(covered.rowCount, covered.columnCount);
+  for (const block of cutBlocks(covered, clip, blockSize))
     traceRegions(block, [[], polygons]);
   return polygons;
 }

@@ -124,3 +124,7 @@ export function resampleRaster(source: Raster, size: number): Raster {
   }
   return raster;
 }
+
+export function computeCellHeightM({ cellSizeDeg }: RasterLayout): number {
+  return cellSizeDeg.lat * METRES_PER_DEGREE;
+}

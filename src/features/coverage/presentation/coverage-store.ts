@@ -93,7 +93,13 @@ export function createCoverageStore({
 
     function addResults(newResults: ResultsBySiteId) {
       const results = { ...get().results, ...newResults };
-      set({ results: limitResultSizes(results, getProject()) });
+      const failures = Object.entries(get().failures).filter(
+        ([id]) => !newResults[id]
+      );
+      set({
+        results: limitResultSizes(results, getProject()),
+        failures: Object.fromEntries(failures),
+      });
     }
 
     const batch = createSweepBatch({

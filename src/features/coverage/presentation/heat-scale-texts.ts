@@ -2,7 +2,11 @@ import { t } from '@/core/i18n/translate';
 import { formatTrimmed } from '@/core/units/format-number';
 import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 
-import { createHeatScale, HEAT_BAND_COUNT } from '../domain/heat-scale';
+import {
+  createHeatScale,
+  listBandEdges,
+  MARGIN_SCALE,
+} from '../domain/heat-scale';
 
 export interface BandLevels {
   /** The lower edge of each band, lowest first. */
@@ -15,15 +19,12 @@ export function listBandLevels(
   heatMode: AppSettings['heatMode'],
   sensitivityDbm: number
 ): BandLevels {
-  const { floorDbm, bandWidthDb } = createHeatScale(heatMode, sensitivityDbm);
-  const firstLevel = heatMode === 'margin' ? 0 : floorDbm;
-  return {
-    levels: Array.from(
-      { length: HEAT_BAND_COUNT },
-      (_, band) => firstLevel + band * bandWidthDb
-    ),
-    unit: heatMode === 'margin' ? 'dB' : 'dBm',
-  };
+  return heatMode === 'margin'
+    ? { levels: listBandEdges(MARGIN_SCALE), unit: 'dB' }
+    : {
+        levels: listBandEdges(createHeatScale(heatMode, sensitivityDbm)),
+        unit: 'dBm',
+      };
 }
 
 export function describeHeatScale(

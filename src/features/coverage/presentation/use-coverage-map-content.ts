@@ -1,84 +1,68 @@
-import { useMemo } from 'react';
-
 import { createFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapColor } from '@/core/services/map-view';
-import { defaultMapColors } from '@/core/theme/palettes';
+import { darkPalette, defaultMapColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
-import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
-import { createHeatScale } from '../domain/heat-scale';
-import { buildHeatShapes } from '../domain/heat-shapes';
-import { buildRangeRing } from '../domain/range-ring';
-import { useActiveCoverage, useIsCoverageStale } from './coverage-store';
-import { useHeatColors } from './use-heat-colors';
+import { useCoverageScene } from './coverage-scene';
+import { useCoverageShapes } from './use-coverage-shapes';
+import { useBandStyle } from './use-heat-colors';
+import { useIsMapDark } from './use-is-map-dark';
 
-/** The heat map, outline and range ring. Colours and opacity are layer properties, so they never rebuild a shape. */
+const NO_SHAPE = createFeatureCollection(null);
+
+/** The heat map, outlines and range ring. Colours and opacity are layer properties, so they never rebuild a shape. */
 export function useCoverageMapContent(): MapContent {
-  const palette = usePalette();
-  const colorScheme = useColorSchemeName();
-  const result = useActiveCoverage();
-  const heatMode = useSettings((state) => state.settings.heatMode);
+  const shapes = useCoverageShapes();
+  const bands = useBandStyle();
   const outlineColor = useSettings((state) => state.settings.outlineColor);
-  const heatColors = useHeatColors();
-  const opacity = useIsCoverageStale() ? mapOverlays.staleOpacity : 1;
-
-  const heat = useMemo(
-    () =>
-      result
-        ? buildHeatShapes(
-            result.grid,
-            createHeatScale(heatMode, result.plan.receiver.sensitivityDbm)
-          )
-        : createFeatureCollection(null),
-    [result, heatMode]
-  );
-  const outline = useMemo(
-    () => createFeatureCollection(result?.outline),
-    [result]
-  );
-  const ring = useMemo(
-    () =>
-      createFeatureCollection(
-        result &&
-          buildRangeRing(result.plan.transmitterPosition, result.rangeRingM)
-      ),
-    [result]
-  );
+  const opacity =
+    useCoverageScene().staleCount > 0 ? mapOverlays.staleOpacity : 1;
 
   const heatColor: MapColor = [
     'match',
     ['get', 'band'],
-    ...heatColors.flatMap((color, band) => [band, color]),
+    ...bands.colors.flatMap((color, band) => [band, color]),
     outlineColor,
   ];
-  // The default blue is too dark for a thin line on the dark map. A colour that the user chose is kept.
+  // The default blue is too dark for a thin line on a dark map. A colour that the user chose is kept.
   const lineColor =
-    colorScheme === 'dark' && outlineColor === defaultMapColors.outlineColor
-      ? palette.accent
+    useIsMapDark() && outlineColor === defaultMapColors.outlineColor
+      ? darkPalette.accent
       : outlineColor;
+  // Under the heat map, the outline's fill would shift every band away from its colour in the legend.
+  const hasHeatMap = bands.opacity > 0 && shapes.heat.features.length > 0;
 
   return {
     sources: [
-      { id: 'outline', shape: outline },
-      { id: 'heat', shape: heat },
-      { id: 'ring', shape: ring },
+      { id: 'area', shape: hasHeatMap ? NO_SHAPE : shapes.area },
+      { id: 'missing-terrain', shape: shapes.missingTerrain },
+      { id: 'heat', shape: shapes.heat },
+      { id: 'outline', shape: shapes.outline },
+      { id: 'site-outlines', shape: shapes.siteOutlines },
+      { id: 'ring', shape: shapes.ring },
     ],
     layers: [
       {
         id: 'outline-fill',
-        sourceId: 'outline',
+        sourceId: 'area',
         type: 'fill',
         color: outlineColor,
         opacity: mapOverlays.outlineFillOpacity * opacity,
+      },
+      {
+        id: 'missing-terrain-hatch',
+        sourceId: 'missing-terrain',
+        type: 'hatch',
+        opacity: mapOverlays.hatchOpacity * opacity,
       },
       {
         id: 'heat-fill',
         sourceId: 'heat',
         type: 'fill',
         color: heatColor,
-        opacity: mapOverlays.heatOpacity * opacity,
+        opacity: bands.opacity,
       },
       {
         id: 'outline-line',
@@ -87,6 +71,14 @@ export function useCoverageMapContent(): MapContent {
         color: lineColor,
         opacity: mapOverlays.outlineOpacity * opacity,
         width: mapOverlays.outlineWidth,
+      },
+      {
+        id: 'site-outline-line',
+        sourceId: 'site-outlines',
+        type: 'line',
+        color: ['get', 'color'],
+        opacity: ['get', 'opacity'],
+        width: mapOverlays.siteOutlineWidth,
       },
       {
         id: 'ring-line',

@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
 
+import { mapOverlays } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
 import { createHeatColors } from '../domain/heat-colors';
+import { useCoverageScene } from './coverage-scene';
+import { useSitePalette } from './use-site-colors';
 
+/** The ramp between the user's two colours. */
 export function useHeatColors(): readonly string[] {
   const lowColor = useSettings((state) => state.settings.heatLowColor);
   const highColor = useSettings((state) => state.settings.heatHighColor);
@@ -11,4 +16,28 @@ export function useHeatColors(): readonly string[] {
     () => createHeatColors(lowColor, highColor),
     [lowColor, highColor]
   );
+}
+
+/** How the map draws each band of the scene. The legend draws it the same way. */
+export interface BandStyle {
+  readonly colors: readonly string[];
+  readonly opacity: number;
+}
+
+export function useBandStyle(): BandStyle {
+  const { heatKey, staleCount } = useCoverageScene();
+  const heatOpacity = useSettings((state) => state.settings.heatOpacity);
+  const palette = usePalette();
+  const ramp = useHeatColors();
+  const colorsByKeyType = {
+    margin: ramp,
+    absolute: ramp,
+    verdict: [palette.marginal, palette.closes],
+    strongest: useSitePalette(),
+    overlap: [ramp[0]!, ramp[(ramp.length - 1) / 2]!, ramp.at(-1)!],
+  };
+  return {
+    colors: colorsByKeyType[heatKey.type],
+    opacity: heatOpacity * (staleCount > 0 ? mapOverlays.staleOpacity : 1),
+  };
 }

@@ -6,6 +6,7 @@ import { createStoreContext } from '@/core/stores/create-store-context';
 /** What can be open over the map. The map screen renders each type. */
 export type Panel =
   | { readonly type: 'search' }
+  | { readonly type: 'mapOptions' }
   | { readonly type: 'project' }
   | { readonly type: 'projectMenu' }
   | { readonly type: 'site'; readonly siteId: string }

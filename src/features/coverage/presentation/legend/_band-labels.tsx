@@ -1,41 +1,48 @@
+import { CLOSING_MARGIN_DB } from '@ridgelink/protocol';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { t } from '@/core/i18n/translate';
 import { typography } from '@/core/theme/tokens';
-import { formatNumber } from '@/core/units/format-number';
 
-import type { BandLevels } from '../heat-scale-texts';
+import { type HeatScale, listBandEdges } from '../../domain/heat-scale';
+import { listEdgeLabels } from './_legend-texts';
+
+interface BandLabelsProps {
+  readonly type: 'margin' | 'absolute';
+  readonly scale: HeatScale;
+}
 
 /** Labels every second band edge. Inner labels are centred on their edge; the outer two stay inside the ramp. */
-export function BandLabels({ levels, unit }: BandLevels) {
-  const lastBand = levels.length - 1;
+export function BandLabels({ type, scale }: BandLabelsProps) {
+  const { bandCount } = scale;
+  const closingBand =
+    type === 'margin' ? listBandEdges(scale).indexOf(CLOSING_MARGIN_DB) : -1;
 
   function getLabelStyle(band: number) {
     if (band === 0) return styles.firstLabel;
-    if (band === lastBand) return styles.lastLabel;
+    if (band === bandCount - 1) return styles.lastLabel;
     return {
-      left: `${((band - 1) / levels.length) * 100}%`,
-      width: `${200 / levels.length}%`,
+      left: `${((band - 1) / bandCount) * 100}%`,
+      width: `${200 / bandCount}%`,
       textAlign: 'center',
     } as const;
   }
 
   return (
     <View style={styles.labels}>
-      {levels.map(
+      {listEdgeLabels(type, scale).map(
         (level, band) =>
           band % 2 === 0 && (
             <AppText
               key={level}
               variant="tab"
               color="textSecondary"
+              numberOfLines={1}
               maxFontSizeMultiplier={1}
               style={[styles.label, getLabelStyle(band)]}
             >
-              {band === lastBand
-                ? t('legendTopBand', { level: formatNumber(level, 0), unit })
-                : formatNumber(level, 0)}
+              {band === closingBand ? t('legendClosesEdge', { level }) : level}
             </AppText>
           )
       )}

@@ -1,27 +1,40 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { ButtonGroup } from '@/core/components/button-group';
 import { FloatingPanel } from '@/core/components/floating-panel';
-import { InlineMessage } from '@/core/components/inline-message';
+import { SegmentedControl } from '@/core/components/segmented-control';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
-import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
-import { useActiveCoverage } from '../coverage-store';
-import { LegendScale } from './_legend-scale';
+import { COVERAGE_VIEWS } from '../../domain/coverage-view';
+import { DIRECTIONS } from '../../domain/direction';
+import { useCoverageScene } from '../coverage-scene';
+import { useCoverage } from '../coverage-store';
+import { BandLabels } from './_band-labels';
+import { CategoryList, OutlineList } from './_key-list';
+import { LegendHeader } from './_legend-header';
+import { LegendNotes } from './_legend-notes';
+import { SceneRamp } from './_scene-ramp';
+import { SweepStatus } from './_sweep-status';
+import { useDirection } from './_use-direction';
 
 const MAX_HEIGHT_FRACTION = 0.4;
 
 interface LegendProps {
-  /** Further buttons, shown when the legend is expanded. */
+  /** Further buttons for the transmitter's coverage, shown when the legend is expanded. */
   readonly actions: ReactNode;
 }
 
 export function Legend({ actions }: LegendProps) {
-  const result = useActiveCoverage();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { view, canCombine, sweeps } = useCoverageScene();
+  const setView = useCoverage((state) => state.setView);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
   return (
@@ -32,42 +45,79 @@ export function Legend({ actions }: LegendProps) {
         alwaysBounceVertical={false}
         style={{ maxHeight }}
       >
-        {result && (
-          <Touchable
-            testID="legend-scale"
-            accessibilityHint={t('legendOptions')}
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.scale}
-          >
-            <LegendScale result={result} isExpanded={isExpanded} />
-            {listResultWarnings(result).map((warning) => (
-              <InlineMessage
-                key={warning}
-                tone="warning"
-                text={warning}
-                maxLineCount={isExpanded ? undefined : 1}
-              />
-            ))}
-          </Touchable>
+        {canCombine && (
+          <View style={styles.views}>
+            <SegmentedControl
+              isStretched
+              label={t('legendViews')}
+              options={COVERAGE_VIEWS}
+              value={view}
+              getOptionLabel={(option) => t(`legendView.${option}`)}
+              onChange={setView}
+            />
+          </View>
         )}
-        {result && isExpanded && (
-          <ButtonGroup style={styles.actions}>{actions}</ButtonGroup>
-        )}
+        {sweeps.length > 0 && <HeatMapKey actions={actions} />}
+        <SweepStatus />
+        <OutlineList />
       </ScrollView>
     </FloatingPanel>
   );
 }
 
+function HeatMapKey({ actions }: LegendProps) {
+  const { view, canCombine, heatKey } = useCoverageScene();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const direction = useDirection();
+  const setDirection = useCoverage((state) => state.setDirection);
+
+  return (
+    <>
+      <Touchable
+        testID="legend-scale"
+        accessibilityHint={t('legendOptions')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={[styles.scale, canCombine && styles.scaleUnderViews]}
+      >
+        <LegendHeader isExpanded={isExpanded} />
+        <SceneRamp />
+        {(heatKey.type === 'margin' || heatKey.type === 'absolute') && (
+          <BandLabels type={heatKey.type} scale={heatKey.scale} />
+        )}
+        <LegendNotes isExpanded={isExpanded} />
+      </Touchable>
+      <CategoryList />
+      {isExpanded && direction && (
+        <View style={styles.options}>
+          <SegmentedControl
+            isStretched
+            label={t('legendDirections')}
+            options={DIRECTIONS}
+            value={direction}
+            getOptionLabel={(option) => t(`legendDirectionOption.${option}`)}
+            onChange={setDirection}
+          />
+        </View>
+      )}
+      {isExpanded && view === 'site' && (
+        <ButtonGroup style={styles.options}>{actions}</ButtonGroup>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { flex: 1 },
+  views: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   scale: {
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  actions: {
+  scaleUnderViews: { paddingTop: spacing.xs },
+  options: {
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs + spacing.xxs,
   },
 });

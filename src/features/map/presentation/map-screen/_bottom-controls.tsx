@@ -8,8 +8,9 @@ import Animated, {
 import { t } from '@/core/i18n/translate';
 import { slideEasing } from '@/core/theme/easing';
 import { durationsMs, spacing } from '@/core/theme/tokens';
-import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import { Legend } from '@/features/coverage/presentation/legend';
+import { SlimLegend } from '@/features/coverage/presentation/legend/slim-legend';
 import { useHasTransmitter } from '@/features/project/presentation/project-store';
 import { ShareKmlButton } from '@/features/sharing/presentation/share-buttons';
 import { NameSiteButton } from '@/features/sites/presentation/name-site-button';
@@ -40,7 +41,8 @@ export function BottomControls({
   onOpenParameters,
 }: BottomControlsProps) {
   const hasTransmitter = useHasTransmitter();
-  const hasLegend = useActiveCoverage() !== null;
+  const { sweeps, canCombine } = useCoverageScene();
+  const hasHeatMap = sweeps.length > 0;
   const offsetStyle = useAnimatedStyle(() => ({
     bottom: withTiming(bottomOffset, {
       duration: durationsMs.slide,
@@ -50,13 +52,17 @@ export function BottomControls({
 
   return (
     <Animated.View style={[overlayStyles.column, styles.controls, offsetStyle]}>
-      <ScaleBar viewportStore={viewportStore} />
+      {hasHeatMap && !isLegendShown ? (
+        <SlimLegend />
+      ) : (
+        <ScaleBar viewportStore={viewportStore} />
+      )}
       {isLegendShown && (
         <View
           onLayout={onLegendLayout}
           style={[overlayStyles.row, styles.spaced]}
         >
-          {hasLegend ? (
+          {hasHeatMap || canCombine ? (
             <Legend
               actions={
                 <>
@@ -68,7 +74,7 @@ export function BottomControls({
           ) : (
             <Hint />
           )}
-          {hasTransmitter && (
+          {hasTransmitter && !canCombine && (
             <FloatingButton
               icon="info"
               label={t('infoTitle')}

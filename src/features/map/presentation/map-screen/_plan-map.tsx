@@ -1,6 +1,7 @@
 import { useServices } from '@/core/services/services-context';
 import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
+import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import { useCoverageMapContent } from '@/features/coverage/presentation/use-coverage-map-content';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
@@ -23,7 +24,8 @@ export function PlanMap({
   const { MapView } = useServices();
   const palette = usePalette();
   const colorScheme = useColorSchemeName();
-  const mapMode = useSettings((state) => state.settings.mapMode);
+  const { mapMode, baseMap, isTilted } = useSettings((state) => state.settings);
+  const { setRestingBounds } = useCoverageScene().detailState;
   const contents = [
     useCoverageMapContent(),
     useLinkMapContent(),
@@ -47,6 +49,8 @@ export function PlanMap({
         ]}
         // Mapbox cannot convert a screen point to a position on the globe.
         projection={isDragging ? 'flat' : mapMode}
+        baseMap={baseMap}
+        isTilted={isTilted}
         colorScheme={colorScheme}
         backgroundColor={palette.mapBackground}
         initialViewport={initialViewport}
@@ -54,7 +58,11 @@ export function PlanMap({
         ornamentBottom={ornamentBottom}
         onPress={handlePress}
         onLongPress={handleLongPress}
-        onViewportChange={(viewport) => viewportStore.setState(viewport, true)}
+        onViewportChange={(viewport) => {
+          viewportStore.setState(viewport, true);
+          setRestingBounds(null);
+        }}
+        onIdle={setRestingBounds}
       />
       {draggedPin}
     </>

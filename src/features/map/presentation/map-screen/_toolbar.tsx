@@ -6,13 +6,11 @@ import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import {
-  useActiveCoverage,
   useCoverage,
   useIsComputing,
-  useIsCoverageStale,
 } from '@/features/coverage/presentation/coverage-store';
-import { useHasTransmitter } from '@/features/project/presentation/project-store';
 
 import { ToolbarButton } from './_toolbar-button';
 import { useClearMap } from './_use-clear-map';
@@ -49,7 +47,8 @@ export function Toolbar({
 function HeatModeButton() {
   const isMargin = useSettings((state) => state.settings.heatMode === 'margin');
   const updateSettings = useSettings((state) => state.updateSettings);
-  const hasCoverage = useActiveCoverage() !== null;
+  const { view, sweeps } = useCoverageScene();
+  const hasLevels = sweeps.length > 0 && (view === 'site' || view === 'best');
   const mode = t(isMargin ? 'toolbarMargin' : 'toolbarAbsolute');
   const toggleMode = () =>
     updateSettings({ heatMode: isMargin ? 'absolute' : 'margin' });
@@ -58,20 +57,19 @@ function HeatModeButton() {
       icon="layers"
       label={mode}
       accessibilityLabel={t('toolbarHeatMode', { mode })}
-      onPress={hasCoverage ? toggleMode : null}
+      onPress={hasLevels ? toggleMode : null}
     />
   );
 }
 
 function ComputeButton() {
-  const hasTransmitter = useHasTransmitter();
+  const { sites, staleCount } = useCoverageScene();
   const isAvailable = useConnection(
     (state) => state.availability === 'available'
   );
   const isComputing = useIsComputing();
   const computeCoverage = useCoverage((state) => state.computeCoverage);
   const cancelCoverage = useCoverage((state) => state.cancelCoverage);
-  const isStale = useIsCoverageStale();
 
   if (isComputing) {
     return (
@@ -89,9 +87,9 @@ function ComputeButton() {
     <ToolbarButton
       isPrimary
       icon="radar"
-      label={t(isStale ? 'toolbarRecompute' : 'toolbarCompute')}
+      label={t(staleCount > 0 ? 'toolbarRecompute' : 'toolbarCompute')}
       accessibilityLabel={t('toolbarComputeLabel')}
-      onPress={hasTransmitter && isAvailable ? computeCoverage : null}
+      onPress={sites.length > 0 && isAvailable ? computeCoverage : null}
     />
   );
 }

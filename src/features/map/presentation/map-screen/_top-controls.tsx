@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
-import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { ConnectionBanner } from '@/features/connection/presentation/connection-banner';
-import type { CameraSubject } from '@/features/panels/presentation/panel-store';
+import {
+  type CameraSubject,
+  usePanels,
+} from '@/features/panels/presentation/panel-store';
 import { SummaryChip } from '@/features/parameters/presentation/summary-chip';
 import { SearchField } from '@/features/places/presentation/search-field';
 import { useSearch } from '@/features/places/presentation/search-store';
@@ -82,7 +84,7 @@ export function TopControls({
               onPress={() => closeSearch()}
             />
           ) : (
-            <ProjectionButton />
+            <MapOptionsButton />
           )}
         </View>
         {!isSearchOpen && <ConnectionBanner />}
@@ -95,19 +97,13 @@ export function TopControls({
   );
 }
 
-function ProjectionButton() {
-  const isGlobe = useSettings((state) => state.settings.mapMode === 'globe');
-  const updateSettings = useSettings((state) => state.updateSettings);
-
-  function toggleProjection() {
-    updateSettings({ mapMode: isGlobe ? 'flat' : 'globe' });
-  }
-
+function MapOptionsButton() {
+  const openPanel = usePanels((state) => state.openPanel);
   return (
     <FloatingButton
-      icon={isGlobe ? 'flatMap' : 'globe'}
-      label={t(isGlobe ? 'showFlatMap' : 'showGlobe')}
-      onPress={toggleProjection}
+      icon="flatMap"
+      label={t('mapSheetButton')}
+      onPress={() => openPanel({ type: 'mapOptions' })}
     />
   );
 }

@@ -5,8 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { MapHandle, MapViewport } from '@/core/services/map-view';
 import { sizes, spacing } from '@/core/theme/tokens';
-import { computeRingBounds } from '@/features/coverage/domain/range-ring';
-import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useCoverageFraming } from '@/features/coverage/presentation/use-coverage-framing';
 import { useOpenLink } from '@/features/link/presentation/use-open-link';
 import {
   type CameraSubject,
@@ -48,7 +47,6 @@ export function useMapCamera(panelHeights: PanelHeights) {
   const activeSite = useActiveSite();
   const projectStore = useProjectApi();
   const link = useOpenLink();
-  const coverage = useActiveCoverage();
   const mapRef = useRef<MapHandle>(null);
   const [viewportStore] = useState<ViewportStore>(() =>
     createStore<MapViewport | null>(() => null)
@@ -157,17 +155,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
   useEffect(() => reframeLink(), [panelHeights.bottom]);
 
-  const fitRing = useEffectEvent(() => {
-    if (coverage)
-      mapRef.current?.fitBounds(
-        computeRingBounds(
-          coverage.plan.transmitterPosition,
-          coverage.rangeRingM
-        ),
-        padding
-      );
-  });
-  useEffect(() => fitRing(), [coverage]);
+  useCoverageFraming((bounds) => mapRef.current?.fitBounds(bounds, padding));
 
   return { mapRef, viewportStore, initialViewport };
 }

@@ -1,3 +1,4 @@
+import { MapOptionsSheet } from '@/features/map-options/presentation/map-options-sheet';
 import {
   usePanels,
   useVisiblePanel,
@@ -21,6 +22,8 @@ export function VisiblePanel() {
     case 'search':
       // The search field's controls render its results.
       return null;
+    case 'mapOptions':
+      return <MapOptionsSheet onClose={onClose} />;
     case 'project':
       return <ProjectSheet onClose={onClose} />;
     case 'projectMenu':
