@@ -14,3 +14,8 @@ body {
 input {
   text-overflow: ellipsis;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

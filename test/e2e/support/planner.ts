@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { durationsMs } from '../../../src/core/theme/tokens';
 import { tapMapAt, waitForMapIdle } from './preview-page';
 
 export const DEMO_TRANSMITTER = { lat: 37.5842, lon: -105.2217 };
@@ -28,7 +29,17 @@ export async function computeCoverage(page: Page) {
   );
   await pressButton(page, 'Compute coverage');
   await response;
+  await waitForCoverage(page);
+}
+
+/** Waits until the sweeps have ended and the camera has framed them. */
+export async function waitForCoverage(page: Page) {
   await expect(getButton(page, 'Compute coverage')).toBeEnabled();
+  // A timer in the page fires after the app's own, which started earlier.
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    durationsMs.shapeDecoding
+  );
   await waitForMapIdle(page);
 }
 
