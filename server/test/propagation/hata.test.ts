@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import * as fc from 'fast-check';
+
+import { generateLogUniform, generateParameters } from './arbitraries';
 import { assertAtLeast, assertClose } from './assertions';
 import { buildPath, computeLoss, createRidges, reversePath } from './paths';
 
@@ -72,6 +75,32 @@ for (const model of ['hata', 'cost231']) {
           }).totalDb
       );
       assertClose(limitDb - highDb, 6.02, 0.01);
+    });
+
+    it('costs more from a lower mast, wherever the loss exceeds free space', () => {
+      const heightArbitrary = generateLogUniform({ min: 0.1, max: 1000 });
+      fc.assert(
+        fc.property(
+          generateLogUniform({ min: 100, max: 100_000 }),
+          heightArbitrary,
+          heightArbitrary,
+          generateParameters(model),
+          generateLogUniform({ min: 30, max: 6000 }),
+          (distanceM, txHeightM, rxHeightM, options, freqMHz) => {
+            const [lower, taller] = [txHeightM, 1.2 * txHeightM].map(
+              (heightM) =>
+                computeLoss(
+                  model,
+                  buildPath({ distanceM, txHeightM: heightM, rxHeightM }),
+                  { ...options, freqMHz }
+                )
+            );
+            fc.pre(taller.rowsDb['Excess over free space'] > 0);
+            assertAtLeast(lower.totalDb - taller.totalDb, 0.001);
+          }
+        ),
+        { seed: 1, numRuns: 500 }
+      );
     });
 
     it('takes the higher antenna as the base station', () => {

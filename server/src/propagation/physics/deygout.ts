@@ -8,6 +8,7 @@ import {
   computeKnifeEdgeLossDb,
   computeRankAtLoss,
   computeSampleLossDb,
+  type Edge,
   findMainEdge,
 } from './knife-edge';
 import { boundBlockRank, computeRank, createDirectRay } from './ray';
@@ -16,8 +17,17 @@ import { SideEdgeFinder } from './side-edge-finder';
 /** The decibels added to a substitute main edge for each decibel by which it is weaker than the true one. */
 const SUBSTITUTE_PENALTY = 10;
 
+/** A vertex of the hull fades out as a substitute while the hull's turn there falls from this to 0. */
+const FULL_TURN_RAD = 0.05;
+
 /** Samples below the hull fade out as substitutes while the main edge's ν rises from 0 to this. */
 const HULL_ONLY_NU = 0.5;
+
+interface MainEdge extends Edge {
+  readonly lossDb: number;
+  /** The share of the side edges' loss that counts. */
+  readonly sideWeight: number;
+}
 
 /** The diffraction loss of a path, at the wavelength that the function was created for. */
 export type EdgeLossFunction = (path: RadioPath) => number;
@@ -59,48 +69,76 @@ class DeygoutConstruction {
   }
 
   computeLossDb(path: RadioPath): number {
-    const main = findMainEdge(
+    const { index, nu } = findMainEdge(
       path,
       EFFECTIVE_EARTH_RADIUS_M,
       this.#wavelengthM
     );
-    const mainDb = computeKnifeEdgeLossDb(main.nu);
-    if (mainDb === 0) return 0;
-    const weight = computeCorrectionWeight(mainDb);
-    let sidesDb =
-      weight *
-      (this.#getTxSideDb(path, main.index) +
-        this.#rxFinder.findLossDb(path, main.index));
-    if (sidesDb === 0) return mainDb;
+    const lossDb = computeKnifeEdgeLossDb(nu);
+    if (lossDb === 0) return 0;
+    const main = {
+      index,
+      nu,
+      lossDb,
+      sideWeight: computeCorrectionWeight(lossDb),
+    };
 
+    let sidesDb =
+      main.sideWeight *
+      (this.#getTxSideDb(path, index) + this.#rxFinder.findLossDb(path, index));
+    if (sidesDb > 0) sidesDb = this.#substituteVertices(path, main, sidesDb);
+    // On a clear path the main edge may lie below the hull, and so may its substitutes.
+    if (sidesDb > 0 && nu < HULL_ONLY_NU)
+      sidesDb = this.#substituteSamples(path, main, sidesDb);
+    return lossDb + sidesDb;
+  }
+
+  /** The least of `sidesDb` and the results of the hull's vertices as substitutes. */
+  #substituteVertices(
+    path: RadioPath,
+    main: MainEdge,
+    sidesDb: number
+  ): number {
     const ray = createDirectRay(path, EFFECTIVE_EARTH_RADIUS_M);
-    const { hull } = path.profile;
-    const vertexCount = hull.updateVertices(path.rxIndex);
-    const minVertexRank = computeRankAtLoss(
+    const minRank = computeRankAtLoss(
       ray,
-      mainDb - sidesDb / SUBSTITUTE_PENALTY,
+      main.lossDb - sidesDb / SUBSTITUTE_PENALTY,
       this.#wavelengthM
     );
+    const { hull } = path.profile;
+    const vertexCount = hull.updateVertices(path.rxIndex);
+    let minSidesDb = sidesDb;
     for (let vertex = 0; vertex < vertexCount; vertex++) {
       const index = hull.vertexIndices[vertex]!;
-      if (index === main.index || computeRank(ray, index) <= minVertexRank)
-        continue;
-      const penaltyDb =
-        SUBSTITUTE_PENALTY *
-        (mainDb - computeSampleLossDb(ray, index, this.#wavelengthM));
-      sidesDb = this.#trySubstitute(path, index, penaltyDb, weight, sidesDb);
+      if (index === main.index || computeRank(ray, index) <= minRank) continue;
+      const fade = Math.min(hull.computeTurnRad(vertex) / FULL_TURN_RAD, 1);
+      if (fade <= 0) continue;
+      const shortfallDb =
+        main.lossDb - computeSampleLossDb(ray, index, this.#wavelengthM);
+      const penaltyDb = (SUBSTITUTE_PENALTY / fade) * shortfallDb;
+      minSidesDb = this.#trySubstitute(
+        path,
+        main,
+        index,
+        penaltyDb,
+        minSidesDb
+      );
     }
-    if (main.nu >= HULL_ONLY_NU) return mainDb + sidesDb;
+    return minSidesDb;
+  }
 
-    // On a clear path the main edge may lie below the hull, and so may its substitutes.
+  /** The least of `sidesDb` and the results of all samples as substitutes. */
+  #substituteSamples(path: RadioPath, main: MainEdge, sidesDb: number): number {
+    const ray = createDirectRay(path, EFFECTIVE_EARTH_RADIUS_M);
     const penalty =
       SUBSTITUTE_PENALTY / (1 - Math.max(main.nu, 0) / HULL_ONLY_NU);
     const minRank = computeRankAtLoss(
       ray,
-      mainDb - sidesDb / penalty,
+      main.lossDb - sidesDb / penalty,
       this.#wavelengthM
     );
     const blocks = path.profile.getBlocks();
+    let minSidesDb = sidesDb;
     for (
       let blockIndex = 0;
       blockIndex * BLOCK_SIZE < path.rxIndex;
@@ -115,31 +153,35 @@ class DeygoutConstruction {
       ) {
         if (index === main.index || computeRank(ray, index) <= minRank)
           continue;
-        const penaltyDb =
-          penalty *
-          (mainDb - computeSampleLossDb(ray, index, this.#wavelengthM));
-        sidesDb = this.#trySubstitute(path, index, penaltyDb, weight, sidesDb);
+        const shortfallDb =
+          main.lossDb - computeSampleLossDb(ray, index, this.#wavelengthM);
+        minSidesDb = this.#trySubstitute(
+          path,
+          main,
+          index,
+          penalty * shortfallDb,
+          minSidesDb
+        );
       }
     }
-    return mainDb + sidesDb;
+    return minSidesDb;
   }
 
   /** The lesser of `sidesDb`, and `penaltyDb` plus the weighted side edges of a main edge at `index`. */
   #trySubstitute(
     path: RadioPath,
+    { sideWeight }: MainEdge,
     index: number,
     penaltyDb: number,
-    weight: number,
     sidesDb: number
   ): number {
     if (penaltyDb >= sidesDb) return sidesDb;
-    const rxLimitDb =
-      (sidesDb - penaltyDb) / weight - this.#getTxSideDb(path, index);
-    if (rxLimitDb <= 0) return sidesDb;
+    const txSideDb = this.#getTxSideDb(path, index);
+    const rxLimitDb = (sidesDb - penaltyDb) / sideWeight - txSideDb;
     const rxSideDb = this.#rxFinder.findLossDb(path, index, rxLimitDb);
-    return rxSideDb >= rxLimitDb
-      ? sidesDb
-      : sidesDb - weight * (rxLimitDb - rxSideDb);
+    return rxSideDb < rxLimitDb
+      ? penaltyDb + sideWeight * (txSideDb + rxSideDb)
+      : sidesDb;
   }
 
   #getTxSideDb(path: RadioPath, mainIndex: number): number {

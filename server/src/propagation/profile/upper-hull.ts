@@ -61,4 +61,24 @@ export class UpperHull {
     this.#nextIndex = rxIndex;
     return count;
   }
+
+  /**
+   * The angle through which the hull turns at its vertex number `vertex`, and infinity at either
+   * end. It shrinks to 0 as a change of the terrain removes that vertex from the hull.
+   */
+  computeTurnRad(vertex: number): number {
+    if (vertex === 0 || vertex === this.#vertexCount - 1) return Infinity;
+    return this.#computeEdgeSlope(vertex - 1) - this.#computeEdgeSlope(vertex);
+  }
+
+  #computeEdgeSlope(startVertex: number): number {
+    const startIndex = this.vertexIndices[startVertex]!;
+    const endIndex = this.vertexIndices[startVertex + 1]!;
+    const startM = this.#distancesM[startIndex]!;
+    const endM = this.#distancesM[endIndex]!;
+    const riseM = this.#elevationsM[endIndex]! - this.#elevationsM[startIndex]!;
+    return (
+      riseM / (endM - startM) - ((startM + endM) / 2) * MAX_CURVATURE_PER_M
+    );
+  }
 }
