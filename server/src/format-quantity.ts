@@ -6,10 +6,13 @@ import {
 
 import { roundToDecimals } from './round';
 
+/** Building a format takes longer than computing a link, so there is one, and values are rounded beforehand. */
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', {
+  maximumFractionDigits: 10,
+});
+
 export function formatNumber(value: number, decimalCount = 1): string {
-  return roundToDecimals(value, decimalCount).toLocaleString('en-US', {
-    maximumFractionDigits: decimalCount,
-  });
+  return NUMBER_FORMAT.format(roundToDecimals(value, decimalCount));
 }
 
 /** For example `98.4 ft (30 m)`. */

@@ -5,6 +5,7 @@ import {
 } from '@ridgelink/protocol';
 
 import { LinkBudgetCalculator } from '../link/link-budget';
+import type { ModelCache } from '../link/model-cache';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { ProfileSampler } from '../terrain/sampling/profile-sampler';
 import type { TileId } from '../terrain/tile';
@@ -37,13 +38,11 @@ interface CellOnRadial {
 }
 
 /** Samples each radial of `sector` once, and computes each of its cells on a prefix of it. */
-export function computeSector({
-  request,
-  snapshot,
-  grid,
-  sector,
-}: SectorTask): SectorResult {
-  const calculator = new LinkBudgetCalculator(request);
+export function computeSector(
+  { request, snapshot, grid, sector }: SectorTask,
+  cache?: ModelCache
+): SectorResult {
+  const calculator = new LinkBudgetCalculator(request, cache);
   const sampler = new ProfileSampler(snapshot, request.transmitter);
   const locator = new CellLocator(request.transmitter, grid);
   const cellIndices: number[] = [];

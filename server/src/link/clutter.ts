@@ -10,6 +10,7 @@ import {
 import { roundToDecimals } from '../round';
 import type { LinkBudget } from './link-budget';
 import type { Radial } from './loss-term';
+import type { ModelCache } from './model-cache';
 import { computeVariantBudget } from './variant-budget';
 
 /** After free-space loss and diffraction. */
@@ -22,7 +23,8 @@ const DISTANCE_TOLERANCE_M = 0.001;
 export function itemizeClutterLoss(
   request: CoverageRequest,
   radial: Radial,
-  budget: LinkBudget
+  budget: LinkBudget,
+  cache?: ModelCache
 ): LinkBudget {
   if (getClutterHeightM(request.model) === 0) return budget;
   // The surroundings would take the place of the clutter.
@@ -33,7 +35,8 @@ export function itemizeClutterLoss(
       receiver: { ...request.receiver, surroundings: 'open' },
     },
     radial,
-    { clutter: 'none' }
+    { clutter: 'none' },
+    cache
   );
   const clutterRow = {
     name: LOSS_NAMES.clutter,

@@ -20,7 +20,7 @@ import {
   computeAvailabilityFields,
   listAvailabilityWarnings,
 } from './availability';
-import { addClutterToProfile } from './clutter';
+import { addClutterToProfile, itemizeClutterLoss } from './clutter';
 import { computeSuccessProbability } from './field-terms';
 import type { LinkBudget } from './link-budget';
 import type { Radial } from './loss-term';
@@ -62,7 +62,12 @@ export async function computeLink(
       rxPoint,
       profile
     );
-    return createResponse(request, radial, ground, budget);
+    return createResponse(
+      request,
+      radial,
+      ground,
+      itemizeClutterLoss(request, radial, budget)
+    );
   });
 }
 

@@ -6,12 +6,13 @@ import {
 } from '@ridgelink/protocol';
 
 import { describeAntennaBelowGround, describePowerTooLow } from '../messages';
-import { PreparedProfile } from '../propagation/profile/prepared-profile';
+import type { PreparedProfile } from '../propagation/profile/prepared-profile';
 import { roundToDecimals } from '../round';
 import { UncomputableError } from '../uncomputable-error';
 import type { LinkPath, LossTerm, Radial } from './loss-term';
 import { createLossTerms } from './loss-terms';
 import { ItemizedLossTotal, LossTotal } from './loss-total';
+import { ModelCache } from './model-cache';
 
 export const MIN_LINK_DISTANCE_M = 1;
 
@@ -43,19 +44,20 @@ export class LinkBudgetCalculator {
   readonly #terms: readonly LossTerm[];
   readonly #cellTotal = new LossTotal();
   readonly #unreportedCellTotal = new LossTotal();
-  readonly #profile = new PreparedProfile();
+  readonly #profile: PreparedProfile;
   #bearingDeg = 0;
   /** The change in the latitude of a path's midpoint for each sample of its length. */
   #centerLatStepDeg = 0;
   #txHeightM = 0;
 
   /** @throws {UncomputableError} The power or frequency cannot be computed. */
-  constructor(request: CoverageRequest) {
+  constructor(request: CoverageRequest, cache = new ModelCache()) {
     if (request.transmitter.powerDbm < MIN_POWER_DBM) {
       throw new UncomputableError(describePowerTooLow(MIN_POWER_DBM));
     }
     this.#request = request;
-    this.#terms = createLossTerms(request);
+    this.#terms = createLossTerms(request, cache);
+    this.#profile = cache.profile;
   }
 
   /** The warnings of all calls to {@link computeRxDbm}. */
@@ -163,7 +165,8 @@ export function computeTxHeightM(
   );
   if (txHeightM === undefined) {
     throw new UncomputableError(
-      describeAntennaBelowGround('transmitter', groundElevationM)
+      describeAntennaBelowGround('transmitter', groundElevationM),
+      'below-ground'
     );
   }
   return txHeightM;

@@ -17,13 +17,13 @@ import {
 } from '../terrain/sampling/profile-sampler';
 import { findGapOnPath } from '../terrain/sampling/terrain-gap';
 import { UncomputableError } from '../uncomputable-error';
-import { itemizeClutterLoss } from './clutter';
 import {
   type LinkBudget,
   LinkBudgetCalculator,
   MIN_LINK_DISTANCE_M,
 } from './link-budget';
 import type { Radial } from './loss-term';
+import type { ModelCache } from './model-cache';
 
 export const MAX_LINK_DISTANCE_M = 1_000_000;
 
@@ -40,9 +40,10 @@ export interface PathBudget {
  * @throws {UncomputableError} From either function.
  */
 export function preparePathBudget(
-  request: LinkRequest
+  request: LinkRequest,
+  cache?: ModelCache
 ): (snapshot: TerrainSnapshot) => PathBudget {
-  const calculator = new LinkBudgetCalculator(request);
+  const calculator = new LinkBudgetCalculator(request, cache);
   const txPoint = request.transmitter;
   const rxPoint = { lat: request.rxLat, lon: request.rxLon };
   const distanceM = computeDistanceM(txPoint, rxPoint);
@@ -76,7 +77,7 @@ export function preparePathBudget(
     return {
       profile,
       radial,
-      budget: itemizeClutterLoss(request, radial, budget),
+      budget,
     };
   };
 }
