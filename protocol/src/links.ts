@@ -14,6 +14,17 @@ export const MAX_LINK_TRANSMITTER_COUNT = 200;
 
 const CABLE_LOSS_RANGE_DB = { min: 0, max: 1_000 } as const;
 
+/** Checks the length first, so that an oversized array is refused without its elements being read. */
+export function createLimitedArraySchema<Element>(
+  elementSchema: z.ZodType<Element>,
+  maxLength: number
+): z.ZodType<Element[]> {
+  return z
+    .array(z.unknown())
+    .max(maxLength, { abort: true })
+    .pipe(z.array(elementSchema));
+}
+
 /** One receiving end of `/links` or `/site-search`. */
 export const receiverSiteSchema = z.object({
   lat: createRangeSchema(LIMITS.lat),
@@ -32,18 +43,18 @@ const linksTransmitterSchema = coverageRequestSchema.omit({
 const indexSchema = z.int().min(0);
 
 const uncheckedLinksRequestSchema = z.object({
-  transmitters: z
-    .array(linksTransmitterSchema)
-    .min(1)
-    .max(MAX_LINK_TRANSMITTER_COUNT),
-  receivers: z.array(receiverSiteSchema).min(1).max(MAX_LINK_PAIR_COUNT),
+  transmitters: createLimitedArraySchema(
+    linksTransmitterSchema,
+    MAX_LINK_TRANSMITTER_COUNT
+  ),
+  receivers: createLimitedArraySchema(receiverSiteSchema, MAX_LINK_PAIR_COUNT),
   receiver: coverageRequestSchema.shape.receiver.nullish(),
   obstacles: coverageRequestSchema.shape.obstacles,
   /** `[transmitterIndex, receiverIndex]`. Defaults to every transmitter with every receiver. */
-  pairs: z
-    .array(z.tuple([indexSchema, indexSchema]))
-    .max(MAX_LINK_PAIR_COUNT)
-    .nullish(),
+  pairs: createLimitedArraySchema(
+    z.tuple([indexSchema, indexSchema]),
+    MAX_LINK_PAIR_COUNT
+  ).nullish(),
 });
 
 export type ReceiverSite = z.infer<typeof receiverSiteSchema>;

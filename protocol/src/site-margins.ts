@@ -80,6 +80,8 @@ export interface MarginSummary extends Pick<
 > {
   readonly unreachedTargetIndices: number[];
   readonly reachedGroupCount: number;
+  /** The margin of each group, best first. Minus infinity for a group without a link. */
+  readonly groupMarginsDb: number[];
 }
 
 /** `computeLinkMarginDb` returns null for a link that has no result. */
@@ -126,6 +128,7 @@ export function summarizeMargins(
       .flatMap(({ indices }) => indices)
       .sort((a, b) => a - b),
     reachedGroupCount,
+    groupMarginsDb: groups.map(({ best }) => best.weakerDb),
   };
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { createRangeSchema, LIMITS } from './limits';
-import { receiverSiteSchema } from './links';
+import { createLimitedArraySchema, receiverSiteSchema } from './links';
 import { rasterSchema } from './raster';
 import { coverageRequestSchema } from './requests';
 import { coverageResponseSchema } from './responses';
@@ -28,7 +28,7 @@ const targetSchema = receiverSiteSchema.extend({
 
 /** `transmitter` is the radio and mast to place, and its `lat`, `lon` and `rangeM` are the disc to search. */
 export const siteSearchRequestSchema = coverageRequestSchema.extend({
-  targets: z.array(targetSchema).max(MAX_SITE_SEARCH_TARGET_COUNT),
+  targets: createLimitedArraySchema(targetSchema, MAX_SITE_SEARCH_TARGET_COUNT),
   /** Without targets: the radius around a candidate in which its area is counted. Defaults to `rangeM`. */
   coverageRangeM: createRangeSchema(LIMITS.rangeM).nullish(),
 });

@@ -5,6 +5,8 @@ export const SERVER_CAPABILITIES: readonly Capability[] = [
   'surroundings',
   'reliability',
   'raster',
+  'links',
+  'site-search',
   'antenna',
   'availability',
 ];

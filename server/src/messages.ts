@@ -62,6 +62,34 @@ export function describeReceiverBelowAllGround(
   return `The receiver is below the ground everywhere in this area, whose lowest ground is ${formatHeight(lowestElevationM)} above sea level. Raise it, or enter its height above ground.`;
 }
 
+export function describeMissingTerrainInSearch(
+  tileIds: readonly TileId[]
+): string {
+  return `Search somewhere else, or use a server that covers this area. ${describeMissingTiles(tileIds)}`;
+}
+
+export type UnusableTargetCause =
+  'missing-terrain' | 'below-ground' | 'too-far';
+
+const UNUSABLE_TARGET_TEXTS: Record<UnusableTargetCause, string> = {
+  'missing-terrain': 'this server has no terrain data there',
+  'below-ground': 'its antenna is below the ground',
+  'too-far': 'it is too far from the search area',
+};
+
+export function describeUnusableTarget(
+  targetIndex: number,
+  cause: UnusableTargetCause
+): string {
+  return `Place ${targetIndex + 1} cannot be reached, because ${UNUSABLE_TARGET_TEXTS[cause]}.`;
+}
+
+export const SEARCH_BELOW_GROUND =
+  'The transmitter is below the ground in this area. Raise it, or enter its height above ground.';
+
+export const TOO_MUCH_TERRAIN_IN_SEARCH =
+  'This search covers more terrain than this server has memory for. Search a smaller area, nearer to the places to reach.';
+
 export function describePoleInRange(poleDistanceM: number): string {
   return `Coverage cannot be computed across a pole. ${formatRangeAdvice(poleDistanceM)}`;
 }

@@ -16,3 +16,17 @@ export async function mapConcurrently<Item, Result>(
   );
   return results;
 }
+
+/** Passes `items` to `mapBatch` in slices of `batchSize`, and concatenates the results in order. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  batchSize: number,
+  concurrency: number,
+  mapBatch: (batch: Item[]) => Promise<Result[]>
+): Promise<Result[]> {
+  const batches = Array.from(
+    { length: Math.ceil(items.length / batchSize) },
+    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize)
+  );
+  return (await mapConcurrently(batches, concurrency, mapBatch)).flat();
+}

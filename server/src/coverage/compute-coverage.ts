@@ -8,7 +8,6 @@ import {
 
 import { aimReceiverAlongRay } from '../link/antenna-term';
 import {
-  describeMissingTerrainInSweep,
   describeReceiverBelowAllGround,
   describeTooMuchTerrainInRange,
 } from '../messages';
@@ -18,6 +17,8 @@ import { createDiscArea, type SweepArea } from './grid';
 import { joinJson } from './join-json';
 import {
   assertRadioComputable,
+  isBelowAllGround,
+  listSweepWarnings,
   runSweep,
   type Sweep,
   type SweepJob,
@@ -72,23 +73,6 @@ function createArea(
     : createDiscArea(center, rangeM, gridSize);
 }
 
-function isBelowAllGround({ lowestElevationM, rxDbmByCell }: Sweep): boolean {
-  return Number.isFinite(lowestElevationM) && rxDbmByCell.every(Number.isNaN);
-}
-
-function listWarnings(sweep: Sweep): string[] {
-  const warnings = [...sweep.warnings];
-  if (isBelowAllGround(sweep)) {
-    warnings.push(describeReceiverBelowAllGround(sweep.lowestElevationM));
-  }
-  if (sweep.missingCellIndices.length > 0) {
-    warnings.push(
-      describeMissingTerrainInSweep(sweep.missingTileIds, sweep.nearestGap)
-    );
-  }
-  return warnings;
-}
-
 async function serializeResponse(
   request: SweepRequest,
   sweep: Sweep,
@@ -113,7 +97,7 @@ async function serializeResponse(
     computedAt: new Date().toISOString(),
     rangeRingM: area.rangeM,
     cellSizeDeg: area.grid.cellSizeDeg,
-    warnings: listWarnings(sweep),
+    warnings: listSweepWarnings(sweep),
   };
   const cellsField = isRaster ? 'raster' : 'gridCells';
   return joinJson(summary, { outline, missingTerrain, [cellsField]: cells });

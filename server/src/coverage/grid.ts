@@ -9,11 +9,14 @@ import { roundToDecimals } from '../round';
 import { METRES_PER_DEGREE } from '../terrain/bounds';
 import { computeDiscBounds } from '../terrain/tile';
 
-/** The cells of `grid` whose centres are within `rangeM` of `center`. */
-export interface SweepArea {
-  readonly grid: RasterGrid;
+export interface Disc {
   readonly center: GeoPoint;
   readonly rangeM: number;
+}
+
+/** The cells of `grid` whose centres are in the disc. */
+export interface SweepArea extends Disc {
+  readonly grid: RasterGrid;
 }
 
 /** An area and its `rxDbm` for each cell of the grid, which is NaN for no value. */

@@ -10,12 +10,7 @@ import { describePoleInRange } from '../messages';
 import { METRES_PER_DEGREE } from '../terrain/bounds';
 import { listTilesInDisc, type TileAtDistance } from '../terrain/tile';
 import { UncomputableError } from '../uncomputable-error';
-import type { SweepArea } from './grid';
-
-export interface Disc {
-  readonly center: GeoPoint;
-  readonly rangeM: number;
-}
+import type { Disc, SweepArea } from './grid';
 
 export function assertNoPoleInDisc({ center, rangeM }: Disc): void {
   const poleDistanceM = (90 - Math.abs(center.lat)) * METRES_PER_DEGREE;

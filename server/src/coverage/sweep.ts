@@ -8,7 +8,11 @@ import {
 import type { Job } from '../concurrency/job';
 import { mapConcurrently } from '../concurrency/map-concurrently';
 import { computeTxHeightM, LinkBudgetCalculator } from '../link/link-budget';
-import { describeMissingTerrainAtTransmitter } from '../messages';
+import {
+  describeMissingTerrainAtTransmitter,
+  describeMissingTerrainInSweep,
+  describeReceiverBelowAllGround,
+} from '../messages';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import {
   findGapAtPoint,
@@ -63,26 +67,52 @@ export async function runSweep(
     job.runTask('computeSector', { request, snapshot, grid: area.grid, sector })
   );
   const sweep = combineSectors(area, results);
-  return { ...sweep, nearestGap: findNearestGap(sweep, snapshot) };
+  return {
+    ...sweep,
+    nearestGap: findNearestGap(request.transmitter, sweep, snapshot),
+  };
 }
 
 function findNearestGap(
+  origin: GeoPoint,
   { area, missingCellIndices }: Sweep,
   snapshot: TerrainSnapshot
 ): TerrainGap | undefined {
   let nearest: { center: GeoPoint; distanceM: number } | undefined;
   for (const cellIndex of missingCellIndices) {
     const center = getCellCenter(area.grid, cellIndex);
-    const distanceM = computeDistanceM(area.center, center);
+    const distanceM = computeDistanceM(origin, center);
     if (!nearest || distanceM < nearest.distanceM)
       nearest = { center, distanceM };
   }
-  return nearest && findGapOnPath(snapshot, area.center, nearest.center);
+  return nearest && findGapOnPath(snapshot, origin, nearest.center);
 }
 
 /** @throws {UncomputableError} The request's power or frequency cannot be computed. */
 export function assertRadioComputable(request: CoverageRequest): void {
   new LinkBudgetCalculator(request);
+}
+
+/** Whether the receiver is below the ground in every cell that has terrain. */
+export function isBelowAllGround({
+  lowestElevationM,
+  rxDbmByCell,
+}: Sweep): boolean {
+  return Number.isFinite(lowestElevationM) && rxDbmByCell.every(Number.isNaN);
+}
+
+/** The model's warnings, and why cells have no value. */
+export function listSweepWarnings(sweep: Sweep): string[] {
+  const warnings = [...sweep.warnings];
+  if (isBelowAllGround(sweep)) {
+    warnings.push(describeReceiverBelowAllGround(sweep.lowestElevationM));
+  }
+  if (sweep.missingCellIndices.length > 0) {
+    warnings.push(
+      describeMissingTerrainInSweep(sweep.missingTileIds, sweep.nearestGap)
+    );
+  }
+  return warnings;
 }
 
 function assertTransmitterOnTerrain(
@@ -95,7 +125,8 @@ function assertTransmitterOnTerrain(
       describeMissingTerrainAtTransmitter(
         listTilesAtPoint(transmitter),
         findGapAtPoint(snapshot, transmitter)
-      )
+      ),
+      'missing-terrain'
     );
   }
   computeTxHeightM(transmitter, elevationM);

@@ -1,4 +1,8 @@
-import { MODEL_IDS, SUPPORTED_OPTIONS } from '@ridgelink/protocol';
+import {
+  MAX_LINK_TRANSMITTER_COUNT,
+  MODEL_IDS,
+  SUPPORTED_OPTIONS,
+} from '@ridgelink/protocol';
 import * as z from 'zod';
 
 import { formatDistance, formatHeight, formatNumber } from '../format-quantity';
@@ -22,11 +26,15 @@ const bodyWithModelSchema = z.looseObject({
   model: z.looseObject({ model: z.enum(MODEL_IDS) }),
 });
 
+const bodyWithTransmittersSchema = z.looseObject({
+  transmitters: z.array(z.unknown()).max(MAX_LINK_TRANSMITTER_COUNT),
+});
+
 export function parseRequest<Request>(
   schema: z.ZodType<Request>,
   body: unknown
 ): Request {
-  const result = schema.safeParse(dropUnsupportedOptions(body), {
+  const result = schema.safeParse(dropAllUnsupportedOptions(body), {
     reportInput: true,
   });
   if (result.success) return result.data;
@@ -35,6 +43,16 @@ export function parseRequest<Request>(
       .slice(0, MAX_DESCRIBED_ISSUE_COUNT)
       .map(describeIssue)
       .join(' ')
+  );
+}
+
+/** In `/links`, each of `transmitters` has a model of its own. */
+function dropAllUnsupportedOptions(body: unknown): unknown {
+  const { data } = bodyWithTransmittersSchema.safeParse(body);
+  return dropUnsupportedOptions(
+    data
+      ? { ...data, transmitters: data.transmitters.map(dropUnsupportedOptions) }
+      : body
   );
 }
 

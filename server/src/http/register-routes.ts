@@ -1,19 +1,30 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import {
+  highPointRequestSchema,
   linkRequestSchema,
+  linksRequestSchema,
+  siteSearchRequestSchema,
   sweepRequestSchema,
   type VersionResponse,
 } from '@ridgelink/protocol';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  RouteShorthandOptions,
+} from 'fastify';
+import type { ZodType } from 'zod';
 
 import packageJson from '../../package.json' with { type: 'json' };
 import { SERVER_CAPABILITIES } from '../capabilities';
 import { RequestLimiter } from '../concurrency/request-limiter';
 import { computeCoverage } from '../coverage/compute-coverage';
 import { computeLink } from '../link/compute-link';
+import { computeLinks } from '../pairs/compute-links';
+import { computeHighPoint } from '../site-search/compute-high-point';
+import { computeSiteSearch } from '../site-search/compute-site-search';
 import type { TerrainStore } from '../terrain/terrain-store';
-import type { WorkerPool } from '../workers/worker-pool';
+import type { WorkerJob, WorkerPool } from '../workers/worker-pool';
 import { parseRequest } from './parse-request';
 
 export interface RouteDependencies {
@@ -22,6 +33,15 @@ export interface RouteDependencies {
   readonly defaultGridSize: number;
   readonly maxPendingSweepCount: number;
 }
+
+interface JobContext {
+  readonly terrain: TerrainStore;
+  readonly job: WorkerJob;
+  readonly defaultGridSize: number;
+}
+
+/** Holds an antenna table for each end of 200 sites. */
+const LARGE_BODY = { bodyLimit: 4 * 1024 * 1024 };
 
 /** Links are pending only while they wait for terrain. */
 const MAX_PENDING_LINK_COUNT = 256;
@@ -42,11 +62,23 @@ export async function registerRoutes(
   });
 
   const linkLimiter = new RequestLimiter(MAX_PENDING_LINK_COUNT);
-  const sweepLimiter = new RequestLimiter(maxPendingSweepCount);
+  const jobLimiter = new RequestLimiter(maxPendingSweepCount);
 
-  function createContext(reply: FastifyReply) {
-    const job = workers.createJob(createDisconnectSignal(reply));
-    return { terrain, job, defaultGridSize };
+  /** Adds a route that runs on the workers, and whose `compute` returns JSON text. */
+  function addJobRoute<Request>(
+    url: string,
+    options: RouteShorthandOptions,
+    schema: ZodType<Request>,
+    compute: (request: Request, context: JobContext) => Promise<string>
+  ): void {
+    app.post(url, options, async ({ body }, reply) => {
+      const request = parseRequest(schema, body);
+      const job = workers.createJob(createDisconnectSignal(reply));
+      const json = await jobLimiter.runTask(() =>
+        compute(request, { terrain, job, defaultGridSize })
+      );
+      return reply.type('application/json').send(json);
+    });
   }
 
   app.get('/version', (): VersionResponse => ({
@@ -61,13 +93,15 @@ export async function registerRoutes(
     );
   });
 
-  app.post('/coverage', async ({ body }, reply) => {
-    const request = parseRequest(sweepRequestSchema, body);
-    const json = await sweepLimiter.runTask(() =>
-      computeCoverage(request, createContext(reply))
-    );
-    return reply.type('application/json').send(json);
-  });
+  addJobRoute('/coverage', {}, sweepRequestSchema, computeCoverage);
+  addJobRoute('/links', LARGE_BODY, linksRequestSchema, computeLinks);
+  addJobRoute(
+    '/site-search',
+    LARGE_BODY,
+    siteSearchRequestSchema,
+    computeSiteSearch
+  );
+  addJobRoute('/high-point', {}, highPointRequestSchema, computeHighPoint);
 }
 
 function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {

@@ -7,6 +7,7 @@ import type { Job, TaskInput, TaskResult } from '../concurrency/job';
 import type * as tasks from './tasks';
 
 type Tasks = typeof tasks;
+export type WorkerJob = Job<Tasks>;
 
 export interface WorkerPoolOptions {
   readonly workerCount: number;
@@ -64,7 +65,7 @@ export class WorkerPool {
   }
 
   /** A job whose tasks take turns with those of other jobs. */
-  createJob(signal: AbortSignal): Job<Tasks> {
+  createJob(signal: AbortSignal): WorkerJob {
     // Each waiting task listens to the signal.
     setMaxListeners(0, signal);
     return {

@@ -6,7 +6,12 @@ import {
   createCoverageRequest,
   createLinkRequest,
 } from '../../fixtures/requests';
-import { assertError, startTestServer, waitUntil } from '../support/server';
+import {
+  assertError,
+  postJson,
+  startTestServer,
+  waitUntil,
+} from '../support/server';
 
 const CONTROLLED_WORKER_URL = new URL(
   '../support/controlled-worker.js',
@@ -16,6 +21,7 @@ const CRASHING_SWEEP = createCoverageRequest({ transmitter: { powerDbm: 13 } });
 const PAUSING_SWEEP = createCoverageRequest({ transmitter: { powerDbm: 14 } });
 const SWEEP = createCoverageRequest({ transmitter: { rangeM: 1000 } });
 const LINK = createLinkRequest({ lat: 37.4544, lon: -105.3672 });
+const SEARCH_TARGET_COUNT = 50;
 
 // A sweep has five sectors.
 const VARIABLES = {
@@ -41,6 +47,14 @@ async function startPausedSweep(options, target = server) {
     .catch((error) => error);
   await waitUntil(() => pausedTaskCount === 2);
   return { response };
+}
+
+/** Starts a search with several pausing tasks for each target, and resolves when it has paused both workers. */
+async function startPausedSearch(signal) {
+  const targets = Array(SEARCH_TARGET_COUNT).fill({ lat: 37.5, lon: -105.1 });
+  const request = { ...PAUSING_SWEEP, targets };
+  postJson(`${server.url}/site-search`, request, { signal }).catch(() => {});
+  await waitUntil(() => pausedTaskCount === 2);
 }
 
 /** Resumes the workers whenever they pause, until `promise` settles. */
@@ -92,6 +106,25 @@ describe('under load', { timeout: 120_000 }, () => {
     await waitForServer();
     await resumeUntilSettled(response);
     assert.equal((await nextResponse).status, 200);
+  });
+
+  it('a later sweep finishes before a running search has ended', async () => {
+    const controller = new AbortController();
+    await startPausedSearch(controller.signal);
+    await resumeUntilSettled(server.postCoverage(SWEEP));
+    const pausedCountAtEnd = pausedTaskCount;
+    controller.abort();
+    await resumeUntilSettled(server.postCoverage(SWEEP));
+    assert.ok(pausedCountAtEnd < SEARCH_TARGET_COUNT, `${pausedCountAtEnd}`);
+  });
+
+  it('a disconnect stops a running search', async () => {
+    const controller = new AbortController();
+    await startPausedSearch(controller.signal);
+    controller.abort();
+    await waitForServer();
+    await resumeUntilSettled(server.postCoverage(SWEEP));
+    assert.equal(pausedTaskCount, 2);
   });
 
   it('a crashed worker fails its own request only, and is replaced', async () => {
