@@ -88,3 +88,8 @@ export async function saveSite(page: Page, name: string) {
   await pressButton(page, 'Save');
   await expect(page.getByLabel('Site name')).toBeHidden();
 }
+
+/** Chooses an option of a segmented control or a picker. */
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}

@@ -1,13 +1,12 @@
 import { createFeatureCollection } from '@/core/helpers/geojson';
 import type { MapContent } from '@/core/services/map-content';
-import type { MapColor } from '@/core/services/map-view';
 import { darkPalette, defaultMapColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
 import { useCoverageScene } from './coverage-scene';
 import { useCoverageShapes } from './use-coverage-shapes';
-import { useBandStyle } from './use-heat-colors';
+import { createBandColor, useBandStyle } from './use-heat-colors';
 import { useIsMapDark } from './use-is-map-dark';
 
 const NO_SHAPE = createFeatureCollection(null);
@@ -20,12 +19,6 @@ export function useCoverageMapContent(): MapContent {
   const opacity =
     useCoverageScene().staleCount > 0 ? mapOverlays.staleOpacity : 1;
 
-  const heatColor: MapColor = [
-    'match',
-    ['get', 'band'],
-    ...bands.colors.flatMap((color, band) => [band, color]),
-    outlineColor,
-  ];
   // The default blue is too dark for a thin line on a dark map. A colour that the user chose is kept.
   const lineColor =
     useIsMapDark() && outlineColor === defaultMapColors.outlineColor
@@ -61,7 +54,7 @@ export function useCoverageMapContent(): MapContent {
         id: 'heat-fill',
         sourceId: 'heat',
         type: 'fill',
-        color: heatColor,
+        color: createBandColor(bands.colors),
         opacity: bands.opacity,
       },
       {

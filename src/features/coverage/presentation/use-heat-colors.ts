@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { MapColor } from '@/core/services/map-view';
 import { mapOverlays } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
@@ -16,6 +17,12 @@ export function useHeatColors(): readonly string[] {
     () => createHeatColors(lowColor, highColor),
     [lowColor, highColor]
   );
+}
+
+/** Picks one of `colors` by a feature's `band`. */
+export function createBandColor(colors: readonly string[]): MapColor {
+  const pairs = colors.flatMap((color, band) => [band, color]);
+  return ['match', ['get', 'band'], ...pairs, colors[0]!];
 }
 
 /** How the map draws each band of the scene. The legend draws it the same way. */
