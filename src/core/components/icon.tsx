@@ -1,12 +1,16 @@
 import AntennaIcon from 'lucide-react-native/icons/antenna';
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import SwapIcon from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import BookmarkAddIcon from 'lucide-react-native/icons/bookmark-plus';
+import ObstacleIcon from 'lucide-react-native/icons/building';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import BackIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
+import DragVerticalIcon from 'lucide-react-native/icons/chevrons-up-down';
 import AlertIcon from 'lucide-react-native/icons/circle-alert';
 import CheckCircleIcon from 'lucide-react-native/icons/circle-check';
 import FailCircleIcon from 'lucide-react-native/icons/circle-x';
@@ -41,6 +45,8 @@ import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import NetworkIcon from 'lucide-react-native/icons/waypoints';
 import OfflineIcon from 'lucide-react-native/icons/wifi-off';
 import CloseIcon from 'lucide-react-native/icons/x';
+import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
+import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
 
 import type { ColorName } from '../theme/palettes';
 import { iconSizes } from '../theme/tokens';
@@ -50,6 +56,8 @@ const GLYPHS = {
   add: AddIcon,
   alert: AlertIcon,
   antenna: AntennaIcon,
+  arrowLeft: ArrowLeftIcon,
+  arrowRight: ArrowRightIcon,
   back: BackIcon,
   bookmark: BookmarkIcon,
   bookmarkAdd: BookmarkAddIcon,
@@ -62,6 +70,7 @@ const GLYPHS = {
   compare: CompareIcon,
   crosshair: CrosshairIcon,
   delete: DeleteIcon,
+  dragVertical: DragVerticalIcon,
   duplicate: DuplicateIcon,
   eraser: EraserIcon,
   failCircle: FailCircleIcon,
@@ -73,6 +82,7 @@ const GLYPHS = {
   link: LinkIcon,
   mountain: MountainIcon,
   network: NetworkIcon,
+  obstacle: ObstacleIcon,
   offline: OfflineIcon,
   place: PlaceIcon,
   project: ProjectIcon,
@@ -90,6 +100,8 @@ const GLYPHS = {
   unlink: UnlinkIcon,
   visible: VisibleIcon,
   warning: WarningIcon,
+  zoomIn: ZoomInIcon,
+  zoomOut: ZoomOutIcon,
 };
 
 export type IconName = keyof typeof GLYPHS;

@@ -33,6 +33,7 @@ export const lightPalette = {
   onFails: '#FFFFFF',
 
   terrain: '#8A7355',
+  clutter: '#5F8F6B',
   mapBackground: '#ECECE4',
   statusBarScrim: '#FFFFFFB3',
   statusBarScrimEnd: '#FFFFFF00',
@@ -79,6 +80,7 @@ export const darkPalette: Palette = {
   onFails: '#2B0603',
 
   terrain: '#B39B7A',
+  clutter: '#7FB08C',
   mapBackground: '#1D222A',
   statusBarScrim: '#0F1217B3',
   statusBarScrimEnd: '#0F121700',

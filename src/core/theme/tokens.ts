@@ -43,7 +43,6 @@ export const sizes = {
   slimRampWidth: 63,
   sliderWidth: 168,
   lossBarHeight: 4,
-  numberFieldMinWidth: 32,
   sheetHandleWidth: 38,
   transmitterPin: 40,
   receiverPin: 32,
@@ -144,6 +143,7 @@ export const chart = {
   dashPattern: [4, 3],
   /** The least distance between the labels of the x axis. */
   tickSpacing: 42,
+  zoomedTickSpacing: 56,
   altitudeIntervalCount: 6,
   terrainTopOpacity: 0.55,
   terrainBottomOpacity: 0.14,
