@@ -15,6 +15,7 @@ import { monitorConnection } from '@/features/connection/presentation/monitor-co
 import { CoverageSceneProvider } from '@/features/coverage/presentation/coverage-scene';
 import { CoverageProvider } from '@/features/coverage/presentation/coverage-store';
 import { LinkProvider } from '@/features/link/presentation/link-store';
+import { NetworkProvider } from '@/features/network/presentation/network-store';
 import { PanelProvider } from '@/features/panels/presentation/panel-store';
 import { SearchProvider } from '@/features/places/presentation/search-store';
 import { ProjectProvider } from '@/features/project/presentation/project-store';
@@ -39,6 +40,7 @@ function StoreProviders({ stores, children }: StoreProvidersProps) {
     <CoverageProvider key="coverage" value={stores.coverage} />,
     <CoverageSceneProvider key="coverageScene" />,
     <LinkProvider key="link" value={stores.link} />,
+    <NetworkProvider key="network" value={stores.network} />,
     <PanelProvider key="panels" value={stores.panels} />,
     <SearchProvider key="search" value={stores.search} />,
   ];

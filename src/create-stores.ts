@@ -12,6 +12,7 @@ import { createPropagationClient } from '@/features/connection/data/propagation-
 import { createConnectionStore } from '@/features/connection/presentation/connection-store';
 import { createCoverageStore } from '@/features/coverage/presentation/coverage-store';
 import { createLinkStore } from '@/features/link/presentation/link-store';
+import { createNetworkStore } from '@/features/network/presentation/network-store';
 import { createPanelStore } from '@/features/panels/presentation/panel-store';
 import { createSearchStore } from '@/features/places/presentation/search-store';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
@@ -41,12 +42,14 @@ export function createStores(services: AppServices, toasts: Toasts) {
   });
   const coverage = createCoverageStore({ client, project, connection });
   const link = createLinkStore({ client, project, connection, haptics });
+  const network = createNetworkStore({ client, project, connection });
   const panels = createPanelStore();
 
   // Changes flow one way: settings to the connection, and the project and connection to results.
   function refreshResults() {
     coverage.getState().refreshCoverage();
     link.getState().refreshLink();
+    network.getState().refreshNetwork();
   }
   settings.subscribe((state) =>
     connection.getState().setServerUrl(selectServerUrl(state))
@@ -54,6 +57,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
   project.subscribe((state, previous) => {
     if (state.project.id === previous.project.id) return;
     link.getState().closeLink();
+    network.getState().clearNetwork();
     panels.getState().showSubject({ type: 'project' });
   });
   project.subscribe(refreshResults);
@@ -65,6 +69,7 @@ export function createStores(services: AppServices, toasts: Toasts) {
     connection,
     coverage,
     link,
+    network,
     panels,
     search: createSearchStore(services.gazetteer),
   };

@@ -14,6 +14,7 @@ import {
 import {
   createNamedSite,
   MESA,
+  MILE_M,
   SUMMIT,
   VALLEY,
 } from '../support/project-fixtures';
@@ -283,8 +284,10 @@ describe('hiding a site', () => {
   it('takes it off the map and keeps it in the list', async () => {
     const { map } = await launchApp({ sites, transmitterPosition: null });
     await pressButton('Project');
+    await pressButton('Open Mesa');
 
-    await pressButton('Hide Mesa');
+    await pressButton('Hide');
+    await pressButton('Close');
 
     expect(listPinNames(map)).toEqual(['Valley']);
     expect(getButton('Show Mesa')).toBeOnTheScreen();
@@ -294,11 +297,37 @@ describe('hiding a site', () => {
     const { readStoredProject } = await launchApp({
       transmitterName: 'Summit',
     });
-    await pressButton('Project');
+    await tapTransmitterPin();
 
-    await pressButton('Hide Summit');
+    await pressButton('Hide');
 
     expect(readStoredProject().activeSiteId).toBeNull();
+  });
+});
+
+describe('the Sites tab', () => {
+  it('gives each area with its own range', async () => {
+    await launchApp({
+      transmitterName: 'Summit',
+      sites: [createNamedSite('Mesa', MESA, { rangeM: 5 * MILE_M })],
+    });
+    await pressButton('Project');
+
+    await pressButton('Compute every site’s area');
+
+    const [mesaRow, summitRow] = screen.getAllByTestId('site-row');
+    expect(mesaRow).toHaveTextContent(/mi² within 5(\.0+)? mi/);
+    expect(summitRow).toHaveTextContent(/mi² within 15(\.0+)? mi/);
+  });
+});
+
+describe('the summary chip', () => {
+  it('leads with the name of the transmitter', async () => {
+    await launchApp({ transmitterName: 'Summit' });
+
+    expect(getButton(/^Edit parameters/)).toHaveTextContent(
+      /^Summit.*450 MHz.*P\.1812$/s
+    );
   });
 });
 

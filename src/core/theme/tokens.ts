@@ -161,6 +161,22 @@ export const mapPins = {
   fontSize: 13,
 } as const;
 
+export const networkLines = {
+  width: 2.5,
+  casingWidth: 5,
+  dashPattern: [2, 1.6],
+} as const;
+
+export const linkMatrix = {
+  minNameWidth: 62,
+  maxNameWidth: 130,
+  /** The mean width of a character of a row's name. */
+  characterWidth: 7,
+  /** The characters of a name's two lines that the line break may leave unused. */
+  wrapAllowance: 4,
+  listCellWidth: 54,
+} as const;
+
 export const mapOverlays = {
   staleOpacity: 0.35,
   heatOpacity: 0.6,

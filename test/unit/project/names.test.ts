@@ -1,5 +1,7 @@
 import {
+  createNumberedName,
   createUniqueName,
+  shortenName,
   validateSiteName,
 } from '@/features/project/domain/names';
 
@@ -35,5 +37,32 @@ describe('createUniqueName', () => {
 
   it('treats a name in another letter case as taken', () => {
     expect(createUniqueName('Summit', ['summit'])).toBe('Summit 2');
+  });
+});
+
+describe('shortenName', () => {
+  const NAMES = [
+    'Huerfano County water tower, north side',
+    'Huerfano County water tower, south side',
+    'Spanish Peaks Regional Health Center',
+  ];
+
+  it('keeps the word in which similar names differ', () => {
+    expect(shortenName(NAMES[0], NAMES, 20)).toContain('north');
+    expect(shortenName(NAMES[1], NAMES, 20)).toContain('south');
+  });
+
+  it('keeps the start of a name that is unlike the others', () => {
+    expect(shortenName(NAMES[2], NAMES, 14)).toBe('Spanish Peaks…');
+  });
+
+  it('stays within maxLength', () => {
+    expect(shortenName(NAMES[0], NAMES, 12).length).toBeLessThanOrEqual(12);
+  });
+});
+
+describe('createNumberedName', () => {
+  it('skips a number that is taken', () => {
+    expect(createNumberedName('Site', ['Mesa', 'site 3'])).toBe('Site 4');
   });
 });

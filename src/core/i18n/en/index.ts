@@ -5,6 +5,7 @@ import { importTexts } from './import';
 import { infoTexts } from './info';
 import { linkTexts } from './link';
 import { mapTexts } from './map';
+import { networkTexts } from './network';
 import { parametersTexts } from './parameters';
 import { placesTexts } from './places';
 import { profileTexts } from './profile';
@@ -23,6 +24,7 @@ export const en = {
   ...infoTexts,
   ...linkTexts,
   ...mapTexts,
+  ...networkTexts,
   ...parametersTexts,
   ...placesTexts,
   ...profileTexts,

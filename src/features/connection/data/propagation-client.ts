@@ -5,6 +5,9 @@ import {
   type LinkRequest,
   type LinkResponse,
   linkResponseSchema,
+  type LinksRequest,
+  type LinksResponse,
+  linksResponseSchema,
   type RasterResponse,
   rasterResponseSchema,
   type SweepRequest,
@@ -33,6 +36,12 @@ export interface PropagationClient {
     body: LinkRequest,
     signal: AbortSignal
   ) => ResponseResult<LinkResponse>;
+  /** Needs the `links` capability. */
+  readonly postLinks: (
+    serverUrl: string,
+    body: LinksRequest,
+    signal: AbortSignal
+  ) => ResponseResult<LinksResponse>;
   readonly postCoverage: (
     serverUrl: string,
     body: CoverageRequest,
@@ -63,6 +72,14 @@ export function createPropagationClient(
         body,
         responseSchema: linkResponseSchema,
         timeoutMs: LINK_TIMEOUT_MS,
+        signal,
+      }),
+    postLinks: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/links`,
+        body,
+        responseSchema: linksResponseSchema,
+        timeoutMs: COVERAGE_TIMEOUT_MS,
         signal,
       }),
     postRaster: (serverUrl, body, signal) =>

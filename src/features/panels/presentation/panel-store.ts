@@ -19,7 +19,7 @@ export type Panel =
       readonly end?: { readonly siteId: string; readonly isMobile: boolean };
     };
 
-export const PROJECT_TABS = ['sites'] as const;
+export const PROJECT_TABS = ['sites', 'links'] as const;
 export type ProjectTab = (typeof PROJECT_TABS)[number];
 
 export type CameraSubject =

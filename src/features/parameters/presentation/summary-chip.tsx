@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { FloatingPanel } from '@/core/components/floating-panel';
@@ -6,15 +6,23 @@ import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
+import { shortenName } from '@/features/project/domain/names';
 import {
+  findActiveSite,
   getActiveSetup,
   getPropagation,
+  listSiteNames,
 } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { summarizeRadio } from './radio-summary';
 
+const MAX_NAME_LENGTH = 30;
+const MEAN_CHARACTER_WIDTH = 6.4;
+
+/** The transmitter's name, if it has one, and its main values. Nothing is truncated but a long name. */
 export function SummaryChip({ onPress }: { readonly onPress: () => void }) {
+  const { width, fontScale } = useWindowDimensions();
   const project = useProject((state) => state.project);
   const setup = getActiveSetup(project);
   const settings = useSettings((state) => state.settings);
@@ -23,27 +31,34 @@ export function SummaryChip({ onPress }: { readonly onPress: () => void }) {
     getPropagation(project, setup),
     settings
   );
-  const [frequency, ...otherParts] = parts;
+  const siteName = findActiveSite(project)?.name;
+  const [lead, ...details] = siteName
+    ? [shortenName(siteName, listSiteNames(project), MAX_NAME_LENGTH), ...parts]
+    : parts;
+  const detailText = details.join(' · ');
+  // A wrapped text would stretch the chip across the window, and break among the values.
+  const hasNameLine =
+    !!siteName &&
+    `${lead} · ${detailText}`.length * MEAN_CHARACTER_WIDTH * fontScale >
+      width - 4 * spacing.md;
 
   return (
     <Touchable
-      aria-label={t('summaryLabel', { summary: parts.join(', ') })}
+      aria-label={t('summaryLabel', {
+        summary: (siteName ? [siteName, ...parts] : parts).join(', '),
+      })}
       onPress={onPress}
       style={styles.target}
     >
       <FloatingPanel style={styles.chip}>
-        <AppText
-          variant="label"
-          numberOfLines={1}
-          maxFontSizeMultiplier={compactFontScale}
-        >
+        <AppText variant="label" maxFontSizeMultiplier={compactFontScale}>
           <AppText
             variant="labelStrong"
             maxFontSizeMultiplier={compactFontScale}
           >
-            {frequency}
+            {lead}
           </AppText>
-          {` · ${otherParts.join(' · ')}`}
+          {(hasNameLine ? '\n' : ' · ') + detailText}
         </AppText>
       </FloatingPanel>
     </Touchable>

@@ -4,9 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { IconBadge } from '@/core/components/icon-badge';
 import { IconButton } from '@/core/components/icon-button';
+import { StaleTag } from '@/core/components/stale-tag';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
-import { spacing } from '@/core/theme/tokens';
+import { radii, sizes, spacing } from '@/core/theme/tokens';
+import {
+  type SiteCoverage,
+  useSiteCoverage,
+} from '@/features/coverage/presentation/use-site-coverage';
 import { canTransmit } from '@/features/project/domain/parameters';
 import type { Site } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
@@ -22,8 +27,12 @@ export const SiteRow = memo(function SiteRow({
   readonly site: Site;
 }) {
   const { openCallout, toggleVisibility } = useSiteCommands();
-  const isActive = useProject(({ project }) => project.activeSiteId === site.id);
+  const isActive = useProject(
+    ({ project }) => project.activeSiteId === site.id
+  );
   const summary = useSiteSummary(site);
+  const coverage = useSiteCoverage(site);
+  const isOutlined = coverage.outlineColor !== null;
   const name = getSiteLabel(site);
 
   return (
@@ -31,7 +40,9 @@ export const SiteRow = memo(function SiteRow({
       <Touchable
         aria-label={t('openSiteLabel', { name })}
         aria-selected={isActive}
-        accessibilityHint={summary}
+        accessibilityHint={[summary, coverage.caption]
+          .filter(Boolean)
+          .join('. ')}
         onPress={() => openCallout(site.id)}
         style={styles.main}
       >
@@ -51,19 +62,49 @@ export const SiteRow = memo(function SiteRow({
           <AppText variant="label" color="textSecondary">
             {summary}
           </AppText>
+          {site.isVisible && <CoverageCaption {...coverage} />}
         </View>
       </Touchable>
-      {site.name !== null && (
+      {!site.isVisible && (
         <IconButton
-          icon={site.isVisible ? 'visible' : 'hidden'}
+          icon="hidden"
           color="textSecondary"
-          label={t(site.isVisible ? 'hideSiteLabel' : 'showSiteLabel', { name })}
+          label={t('showSiteLabel', { name })}
           onPress={() => toggleVisibility(site.id)}
+        />
+      )}
+      {site.isVisible && coverage.status !== 'receive-only' && (
+        <IconButton
+          icon="radar"
+          color={isOutlined ? 'accent' : 'textSecondary'}
+          background={isOutlined ? 'accentTint' : undefined}
+          label={t(isOutlined ? 'hideOutlineLabel' : 'showOutlineLabel', {
+            name,
+          })}
+          onPress={coverage.toggleOutline}
         />
       )}
     </View>
   );
 });
+
+function CoverageCaption({ status, caption, outlineColor }: SiteCoverage) {
+  if (caption === null) return null;
+  return (
+    <View style={styles.coverage}>
+      {outlineColor && (
+        <View style={[styles.swatch, { backgroundColor: outlineColor }]} />
+      )}
+      <AppText
+        variant="label"
+        color={status === 'failed' ? 'failsText' : 'text'}
+      >
+        {caption}
+      </AppText>
+      {status === 'stale' && <StaleTag />}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
@@ -76,4 +117,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + spacing.xxs,
   },
   texts: { flex: 1 },
+  coverage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs + spacing.xxs,
+  },
+  swatch: { width: sizes.ramp, height: sizes.ramp, borderRadius: radii.full },
 });

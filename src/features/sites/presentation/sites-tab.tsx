@@ -8,6 +8,7 @@ import { t } from '@/core/i18n/translate';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { AddSitesButton } from './add-sites-button';
+import { ComputeAreasButton } from './compute-areas-button';
 import { SiteRow } from './site-row';
 
 interface SitesTabProps {
@@ -39,6 +40,7 @@ export function SitesTab({ actions }: SitesTabProps) {
           </ButtonGroup>
         </>
       }
+      footer={sites.length > 1 && <ComputeAreasButton />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useSettings } from '@/features/app-settings/presentation/settings-store
 import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import { useCoverageMapContent } from '@/features/coverage/presentation/use-coverage-map-content';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
+import { useNetworkMapContent } from '@/features/network/presentation/use-network-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
 
 import { useFoundPlaceContent } from './_use-found-place-content';
@@ -28,6 +29,7 @@ export function PlanMap({
   const { setRestingBounds } = useCoverageScene().detailState;
   const contents = [
     useCoverageMapContent(),
+    useNetworkMapContent(),
     useLinkMapContent(),
     useFoundPlaceContent(),
     useSiteMapContent(),

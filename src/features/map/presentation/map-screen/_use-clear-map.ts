@@ -1,5 +1,6 @@
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
+import { useNetworkApi } from '@/features/network/presentation/network-store';
 import { clearTransmitter } from '@/features/project/domain/project-actions';
 import {
   useHasTransmitter,
@@ -11,16 +12,19 @@ export function useClearMap(): (() => void) | null {
   const editProject = useProject((state) => state.editProject);
   const coverage = useCoverageApi();
   const link = useLinkApi();
+  const network = useNetworkApi();
   const hasTransmitter = useHasTransmitter();
 
   function clearMap() {
     const linkSnapshot = link.getState();
     const restoreCoverage = coverage.getState().clearCoverage();
+    const restoreNetwork = network.getState().clearNetwork();
     linkSnapshot.closeLink();
     editProject(clearTransmitter(), {
       message: { key: 'mapCleared' },
       onUndo: () => {
         restoreCoverage();
+        restoreNetwork();
         linkSnapshot.restoreLink(linkSnapshot);
       },
     });

@@ -4,6 +4,10 @@ import type { MapHit } from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
 import { useLinkApi } from '@/features/link/presentation/link-store';
 import {
+  NETWORK_LAYER_ID,
+  parseLinkFeatureId,
+} from '@/features/network/presentation/use-network-map-content';
+import {
   usePanels,
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
@@ -26,7 +30,7 @@ export function useMapTaps() {
   const editProject = useProject((state) => state.editProject);
   const hasTransmitter = useHasTransmitter();
   const addSite = useAddSite();
-  const { openCallout } = useSiteCommands();
+  const { openCallout, openLink } = useSiteCommands();
 
   function handlePress(position: GeoPoint, hit: MapHit | null) {
     switch (panel?.type) {
@@ -40,6 +44,8 @@ export function useMapTaps() {
     switch (hit?.layerId) {
       case SITE_LAYER_ID:
         return openCallout(hit.featureId);
+      case NETWORK_LAYER_ID:
+        return openLink(...parseLinkFeatureId(hit.featureId));
     }
 
     if (panel && sheetHeight !== null) return closePanel(panel.type);

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
+import { LinksTab } from '@/features/network/presentation/links-tab';
+import { useNetwork } from '@/features/network/presentation/network-store';
+import { describeWorkingLinks } from '@/features/network/presentation/network-texts';
 import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
 import {
   PROJECT_TABS,
@@ -18,6 +21,7 @@ import { ProjectTitle } from './_project-title';
 
 const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
   sites: <SitesTab />,
+  links: <LinksTab />,
 };
 
 export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {
@@ -25,26 +29,27 @@ export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {
     (state) => state
   );
   const siteCount = useProject((state) => state.project.sites.length);
+  const linksText = useNetwork(
+    ({ network }) => network && describeWorkingLinks(network.summary)
+  );
+  const subtitle = [formatSiteCount(siteCount), linksText]
+    .filter(Boolean)
+    .join(' · ');
 
   useEffect(() => showSubject({ type: 'project' }), [showSubject]);
 
   return (
-    <PanelSheet
-      title={<ProjectTitle subtitle={formatSiteCount(siteCount)} />}
-      onClose={onClose}
-    >
-      {PROJECT_TABS.length > 1 && (
-        <View style={styles.tabs}>
-          <SegmentedControl
-            isStretched
-            label={t('projectTabsLabel')}
-            options={PROJECT_TABS}
-            value={projectTab}
-            getOptionLabel={(tab) => t(`projectTab.${tab}`)}
-            onChange={setProjectTab}
-          />
-        </View>
-      )}
+    <PanelSheet title={<ProjectTitle subtitle={subtitle} />} onClose={onClose}>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          isStretched
+          label={t('projectTabsLabel')}
+          options={PROJECT_TABS}
+          value={projectTab}
+          getOptionLabel={(tab) => t(`projectTab.${tab}`)}
+          onChange={setProjectTab}
+        />
+      </View>
       {TAB_CONTENTS[projectTab]}
     </PanelSheet>
   );

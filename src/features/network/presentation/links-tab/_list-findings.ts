@@ -1,0 +1,76 @@
+import { t } from '@/core/i18n/translate';
+
+import type { Network } from '../network-store';
+import { joinNames } from '../network-texts';
+
+const MAX_LISTED_GROUP_COUNT = 4;
+
+export interface Finding {
+  readonly kind: 'split' | 'critical' | 'sound';
+  readonly title: string;
+  readonly text: string;
+}
+
+/** What the links mean for the network as a whole. `names` follows the nodes. */
+export function listFindings(
+  { nodes, summary, topology }: Network,
+  names: readonly string[]
+): Finding[] {
+  const isNothingKnown =
+    summary.refusedCount > 0 && summary.refusedCount === summary.linkCount;
+  if (!topology || isNothingKnown) return [];
+
+  const namesById = new Map(
+    nodes.map(({ siteId }, index) => [siteId, names[index]!])
+  );
+  const joinSites = (siteIds: readonly string[]) =>
+    joinNames(
+      siteIds.map((siteId) => namesById.get(siteId)!),
+      names
+    );
+  const { isolatedSiteIds, criticalSiteIds } = topology;
+  const groups = topology.groups.filter((group) => group.length > 1);
+  const findings: Finding[] = [];
+
+  if (isolatedSiteIds.length > 0) {
+    const form = isolatedSiteIds.length === 1 ? 'one' : 'many';
+    findings.push({
+      kind: 'split',
+      title: t(`isolatedTitle.${form}`, { names: joinSites(isolatedSiteIds) }),
+      text: t(
+        summary.refusedCount > 0 ? 'isolatedUncertain' : `isolatedText.${form}`
+      ),
+    });
+  }
+  if (groups.length > 1) {
+    const lines = groups.slice(0, MAX_LISTED_GROUP_COUNT).map(joinSites);
+    if (groups.length > lines.length)
+      lines.push(t('groupsMore', { count: groups.length - lines.length }));
+    findings.push({
+      kind: 'split',
+      title: t('groupsTitle', { count: groups.length }),
+      text: lines.map((line) => `• ${line}`).join('\n'),
+    });
+  }
+  if (criticalSiteIds.length > 0) {
+    const form = criticalSiteIds.length === 1 ? 'one' : 'many';
+    findings.push({
+      kind: 'critical',
+      title: t(`criticalTitle.${form}`, { names: joinSites(criticalSiteIds) }),
+      text: t(`criticalText.${form}`),
+    });
+  }
+  if (topology.groups.length === 1) {
+    const isRedundant = criticalSiteIds.length === 0 && nodes.length > 2;
+    findings.unshift({
+      kind: 'sound',
+      title: t('connectedTitle'),
+      text: t(
+        isRedundant && summary.workingLinks.length >= nodes.length
+          ? 'connectedRedundantText'
+          : 'connectedText'
+      ),
+    });
+  }
+  return findings;
+}

@@ -1,0 +1,182 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
+import {
+  createNamedSite,
+  MESA,
+  SUMMIT,
+  VALLEY,
+} from '../support/project-fixtures';
+import {
+  getButton,
+  pressButton,
+  pressRadioOption,
+  pressToastAction,
+} from '../support/user-actions';
+
+const CANYON = { lat: 37.2, lon: -104.9 };
+const SITES = [
+  createNamedSite('Valley', VALLEY),
+  createNamedSite('Mesa', MESA),
+  createNamedSite('Canyon', CANYON),
+];
+
+/** Against the default −110 dBm: Summit closes with Valley, is marginal with Mesa, and all else fails. */
+function computeRxDbm({ transmitter, rxLat }) {
+  const latitudes = [transmitter.lat, rxLat];
+  if (!latitudes.includes(SUMMIT.lat)) return -130;
+  if (latitudes.includes(VALLEY.lat)) return rxLat === VALLEY.lat ? -82 : -90;
+  return latitudes.includes(MESA.lat) ? -100.4 : -130;
+}
+
+async function launchMesh(options) {
+  const app = await launchApp({
+    transmitterName: 'Summit',
+    sites: SITES,
+    ...options,
+  });
+  app.server.configure({ computeRxDbm });
+  return app;
+}
+
+async function openLinksTab() {
+  await pressButton('Project');
+  await pressRadioOption('Links');
+}
+
+describe('the Links tab', () => {
+  it('asks for a second site', async () => {
+    await launchMesh({ sites: [] });
+
+    await openLinksTab();
+
+    expect(screen.getByText('Links need two sites')).toBeOnTheScreen();
+  });
+
+  it('shows each direction with its own margin', async () => {
+    await launchMesh();
+
+    await openLinksTab();
+
+    expect(getButton('Summit to Valley: closes, +28 dB')).toBeOnTheScreen();
+    expect(getButton('Valley to Summit: closes, +20 dB')).toBeOnTheScreen();
+  });
+
+  it('does not round a marginal link up to 10 dB', async () => {
+    await launchMesh();
+
+    await openLinksTab();
+
+    expect(getButton('Summit to Mesa: marginal, +9 dB')).toBeOnTheScreen();
+  });
+
+  it('counts the working links', async () => {
+    await launchMesh();
+
+    await openLinksTab();
+
+    expect(screen.getByText('4 sites · 2 of 6 links work')).toBeOnTheScreen();
+  });
+
+  it('names the isolated site and the critical one', async () => {
+    await launchMesh();
+
+    await openLinksTab();
+
+    expect(screen.getByText('Canyon reaches no one')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Losing Summit would split the network')
+    ).toBeOnTheScreen();
+  });
+
+  it('returns when the link of a cell is closed', async () => {
+    await launchMesh();
+    await openLinksTab();
+    await pressButton(/^Canyon to Mesa/);
+    expect(screen.getByText('LINK FAILS')).toBeOnTheScreen();
+
+    await pressButton(/^Close/);
+
+    expect(screen.getByTestId('link-matrix')).toBeOnTheScreen();
+  });
+
+  it('becomes a list for each site when the matrix does not fit', async () => {
+    const sites = Array.from({ length: 12 }, (_, index) =>
+      createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
+    );
+    await launchMesh({ sites });
+    await openLinksTab();
+
+    await pressButton('Links of Node 0');
+
+    expect(screen.queryByTestId('link-matrix')).toBeNull();
+    expect(getButton('Node 1 to Node 0: fails, −20 dB')).toBeOnTheScreen();
+  });
+
+  it('offers Compute after Cancel', async () => {
+    const { transport } = await launchMesh();
+    transport.holdResponses();
+    await openLinksTab();
+    await pressButton('Cancel');
+    transport.stopHolding();
+
+    await pressButton('Compute');
+
+    expect(screen.getByText(/2 of 6 links work/)).toBeOnTheScreen();
+  });
+
+  it('says why nothing is computed while offline', async () => {
+    const { services } = await launchMesh();
+    await runUntilIdle(() => services.network.setOnline(false));
+
+    await openLinksTab();
+
+    expect(screen.getByTestId('network-status')).toHaveTextContent(/offline/);
+  });
+});
+
+describe('links on the map', () => {
+  async function showLines() {
+    const app = await launchMesh();
+    await openLinksTab();
+    await pressButton('Close');
+    return app;
+  }
+
+  it('are drawn by verdict, without the failing ones', async () => {
+    const { map } = await showLines();
+
+    expect(map.getFeatures('network')).toHaveLength(2);
+    expect(map.getFeatures('network-closes')).toHaveLength(1);
+    expect(map.getFeatures('network-marginal')).toHaveLength(1);
+  });
+
+  it('open on a tap', async () => {
+    const { map } = await showLines();
+
+    await tapMap({ lat: 37.55, lon: -105.2 });
+
+    expect(screen.getByText('LINK CLOSES')).toBeOnTheScreen();
+    expect(map.getMarkerPosition('receiver')).toBeUndefined();
+  });
+
+  it('go with Clear, and return with its Undo', async () => {
+    const { map } = await showLines();
+    await pressButton('Clear');
+    expect(map.getFeatures('network')).toEqual([]);
+
+    await pressToastAction('Undo');
+
+    expect(map.getFeatures('network')).toHaveLength(2);
+  });
+
+  it('appear while sites are added', async () => {
+    const { map } = await launchMesh({ sites: [] });
+    await pressButton('Project');
+    await pressButton('Add sites');
+
+    await tapMap(VALLEY);
+
+    expect(map.getFeatures('network-closes')).toHaveLength(1);
+  });
+});
