@@ -28,7 +28,7 @@ const importZones = [
   { target: ['./src', './index.tsx'], from: ['./dev', './server', './test'] },
   { target: './server/src', from: ['./src', './dev', './test'] },
   {
-    target: './server/src/{coverage,link,links,site-search}/**',
+    target: './server/src/{coverage,link,pairs,site-search}/**',
     from: './server/src/{http,workers}/**',
   },
   { target: './protocol/src', from: ['./src', './dev', './server', './test'] },
