@@ -65,7 +65,7 @@ export function computeVisibleBounds(
   };
 }
 
-function computeFittingViewport(
+export function computeFittingViewport(
   { southWest, northEast }: GeoBounds,
   { top, right, bottom, left }: EdgeInsets
 ): MapViewport {

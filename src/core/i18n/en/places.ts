@@ -1,6 +1,7 @@
 export const placesTexts = {
   searchPlaceholder: 'Search a place or coordinates',
-  searchPlaceholderShort: 'Place or coordinates',
+  searchPlaceholderShort: 'Search',
+  searchPlaceholderLong: 'Place or coordinates',
   searchClose: 'Close search',
   searchClear: 'Clear search',
   searchLoading: 'Searching…',

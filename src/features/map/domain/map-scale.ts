@@ -8,7 +8,7 @@ import {
   unwrapLongitude,
 } from '@ridgelink/protocol';
 
-import type { MapViewport } from '@/core/services/map-view';
+import type { GeoBounds, MapViewport } from '@/core/services/map-view';
 import { formatTrimmed } from '@/core/units/format-number';
 import { type LengthSystem, selectDistanceUnit } from '@/core/units/length';
 import type { Quantity } from '@/core/units/quantity';
@@ -80,11 +80,29 @@ export function findEnclosingDisc(
   return { center, radiusM: findMaximum(distancesM) };
 }
 
+/** The extent of the positions, also across 180°. Null for no positions. */
+export function findEnclosingBounds(
+  positions: readonly GeoPoint[]
+): GeoBounds | null {
+  const [first] = positions;
+  if (!first) return null;
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => unwrapLongitude(lon, first.lon));
+  return {
+    southWest: { lat: findMinimum(lats), lon: findMinimum(lons) },
+    northEast: { lat: findMaximum(lats), lon: findMaximum(lons) },
+  };
+}
+
 /** A route has more points than `Math.max` accepts as arguments. */
 function findMaximum(values: readonly number[]): number {
   return values.reduce((maximum, value) => Math.max(maximum, value));
 }
 
+function findMinimum(values: readonly number[]): number {
+  return values.reduce((minimum, value) => Math.min(minimum, value));
+}
+
 function findMidrange(values: readonly number[]): number {
-  return (findMaximum(values) - findMaximum(values.map((value) => -value))) / 2;
+  return (findMaximum(values) + findMinimum(values)) / 2;
 }

@@ -1,3 +1,5 @@
+import { classifyMargin } from '@ridgelink/protocol';
+
 import { t } from '@/core/i18n/translate';
 import { formatNumber, formatSigned } from '@/core/units/format-number';
 import { shortenName } from '@/features/project/domain/names';
@@ -7,9 +9,11 @@ import type { NetworkSummary } from '../domain/network-summary';
 const MAX_LISTED_NAME_COUNT = 4;
 const MAX_LISTED_NAME_LENGTH = 24;
 
-/** Rounded down, so that the figure never reaches a threshold that the verdict misses. */
+/** Rounded, but never up to a threshold that the verdict misses. */
 export function formatWholeMargin(marginDb: number): string {
-  return formatSigned(Math.floor(marginDb), 0);
+  const roundedDb = Math.round(marginDb);
+  const isSameVerdict = classifyMargin(roundedDb) === classifyMargin(marginDb);
+  return formatSigned(isSameVerdict ? roundedDb : Math.floor(marginDb), 0);
 }
 
 export function formatLinkCount(count: number): string {

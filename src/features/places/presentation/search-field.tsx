@@ -35,7 +35,7 @@ export function SearchField({ onFocus }: { readonly onFocus: () => void }) {
           ref={inputRef}
           aria-label={t('searchPlaceholder')}
           placeholder={t(
-            isNarrow ? 'searchPlaceholderShort' : 'searchPlaceholder'
+            isNarrow ? 'searchPlaceholderShort' : 'searchPlaceholderLong'
           )}
           returnKeyType="search"
           autoCapitalize="none"

@@ -4,7 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { MapHandle, MapViewport } from '@/core/services/map-view';
-import { sizes, spacing } from '@/core/theme/tokens';
+import { computeFittingViewport } from '@/core/map/camera';
+import { durationsMs, sizes, spacing } from '@/core/theme/tokens';
 import { useCoverageFraming } from '@/features/coverage/presentation/use-coverage-framing';
 import { useOpenLink } from '@/features/link/presentation/use-open-link';
 import {
@@ -20,12 +21,15 @@ import {
   computeMetresPerPoint,
   computeMidpoint,
   createViewport,
+  findEnclosingBounds,
   findEnclosingDisc,
 } from '../../domain/map-scale';
 import { useGlobeZoom } from './_use-globe-zoom';
 
 const PLACE_ZOOM = 11;
 const MIN_POINT_ZOOM = 6;
+/** Room for the pins and names of the outermost sites, in points. */
+const SITE_MARGINS = { horizontal: 56, vertical: 32 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_LINK_SPAN_M = 300;
 /** The maximum padding as a fraction of the window height, so that bounds still fit with large text. */
@@ -85,13 +89,23 @@ export function useMapCamera(panelHeights: PanelHeights) {
     );
   }
 
-  function fitProject(): MapViewport | null {
+  function fitProject({ top, bottom } = padding): MapViewport | null {
     const { project } = projectStore.getState();
     const sites = project.sites.filter(({ isVisible }) => isVisible);
     const [site] = sites;
-    return site && sites.length === 1
-      ? createViewport(site.position, 2 * site.rangeM, freeSize)
-      : fitPositions(sites.map(({ position }) => position));
+    if (site && sites.length === 1)
+      return createViewport(site.position, 2 * site.rangeM, freeSize);
+
+    const bounds = findEnclosingBounds(sites.map(({ position }) => position));
+    return (
+      bounds &&
+      computeFittingViewport(bounds, {
+        top: top + SITE_MARGINS.vertical,
+        bottom: bottom + SITE_MARGINS.vertical,
+        left: SITE_MARGINS.horizontal,
+        right: SITE_MARGINS.horizontal,
+      })
+    );
   }
 
   function findViewport(target: CameraSubject): MapViewport | null {
@@ -127,7 +141,14 @@ export function useMapCamera(panelHeights: PanelHeights) {
     return { center: spanPoints <= visibleSpanPoints ? center : end, zoom };
   }
 
-  const [initialViewport] = useState(fitProject);
+  // The panels have no layout yet, so each is assumed to cover a third of the window.
+  const [initialViewport] = useState(() =>
+    fitProject({
+      ...padding,
+      top: window.height / 3,
+      bottom: window.height / 3,
+    })
+  );
 
   useGlobeZoom({
     getViewport: viewportStore.getState,
@@ -136,10 +157,24 @@ export function useMapCamera(panelHeights: PanelHeights) {
       mapRef.current?.showViewport(viewport, NO_PADDING),
   });
 
+  // A change of viewport after the animation has ended is not this subject's.
+  const moveTimeRef = useRef(0);
+  const isSubjectFramedRef = useRef(false);
+  useEffect(
+    () =>
+      viewportStore.subscribe(() => {
+        if (Date.now() - moveTimeRef.current > 2 * durationsMs.camera)
+          isSubjectFramedRef.current = false;
+      }),
+    [viewportStore]
+  );
+
   // The moves run as effects, so that they use the panel heights of the render that requested them.
   const moveToSubject = useEffectEvent(() => {
     const viewport = subject && findViewport(subject);
     if (viewport) mapRef.current?.showViewport(viewport, padding);
+    moveTimeRef.current = Date.now();
+    isSubjectFramedRef.current = true;
   });
   useEffect(() => moveToSubject(), [subject]);
 
@@ -155,7 +190,18 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
   useEffect(() => reframeLink(), [panelHeights.bottom]);
 
-  useCoverageFraming((bounds) => mapRef.current?.fitBounds(bounds, padding));
+  // The sites follow the free space as sheets open and close, until the user moves the map.
+  const sheetHeight = usePanels((state) => state.sheetHeight);
+  const reframeProject = useEffectEvent(() => {
+    if (subject?.type === 'project' && isSubjectFramedRef.current)
+      moveToSubject();
+  });
+  useEffect(() => reframeProject(), [sheetHeight]);
+
+  useCoverageFraming((bounds) => {
+    isSubjectFramedRef.current = false;
+    mapRef.current?.fitBounds(bounds, padding);
+  });
 
   return { mapRef, viewportStore, initialViewport };
 }
