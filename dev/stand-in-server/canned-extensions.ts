@@ -4,6 +4,7 @@ import {
   type LinkRequest,
   LOSS_NAMES,
   type LossRow,
+  type ProfileSample,
   type Surroundings,
 } from '@ridgelink/protocol';
 
@@ -16,6 +17,7 @@ const SURROUNDINGS_LOSS_DB: Record<Surroundings, number> = {
   dense: 9,
 };
 const CLUTTER_DB_PER_METER = 1;
+const OBSTACLE_LOSS_DB = 12;
 const PATTERN_LOSS_DB = 3;
 const ALLOWANCE_DB_PER_PERCENT = 0.4;
 const LOGISTIC_SCALE_DB = 7;
@@ -54,6 +56,23 @@ export function createExtensionRows(
     });
   }
   return rows.filter(({ db }) => db > 0);
+}
+
+export function isBlockedByObstacle({
+  terrainM,
+  obstacleM,
+  losM,
+}: ProfileSample): boolean {
+  return Boolean(obstacleM) && terrainM + (obstacleM ?? 0) > losM;
+}
+
+/** One row if `profile` holds an obstacle. Like the other rows, it does not change the canned `rxDbm`. */
+export function createObstacleRows(
+  profile: readonly ProfileSample[]
+): LossRow[] {
+  if (!profile.some(({ obstacleM }) => obstacleM)) return [];
+  const db = profile.some(isBlockedByObstacle) ? OBSTACLE_LOSS_DB : 0;
+  return [{ name: LOSS_NAMES.obstacles, db }];
 }
 
 /** Rises with the margin, unless `behaviour.successProbability` fixes it. */

@@ -1,4 +1,5 @@
 import {
+  addObstaclesToProfile,
   computeDistanceM,
   computeEarthBulgeM,
   computeFresnelRadiusM,
@@ -14,8 +15,11 @@ import type { StandInBehaviour } from './behaviour';
 import { createCannedAvailability } from './canned-availability';
 import {
   createExtensionRows,
+  createObstacleRows,
   createSuccessProbability,
+  isBlockedByObstacle,
 } from './canned-extensions';
+import { hasCapability } from './capabilities';
 
 const DEFAULT_RX_DBM = -80;
 const INTERVAL_COUNT = 64;
@@ -27,7 +31,7 @@ const RIDGE_HEIGHT_M = 300;
 const RIDGE_PATH_FRACTION = 0.75;
 const RIDGE_WIDTH_FRACTION = 0.05;
 
-/** A `/link` response whose loss rows sum to `rxDbm` and whose profile has `pathClass`. */
+/** A `/link` response whose loss rows sum to `rxDbm` and whose profile has `pathClass`, unless an obstacle blocks it. */
 export function createCannedLink(
   request: LinkRequest,
   behaviour: StandInBehaviour
@@ -43,13 +47,30 @@ export function createCannedLink(
     20 * Math.log10((4 * Math.PI * distanceM) / wavelengthM);
   const totalLossDb =
     transmitter.powerDbm + transmitter.txGainDbi + receiver.rxGainDbi - rxDbm;
-  const extensionRows = createExtensionRows(request, behaviour);
-  const extensionLossDb = extensionRows.reduce((sum, { db }) => sum + db, 0);
+
   const clutterM = getClutterHeightM(request.model);
+  const groundProfile = createProfile(distanceM, pathClass).map((sample) => ({
+    ...sample,
+    clutterM:
+      clutterM > 0 && sample.dM > 0 && sample.dM < distanceM
+        ? clutterM
+        : undefined,
+    fresnelM: behaviour.omitFresnel
+      ? undefined
+      : computeFresnelRadiusM(wavelengthM, sample.dM, distanceM - sample.dM),
+  }));
+  const profile = hasCapability(behaviour, 'obstacles')
+    ? addObstaclesToProfile(groundProfile, request)
+    : groundProfile;
+  const extensionRows = [
+    ...createObstacleRows(profile),
+    ...createExtensionRows(request, behaviour),
+  ];
+  const extensionLossDb = extensionRows.reduce((sum, { db }) => sum + db, 0);
 
   return {
     rxDbm,
-    pathClass,
+    pathClass: profile.some(isBlockedByObstacle) ? 'terrain' : pathClass,
     losses: [
       { name: 'Free-space loss', db: freeSpaceLossDb },
       {
@@ -60,16 +81,7 @@ export function createCannedLink(
     ],
     successProbability: createSuccessProbability(request, rxDbm, behaviour),
     ...createCannedAvailability(request, rxDbm, behaviour),
-    profile: createProfile(distanceM, pathClass).map((sample) => ({
-      ...sample,
-      clutterM:
-        clutterM > 0 && sample.dM > 0 && sample.dM < distanceM
-          ? clutterM
-          : undefined,
-      fresnelM: behaviour.omitFresnel
-        ? undefined
-        : computeFresnelRadiusM(wavelengthM, sample.dM, distanceM - sample.dM),
-    })),
+    profile,
     warnings: behaviour.warnings,
   };
 }

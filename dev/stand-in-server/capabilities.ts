@@ -7,6 +7,7 @@ const IMPLEMENTED_CAPABILITIES: readonly Capability[] = [
   'surroundings',
   'reliability',
   'antenna',
+  'obstacles',
   'availability',
   'raster',
   'links',

@@ -28,6 +28,7 @@ export function addObstaclesToProfile(
     computeBearingDeg(transmitter, { lat: rxLat, lon: rxLon }),
     lengthM
   ).map(widenToMillimeters);
+  if (crossings.length === 0) return [...samples];
   const wavelengthM = computeWavelengthM(transmitter.freqMHz);
 
   const existingDistancesM = new Set(samples.map(({ dM }) => dM));

@@ -28,11 +28,16 @@ export interface ObstacleCrossing {
   readonly heightM: number;
 }
 
-/** Returns a function that lists the crossings of the path of length `distanceM` that leaves `origin` on `bearingDeg`. */
+/** Lists the crossings of the path of length `distanceM` that leaves one origin on `bearingDeg`. */
+export type CrossingFinder = (
+  bearingDeg: number,
+  distanceM: number
+) => ObstacleCrossing[];
+
 export function createCrossingFinder(
   origin: GeoPoint,
   obstacles: readonly Obstacle[]
-): (bearingDeg: number, distanceM: number) => ObstacleCrossing[] {
+): CrossingFinder {
   const centers = obstacles.map((obstacle) => locateCenter(origin, obstacle));
   return (bearingDeg, distanceM) => {
     const sine = Math.sin(bearingDeg * RADIANS_PER_DEGREE);

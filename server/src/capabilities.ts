@@ -8,5 +8,6 @@ export const SERVER_CAPABILITIES: readonly Capability[] = [
   'links',
   'site-search',
   'antenna',
+  'obstacles',
   'availability',
 ];

@@ -1,4 +1,5 @@
 import {
+  addObstaclesToProfile,
   classifyMargin,
   computeMarginDb,
   type LinkRequest,
@@ -80,7 +81,10 @@ function createResponse(
   const { transmitter, receiver, model, rxLat, rxLon } = request;
   const distanceM = ground.at(-1)!.dM;
   const marginDb = computeMarginDb(budget.rxDbm, receiver.sensitivityDbm);
-  const samples = createProfileSamples(ground, budget, transmitter.freqMHz);
+  const samples = addObstaclesToProfile(
+    createProfileSamples(ground, budget, transmitter.freqMHz),
+    request
+  );
   const pathClass = classifyPath(samples);
   return {
     rxLat,

@@ -1,6 +1,7 @@
 import {
   computeDestination,
   type CoverageRequest,
+  type CrossingFinder,
   type HeightReference,
   type LossRow,
 } from '@ridgelink/protocol';
@@ -13,6 +14,7 @@ import type { LinkPath, LossTerm, Radial } from './loss-term';
 import { createLossTerms } from './loss-terms';
 import { ItemizedLossTotal, LossTotal } from './loss-total';
 import { ModelCache } from './model-cache';
+import { listRxObstacleWarnings } from './obstacle-term';
 
 export const MIN_LINK_DISTANCE_M = 1;
 
@@ -42,6 +44,7 @@ export interface LinkBudget {
 export class LinkBudgetCalculator {
   readonly #request: CoverageRequest;
   readonly #terms: readonly LossTerm[];
+  readonly #findCrossings: CrossingFinder;
   readonly #cellTotal = new LossTotal();
   readonly #unreportedCellTotal = new LossTotal();
   readonly #profile: PreparedProfile;
@@ -56,6 +59,7 @@ export class LinkBudgetCalculator {
       throw new UncomputableError(describePowerTooLow(MIN_POWER_DBM));
     }
     this.#request = request;
+    this.#findCrossings = cache.getCrossingFinder(request);
     this.#terms = createLossTerms(request, cache);
     this.#profile = cache.profile;
   }
@@ -106,7 +110,10 @@ export class LinkBudgetCalculator {
     return {
       rxDbm: this.#applyTerms(path, total),
       losses: total.rows,
-      warnings: [...total.warnings],
+      warnings: [
+        ...total.warnings,
+        ...listRxObstacleWarnings(path, this.#findCrossings),
+      ],
       txHeightM: path.txHeightM,
       rxHeightM: path.rxHeightM,
     };

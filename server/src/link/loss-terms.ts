@@ -4,6 +4,7 @@ import { createAntennaTerm } from './antenna-term';
 import { createReliabilityTerm, createSurroundingsTerm } from './field-terms';
 import type { LossTerm } from './loss-term';
 import type { ModelCache } from './model-cache';
+import { createObstacleTerm } from './obstacle-term';
 
 /**
  * The terms of a request's link budget, in the order of their rows.
@@ -16,6 +17,7 @@ export function createLossTerms(
 ): LossTerm[] {
   return [
     cache.getModelTerm(request),
+    createObstacleTerm(request, cache.getCrossingFinder(request)),
     createSurroundingsTerm(request),
     createAntennaTerm(request),
     createReliabilityTerm(request),

@@ -1,6 +1,9 @@
 import {
   type CoverageRequest,
+  createCrossingFinder,
+  type CrossingFinder,
   DEFAULT_MODEL_OPTIONS,
+  type GeoPoint,
   selectSupportedOptions,
 } from '@ridgelink/protocol';
 
@@ -16,6 +19,30 @@ export class ModelCache {
   /** Holds the radial that any of the calculators loaded last. */
   readonly profile = new PreparedProfile();
   readonly #termByKey = new Map<string, LossTerm>();
+  #lastFinder?: {
+    readonly origin: GeoPoint;
+    readonly obstacles: CoverageRequest['obstacles'];
+    readonly findCrossings: CrossingFinder;
+  };
+
+  /** Consecutive links from one transmitter locate the obstacles once. */
+  getCrossingFinder({
+    transmitter,
+    obstacles,
+  }: CoverageRequest): CrossingFinder {
+    const last = this.#lastFinder;
+    if (
+      last &&
+      last.obstacles === obstacles &&
+      last.origin.lat === transmitter.lat &&
+      last.origin.lon === transmitter.lon
+    ) {
+      return last.findCrossings;
+    }
+    const findCrossings = createCrossingFinder(transmitter, obstacles ?? []);
+    this.#lastFinder = { origin: transmitter, obstacles, findCrossings };
+    return findCrossings;
+  }
 
   /** @throws {UncomputableError} The model is undefined at the request's frequency. */
   getModelTerm({ transmitter: { freqMHz }, model }: CoverageRequest): LossTerm {

@@ -32,6 +32,12 @@ import {
 } from './physics/spherical-earth';
 import { createBandCheck, createHeightCheck } from './validity';
 
+/** The gain of a perfect reflection, rounded up. */
+const MAX_REFLECTION_GAIN_DB = 6.03;
+
+/** The spherical-earth loss from which it is the whole floor. */
+const FULL_FLOOR_DB = 2;
+
 export const createBasicModel: PropagationModel = (parameters) =>
   createKnifeEdgeModel('basic', createSingleEdgeLoss, parameters);
 
@@ -90,12 +96,22 @@ export function createKnifeEdgeLosses(
 
     // Knife edges under-predict over rounded ground, so the spherical-earth loss is a floor. It
     // already contains the reflection, so it bounds the sum and is not added to it.
-    const floorDb = sphericalDb > 0 ? sphericalDb : -Infinity;
-    const excessDb = Math.max(edgeDb + reflectionDb, floorDb);
-    const diffractionDb = Math.max(edgeDb, floorDb);
+    const excessDb = Math.max(
+      edgeDb + reflectionDb,
+      computeFloorDb(sphericalDb)
+    );
+    const diffractionDb = Math.max(edgeDb, sphericalDb);
     recordFreeSpaceLoss(path, freqMHz, recorder);
     recorder.addLoss('Diffraction', diffractionDb);
     recorder.addLoss('Ground reflection', excessDb - diffractionDb);
     recordGasLoss(path, recorder);
   };
+}
+
+/** Where the spherical-earth loss vanishes, the floor sinks without a step to admit any gain by reflection. */
+function computeFloorDb(sphericalDb: number): number {
+  return (
+    sphericalDb -
+    MAX_REFLECTION_GAIN_DB * Math.max(1 - sphericalDb / FULL_FLOOR_DB, 0)
+  );
 }

@@ -18,6 +18,12 @@ function computeReflectionDb(pathOptions, parameters = MIRROR) {
   ];
 }
 
+function measureLargestStepDb(totalsDb) {
+  return Math.max(
+    ...totalsDb.slice(1).map((db, index) => Math.abs(db - totalsDb[index]))
+  );
+}
+
 describe('ground reflection', () => {
   it('is a gain of 6 dB where the rays are in phase', () => {
     assertClose(
@@ -68,10 +74,22 @@ describe('ground reflection', () => {
       });
       return computeLoss('basic', path, MIRROR).totalDb;
     });
-    const stepsDb = totalsDb
-      .slice(1)
-      .map((db, index) => Math.abs(db - totalsDb[index]));
-    assertAtMost(Math.max(...stepsDb), 0.5);
+    assertAtMost(measureLargestStepDb(totalsDb), 0.5);
+  });
+
+  it('turns into a gain without a step as a mast rises above the sea', () => {
+    const totalsDb = Array.from({ length: 400 }, (_, index) => {
+      const path = buildPath({
+        distanceM: 300,
+        txHeightM: 20 + index / 10,
+        rxHeightM: 1,
+      });
+      return computeLoss('basic', path, {
+        freqMHz: 150,
+        groundType: 'sea-water',
+      }).totalDb;
+    });
+    assertAtMost(measureLargestStepDb(totalsDb), 0.5);
   });
 
   it('is weaker for vertical polarization near the Brewster angle', () => {

@@ -3,7 +3,7 @@ import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
 import { boundBlockRank, computeRank, createDirectRay, type Ray } from './ray';
 
 /** The ν below which an edge costs nothing. It is a clearance of 0.55 Fresnel radii. */
-export const CLEAR_NU = -0.78;
+const CLEAR_NU = -0.78;
 export const GRAZING_LOSS_DB = 6;
 
 export interface Edge {
@@ -16,6 +16,13 @@ export interface Edge {
 export function computeKnifeEdgeLossDb(nu: number): number {
   if (nu <= CLEAR_NU) return 0;
   return 6.9 + 20 * Math.log10(Math.sqrt((nu - 0.1) ** 2 + 1) + nu - 0.1);
+}
+
+/** The inverse of J(ν): the ν above which an edge costs more than `lossDb`. */
+export function computeKnifeEdgeNu(lossDb: number): number {
+  return lossDb > 0
+    ? 0.1 + Math.sinh(((lossDb - 6.9) * Math.LN10) / 20)
+    : CLEAR_NU;
 }
 
 /** `1 − exp(−J/6)`, which fades a correction in as the main edge's loss J grows from 0. */
@@ -45,14 +52,13 @@ export function computeSampleLossDb(
   );
 }
 
-/** The rank above which an edge along `ray` costs more than `lossDb`, by the inverse of J(ν). */
+/** The rank above which an edge along `ray` costs more than `lossDb`. */
 export function computeRankAtLoss(
   ray: Ray,
   lossDb: number,
   wavelengthM: number
 ): number {
-  const nu =
-    lossDb > 0 ? 0.1 + Math.sinh(((lossDb - 6.9) * Math.LN10) / 20) : CLEAR_NU;
+  const nu = computeKnifeEdgeNu(lossDb);
   return (nu * Math.abs(nu) * wavelengthM) / (2 * ray.lengthM);
 }
 
