@@ -1,6 +1,7 @@
 import {
   coverageResponseSchema,
   highPointResponseSchema,
+  linkResponseSchema,
   linksResponseSchema,
   rasterResponseSchema,
   siteSearchResponseSchema,
@@ -127,3 +128,27 @@ it.each(['/links', '/site-search', '/high-point'])(
     expect((await postJson(path, {})).status).toBe(404);
   }
 );
+
+describe('a link through a tall obstacle', () => {
+  const body = {
+    ...REQUEST,
+    rxLat: NORTH.lat,
+    rxLon: NORTH.lon,
+    obstacles: [{ lat: 37.55, lon: -105.2, radiusM: 5, heightM: 500 }],
+  };
+
+  it('holds the obstacle in its profile, and is blocked', async () => {
+    const link = await fetchParsed('/link', body, linkResponseSchema);
+
+    expect(link.profile.map(({ obstacleM }) => obstacleM)).toContain(500);
+    expect(link.pathClass).toBe('terrain');
+  });
+
+  it('is clear without the obstacles capability', async () => {
+    server.configure({ omittedCapabilities: ['obstacles'] });
+
+    const link = await fetchParsed('/link', body, linkResponseSchema);
+
+    expect(link.pathClass).toBe('los');
+  });
+});
