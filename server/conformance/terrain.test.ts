@@ -4,10 +4,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 
-import {
-  readRasterElevations,
-  readRasterHeaders,
-} from '../src/terrain/formats';
+import { readRasterHeaders } from '../src/terrain/formats';
+import { readRasterElevations } from '../src/terrain/formats/read-rows';
 import { assertWithin, createTerrainReader } from '../test/support/terrain';
 import { resolveReferencePath } from './reference-data';
 

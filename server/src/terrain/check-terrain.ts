@@ -2,7 +2,8 @@ import { relative } from 'node:path';
 
 import { decodeTile } from './cache/decode-tile';
 import { TerrainCatalog } from './catalog/catalog';
-import { type FileFailure, scanDirectory } from './catalog/scan-directory';
+import type { FileFailure } from './catalog/file-failure';
+import { scanDirectory } from './catalog/scan-directory';
 import { computeSourceBounds, type RasterSource } from './formats/raster';
 import { isFoot } from './formats/vertical-unit';
 import { formatTileName } from './tile';

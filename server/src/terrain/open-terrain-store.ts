@@ -1,7 +1,8 @@
 import type { DecodeResult, DecodeTask } from './cache/decode-tile';
 import { TileCache } from './cache/tile-cache';
 import { TerrainCatalog } from './catalog/catalog';
-import { type FileFailure, scanDirectory } from './catalog/scan-directory';
+import type { FileFailure } from './catalog/file-failure';
+import { scanDirectory } from './catalog/scan-directory';
 import { TileDownloader } from './catalog/tile-downloader';
 import { MAX_DOWNLOAD_WAIT_MS, TerrainStore } from './terrain-store';
 

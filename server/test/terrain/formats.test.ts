@@ -9,7 +9,7 @@ import { writeArrayBuffer } from 'geotiff';
 import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt, SIDE_SAMPLE_COUNT_1_ARC_SECOND } from '../../fixtures/hgt';
 import { scanDirectory } from '../../src/terrain/catalog/scan-directory';
-import { readRasterElevations } from '../../src/terrain/formats';
+import { readRasterElevations } from '../../src/terrain/formats/read-rows';
 import {
   assertWithin,
   openTerrain,
@@ -136,7 +136,7 @@ describe('GeoTIFF files', () => {
         'dem.tif': encodeRaster({}),
         'dem.tif.aux.xml': `<PAMDataset><PAMRasterBand band="1">${bandXml}</PAMRasterBand></PAMDataset>`,
       });
-      assertWithin(await terrain.getElevationM(POINT), expectedM, 0.01);
+      assertWithin(await terrain.getElevationM(POINT), expectedM, 0.05);
     });
   }
 

@@ -109,13 +109,11 @@ function markShore(zones: Uint8Array): void {
 }
 
 function isSeaBesideLand(zones: Uint8Array, index: number): boolean {
-  const isLand = (neighborIndex: number) =>
-    (zones[neighborIndex] ?? SEA) !== SEA;
   return (
     zones[index] === SEA &&
-    (isLand(index - 1) ||
-      isLand(index + 1) ||
-      isLand(index - SEA_MASK_SIZE) ||
-      isLand(index + SEA_MASK_SIZE))
+    (zones[index - 1] !== SEA ||
+      zones[index + 1] !== SEA ||
+      zones[index - SEA_MASK_SIZE] !== SEA ||
+      zones[index + SEA_MASK_SIZE] !== SEA)
   );
 }

@@ -1,12 +1,12 @@
 import { doBoundsContain, doBoundsOverlap } from '../bounds';
-import { createFileFailure, type FileFailure } from '../catalog/scan-directory';
+import { createFileFailure, type FileFailure } from '../catalog/file-failure';
 import {
   getStoredGeometry,
   type LayerPlan,
   type TilePlan,
 } from '../catalog/tile-plan';
-import { readRasterElevations } from '../formats';
 import { createProjectionLattice } from '../formats/projection';
+import { readRasterRows } from '../formats/read-rows';
 import { getTileBounds } from '../tile';
 import { getSeaLevelM } from '../world/sea-mask';
 import { CoastZones } from './coast-zones';
@@ -19,7 +19,7 @@ import {
   type TerrainTile,
   VOID_SAMPLE,
 } from './layer';
-import { quantizeElevations } from './quantize';
+import { Quantizer } from './quantize';
 import { levelSea, writeSeaLayer } from './sea';
 import { voidZeroFill } from './zero-fill';
 
@@ -97,11 +97,13 @@ async function readFile(
   const { source, window, bounds } = plan;
   const geometry = getStoredGeometry(plan);
   const samples = getLayerSamples(buffer, { geometry, byteOffset });
-  const quantization = quantizeElevations(
-    await readRasterElevations(source, window),
-    window.columnCount,
+  const quantizer = new Quantizer(
     samples,
+    geometry.columnCount,
     tilePlan.surface === 'land' ? undefined : getSeaLevelM(tilePlan.id)
+  );
+  await readRasterRows(source, window, (...args) =>
+    quantizer.writeRow(...args)
   );
   const layer = {
     isSeaMask: false,
@@ -112,7 +114,7 @@ async function readFile(
       : undefined,
     resolutionM: source.cellHeightM,
     byteOffset,
-    ...quantization,
+    ...quantizer.finish(),
   };
   return { plan, layer, samples, hasVoids: layer.hasVoids };
 }

@@ -1,92 +1,143 @@
-import { isGround, type RasterElevations } from '../formats/raster';
+import {
+  isGround,
+  MAX_ELEVATION_M,
+  MIN_ELEVATION_M,
+  type RasterElevations,
+} from '../formats/raster';
 import { APRON_CELL_COUNT, VOID_SAMPLE } from './layer';
 
 const MAX_SAMPLE = 32767;
 
-interface Scale {
-  readonly scaleM: number;
-  readonly offsetM: number;
-}
+/** For 256 m of relief, for 4,096 m, and for any ground. Powers of two keep whole metres exact. */
+const SCALES_M = [1 / 256, 1 / 16, 1 / 4];
+
+/** Centering the middle scale here lets a tile that starts in the lowlands reach 3,500 m. */
+const LOWLAND_OFFSET_M = 1500;
 
 /**
- * Stores `elevationsM` and an apron in `samples`, at half the memory of float32. The scale is a power
- * of two and the offset an integer, so whole metres stay exact; other values move by at most 0.125 m.
- *
- * @param seaLevelM A level that the scale must be able to hold as well.
+ * Stores elevations and an apron as int16, at half the memory of float32. It takes them in one pass, and moves
+ * to a coarser scale when they exceed the range of the present one. A value moves by less than 0.16 m.
  */
-export function quantizeElevations(
-  elevationsM: RasterElevations,
-  columnCount: number,
-  samples: Int16Array,
-  seaLevelM: number | undefined
-): Scale & { readonly hasVoids: boolean } {
-  const scale = chooseScale(elevationsM, seaLevelM);
-  const storedColumnCount = columnCount + 2 * APRON_CELL_COUNT;
-  let hasVoids = false;
-  for (let row = 0; row < elevationsM.length / columnCount; row++) {
-    const isComplete = quantizeRow(
-      elevationsM.subarray(row * columnCount, (row + 1) * columnCount),
-      scale,
-      samples.subarray(
-        (row + APRON_CELL_COUNT) * storedColumnCount + APRON_CELL_COUNT
-      )
-    );
-    hasVoids ||= !isComplete;
-  }
-  fillApron(samples, storedColumnCount);
-  return { ...scale, hasVoids };
-}
+export class Quantizer {
+  readonly #samples: Int16Array;
+  readonly #columnCount: number;
+  #scaleIndex = 0;
+  /** Undefined until the first ground is written. */
+  #offsetM: number | undefined;
+  #endIndex = 0;
+  #hasVoids = false;
 
-/** Returns whether the row has no void. */
-function quantizeRow(
-  elevationsM: RasterElevations,
-  { scaleM, offsetM }: Scale,
-  samples: Int16Array
-): boolean {
-  const samplesPerMetre = 1 / scaleM;
-  const columnCount = elevationsM.length;
-  let isComplete = true;
-  for (let column = 0; column < columnCount; column++) {
-    const elevationM = elevationsM[column]!;
-    if (isGround(elevationM)) {
-      samples[column] = Math.floor(
-        (elevationM - offsetM) * samplesPerMetre + 0.5
-      );
-    } else {
-      samples[column] = VOID_SAMPLE;
-      isComplete = false;
+  /**
+   * @param columnCount Includes the apron.
+   * @param seaLevelM A level that the scale must be able to hold as well.
+   */
+  constructor(
+    samples: Int16Array,
+    columnCount: number,
+    seaLevelM: number | undefined
+  ) {
+    this.#samples = samples;
+    this.#columnCount = columnCount;
+    this.#offsetM = seaLevelM;
+  }
+
+  /** Writes consecutive cells of one row. `row` and `column` exclude the apron. */
+  writeRow(elevationsM: RasterElevations, row: number, column: number): void {
+    const startIndex =
+      (row + APRON_CELL_COUNT) * this.#columnCount + column + APRON_CELL_COUNT;
+    const samples = this.#samples.subarray(
+      startIndex,
+      startIndex + elevationsM.length
+    );
+    this.#endIndex = Math.max(this.#endIndex, startIndex + samples.length);
+
+    const firstGroundM = this.#offsetM ?? elevationsM.find(isGround);
+    if (firstGroundM !== undefined) this.#offsetM = Math.round(firstGroundM);
+    const voidCount = quantizeRow(
+      elevationsM,
+      this.#scaleM,
+      this.#offsetM ?? 0,
+      samples
+    );
+    if (voidCount > 0) this.#hasVoids = true;
+    if (voidCount < 0) {
+      this.#coarsenScale();
+      this.writeRow(elevationsM, row, column);
     }
   }
-  return isComplete;
-}
 
-function chooseScale(
-  elevationsM: RasterElevations,
-  seaLevelM: number | undefined
-): Scale {
-  if (elevationsM instanceof Int16Array) return { scaleM: 1, offsetM: 0 };
-  const { lowestM, highestM } = findElevationRange(elevationsM, seaLevelM);
-  const halfRangeM = (highestM - lowestM) / 2 + 1;
-  return {
-    scaleM: 2 ** Math.ceil(Math.log2(halfRangeM / MAX_SAMPLE)),
-    offsetM: Math.round((lowestM + highestM) / 2),
-  };
-}
-
-function findElevationRange(
-  elevationsM: Float32Array,
-  seaLevelM: number | undefined
-) {
-  let lowestM = seaLevelM ?? Infinity;
-  let highestM = seaLevelM ?? -Infinity;
-  for (let index = 0; index < elevationsM.length; index++) {
-    const elevationM = elevationsM[index]!;
-    if (elevationM < lowestM && isGround(elevationM)) lowestM = elevationM;
-    if (elevationM > highestM && isGround(elevationM)) highestM = elevationM;
+  /** Fills the apron. A cell's elevation is then `offsetM + scaleM · sample`. */
+  finish() {
+    fillApron(this.#samples, this.#columnCount);
+    return {
+      scaleM: this.#scaleM,
+      offsetM: this.#offsetM ?? 0,
+      hasVoids: this.#hasVoids,
+    };
   }
-  return lowestM <= highestM
-    ? { lowestM, highestM }
-    : { lowestM: 0, highestM: 0 };
+
+  get #scaleM(): number {
+    return SCALES_M[this.#scaleIndex]!;
+  }
+
+  #coarsenScale(): void {
+    const [previousScaleM, previousOffsetM] = [this.#scaleM, this.#offsetM!];
+    this.#scaleIndex++;
+    const offsetM =
+      this.#scaleIndex === SCALES_M.length - 1
+        ? (MIN_ELEVATION_M + MAX_ELEVATION_M) / 2
+        : Math.max(
+            previousOffsetM,
+            Math.min(previousOffsetM, 0) + LOWLAND_OFFSET_M
+          );
+    this.#offsetM = offsetM;
+    rescaleSamples(
+      this.#samples.subarray(0, this.#endIndex),
+      previousScaleM / this.#scaleM,
+      (previousOffsetM - offsetM) / this.#scaleM
+    );
+  }
+}
+
+/** Returns the number of voids, or −1 if some ground is outside the range of the scale. */
+function quantizeRow(
+  elevationsM: RasterElevations,
+  scaleM: number,
+  offsetM: number,
+  samples: Int16Array
+): number {
+  const lowestM = Math.max(offsetM - MAX_SAMPLE * scaleM, MIN_ELEVATION_M);
+  const highestM = Math.min(offsetM + MAX_SAMPLE * scaleM, MAX_ELEVATION_M);
+  const samplesPerMetre = 1 / scaleM;
+  // Makes every sum positive, so that `| 0` rounds to the nearest sample.
+  const bias = MAX_SAMPLE + 0.5 - offsetM * samplesPerMetre;
+  const columnCount = elevationsM.length | 0;
+  let voidCount = 0;
+  for (let column = 0; column < columnCount; column++) {
+    const elevationM = elevationsM[column]!;
+    if (elevationM >= lowestM && elevationM <= highestM) {
+      samples[column] =
+        ((elevationM * samplesPerMetre + bias) | 0) - MAX_SAMPLE;
+    } else if (isGround(elevationM)) {
+      return -1;
+    } else {
+      samples[column] = VOID_SAMPLE;
+      voidCount++;
+    }
+  }
+  return voidCount;
+}
+
+function rescaleSamples(
+  samples: Int16Array,
+  factor: number,
+  shift: number
+): void {
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index]!;
+    if (sample !== VOID_SAMPLE)
+      samples[index] = Math.floor(sample * factor + shift + 0.5);
+  }
 }
 
 function fillApron(samples: Int16Array, columnCount: number): void {

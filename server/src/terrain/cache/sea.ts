@@ -11,7 +11,7 @@ import {
   type TerrainLayer,
   VOID_SAMPLE,
 } from './layer';
-import { quantizeElevations } from './quantize';
+import { Quantizer } from './quantize';
 
 /** No polder is this far below the sea. A deeper channel that connects to the sea is an estuary that the mask lacks. */
 const MAX_POLDER_DEPTH_M = 8;
@@ -66,12 +66,28 @@ export function levelSea(
     );
   }
 
-  for (let index = 0; index < samples.length; index++) {
-    if (samples[index]! >= seaSample || !canBeSea(index)) continue;
+  for (
+    let index = findNextBelow(samples, seaSample, 0);
+    index >= 0;
+    index = findNextBelow(samples, seaSample, index + 1)
+  ) {
+    if (!canBeSea(index)) continue;
     if (coast.zones[locateCell(index)] === SEA || isVoidBesideSea(index)) {
       floodFill(samples, columnCount, index, seaSample, canBeSea);
     }
   }
+}
+
+/** The index of the first sample from `startIndex` that is less than `limit`, or −1. */
+function findNextBelow(
+  samples: Int16Array,
+  limit: number,
+  startIndex: number
+): number {
+  for (let index = startIndex; index < samples.length; index++) {
+    if (samples[index]! < limit) return index;
+  }
+  return -1;
 }
 
 /** The mask's sea as a layer, with land as voids. */
@@ -94,14 +110,21 @@ export function writeSeaLayer(
     },
   });
   const seaLevelM = getSeaLevelM(id);
-  const quantization = quantizeElevations(
-    new Int16Array(coast.zones).map((zone) =>
-      zone === SEA ? seaLevelM : VOID_SAMPLE
-    ),
-    SEA_MASK_SIZE,
+  const quantizer = new Quantizer(
     getLayerSamples(buffer, { geometry, byteOffset }),
+    geometry.columnCount,
     seaLevelM
   );
+  const elevationsM = new Float32Array(coast.zones).map((zone) =>
+    zone === SEA ? seaLevelM : NaN
+  );
+  for (let row = 0; row < SEA_MASK_SIZE; row++) {
+    quantizer.writeRow(
+      elevationsM.subarray(row * SEA_MASK_SIZE, (row + 1) * SEA_MASK_SIZE),
+      row,
+      0
+    );
+  }
   return {
     isSeaMask: true,
     geometry,
@@ -109,6 +132,6 @@ export function writeSeaLayer(
     lattice: undefined,
     resolutionM: stepDeg * METRES_PER_DEGREE,
     byteOffset,
-    ...quantization,
+    ...quantizer.finish(),
   };
 }

@@ -4,11 +4,7 @@ import { join } from 'node:path';
 import { forEachConcurrently } from '../../concurrency/for-each-concurrently';
 import { readRasterHeaders } from '../formats';
 import type { RasterSource } from '../formats/raster';
-
-export interface FileFailure {
-  readonly path: string;
-  readonly cause: string;
-}
+import { createFileFailure, type FileFailure } from './file-failure';
 
 export interface DirectoryScan {
   readonly sources: RasterSource[];
@@ -20,13 +16,6 @@ const IGNORED_NAME_PATTERN =
   /^\.|\.(md|txt|json|xml|html|pdf|kml|jpg|png|prj|tfw|ovr|aux|msk|dbf|cpg|properties|num|swb)$/i;
 
 const CONCURRENT_READ_COUNT = 16;
-
-export function createFileFailure(path: string, error: unknown): FileFailure {
-  return {
-    path,
-    cause: error instanceof Error ? error.message : String(error),
-  };
-}
 
 /** Reads the header of every elevation file under `directory`, following symbolic links. */
 export async function scanDirectory(directory: string): Promise<DirectoryScan> {

@@ -4,11 +4,8 @@ import { basename, dirname, join } from 'node:path';
 
 import { LRUCache } from 'lru-cache';
 
-import {
-  findRasterExtension,
-  readRasterHeaders,
-  verifyRaster,
-} from '../formats';
+import { findRasterExtension, readRasterHeaders } from '../formats';
+import { verifyRaster } from '../formats/read-rows';
 import { formatTileName, parseTileName, type TileId } from '../tile';
 import type { TerrainCatalog } from './catalog';
 import { expandUrlTemplate } from './url-template';

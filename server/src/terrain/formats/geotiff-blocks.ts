@@ -1,5 +1,5 @@
 import { stat } from 'node:fs/promises';
-import { inflateSync } from 'node:zlib';
+import { constants, inflateSync } from 'node:zlib';
 
 import { Float16Array } from '@petamoriken/float16';
 import {
@@ -25,8 +25,6 @@ const PREDICTOR_HORIZONTAL = 2;
 const PREDICTOR_FLOATING_POINT = 3;
 const SAMPLE_FORMAT_FLOAT = 3;
 
-const MIN_CHUNK_BYTE_COUNT = 64;
-
 /** Reads the tile or strip at a position in the grid of blocks. Undefined if it is sparse. */
 export type BlockReader = (
   blockColumn: number,
@@ -34,25 +32,29 @@ export type BlockReader = (
 ) => Promise<TypedArray | undefined>;
 
 class DeflateDecoder extends BaseDecoder {
-  override decodeBlock(buffer: ArrayBufferLike): ArrayBuffer {
-    // With room for the whole block in one chunk, zlib allocates once and copies nothing.
+  override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
+    // With the whole block in one chunk, zlib copies nothing.
     const byteCount = countBlockBytes(this.parameters);
     const bytes = inflateSync(new Uint8Array(buffer), {
-      chunkSize: byteCount + MIN_CHUNK_BYTE_COUNT,
+      chunkSize: Math.max(byteCount, constants.Z_MIN_CHUNK),
       maxOutputLength: byteCount,
     });
-    return bytes.buffer.slice(
-      bytes.byteOffset,
-      bytes.byteOffset + bytes.length
-    );
+    return extractBuffer(bytes);
   }
 }
 
 class LzwDecoder extends BaseDecoder {
-  override decodeBlock(buffer: ArrayBufferLike): ArrayBuffer {
+  override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
     const byteCount = countBlockBytes(this.parameters);
-    return decodeLzw(new Uint8Array(buffer), byteCount).slice().buffer;
+    return extractBuffer(decodeLzw(new Uint8Array(buffer), byteCount));
   }
+}
+
+/** Copies `bytes` only if they are a part of their buffer. */
+function extractBuffer(bytes: Uint8Array): ArrayBufferLike {
+  return bytes.length === bytes.buffer.byteLength
+    ? bytes.buffer
+    : new Uint8Array(bytes).buffer;
 }
 
 function countBlockBytes({

@@ -4,10 +4,12 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
 import { getTileBounds, parseTileName } from '../tile';
+import { convertRow } from './convert-row';
 import {
   measureCellSize,
   type RasterSource,
   type RasterWindow,
+  type RowConsumer,
 } from './raster';
 import { listZipEntries, readZipEntry } from './zip';
 
@@ -58,10 +60,11 @@ export async function readZipHeader(path: string): Promise<RasterSource[]> {
 }
 
 /** A void is −32768. */
-export async function readHgtElevations(
+export async function readHgtRows(
   source: RasterSource,
-  window: RasterWindow
-): Promise<Int16Array> {
+  { firstColumn, firstRow, columnCount, rowCount, stride }: RasterWindow,
+  consumeRow: RowConsumer
+): Promise<void> {
   const sampleCount = source.geometry.columnCount * source.geometry.rowCount;
   const byteCount = sampleCount * BYTES_PER_SAMPLE;
   const bytes = await readBytes(source, byteCount);
@@ -70,23 +73,13 @@ export async function readHgtElevations(
   }
   bytes.swap16();
   const samples = new Int16Array(bytes.buffer, bytes.byteOffset, sampleCount);
-  return cropSamples(samples, source.geometry.columnCount, window);
-}
-
-function cropSamples(
-  samples: Int16Array,
-  fileColumnCount: number,
-  { firstColumn, firstRow, columnCount, rowCount, stride }: RasterWindow
-): Int16Array {
-  if (columnCount * rowCount === samples.length) return samples;
-  const cropped = new Int16Array(columnCount * rowCount);
-  for (let row = 0, index = 0; row < rowCount; row++) {
-    const start = (firstRow + row * stride) * fileColumnCount + firstColumn;
-    for (let column = 0; column < columnCount; column++) {
-      cropped[index++] = samples[start + column * stride]!;
-    }
+  const elevationsM = new Float32Array(columnCount);
+  for (let row = 0; row < rowCount; row++) {
+    const start =
+      (firstRow + row * stride) * source.geometry.columnCount + firstColumn;
+    convertRow(samples.subarray(start), stride, source.encoding, elevationsM);
+    consumeRow(elevationsM, row, 0);
   }
-  return cropped;
 }
 
 async function readBytes(

@@ -1,22 +1,8 @@
 import { basename } from 'node:path';
 
-import {
-  readGeoTiffElevations,
-  verifyGeoTiffBlocks,
-} from './geotiff-elevations';
 import { readGeoTiffHeader } from './geotiff-header';
-import {
-  readGzipHgtHeader,
-  readHgtElevations,
-  readHgtHeader,
-  readZipHeader,
-} from './hgt';
-import {
-  computeSourceBounds,
-  type RasterElevations,
-  type RasterSource,
-  type RasterWindow,
-} from './raster';
+import { readGzipHgtHeader, readHgtHeader, readZipHeader } from './hgt';
+import { computeSourceBounds, type RasterSource } from './raster';
 
 type HeaderReader = (path: string, fileName: string) => Promise<RasterSource[]>;
 
@@ -54,28 +40,6 @@ export async function readRasterHeaders(
   const sources = await readHeader(path, fileName);
   sources.forEach(assertOnEarth);
   return sources;
-}
-
-export function readRasterElevations(
-  source: RasterSource,
-  window: RasterWindow
-): Promise<RasterElevations> {
-  return source.format === 'geotiff'
-    ? readGeoTiffElevations(source, window)
-    : readHgtElevations(source, window);
-}
-
-/** Decompresses all samples, which checks whatever checksums the format has. @throws {Error} The file is damaged. */
-export async function verifyRaster(source: RasterSource): Promise<void> {
-  if (source.format === 'geotiff') return verifyGeoTiffBlocks(source);
-  const firstCell = {
-    firstColumn: 0,
-    firstRow: 0,
-    columnCount: 1,
-    rowCount: 1,
-    stride: 1,
-  };
-  await readHgtElevations(source, firstCell);
 }
 
 function assertOnEarth(source: RasterSource): void {

@@ -54,8 +54,15 @@ export interface RasterWindow {
   readonly stride: number;
 }
 
-/** Metres above sea level in row-major order. A void is NaN or a value that no ground has. */
-export type RasterElevations = Int16Array | Float32Array;
+/** Metres above sea level. A void is NaN or a value that no ground has. */
+export type RasterElevations = Float32Array;
+
+/** Receives consecutive cells of a window's row, from `column`. `elevationsM` is valid only during the call. */
+export type RowConsumer = (
+  elevationsM: RasterElevations,
+  row: number,
+  column: number
+) => void;
 
 /** No ground lies outside this range, so it also masks no-data values that a file does not declare. */
 export const MIN_ELEVATION_M = -1000;

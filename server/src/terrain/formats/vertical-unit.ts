@@ -1,9 +1,9 @@
 import { METRES_PER_FOOT } from '@ridgelink/protocol';
 
 import { isElevationPlausible } from '../world/relief';
-import { readGeoTiffElevations } from './geotiff-elevations';
 import { createUnprojector } from './projection';
 import { isGround, type RasterSource } from './raster';
+import { readRasterElevations } from './read-rows';
 
 /** What a file says about its units. */
 export interface UnitDeclarations {
@@ -97,7 +97,7 @@ async function readProbes(source: RasterSource) {
   const first = Math.floor((stride - 1) / 2);
   const columnCount = Math.ceil((geometry.columnCount - first) / stride);
   const rowCount = Math.ceil((geometry.rowCount - first) / stride);
-  const values = await readGeoTiffElevations(source, {
+  const values = await readRasterElevations(source, {
     firstColumn: first,
     firstRow: first,
     columnCount,
