@@ -10,6 +10,7 @@ import { parametersTexts } from './parameters';
 import { placesTexts } from './places';
 import { profileTexts } from './profile';
 import { projectTexts } from './project';
+import { routesTexts } from './routes';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
 import { sitesTexts } from './sites';
@@ -29,6 +30,7 @@ export const en = {
   ...placesTexts,
   ...profileTexts,
   ...projectTexts,
+  ...routesTexts,
   ...settingsTexts,
   ...sharingTexts,
   ...sitesTexts,
