@@ -43,6 +43,7 @@ const NATIVE_ONLY_MODULES = [
   '@rnmapbox/maps',
   '@react-native-community/netinfo',
   'react-native-mmkv',
+  'expo-document-picker',
   'expo-file-system',
   'expo-haptics',
   'expo-sharing',

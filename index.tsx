@@ -9,6 +9,7 @@ import { MapboxMapView } from '@/device/map/mapbox-map-view';
 import { createNetInfoMonitor } from '@/device/network-monitor';
 import { systemSharing } from '@/device/sharing';
 import { createMmkvStorage } from '@/device/storage';
+import { systemFiles } from '@/device/user-files';
 import { createBundledGazetteer } from '@/features/places/data/bundled-gazetteer';
 import { Root } from '@/root';
 
@@ -18,6 +19,7 @@ const services: AppServices = {
   network: createNetInfoMonitor(),
   fetch,
   gazetteer: createBundledGazetteer(readGazetteerAsset),
+  files: systemFiles,
   sharing: systemSharing,
   haptics: systemHaptics,
   builtInServerUrl: getBuiltInServerUrl(),

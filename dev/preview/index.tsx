@@ -10,6 +10,7 @@ import { Root } from '@/root';
 
 import packageJson from '../../package.json';
 import { ASSET_PATHS, type PreviewSettings } from './asset-paths';
+import { browserFiles } from './browser-files';
 import {
   browserNetwork,
   browserSharing,
@@ -35,6 +36,7 @@ async function startPreview(): Promise<void> {
     gazetteer: createBundledGazetteer(async () =>
       (await fetch(`/${ASSET_PATHS.gazetteer}`)).text()
     ),
+    files: browserFiles,
     sharing: browserSharing,
     haptics: silentHaptics,
     builtInServerUrl: settings.serverUrl,

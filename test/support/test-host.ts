@@ -4,6 +4,7 @@ import {
 } from '@/features/project/domain/project';
 
 import { startStandInServer } from '../../dev/stand-in-server/stand-in-server';
+import { createFakeFiles } from './fake-files';
 import { createFakeGazetteer } from './fake-gazetteer';
 import { createFakeStorage } from './fake-storage';
 import { createLoopbackTransport } from './loopback-transport';
@@ -78,6 +79,7 @@ export async function createTestHost({
     network: createFakeNetwork(),
     fetch: transport.fetch,
     gazetteer: createFakeGazetteer([PUEBLO]),
+    files: createFakeFiles(),
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

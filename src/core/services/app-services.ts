@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { NumberFormat } from '../units/number-format';
 import type { Gazetteer } from './gazetteer';
 import type { MapViewProps } from './map-view';
+import type { UserFiles } from './user-files';
 
 /** Synchronous storage that persists across launches. `setString` throws when the write fails. */
 export interface KeyValueStorage {
@@ -42,6 +43,7 @@ export interface AppServices {
   readonly network: NetworkMonitor;
   readonly fetch: typeof fetch;
   readonly gazetteer: Gazetteer;
+  readonly files: UserFiles;
   readonly sharing: Sharing;
   readonly haptics: Haptics;
   /** Null when the build has no `PROPAGATION_SERVER_URL`. */
