@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import {
   computeDestination,
+  computeDiscBounds,
   computeDistanceM,
   type CoverageResponse,
   createRasterGrid,
-  EARTH_RADIUS_M,
   type GeoPoint,
   getCellCenter,
-  type GridBounds,
-  RADIANS_PER_DEGREE,
   type RasterResponse,
   type SweepRequest,
   unwrapLongitude,
@@ -53,7 +51,7 @@ export function createCannedSweep(
   const peakDbm =
     behaviour.rxDbm ?? receiver.sensitivityDbm + DEFAULT_PEAK_MARGIN_DB;
   const fallOffDbPerM = FALL_OFF_OVER_RANGE_DB / rangeM;
-  const discBounds = computeBounds(
+  const discBounds = computeDiscBounds(
     transmitter,
     (rangeM * DEFAULT_GRID_SIZE) / (2 * CELLS_PER_RADIUS)
   );
@@ -62,7 +60,7 @@ export function createCannedSweep(
     gridSize ?? DEFAULT_GRID_SIZE
   );
   const terrainEastLon = behaviour.hasMissingTerrain
-    ? computeBounds(transmitter, rangeM / 2).east
+    ? computeDiscBounds(transmitter, rangeM / 2).east
     : Infinity;
 
   const rxDbm = Array.from(
@@ -100,17 +98,6 @@ export function createCannedSweep(
     ...sweep,
     missingTerrain: createEasternSegment(transmitter, rangeM, terrainEastLon),
     warnings: [...(behaviour.warnings ?? []), MISSING_TERRAIN_WARNING],
-  };
-}
-
-function computeBounds({ lat, lon }: GeoPoint, radiusM: number): GridBounds {
-  const halfHeightDeg = radiusM / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-  const halfWidthDeg = halfHeightDeg / Math.cos(lat * RADIANS_PER_DEGREE);
-  return {
-    south: lat - halfHeightDeg,
-    north: lat + halfHeightDeg,
-    west: lon - halfWidthDeg,
-    east: lon + halfWidthDeg,
   };
 }
 

@@ -1,8 +1,9 @@
 // Prints the values for src/propagation/field/coefficients.ts and the error table of docs/models.md.
 
+import { roundToDecimals } from '@ridgelink/protocol';
+
 import { resolveReferencePath } from '../conformance/reference-data';
 import { CALIBRATED_MODELS } from '../src/propagation/field/coefficients';
-import { roundToDecimals } from '../src/round';
 import { fitCoefficients, MIXED_ENDS } from './fit';
 import { readMeasurements } from './measurements';
 import {

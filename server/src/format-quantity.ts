@@ -2,9 +2,8 @@ import {
   METRES_PER_FOOT,
   METRES_PER_KILOMETRE,
   METRES_PER_MILE,
+  roundToDecimals,
 } from '@ridgelink/protocol';
-
-import { roundToDecimals } from './round';
 
 /** Building a format takes longer than computing a link, so there is one, and values are rounded beforehand. */
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', {

@@ -1,13 +1,13 @@
 import {
+  computeDiscBounds,
   type GeoPoint,
   getCellCenter,
   RADIANS_PER_DEGREE,
   type RasterGrid,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
-import { roundToDecimals } from '../round';
 import { METRES_PER_DEGREE } from '../terrain/bounds';
-import { computeDiscBounds } from '../terrain/tile';
 
 export interface Disc {
   readonly center: GeoPoint;

@@ -1,7 +1,7 @@
+import { roundToDecimals } from '@ridgelink/protocol';
 import { contours } from 'd3-contour';
 import type { MultiPolygon, Position } from 'geojson';
 
-import { roundToDecimals } from '../round';
 import { CellLocator } from './cell-locator';
 import {
   computeCellSizeM,

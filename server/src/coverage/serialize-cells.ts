@@ -1,6 +1,5 @@
-import { getCellCenter } from '@ridgelink/protocol';
+import { getCellCenter, roundToDecimals } from '@ridgelink/protocol';
 
-import { roundToDecimals } from '../round';
 import { type ComputedArea, countCoordinateDecimals } from './grid';
 
 /** Keeps a value that is a whole number of tenths, apart from floating-point error, from being rounded down. */

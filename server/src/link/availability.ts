@@ -8,6 +8,7 @@ import {
   METRES_PER_KILOMETRE,
   type PathClass,
   RAIN_RATES_MM_H,
+  roundToDecimals,
   SECONDS_PER_YEAR,
 } from '@ridgelink/protocol';
 
@@ -21,7 +22,6 @@ import {
   findRequiredMarginDb,
   type PathFading,
 } from '../propagation/p530/outage';
-import { roundToDecimals } from '../round';
 import type { LinkBudget } from './link-budget';
 import { getLossDb } from './loss-rows';
 import type { Radial } from './loss-term';

@@ -5,9 +5,9 @@ import {
   getClutterHeightM,
   LOSS_NAMES,
   type ProfileSample,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
-import { roundToDecimals } from '../round';
 import type { LinkBudget } from './link-budget';
 import type { Radial } from './loss-term';
 import type { ModelCache } from './model-cache';

@@ -4,12 +4,12 @@ import {
   computeMarginDb,
   type LinkRequest,
   type LinkResponse,
+  roundToDecimals,
   type Verdict,
 } from '@ridgelink/protocol';
 
 import { TOO_MUCH_TERRAIN_ON_PATH } from '../messages';
 import { listShortPathWarnings } from '../propagation/validity';
-import { roundToDecimals } from '../round';
 import {
   type GroundPoint,
   sampleGroundWithCrests,

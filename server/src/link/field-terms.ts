@@ -6,6 +6,7 @@ import {
   isInRange,
   LOSS_NAMES,
   type NumberRange,
+  roundToDecimals,
   selectSupportedOptions,
 } from '@ridgelink/protocol';
 
@@ -21,7 +22,6 @@ import {
   computeSurroundingsLossDb,
   type PathSurroundings,
 } from '../propagation/field/surroundings';
-import { roundToDecimals } from '../round';
 import type { LinkBudget } from './link-budget';
 import { getLossDb } from './loss-rows';
 import type { LossTerm } from './loss-term';

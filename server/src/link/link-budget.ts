@@ -4,11 +4,11 @@ import {
   type CrossingFinder,
   type HeightReference,
   type LossRow,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
 import { describeAntennaBelowGround, describePowerTooLow } from '../messages';
 import type { PreparedProfile } from '../propagation/profile/prepared-profile';
-import { roundToDecimals } from '../round';
 import { UncomputableError } from '../uncomputable-error';
 import type { LinkPath, LossTerm, Radial } from './loss-term';
 import { createLossTerms } from './loss-terms';

@@ -4,9 +4,9 @@ import {
   computeWavelengthM,
   type PathClass,
   type ProfileSample,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
-import { roundToDecimals } from '../round';
 import type { GroundPoint } from '../terrain/sampling/crest-sampler';
 import type { LinkBudget } from './link-budget';
 

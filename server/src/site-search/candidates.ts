@@ -1,8 +1,7 @@
-import type { GeoPoint } from '@ridgelink/protocol';
+import { type GeoPoint, roundToDecimals } from '@ridgelink/protocol';
 
 import type { Disc } from '../coverage/grid';
 import { describeMissingTerrainInSearch } from '../messages';
-import { roundToDecimals } from '../round';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { TerrainSampler } from '../terrain/sampling/terrain-sampler';
 import { listTilesInDisc } from '../terrain/tile';

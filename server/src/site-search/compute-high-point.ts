@@ -1,7 +1,10 @@
-import type { HighPointRequest, HighPointResponse } from '@ridgelink/protocol';
+import {
+  type HighPointRequest,
+  type HighPointResponse,
+  roundToDecimals,
+} from '@ridgelink/protocol';
 
 import { describeMissingTerrainInSearch } from '../messages';
-import { roundToDecimals } from '../round';
 import {
   listTilesAtPoint,
   TerrainSampler,

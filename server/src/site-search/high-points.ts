@@ -1,10 +1,13 @@
-import { computeDistanceM, type GeoPoint } from '@ridgelink/protocol';
+import {
+  computeDiscBounds,
+  computeDistanceM,
+  type GeoPoint,
+} from '@ridgelink/protocol';
 
 import type { Disc } from '../coverage/grid';
 import { METRES_PER_DEGREE } from '../terrain/bounds';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { TerrainSampler } from '../terrain/sampling/terrain-sampler';
-import { computeDiscBounds } from '../terrain/tile';
 import {
   ARC_SECOND_DEG,
   createLattice,

@@ -1,17 +1,17 @@
 import {
+  computeDiscBounds,
   EARTH_RADIUS_M,
   type GeoPoint,
   RADIANS_PER_DEGREE,
+  roundToDecimals,
   wrapLongitude,
 } from '@ridgelink/protocol';
 
 import type { Disc } from '../coverage/grid';
-import { roundToDecimals } from '../round';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import type { Span } from '../terrain/sampling/great-circle';
 import { hasFineTerrain } from '../terrain/sampling/profile-sampler';
 import type { TerrainSampler } from '../terrain/sampling/terrain-sampler';
-import { computeDiscBounds } from '../terrain/tile';
 
 export const ARC_SECOND_DEG = 1 / 3600;
 

@@ -1,7 +1,7 @@
 import {
   clampToRange,
+  computeDiscBounds,
   computeDistanceM,
-  EARTH_RADIUS_M,
   type GeoPoint,
   RADIANS_PER_DEGREE,
   unwrapLongitude,
@@ -49,22 +49,6 @@ export function parseTileName(text: string): TileId | undefined {
   const west = Number(match[4]) * (match[3] === 'W' ? -1 : 1);
   const isOnEarth = south >= -90 && south < 90 && west >= -180 && west < 180;
   return isOnEarth ? getTileId(south, west) : undefined;
-}
-
-/** The box around a disc. Its longitudes may pass ±180, and span 360° if the disc contains a pole. */
-export function computeDiscBounds(centre: GeoPoint, radiusM: number): Bounds {
-  const arcRad = radiusM / EARTH_RADIUS_M;
-  const halfHeightDeg = arcRad / RADIANS_PER_DEGREE;
-  const halfWidthSine =
-    Math.sin(arcRad) / Math.cos(centre.lat * RADIANS_PER_DEGREE);
-  const halfWidthDeg =
-    halfWidthSine < 1 ? Math.asin(halfWidthSine) / RADIANS_PER_DEGREE : 180;
-  return {
-    south: Math.max(centre.lat - halfHeightDeg, -90),
-    north: Math.min(centre.lat + halfHeightDeg, 90),
-    west: centre.lon - halfWidthDeg,
-    east: centre.lon + halfWidthDeg,
-  };
 }
 
 /** The tiles whose interior overlaps `bounds`. */

@@ -1,12 +1,8 @@
-import type { GeoPoint } from '@ridgelink/protocol';
+import { type GeoPoint, roundToDecimals } from '@ridgelink/protocol';
 
 import { getNumberFormat } from './number-format';
 
 const MINUS_SIGN = '−';
-
-export function roundToDecimals(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
 
 /** Rounds toward −∞ to 0.1, so that a level never reads higher than it is. */
 export function floorToTenth(value: number): number {

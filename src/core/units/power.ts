@@ -1,6 +1,6 @@
-import { clampToRange } from '@ridgelink/protocol';
+import { clampToRange, roundToDecimals } from '@ridgelink/protocol';
 
-import { formatTrimmed, roundToDecimals } from './format-number';
+import { formatTrimmed } from './format-number';
 import type { Quantity } from './quantity';
 
 export const POWER_UNITS = ['dBm', 'dBW', 'W'] as const;

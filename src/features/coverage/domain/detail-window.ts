@@ -1,7 +1,11 @@
-import { clampToRange, LIMITS, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
+import {
+  clampToRange,
+  LIMITS,
+  RADIANS_PER_DEGREE,
+  roundToDecimals,
+} from '@ridgelink/protocol';
 
 import type { GeoBounds } from '@/core/services/map-view';
-import { roundToDecimals } from '@/core/units/format-number';
 
 import {
   containsBounds,

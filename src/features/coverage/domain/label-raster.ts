@@ -1,5 +1,6 @@
+import { roundToDecimals } from '@ridgelink/protocol';
+
 import type { GeoBounds } from '@/core/services/map-view';
-import { roundToDecimals } from '@/core/units/format-number';
 
 import type { RasterLayout } from './raster';
 import type { LabelBlock } from './region-tracing';

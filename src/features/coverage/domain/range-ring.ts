@@ -1,9 +1,9 @@
 import {
   clampToRange,
   computeDestination,
+  computeDiscBounds,
   EARTH_RADIUS_M,
   type GeoPoint,
-  LIMITS,
   RADIANS_PER_DEGREE,
 } from '@ridgelink/protocol';
 import type { Polygon } from 'geojson';
@@ -28,22 +28,10 @@ export function computeRingBounds(
   center: GeoPoint,
   radiusM: number
 ): GeoBounds {
-  const arcRad = radiusM / EARTH_RADIUS_M;
-  const halfHeightDeg = arcRad / RADIANS_PER_DEGREE;
-  const containsPole = Math.abs(center.lat) + halfHeightDeg >= 90;
-  const halfWidthDeg = containsPole
-    ? 180
-    : Math.asin(Math.sin(arcRad) / Math.cos(center.lat * RADIANS_PER_DEGREE)) /
-      RADIANS_PER_DEGREE;
+  const { south, north, west, east } = computeDiscBounds(center, radiusM);
   return {
-    southWest: {
-      lat: clampToRange(center.lat - halfHeightDeg, LIMITS.lat),
-      lon: center.lon - halfWidthDeg,
-    },
-    northEast: {
-      lat: clampToRange(center.lat + halfHeightDeg, LIMITS.lat),
-      lon: center.lon + halfWidthDeg,
-    },
+    southWest: { lat: south, lon: west },
+    northEast: { lat: north, lon: east },
   };
 }
 

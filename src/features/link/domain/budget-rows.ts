@@ -1,5 +1,7 @@
+import { roundToDecimals } from '@ridgelink/protocol';
+
 import type { Message } from '@/core/i18n/translate';
-import { floorToTenth, roundToDecimals } from '@/core/units/format-number';
+import { floorToTenth } from '@/core/units/format-number';
 
 import type { LinkResult } from './link-result';
 

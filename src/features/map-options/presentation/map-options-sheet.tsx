@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { roundToDecimals } from '@ridgelink/protocol';
 import { StyleSheet, Switch } from 'react-native';
 
 import { Row } from '@/core/components/row';
@@ -7,7 +8,6 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
 import { sizes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
-import { roundToDecimals } from '@/core/units/format-number';
 import {
   type AppSettings,
   BASE_MAPS,

@@ -1,12 +1,12 @@
-import { clampToRange, type NumberRange } from '@ridgelink/protocol';
+import {
+  clampToRange,
+  type NumberRange,
+  roundToDecimals,
+} from '@ridgelink/protocol';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { Message } from '@/core/i18n/translate';
-import {
-  formatEditable,
-  formatTrimmed,
-  roundToDecimals,
-} from '@/core/units/format-number';
+import { formatEditable, formatTrimmed } from '@/core/units/format-number';
 import { parseQuantity } from '@/core/units/parse-quantity';
 import type { Unit } from '@/core/units/unit';
 import type { NumberParameter } from '@/features/project/domain/parameter-declaration';

@@ -2,10 +2,9 @@ import {
   clampToRange,
   type GeoPoint,
   LIMITS,
+  roundToDecimals,
   wrapLongitude,
 } from '@ridgelink/protocol';
-
-import { roundToDecimals } from '@/core/units/format-number';
 
 /** About 0.1 m, and the precision of the coordinate fields. */
 const COORDINATE_DECIMAL_COUNT = 6;

@@ -3,10 +3,9 @@ import {
   type CoverageRequest,
   LIMITS,
   type NumberRange,
+  roundToDecimals,
   selectSupportedOptions,
 } from '@ridgelink/protocol';
-
-import { roundToDecimals } from '@/core/units/format-number';
 
 import { DEFAULT_PROPAGATION, type Station } from './parameters';
 import { hasCapability, type Plan, type PropagationServer } from './plan';
