@@ -19,7 +19,7 @@ import { usePanels } from './panel-store';
 const MAX_HEIGHT_FRACTION = 0.64;
 
 interface PanelSheetProps {
-  /** A string is shown as the heading. */
+  /** A string is shown as the heading. It wraps, since it may be a long name. */
   readonly title: ReactNode;
   readonly subtitle?: string;
   /** Buttons before the close button. */
@@ -70,8 +70,6 @@ export function PanelSheet({
             <AppText
               role="heading"
               variant="heading"
-              numberOfLines={1}
-              ellipsizeMode="middle"
               maxFontSizeMultiplier={compactFontScale}
             >
               {title}

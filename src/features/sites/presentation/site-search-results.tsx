@@ -5,12 +5,19 @@ import { ResultRow } from '@/core/components/result-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { canTransmit } from '@/features/project/domain/parameters';
-import type { Site } from '@/features/project/domain/project';
-import { useActiveSite } from '@/features/project/presentation/project-store';
+import { shortenName } from '@/features/project/domain/names';
+import { listSiteNames, type Site } from '@/features/project/domain/project';
+import {
+  useActiveSite,
+  useProject,
+} from '@/features/project/presentation/project-store';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
 import { useSiteCommands } from './use-site-commands';
 import { useSiteSummary } from './use-site-summary';
+
+/** What the two lines of a result's title hold on a narrow phone. */
+const MAX_TITLE_LENGTH = 36;
 
 interface SiteSearchResultsProps {
   readonly sites: readonly Site[];
@@ -35,6 +42,7 @@ interface SiteResultProps extends Pick<SiteSearchResultsProps, 'onChoose'> {
 function SiteResult({ site, onChoose }: SiteResultProps) {
   const { openCallout, openLink, makeTransmitter } = useSiteCommands();
   const transmitter = useActiveSite();
+  const project = useProject((state) => state.project);
   const [isExpanded, setIsExpanded] = useState(false);
   const name = getSiteLabel(site);
 
@@ -46,7 +54,7 @@ function SiteResult({ site, onChoose }: SiteResultProps) {
   return (
     <ResultRow
       icon="tower"
-      title={name}
+      title={shortenName(name, listSiteNames(project), MAX_TITLE_LENGTH)}
       detail={useSiteSummary(site)}
       pressLabel={t('openSiteLabel', { name })}
       onPress={runAfterClosing(() => openCallout(site.id))}
