@@ -1,0 +1,245 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { lightPalette } from '@/core/theme/palettes';
+
+import { launchApp, relaunchApp, runUntilIdle } from '../support/app-harness';
+import { createNamedSite, MESA, VALLEY } from '../support/project-fixtures';
+import {
+  applyParameters,
+  pressButton,
+  pressElement,
+  pressRadioOption,
+} from '../support/user-actions';
+
+const SITES = [
+  createNamedSite('Valley', VALLEY),
+  createNamedSite('Mesa', MESA),
+];
+
+const getLegend = () => screen.getByTestId('legend');
+const expandLegend = () => pressElement(screen.getByTestId('legend-scale'));
+const listBands = (map) =>
+  map.getFeatures('heat').map(({ properties }) => properties.band);
+const listEntryNames = () =>
+  screen
+    .getAllByTestId('legend-entry')
+    .map((entry) => within(entry).getAllByText(/./)[0].props.children);
+
+async function launchWithCoverage({ behaviour = {}, ...options } = {}) {
+  const app = await launchApp(options);
+  app.server.configure(behaviour);
+  await pressButton('Compute coverage');
+  return app;
+}
+
+describe('the views of the legend', () => {
+  it('are not offered for one site', async () => {
+    await launchWithCoverage();
+
+    expect(screen.queryByRole('radio', { name: 'All sites' })).toBeNull();
+  });
+
+  it('show the progress of the sweeps', async () => {
+    const { transport } = await launchApp({ sites: SITES });
+    transport.holdResponses();
+
+    await pressRadioOption('All sites');
+
+    expect(screen.getByRole('progressbar')).toHaveTextContent(
+      'Sweeping site 1 of 3…'
+    );
+  });
+
+  it('combine sites without a transmitter', async () => {
+    await launchApp({ sites: SITES, transmitterPosition: null });
+
+    await pressRadioOption('All sites');
+
+    expect(getLegend()).toHaveTextContent(/Best margin of 2 sites/);
+  });
+
+  it('name each site in Strongest', async () => {
+    await launchApp({ sites: SITES, transmitterName: 'Summit' });
+
+    await pressRadioOption('Strongest');
+
+    expect(listEntryNames().sort()).toEqual(['Mesa', 'Summit', 'Valley']);
+  });
+
+  it('draw one, two and three sites in Overlap', async () => {
+    const { map } = await launchApp({ sites: SITES });
+
+    await pressRadioOption('Overlap');
+
+    expect(listBands(map)).toEqual([0, 1, 2]);
+  });
+
+  it('say how many sites have changed', async () => {
+    await launchApp({ sites: SITES });
+    await pressRadioOption('All sites');
+
+    await applyParameters({ 'Transmitter: Height': '80' });
+
+    expect(getLegend()).toHaveTextContent(/Stale.*1 site has changed/);
+  });
+
+  it('name the site that the server refused', async () => {
+    const { server } = await launchWithCoverage({ sites: SITES.slice(0, 1) });
+    server.configure({ error: { status: 422, message: 'No terrain here.' } });
+
+    await pressRadioOption('All sites');
+
+    expect(getLegend()).toHaveTextContent(/Valley: No terrain here\./);
+  });
+});
+
+describe('the direction', () => {
+  // The sweep peaks at −88 dBm, a margin of 22 dB: band 4.
+  const launchWithTalkBack = (changes) =>
+    launchWithCoverage({
+      transmitter: { powerDbm: 40, sensitivityDbm: -110, ...changes },
+      receiver: { powerDbm: 30 },
+      behaviour: { rxDbm: -88 },
+    });
+
+  it('is not offered for a mobile station that only receives', async () => {
+    await launchWithCoverage();
+
+    await expandLegend();
+
+    expect(screen.queryByRole('radio', { name: 'Talk-back' })).toBeNull();
+  });
+
+  it.each([
+    ['Talk-out', -110, 4],
+    ['Talk-back', -110, 2],
+    ['Weaker', -110, 2],
+    ['Talk-back', -130, 6],
+    ['Weaker', -130, 4],
+  ])(
+    '%s with a site that hears %d dBm peaks in band %d',
+    async (name, sensitivityDbm, expected) => {
+      const { map } = await launchWithTalkBack({ sensitivityDbm });
+      await expandLegend();
+
+      await pressRadioOption(name);
+
+      expect(listBands(map).at(-1)).toBe(expected);
+    }
+  );
+
+  it('changes without a new sweep', async () => {
+    const { server } = await launchWithTalkBack();
+    await expandLegend();
+
+    await pressRadioOption('Talk-back');
+
+    expect(server.listBodies('/coverage')).toHaveLength(1);
+  });
+});
+
+describe('the legend’s notes', () => {
+  it('give the reliability of the outline', async () => {
+    await launchWithCoverage({ propagation: { reliabilityPercent: 90 } });
+
+    expect(getLegend()).toHaveTextContent(/90 % reliability/);
+  });
+
+  it('explain the hatch over missing terrain', async () => {
+    const { map } = await launchWithCoverage({
+      behaviour: { hasMissingTerrain: true },
+    });
+
+    expect(map.getFeatures('missing-terrain')).toHaveLength(1);
+    expect(screen.getByText('No terrain data')).toBeOnTheScreen();
+  });
+
+  it('say that a sea-level receiver is below the ground', async () => {
+    const raster = {
+      south: 37,
+      west: -106,
+      cellSizeDeg: { lat: 1, lon: 1 },
+      rowCount: 1,
+      columnCount: 1,
+      rxDbm: [null],
+    };
+    const outline = { type: 'MultiPolygon', coordinates: [] };
+
+    await launchWithCoverage({
+      receiver: { heightRef: 'AMSL' },
+      behaviour: {
+        rawBody: JSON.stringify({
+          id: 'sweep',
+          rangeRingM: 24_140,
+          outline,
+          raster,
+        }),
+      },
+    });
+
+    expect(getLegend()).toHaveTextContent(/below the ground everywhere/);
+  });
+});
+
+it('labels the absolute scale from below a sensitivity of −139 dBm', async () => {
+  await launchWithCoverage({
+    receiver: { sensitivityDbm: -139 },
+    settings: { heatMode: 'absolute' },
+  });
+
+  expect(getLegend()).toHaveTextContent(/−140−120−100−80−60\+ dBm/);
+});
+
+describe('the map sheet', () => {
+  it('keeps satellite imagery and 3-D terrain after a relaunch', async () => {
+    const { map } = await launchApp();
+    await pressButton('Map options');
+
+    await pressRadioOption('Satellite');
+    await runUntilIdle(() =>
+      fireEvent(screen.getByRole('switch'), 'valueChange', true)
+    );
+    await relaunchApp();
+
+    expect(map.getProps()).toMatchObject({
+      baseMap: 'satellite',
+      isTilted: true,
+    });
+  });
+
+  it('draws marginal and closing ground in the verdicts’ colours, also from absolute mode', async () => {
+    const { map } = await launchWithCoverage({
+      settings: { heatMode: 'absolute' },
+    });
+    await pressButton('Map options');
+
+    await pressRadioOption('Verdict');
+
+    expect(listBands(map)).toEqual([0, 1]);
+    expect(map.getLayer('heat-fill').color.slice(2, 6)).toEqual([
+      0,
+      lightPalette.marginal,
+      1,
+      lightPalette.closes,
+    ]);
+  });
+
+  it('gives the map and the legend the same opacity', async () => {
+    const { map } = await launchWithCoverage();
+    await pressButton('Map options');
+
+    await runUntilIdle(() =>
+      fireEvent(screen.getByLabelText('Opacity'), 'valueChange', 0.30000001)
+    );
+    await pressButton('Close');
+
+    expect(map.getLayer('heat-fill').opacity).toBe(0.3);
+    expect(screen.getAllByTestId('heat-band')[0]).toHaveStyle({ opacity: 0.3 });
+  });
+
+  it('fills the outline when the heat map is invisible', async () => {
+    const { map } = await launchWithCoverage({ settings: { heatOpacity: 0 } });
+
+    expect(map.getFeatures('area')).toHaveLength(1);
+  });
+});
