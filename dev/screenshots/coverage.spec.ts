@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { openMeshProject } from '../../test/e2e/support/mesh-project';
+import {
+  applyParameter,
+  computeCoverage,
+  DEMO_TRANSMITTER,
+  pressButton,
+  selectOption,
+  tapReceiver,
+  waitForCoverage,
+} from '../../test/e2e/support/planner';
+import { jumpMapTo, tapMapAt } from '../../test/e2e/support/preview-page';
+import { dismissToast, test } from './capture';
+
+const RIDGE = { lat: 37.54, lon: -105.3 };
+
+const toggleLegend = (page: Page) => page.getByTestId('legend-scale').click();
+
+/** A click on a part of the sheet that is still off screen would scroll the page. */
+async function openMapOptions(page: Page, capture: () => Promise<void>) {
+  await pressButton(page, 'Map options');
+  await capture();
+}
+
+test('one site', async ({ page, capture }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await computeCoverage(page);
+
+  await page.route('**/coverage', () => {});
+  await jumpMapTo(page, RIDGE, 12);
+  await page.getByLabel('Loading detail').waitFor();
+  await capture('coverage-01-detail-loading');
+  await page.route('**/coverage', (route) => route.fulfill({ status: 500 }));
+  await jumpMapTo(page, RIDGE, 12.1);
+  await page.getByText(/^No finer detail/).waitFor();
+  await capture('coverage-02-detail-failed');
+  await page.unrouteAll();
+  await jumpMapTo(page, RIDGE, 12);
+  await page.getByText(/^No finer detail/).waitFor({ state: 'hidden' });
+  await capture('coverage-03-detail');
+
+  await applyParameter(page, 'Transmitter: Power', '500');
+  await computeCoverage(page);
+  await capture('coverage-04-stretched');
+  await openMapOptions(page, () => capture('coverage-05-map-options'));
+  await selectOption(page, 'Verdict');
+  await selectOption(page, 'Satellite');
+  await page.getByRole('switch').click();
+  await capture('coverage-06-satellite');
+  await selectOption(page, 'Relief');
+  await page.getByRole('switch').click();
+  await pressButton(page, 'Close');
+  await capture('coverage-07-verdict');
+  await tapReceiver(page);
+  await capture('coverage-08-slim-scale');
+});
+
+test('all sites', async ({ page, context, capture }) => {
+  await openMeshProject(page);
+  await capture('coverage-09-empty');
+  await context.setOffline(true);
+  await dismissToast(page);
+  await capture('coverage-10-offline');
+  await context.setOffline(false);
+  await computeCoverage(page);
+
+  let requestCount = 0;
+  await page.route('**/coverage', (route) => {
+    if (++requestCount <= 2) return route.continue();
+  });
+  await selectOption(page, 'All sites');
+  await page.getByText('Sweeping site 3 of 5…').waitFor();
+  await capture('coverage-11-progress');
+  await pressButton(page, 'Cancel computing');
+  await capture('coverage-12-cancelled');
+
+  await page.route('**/coverage', (route) => route.fulfill({ status: 500 }));
+  await computeCoverage(page);
+  await dismissToast(page);
+  await capture('coverage-13-failed');
+  await page.unrouteAll();
+
+  await pressButton(page, 'Compute coverage');
+  await waitForCoverage(page);
+  await capture('coverage-14-all-sites');
+  await selectOption(page, 'Strongest');
+  await capture('coverage-15-strongest');
+  await selectOption(page, 'Overlap');
+  await capture('coverage-16-overlap');
+  await selectOption(page, 'All sites');
+  await toggleLegend(page);
+  await selectOption(page, 'Talk-back');
+  await capture('coverage-17-talk-back');
+  await toggleLegend(page);
+
+  await applyParameter(page, 'Transmitter: Sweep range', '60');
+  await capture('coverage-18-stale');
+  await selectOption(page, 'This site');
+  await computeCoverage(page);
+  await capture('coverage-19-no-terrain');
+});
