@@ -4,6 +4,7 @@ import { MESH_POSITIONS, openMeshProject } from './support/mesh-project';
 import {
   computeCoverage,
   DEMO_TRANSMITTER,
+  getButton,
   pressButton,
   selectOption,
   waitForCoverage,
@@ -96,4 +97,16 @@ test('the coverage of six sites is combined, and moving one sweeps only that one
 
   expect(sweeps).toHaveLength(1);
   expect(sweeps[0].transmitter.lat).toBeCloseTo(37.65, 1);
+});
+
+test('a double tap on Compute neither cancels nor repeats the sweep', async ({
+  page,
+}) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  const sweeps = recordSweeps(page);
+
+  await getButton(page, 'Compute coverage').dblclick();
+
+  await expect(page.getByText(/mi² covered$/)).toBeVisible();
+  expect(sweeps).toHaveLength(1);
 });

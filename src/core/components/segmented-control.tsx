@@ -1,7 +1,13 @@
 import { View } from 'react-native';
 
 import { shadows } from '../theme/palettes';
-import { radii, sizes, spacing } from '../theme/tokens';
+import {
+  compactFontScale,
+  maxFontScale,
+  radii,
+  sizes,
+  spacing,
+} from '../theme/tokens';
 import { createThemedStyles } from '../theme/use-theme';
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
@@ -38,10 +44,17 @@ export function SegmentedControl<Value extends string>({
           style={[styles.target, isStretched && styles.stretchedTarget]}
         >
           <View
-            style={[styles.segment, option === value && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isStretched && styles.stretchedSegment,
+              option === value && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="labelStrong"
+              maxFontSizeMultiplier={
+                isStretched ? compactFontScale : maxFontScale
+              }
               color={option === value ? 'text' : 'textSecondary'}
             >
               {getOptionLabel(option)}
@@ -84,6 +97,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.segment,
   },
+  stretchedSegment: { paddingHorizontal: spacing.xxs },
   selectedSegment: {
     backgroundColor: palette.selectedSegment,
     boxShadow: shadows.control,

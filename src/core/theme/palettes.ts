@@ -114,8 +114,8 @@ export const siteColors = {
     '#00989E',
     '#7C3AED',
     '#8A5A2B',
-    '#46B8F5',
     '#3A3F4A',
+    '#46B8F5',
     '#F08FD8',
   ],
   dark: [
@@ -124,8 +124,8 @@ export const siteColors = {
     '#2FD6CC',
     '#A984FF',
     '#C79A6B',
-    '#A8E1FF',
     '#E6E9EF',
+    '#A8E1FF',
     '#FFC2EE',
   ],
 } as const;

@@ -32,10 +32,8 @@ export const coverageTexts = {
   legendCloses: 'Closes',
   legendOverlapTop: '{count}+ sites',
   legendNoTerrain: 'No terrain data',
-  legendReliability:
-    'Covered means that a link works with {percent} % reliability.',
-  legendMixedReliability:
-    'Covered means that a link works with {min} to {max} % reliability, by site.',
+  legendReliability: 'Coverage is shown at {percent} % reliability.',
+  legendMixedReliability: 'Coverage is shown at {min} to {max} % reliability.',
   legendOptions: 'Coverage options',
   legendSlimLabel: 'Heat-map scale: {title}',
   legendProgress: 'Sweeping site {number} of {count}…',
@@ -44,12 +42,12 @@ export const coverageTexts = {
   legendEmptySites: 'Tap Compute to sweep all {count} sites.',
   legendEmptyNoTransmitter:
     'Tap a site to make it the transmitter, or show All sites.',
-  legendEmptyUnavailable:
-    'Coverage can be computed once the server is reachable.',
-  legendOneMissing: '1 site is left out. Tap Compute to add it.',
-  legendMissing: '{count} sites are left out. Tap Compute to add them.',
-  legendOneStale: '1 site has changed. Recompute sweeps only that one.',
+  legendEmptyUnavailable: 'Computing needs the server.',
+  legendOneMissing: '1 site is not computed yet.',
+  legendMissing: '{count} sites are not computed yet.',
+  legendOneStale: '1 site has changed.',
   legendStale: '{count} sites have changed.',
+  legendFailed: '{count} sites could not be swept.',
   legendSiteFailed: '{name}: {message}',
   legendDetailLoading: 'Loading detail',
   legendDetailFailed: 'No finer detail here. {message}',

@@ -28,12 +28,16 @@ export function listSiteSweeps(
   });
 }
 
-/** The bounds of all range rings, or null without a sweep. */
-export function computeSweepBounds(
-  sweeps: readonly SiteSweep[]
+/** The bounds of each site's range ring: the one that is drawn, or else the one that a sweep would give. */
+export function computeSiteBounds(
+  sites: readonly Site[],
+  results: ResultsBySiteId
 ): GeoBounds | null {
-  const [first, ...others] = sweeps.map(({ result }) =>
-    computeRingBounds(result.plan.transmitterPosition, result.rangeRingM)
+  const [first, ...others] = sites.map(({ id, position, rangeM }) =>
+    computeRingBounds(
+      results[id]?.plan.transmitterPosition ?? position,
+      results[id]?.rangeRingM ?? rangeM
+    )
   );
   if (!first) return null;
   return others.reduce(

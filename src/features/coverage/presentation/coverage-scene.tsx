@@ -43,6 +43,8 @@ export interface CoverageScene {
   readonly overview: readonly MarginRaster[];
   readonly areas: CoverageAreas;
   readonly heatKey: HeatKey;
+  /** With or without a result. */
+  readonly outlinedSites: readonly Site[];
   readonly outlines: readonly SiteOutline[];
   readonly detailState: DetailState;
 }
@@ -124,24 +126,38 @@ export function CoverageSceneProvider({
   );
   const detailState = useDetail(sweeps, overview, staleCount > 0);
 
-  return (
-    <SceneContext
-      value={{
-        view,
-        canCombine: canCombineSites(project),
-        sites,
-        sweeps,
-        staleCount,
-        overview,
-        areas,
-        heatKey,
-        outlines,
-        detailState,
-      }}
-    >
-      {children}
-    </SceneContext>
+  const canCombine = canCombineSites(project);
+
+  // Otherwise each pan, which changes only the state of `useDetail`, would render every user.
+  const scene = useMemo(
+    () => ({
+      view,
+      canCombine,
+      sites,
+      sweeps,
+      staleCount,
+      overview,
+      areas,
+      heatKey,
+      outlinedSites,
+      outlines,
+      detailState,
+    }),
+    [
+      view,
+      canCombine,
+      sites,
+      sweeps,
+      staleCount,
+      overview,
+      areas,
+      heatKey,
+      outlinedSites,
+      outlines,
+      detailState,
+    ]
   );
+  return <SceneContext value={scene}>{children}</SceneContext>;
 }
 
 export function useCoverageScene(): CoverageScene {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { GeoBounds } from '@/core/services/map-view';
 import { durationsMs } from '@/core/theme/tokens';
 
-import { computeSweepBounds } from '../domain/site-sweeps';
+import { computeSiteBounds } from '../domain/site-sweeps';
 import { useCoverageScene } from './coverage-scene';
 import { useCoverage } from './coverage-store';
 
@@ -14,10 +14,11 @@ import { useCoverage } from './coverage-store';
 export function useCoverageFraming(
   fitBounds: (bounds: GeoBounds) => void
 ): void {
-  const { sweeps, outlines } = useCoverageScene();
+  const { sites, outlinedSites } = useCoverageScene();
+  const results = useCoverage((state) => state.results);
   const frameRequestCount = useCoverage((state) => state.frameRequestCount);
   const frameCoverage = useEffectEvent(() => {
-    const bounds = computeSweepBounds([...sweeps, ...outlines]);
+    const bounds = computeSiteBounds([...sites, ...outlinedSites], results);
     if (bounds) fitBounds(bounds);
   });
 

@@ -104,13 +104,16 @@ export function useDetail(
     () => loaded && createDetail(loaded, sweeps, overview),
     [loaded, sweeps, overview]
   );
-  return {
-    detail,
-    isSwept: !!loaded?.gridsByResult.size,
-    isLoading,
-    failure: loaded?.failure ?? null,
-    setRestingBounds,
-  };
+  return useMemo(
+    () => ({
+      detail,
+      isSwept: !!loaded?.gridsByResult.size,
+      isLoading,
+      failure: loaded?.failure ?? null,
+      setRestingBounds,
+    }),
+    [detail, loaded, isLoading]
+  );
 }
 
 /** A sweep without a grid for the window contributes its own, which is often finer than the overview of many. */

@@ -23,8 +23,8 @@ export function BandLabels({ type, scale }: BandLabelsProps) {
     if (band === 0) return styles.firstLabel;
     if (band === bandCount - 1) return styles.lastLabel;
     return {
-      left: `${((band - 1) / bandCount) * 100}%`,
-      width: `${200 / bandCount}%`,
+      left: `${((band - 1.5) / bandCount) * 100}%`,
+      width: `${300 / bandCount}%`,
       textAlign: 'center',
     } as const;
   }

@@ -6,8 +6,7 @@ import { StaleTag } from '@/core/components/stale-tag';
 import { radii, sizes, spacing, strokes } from '@/core/theme/tokens';
 import { formatArea } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
-import { findSite, type Site } from '@/features/project/domain/project';
-import { useProject } from '@/features/project/presentation/project-store';
+import type { Site } from '@/features/project/domain/project';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
 import { useCoverageScene } from '../coverage-scene';
@@ -42,15 +41,12 @@ export function CategoryList() {
 
 /** The sites that are shown as outlines. */
 export function OutlineList() {
-  const project = useProject((state) => state.project);
-  const sites = useCoverageScene().outlines.flatMap(
-    ({ siteId }) => findSite(project, siteId) ?? []
-  );
-  if (sites.length === 0) return null;
+  const { outlinedSites } = useCoverageScene();
+  if (outlinedSites.length === 0) return null;
   return (
     <FlatList
       horizontal
-      data={sites}
+      data={outlinedSites}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => <OutlineItem site={item} />}
     />

@@ -13,50 +13,62 @@ import { useCoverage, useIsComputing } from '../coverage-store';
 
 /** What is missing from the heat map or limits it, the most important first. */
 export function useLegendWarnings(): string[] {
-  const { view, sites, sweeps, staleCount, detailState } = useCoverageScene();
-  const project = useProject((state) => state.project);
-  const server = useConnection((state) => state.server);
-  const failures = useCoverage((state) => state.failures);
-  const results = useCoverage((state) => state.results);
+  const { view, sweeps, detailState } = useCoverageScene();
   const isComputing = useIsComputing();
+  const siteWarnings = useSiteWarnings();
   const resultWarnings = useMemo(
     () => new Set(sweeps.flatMap(({ result }) => listResultWarnings(result))),
     [sweeps]
   );
+  const { failure } = detailState;
+  return [
+    ...(view === 'site' || isComputing ? [] : siteWarnings),
+    ...(failure
+      ? [
+          t('legendDetailFailed', {
+            message: translateMessage(failure.message),
+          }),
+        ]
+      : []),
+    ...resultWarnings,
+  ];
+}
 
-  const warnings: string[] = [];
-  if (view !== 'site' && !isComputing) {
-    let missingCount = 0;
-    for (const site of sites) {
-      const failed = failures[site.id];
-      if (
-        failed &&
-        isSamePlan(failed.plan, createSitePlan(project, site, server))
-      ) {
-        const message = translateMessage(failed.failure.message);
-        warnings.push(
-          t('legendSiteFailed', { name: getSiteLabel(site), message })
-        );
-      } else if (!results[site.id]) {
-        missingCount++;
-      }
+/** The sites of the view that have failed, have no result or are stale. */
+function useSiteWarnings(): string[] {
+  const { sites, sweeps, staleCount } = useCoverageScene();
+  const project = useProject((state) => state.project);
+  const server = useConnection((state) => state.server);
+  const failures = useCoverage((state) => state.failures);
+  const results = useCoverage((state) => state.results);
+
+  const failureTexts: string[] = [];
+  let missingCount = 0;
+  for (const site of sites) {
+    const failed = failures[site.id];
+    if (
+      failed &&
+      isSamePlan(failed.plan, createSitePlan(project, site, server))
+    ) {
+      const message = translateMessage(failed.failure.message);
+      failureTexts.push(
+        t('legendSiteFailed', { name: getSiteLabel(site), message })
+      );
+    } else if (!results[site.id] && sweeps.length > 0) {
+      missingCount++;
     }
-    if (missingCount > 0 && sweeps.length > 0)
-      warnings.push(
-        t(missingCount === 1 ? 'legendOneMissing' : 'legendMissing', {
-          count: missingCount,
-        })
-      );
-    if (staleCount > 0)
-      warnings.push(
-        t(staleCount === 1 ? 'legendOneStale' : 'legendStale', {
-          count: staleCount,
-        })
-      );
   }
-  if (detailState.failure) {
-    const message = translateMessage(detailState.failure.message);
-    warnings.push(t('legendDetailFailed', { message }));
-  }
-  return [...warnings, ...resultWarnings];
+  return [
+    failureTexts.length > 1 &&
+      t('legendFailed', { count: failureTexts.length }),
+    missingCount > 0 &&
+      t(missingCount === 1 ? 'legendOneMissing' : 'legendMissing', {
+        count: missingCount,
+      }),
+    staleCount > 0 &&
+      t(staleCount === 1 ? 'legendOneStale' : 'legendStale', {
+        count: staleCount,
+      }),
+    ...failureTexts,
+  ].filter((warning) => warning !== false);
 }
