@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
-import { launchApp, tapMap } from '../support/app-harness';
-import { createTerrainBehaviour } from '../support/link-fixtures';
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
+import {
+  createLinkResponse,
+  createProfile,
+  createTerrainBehaviour,
+} from '../support/link-fixtures';
 import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
   dragProfileCursor,
@@ -46,6 +55,73 @@ describe('the profile screen', () => {
     await openLinkProfile();
 
     expect(screen.getByText('The path is clear')).toBeOnTheScreen();
+  });
+
+  it('draws the clutter that the model assumes, and names its loss', async () => {
+    const profile = createProfile({ elevationsM: [1000, 900, 900, 1000] }).map(
+      (sample) => ({ ...sample, clutterM: 15 })
+    );
+    const losses = [
+      { name: 'Free-space loss', db: 120 },
+      { name: 'Clutter', db: 41 },
+    ];
+
+    await openLinkProfile({
+      behaviour: {
+        rawBody: JSON.stringify(
+          createLinkResponse({ rxDbm: -121, profile, losses })
+        ),
+      },
+    });
+
+    expect(screen.getByTestId('clutter')).toBeOnTheScreen();
+    expect(screen.getByText('Clutter costs 41.0 dB')).toBeOnTheScreen();
+    expect(screen.queryByText('The path is clear')).toBeNull();
+  });
+
+  it('gives no percentage for a Fresnel zone that is wholly clear', async () => {
+    await openLinkProfile();
+
+    expect(screen.getByText('Fully clear')).toBeOnTheScreen();
+  });
+
+  it('zooms in about the cursor', async () => {
+    await openLinkProfile();
+    await dragProfileCursor(0.5);
+
+    await pressButton('Zoom in');
+
+    // A third of 6.9 mi around its middle is 2.3 to 4.6 mi.
+    expect(listAxisLabels()).toContain('4');
+    expect(listAxisLabels()).not.toContain('0 mi');
+  });
+
+  it('moves the path under the cursor on a drag while zoomed in', async () => {
+    await openLinkProfile();
+    await dragProfileCursor(0.5);
+    await pressButton('Zoom in');
+
+    await dragProfileCursor(0.8, 0.3);
+
+    // Half of the 2.3 mi window further on.
+    expect(readFigure('Distance')).toBe(4.6);
+  });
+
+  it('budgets the link at a greater whole height when a mast is dragged up', async () => {
+    const { server } = await openLinkProfile();
+
+    await runUntilIdle(() =>
+      fireGestureHandler(getByGestureTestId('receiver-mast-drag'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationY: 0 },
+        { state: State.ACTIVE, translationY: -20 },
+        { state: State.END, translationY: -20 },
+      ])
+    );
+
+    const heightFt = server.listBodies('/link')[1].receiver.altitudeM / 0.3048;
+    expect(heightFt).toBeGreaterThan(6);
+    expect(heightFt).toBeCloseTo(Math.round(heightFt), 4);
   });
 
   it('has no obstruction marker or height advice on a clear path', async () => {
@@ -120,6 +196,38 @@ describe('the profile screen', () => {
         201 * 0.3048,
         6
       );
+    });
+
+    it('shows a spinner while the new height is budgeted', async () => {
+      const { transport } = await openLinkProfile({ behaviour });
+      transport.holdResponses();
+
+      await pressButton(ADVICE_LABEL);
+
+      expect(screen.getByLabelText('Budgeting the link…')).toBeOnTheScreen();
+    });
+
+    describe('when the request after Try gets no response', () => {
+      async function failTry() {
+        const app = await openLinkProfile({ behaviour });
+        app.transport.setReachable(false);
+        await pressButton(ADVICE_LABEL);
+        return app;
+      }
+
+      it('says the stored height', async () => {
+        await failTry();
+
+        expect(screen.getAllByText('now 201 ft')).not.toEqual([]);
+      });
+
+      it('still offers Undo', async () => {
+        const { readStoredTransmitter } = await failTry();
+
+        await pressButton('Undo the height change');
+
+        expect(readStoredTransmitter().station.heightM).toBe(15.24);
+      });
     });
 
     it('restores the height on Undo', async () => {

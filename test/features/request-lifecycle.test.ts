@@ -142,6 +142,17 @@ describe('an open link', () => {
     expect(app.server.listBodies('/link')).toHaveLength(1);
   });
 
+  it('is budgeted again after an outage that failed its request', async () => {
+    const app = await openLink();
+    app.transport.setReachable(false);
+    await app.placeReceiver(MESA);
+    app.transport.setReachable(true);
+
+    await app.changeAppState('active');
+
+    expect(app.getLink().result.receiverPosition).toEqual(MESA);
+  });
+
   it('is budgeted for an offline change when the network returns', async () => {
     const app = await openLink();
     await app.setOnline(false);

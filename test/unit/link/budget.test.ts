@@ -1,10 +1,13 @@
 import * as fc from 'fast-check';
 
-import { listBudgetRows } from '@/features/link/domain/budget-rows';
+import {
+  listBudgetRows,
+  roundLevels,
+} from '@/features/link/domain/budget-rows';
 import {
   describeBudgetRow,
-  describeLevel,
   describeMargin,
+  describeReceived,
 } from '@/features/link/presentation/link-texts';
 
 import { createLink } from '../../support/link-fixtures';
@@ -80,6 +83,19 @@ describe('budget rows', () => {
     ]);
   });
 
+  it('end in a received power that is the displayed sensitivity plus the displayed margin', () => {
+    const link = createLink({
+      rxDbm: -100.04,
+      parameters: { receiver: { sensitivityDbm: -116.25 } },
+    });
+
+    expect(roundLevels(link)).toEqual({
+      sensitivityDbm: -116.3,
+      marginDb: 16.2,
+      rxDbm: -100.1,
+    });
+  });
+
   it('leave out a cable without loss', () => {
     expect(listRowTexts(createLink()).join()).not.toMatch(/cable/);
   });
@@ -134,7 +150,9 @@ describe('budget rows', () => {
           .map((row) => readTenths(describeBudgetRow(row).value))
           .reduce((sum, tenths) => sum + tenths);
 
-        expect(sumTenths).toBe(readTenths(describeLevel(rxDbm).figure));
+        expect(sumTenths).toBe(
+          readTenths(describeReceived(createLink({ rxDbm })).figure)
+        );
       }),
       { seed: 450, numRuns: 300 }
     );

@@ -16,3 +16,14 @@ it('gives the 36.79 m bulge at the middle of a 50 km path', () => {
     computeCurvatureLiftM(analysis, getPathPoint(analysis, 1))
   ).toBeCloseTo(36.79);
 });
+
+it('is never negative on a nearly vertical ray whose distances are rounded', () => {
+  const profile = [
+    { dM: 0, terrainM: 0, losM: 10 },
+    { dM: 33.333, terrainM: 0, losM: 1010 },
+    { dM: 100, terrainM: 0, losM: 3010 },
+  ];
+  const analysis = analyzePath(profile, 450);
+
+  expect(computeCurvatureLiftM(analysis, getPathPoint(analysis, 1))).toBe(0);
+});

@@ -16,7 +16,7 @@ describe('buildLinkReport', () => {
     'Model: ITU-R P.1812',
     'Position: 37.5, -105.2',
     'Position: 37.6, -105.2',
-    'Bearing to transmitter: 180.0° true',
+    'Bearing: 180.0° true',
     'Free-space loss: -120.0 dB',
     'Received power: -80.0 dBm',
   ])('has the line "%s"', (line) => {

@@ -18,8 +18,11 @@ export const profileTexts = {
   obstructionValue: '{distance} · {height} above',
   leastFresnelClearance: 'Least Fresnel clearance',
   fresnelClearanceValue: '{percent} % at {distance}',
-  adviceRidgeTitle: 'Ridge at {distance}',
-  adviceBulgeTitle: 'Earth’s bulge at {distance}',
+  fresnelFullyClear: 'Fully clear',
+  fresnelFullyBlocked: 'Fully blocked at {distance}',
+  'adviceBlockedTitle.obstacle': 'Obstacle at {distance}',
+  'adviceBlockedTitle.ridge': 'Ridge at {distance}',
+  'adviceBlockedTitle.bulge': 'Earth’s bulge at {distance}',
   adviceBlockedText: 'It stands {height} above the line of sight.',
   adviceFresnelTitle: 'Fresnel zone blocked',
   adviceFresnelText:
@@ -28,13 +31,30 @@ export const profileTexts = {
   adviceClearText:
     'The line of sight and 60 % of the Fresnel zone pass above the ground.',
   adviceFresnelNote:
-    'Fresnel figures leave out the ground within {distance} of each antenna.',
+    'Fresnel figures leave out the flat ground at the foot of each antenna.',
   adviceClearRay: 'Height to clear the line of sight',
   adviceClearFresnel: 'Height to clear 60 % of the Fresnel zone',
   adviceTry: 'Try {height}',
   adviceTryLabel: '{goal}: try {end} at {height}',
   adviceNow: 'now {height}',
   adviceOutOfReach: 'Out of reach',
-  adviceApplied: '{end} raised to {height}',
+  antennaHeightChanged: '{end} set to {height}',
+  adviceFresnelObstacleText:
+    'The line of sight is clear, but the obstacle at {distance} reaches into the inner 60 % of the zone.',
+  adviceClutterTitle: 'Clutter costs {loss} dB',
+  adviceClutterText:
+    'The model assumes trees or buildings {height} tall along the path, as drawn. Raise the antennas above them.',
+  adviceLossTitle: '{name}: {loss} dB',
+  adviceLossText:
+    'The ray clears the ground. After the distance itself, this is the largest loss.',
+  adviceDistanceTitle: 'Too far for these radios',
+  adviceDistanceText:
+    'Nothing blocks the ray. More power or antenna gain would help; more height would not.',
+  profileObstacle: 'Obstacle',
+  profileHint: 'Pinch to zoom. Drag an antenna to try a height.',
+  profileHintZoomed: 'Drag to move along the path.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  mastReadout: '{height} · least clearance {clearance}',
   heightAboveSeaLevel: '{height} ASL',
 } as const;

@@ -1,5 +1,11 @@
-import { isInRange, LIMITS } from '@ridgelink/protocol';
+import {
+  clampToRange,
+  isInRange,
+  LIMITS,
+  type NumberRange,
+} from '@ridgelink/protocol';
 
+import { roundToDecimals } from '@/core/units/format-number';
 import {
   type AntennaHeight,
   LENGTH_UNITS,
@@ -21,4 +27,33 @@ export function suggestAntennaHeight(
   const stepM = LENGTH_UNITS[system].short.metres;
   const heightM = (Math.floor(requiredM / stepM) + 1) * stepM;
   return isInRange(heightM, LIMITS.heightM) ? { heightM, heightRef } : null;
+}
+
+/** How far one antenna can move: down to the ground, and up to the height limit. */
+export function getRiseRangeM(
+  { plan, analysis }: LinkResult,
+  end: LinkEnd
+): NumberRange {
+  const { losM, terrainM } = analysis.profile.at(
+    end === 'transmitter' ? 0 : -1
+  )!;
+  const { heightM } = plan[end];
+  return {
+    min: -Math.min(losM - terrainM, heightM),
+    max: LIMITS.heightM.max - heightM,
+  };
+}
+
+/** The height after a rise of `riseM`, rounded up to a whole foot or metre so that it keeps its clearance. */
+export function roundRaisedHeightM(
+  { plan }: LinkResult,
+  end: LinkEnd,
+  riseM: number,
+  system: LengthSystem
+): number {
+  const stepM = LENGTH_UNITS[system].short.metres;
+  const stepCount = Math.ceil(
+    roundToDecimals((plan[end].heightM + riseM) / stepM, 6)
+  );
+  return clampToRange(stepCount * stepM, LIMITS.heightM);
 }

@@ -19,12 +19,20 @@ export interface BudgetRow {
   readonly kind: 'power' | 'equipment' | 'path';
 }
 
+/** The levels as displayed: multiples of 0.1 that add up, and never read higher than they are. */
+export function roundLevels({ marginDb, plan }: LinkResult) {
+  const sensitivityDbm = floorToTenth(plan.receiver.sensitivityDbm);
+  const roundedMarginDb = floorToTenth(marginDb);
+  return {
+    sensitivityDbm,
+    marginDb: roundedMarginDb,
+    rxDbm: roundToDecimals(sensitivityDbm + roundedMarginDb, 1),
+  };
+}
+
 /** The rows from transmit power to received power. Their sum is exactly the displayed `rxDbm`. */
-export function listBudgetRows({
-  plan,
-  losses,
-  rxDbm,
-}: LinkResult): BudgetRow[] {
+export function listBudgetRows(result: LinkResult): BudgetRow[] {
+  const { plan, losses, rxDbm } = result;
   const { transmitter, receiver } = plan;
   const cableRows: BudgetRow[] = [
     {
@@ -61,7 +69,7 @@ export function listBudgetRows({
   if (Math.abs(residualDb) > MAX_HIDDEN_RESIDUAL_DB || losses.length === 0) {
     rows.push({ label: { key: 'budgetOther' }, db: residualDb, kind: 'path' });
   }
-  return roundRows(rows, floorToTenth(rxDbm));
+  return roundRows(rows, roundLevels(result).rxDbm);
 }
 
 function sumRows(rows: readonly BudgetRow[]): number {

@@ -1,8 +1,10 @@
 import {
+  type Availability,
   classifyMargin,
   computeBearingDeg,
   computeDestination,
   computeMarginDb,
+  type FadeMargin,
   type GeoPoint,
   type LinkRequest,
   type LinkResponse,
@@ -31,6 +33,12 @@ export interface LinkResult extends LinkInput {
   readonly pathClass: PathClass;
   readonly losses: readonly LossRow[];
   readonly warnings: readonly string[];
+  /** Null where no measurements support a figure. */
+  readonly successProbability: number | null;
+  readonly availability: Availability | null;
+  /** Why a request for availability has none. */
+  readonly availabilityCause: string | null;
+  readonly fadeMargin: FadeMargin | null;
   readonly analysis: PathAnalysis;
 }
 
@@ -60,6 +68,10 @@ export function createLinkResult(
     pathClass: response.pathClass,
     losses: response.losses,
     warnings: response.warnings ?? [],
+    successProbability: response.successProbability ?? null,
+    availability: response.availability ?? null,
+    availabilityCause: response.availabilityCause ?? null,
+    fadeMargin: response.fadeMargin ?? null,
     analysis: analyzePath(response.profile, propagation.freqMHz),
   };
 }

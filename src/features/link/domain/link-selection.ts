@@ -84,13 +84,31 @@ export function resolveLink(
     : { transmitter: first, receiver: second };
 }
 
-/** Null without a server, or when the transmitting end has no power. */
+export function reverseLink({
+  transmitter,
+  receiver,
+}: ResolvedLink): ResolvedLink {
+  return { transmitter: receiver, receiver: transmitter };
+}
+
+/** Why this direction has no budget, whatever the terrain. */
+export function findLinkProblem(
+  project: Project,
+  { transmitter, receiver }: ResolvedLink
+): 'noPower' | 'frequency' | null {
+  if (!canTransmit(transmitter.station)) return 'noPower';
+  const getFreqMHz = ({ site }: ResolvedEnd) =>
+    getPropagation(project, site).freqMHz;
+  return getFreqMHz(transmitter) === getFreqMHz(receiver) ? null : 'frequency';
+}
+
+/** Null without a server, or for a direction that has a problem. */
 export function createLinkInput(
   project: Project,
   link: ResolvedLink | null,
   server: PropagationServer | null
 ): LinkInput | null {
-  if (!link || !server) return null;
+  if (!link || !server || findLinkProblem(project, link)) return null;
   const { transmitter, receiver } = link;
   if (!canTransmit(transmitter.station)) return null;
   return {

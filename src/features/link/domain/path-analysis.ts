@@ -1,14 +1,15 @@
 import {
+  clampToRange,
+  computeEarthBulgeM,
   computeFresnelRadiusM,
   computeWavelengthM,
   type ProfileSample,
 } from '@ridgelink/protocol';
 
+import { countForegroundSamples } from './foreground';
+
 /** The fraction of the first Fresnel zone that a clear path keeps free. */
 export const FRESNEL_CLEARANCE_RATIO = 0.6;
-
-const MAX_FOREGROUND_M = 250;
-const MAX_FOREGROUND_FRACTION = 0.1;
 
 export const LINK_ENDS = ['transmitter', 'receiver'] as const;
 export type LinkEnd = (typeof LINK_ENDS)[number];
@@ -18,7 +19,9 @@ export interface PathPoint {
   readonly distanceM: number;
   readonly terrainM: number;
   readonly losM: number;
-  /** `losM − terrainM`; negative where the ground is above the ray. */
+  /** The height of an obstacle above `terrainM`, or 0. */
+  readonly obstacleM: number;
+  /** `losM − terrainM − obstacleM`; negative where the ray is blocked. */
   readonly clearanceM: number;
   readonly fresnelRadiusM: number;
 }
@@ -33,8 +36,8 @@ export interface PathAnalysis {
   readonly firstObstruction: PathPoint | null;
   /** The sample with the most negative clearance. */
   readonly worstObstruction: PathPoint | null;
-  /** The length beside each antenna that the Fresnel figures leave out. */
-  readonly foregroundM: number;
+  /** Whether any sample has clutter or an obstacle. */
+  readonly hasCover: boolean;
   /** The lowest clearance as a fraction of the Fresnel radius; null when all samples are foreground. */
   readonly leastFresnelClearance: {
     readonly point: PathPoint;
@@ -64,6 +67,7 @@ export function getPathPoint(path: PathSamples, index: number): PathPoint {
     distanceM: sample.dM,
     terrainM: sample.terrainM,
     losM: sample.losM,
+    obstacleM: sample.obstacleM ?? 0,
     clearanceM: path.clearancesM[index]!,
     fresnelRadiusM: getFresnelRadiusM(path, sample),
   };
@@ -82,10 +86,9 @@ export function analyzePath(
     wavelengthM: computeWavelengthM(freqMHz),
     clearancesM,
   };
-  const foregroundM = Math.min(
-    MAX_FOREGROUND_M,
-    distanceM * MAX_FOREGROUND_FRACTION
-  );
+  const firstFresnelIndex = countForegroundSamples(profile, 'first');
+  const lastFresnelIndex =
+    profile.length - 1 - countForegroundSamples(profile, 'last');
 
   const rayRiseM = { transmitter: 0, receiver: 0 };
   const fresnelRiseM = { transmitter: 0, receiver: 0 };
@@ -94,11 +97,13 @@ export function analyzePath(
   let worstClearanceM = 0;
   let leastIndex = -1;
   let leastRatio = Infinity;
+  let hasCover = false;
 
   for (let index = 0; index < profile.length; index++) {
     const sample = profile[index]!;
-    const { dM } = sample;
-    const clearanceM = sample.losM - sample.terrainM;
+    const { dM, obstacleM } = sample;
+    const clearanceM = sample.losM - sample.terrainM - (obstacleM ?? 0);
+    if (obstacleM || sample.clutterM) hasCover = true;
     clearancesM[index] = clearanceM;
     if (dM <= 0 || dM >= distanceM) continue;
 
@@ -111,7 +116,7 @@ export function analyzePath(
       updateRequiredRise(rayRiseM, -clearanceM, dM / distanceM);
     }
 
-    if (dM < foregroundM || distanceM - dM < foregroundM) continue;
+    if (index < firstFresnelIndex || index > lastFresnelIndex) continue;
     const radiusM = getFresnelRadiusM(path, sample);
     const ratio = clearanceM / radiusM;
     if (ratio < leastRatio) {
@@ -129,7 +134,7 @@ export function analyzePath(
 
   return {
     ...path,
-    foregroundM,
+    hasCover,
     firstObstruction: firstIndex < 0 ? null : getPathPoint(path, firstIndex),
     worstObstruction: worstIndex < 0 ? null : getPathPoint(path, worstIndex),
     leastFresnelClearance:
@@ -196,5 +201,60 @@ export function computeCurvatureLiftM(
 ): number {
   const startM = profile[0]!.losM;
   const endM = profile[profile.length - 1]!.losM;
-  return startM + ((endM - startM) * point.distanceM) / distanceM - point.losM;
+  const liftM =
+    startM + ((endM - startM) * point.distanceM) / distanceM - point.losM;
+  // On a steep ray, the rounding of `dM` alone exceeds the bulge.
+  const bulgeM = computeEarthBulgeM(
+    point.distanceM,
+    distanceM - point.distanceM
+  );
+  return clampToRange(liftM, { min: 0, max: bulgeM });
+}
+
+/** How far the ray rises at `atM` when one antenna rises by `riseM`. */
+function computeRayRiseM(
+  { distanceM }: PathAnalysis,
+  atM: number,
+  end: LinkEnd,
+  riseM: number
+): number {
+  const fraction = atM / distanceM;
+  return riseM * (end === 'transmitter' ? 1 - fraction : fraction);
+}
+
+/** `point` after one antenna has risen by `riseM`. */
+export function raisePoint(
+  analysis: PathAnalysis,
+  point: PathPoint,
+  end: LinkEnd,
+  riseM: number
+): PathPoint {
+  const rayRiseM = computeRayRiseM(analysis, point.distanceM, end, riseM);
+  return {
+    ...point,
+    losM: point.losM + rayRiseM,
+    clearanceM: point.clearanceM + rayRiseM,
+  };
+}
+
+/** The least clearance outside the foregrounds after one antenna has risen by `riseM`, or the worst obstruction anywhere. */
+export function computeLeastClearanceM(
+  analysis: PathAnalysis,
+  end: LinkEnd,
+  riseM: number
+): number {
+  const { profile, clearancesM } = analysis;
+  const firstIndex = countForegroundSamples(profile, 'first');
+  const lastIndex =
+    profile.length - 1 - countForegroundSamples(profile, 'last');
+  const hasOnlyForeground = firstIndex > lastIndex;
+  return profile.reduce((leastM, { dM }, index) => {
+    const clearanceM =
+      clearancesM[index]! + computeRayRiseM(analysis, dM, end, riseM);
+    const isCounted =
+      hasOnlyForeground ||
+      clearanceM < 0 ||
+      (index >= firstIndex && index <= lastIndex);
+    return isCounted ? Math.min(leastM, clearanceM) : leastM;
+  }, Infinity);
 }

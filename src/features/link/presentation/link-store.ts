@@ -2,25 +2,21 @@ import type { GeoPoint } from '@ridgelink/protocol';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Failure } from '@/core/errors/failure';
-import { createRequestSlot } from '@/core/http/request-slot';
 import type { Haptics } from '@/core/services/app-services';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
 import type { ProjectStore } from '@/features/project/presentation/project-store';
 
-import {
-  buildLinkRequest,
-  createLinkResult,
-  isSameInput,
-  type LinkInput,
-  type LinkResult,
-} from '../domain/link-result';
+import type { LinkResult } from '../domain/link-result';
 import {
   createLinkInput,
+  findLinkProblem,
   type LinkSelection,
   resolveLink,
+  reverseLink,
 } from '../domain/link-selection';
+import { type Budget, createBudgetLoader, EMPTY_BUDGET } from './budget-loader';
 
 const VERDICT_HAPTICS = {
   closes: 'success',
@@ -28,29 +24,21 @@ const VERDICT_HAPTICS = {
   fails: 'error',
 } as const;
 
-type LinkRequestState =
-  | { readonly status: 'idle' }
-  | { readonly status: 'loading'; readonly input: LinkInput }
-  | {
-      readonly status: 'failed';
-      readonly input: LinkInput;
-      readonly failure: Failure;
-    };
-
 interface LinkSnapshot {
   /** Null while no link is open. */
   readonly selection: LinkSelection | null;
-  /** The last result. It stays while a later request loads or fails. */
   readonly result: LinkResult | null;
+  /** The opposite direction. It is empty when the receiver has no power. */
+  readonly talkBack: Budget;
   /** The profile sample at which the chart's cursor was released. */
   readonly cursorIndex: number | null;
 }
 
-interface LinkState extends LinkSnapshot {
-  readonly request: LinkRequestState;
+/** `result` and `request` are those of the direction shown. */
+interface LinkState extends LinkSnapshot, Budget {
   readonly placeReceiver: (position: GeoPoint) => void;
   readonly linkSites: (siteId: string, otherSiteId: string) => void;
-  /** Budgets the open link, unless the result or the last request already has the current input. */
+  /** Budgets each direction whose input has changed. */
   readonly refreshLink: () => void;
   readonly retryLink: () => void;
   /** Changes the direction shown, and no site. */
@@ -69,12 +57,17 @@ interface Dependencies {
   readonly haptics: Haptics;
 }
 
-const IDLE: LinkRequestState = { status: 'idle' };
 const CLOSED: LinkSnapshot = {
   selection: null,
   result: null,
+  talkBack: EMPTY_BUDGET,
   cursorIndex: null,
 };
+
+/** The spec asks for a toast when no response arrives. The link sheet shows every other failure. */
+export function isReportedByToast({ code }: Failure): boolean {
+  return code === 'unreachable' || code === 'timeout';
+}
 
 export function createLinkStore({
   client,
@@ -82,53 +75,53 @@ export function createLinkStore({
   connection,
   haptics,
 }: Dependencies): LinkStore {
-  const requestSlot = createRequestSlot();
   const getProject = () => project.getState().project;
-  const isAvailable = () => connection.getState().availability === 'available';
+  const isServerAvailable = () =>
+    connection.getState().availability === 'available';
 
-  async function requestLink(input: LinkInput) {
-    const serverUrl = input.plan.server.url;
-    store.setState({ request: { status: 'loading', input } });
-    const response = await client.postLink(
-      serverUrl,
-      buildLinkRequest(input),
-      requestSlot.startRequest()
-    );
-
-    if (response.isOk()) {
-      const result = createLinkResult(input, response.value);
-      store.setState({ request: IDLE, result, cursorIndex: null });
-      haptics.playNotification(VERDICT_HAPTICS[result.verdict]);
-    } else if (response.error.code !== 'cancelled') {
-      store.setState({
-        request: { status: 'failed', input, failure: response.error },
-      });
-      connection.getState().reportFailure(response.error, serverUrl, retryLink);
-    }
-  }
+  const shownLoader = createBudgetLoader({
+    client,
+    isServerAvailable,
+    getBudget: () => store.getState(),
+    setBudget: (budget) => store.setState(budget),
+    onResult: ({ verdict }) => {
+      store.setState({ cursorIndex: null });
+      haptics.playNotification(VERDICT_HAPTICS[verdict]);
+    },
+    onFailure: (failure, { plan }) => {
+      if (isReportedByToast(failure))
+        connection
+          .getState()
+          .reportFailure(failure, plan.server.url, retryLink);
+    },
+  });
+  const talkBackLoader = createBudgetLoader({
+    client,
+    isServerAvailable,
+    getBudget: () => store.getState().talkBack,
+    setBudget: (talkBack) => store.setState({ talkBack }),
+  });
 
   function refreshLink() {
-    const { selection, result, request } = store.getState();
+    const { selection } = store.getState();
+    if (!selection) return;
     const link = resolveLink(getProject(), selection);
-    const input = createLinkInput(
-      getProject(),
-      link,
-      connection.getState().server
-    );
-    if (request.status !== 'idle' && isSameInput(request.input, input)) return;
+    if (!link) return restoreLink(CLOSED);
 
-    requestSlot.abortRequest();
-    if (request.status !== 'idle') store.setState({ request: IDLE });
-    if (selection && !link) return store.setState(CLOSED);
-    if (result && isSameInput(result, input)) return;
-    if (input && isAvailable()) void requestLink(input);
+    const { server } = connection.getState();
+    shownLoader.loadBudget(createLinkInput(getProject(), link, server));
+    talkBackLoader.loadBudget(
+      createLinkInput(getProject(), reverseLink(link), server)
+    );
+    if (findLinkProblem(getProject(), link))
+      store.setState({ ...CLOSED, selection });
   }
 
   function retryLink() {
-    if (!isAvailable())
+    if (!isServerAvailable())
       return connection.getState().reportUnavailable(retryLink);
-    if (store.getState().request.status === 'failed')
-      store.setState({ request: IDLE });
+    shownLoader.clearFailure();
+    talkBackLoader.clearFailure();
     refreshLink();
   }
 
@@ -136,20 +129,44 @@ export function createLinkStore({
     // A Retry that waited for a probe can arrive after an end was removed.
     if (!resolveLink(getProject(), selection)) return;
 
-    if (!isAvailable())
+    if (!isServerAvailable())
       return connection.getState().reportUnavailable(() => openLink(selection));
     store.setState({ selection });
     retryLink();
   }
 
-  function restoreLink({ selection, result, cursorIndex }: LinkSnapshot) {
-    store.setState({ selection, result, cursorIndex });
+  function restoreLink({
+    selection,
+    result,
+    talkBack,
+    cursorIndex,
+  }: LinkSnapshot) {
+    shownLoader.resetRequest();
+    talkBackLoader.resetRequest();
+    store.setState({
+      selection,
+      result,
+      talkBack: { ...EMPTY_BUDGET, result: talkBack.result },
+      cursorIndex,
+    });
     refreshLink();
   }
 
-  const store = createStore<LinkState>()((set, get) => ({
+  /** The two results change places, so a swap needs no server. */
+  function swapEnds() {
+    const { selection, result, talkBack } = store.getState();
+    if (!selection) return;
+    restoreLink({
+      selection: { ...selection, isReversed: !selection.isReversed },
+      result: talkBack.result,
+      talkBack: { ...EMPTY_BUDGET, result },
+      cursorIndex: null,
+    });
+  }
+
+  const store: LinkStore = createStore<LinkState>()((set) => ({
+    ...EMPTY_BUDGET,
     ...CLOSED,
-    request: IDLE,
     placeReceiver: (position) =>
       openLink({ type: 'tap', position, isReversed: false }),
     linkSites: (siteId, otherSiteId) =>
@@ -161,13 +178,9 @@ export function createLinkStore({
     refreshLink,
     retryLink,
     restoreLink,
+    swapEnds,
     closeLink: () => restoreLink(CLOSED),
     setCursorIndex: (cursorIndex) => set({ cursorIndex }),
-    swapEnds: () => {
-      const { selection } = get();
-      if (selection)
-        openLink({ ...selection, isReversed: !selection.isReversed });
-    },
   }));
   return store;
 }

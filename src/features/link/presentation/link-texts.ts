@@ -1,6 +1,5 @@
 import { t, translateMessage } from '@/core/i18n/translate';
 import {
-  floorToTenth,
   formatNumber,
   formatPosition,
   formatSigned,
@@ -12,10 +11,12 @@ import {
   type LengthSystem,
 } from '@/core/units/length';
 import { formatQuantity, type Quantity } from '@/core/units/quantity';
+import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
 import { computeAiming } from '../domain/aiming';
-import type { BudgetRow } from '../domain/budget-rows';
+import { type BudgetRow, roundLevels } from '../domain/budget-rows';
 import type { LinkResult } from '../domain/link-result';
+import type { ResolvedEnd } from '../domain/link-selection';
 import {
   isFresnelZoneBlocked,
   type LinkEnd,
@@ -31,11 +32,19 @@ export interface LabelledValue {
 }
 
 export function describeMargin(result: LinkResult): Quantity {
-  return { figure: formatSigned(floorToTenth(result.marginDb), 1), unit: 'dB' };
+  return { figure: formatSigned(roundLevels(result).marginDb, 1), unit: 'dB' };
 }
 
-export function describeLevel(levelDbm: number): Quantity {
-  return { figure: formatNumber(floorToTenth(levelDbm), 1), unit: 'dBm' };
+function describeLevel(levelDbm: number): Quantity {
+  return { figure: formatNumber(levelDbm, 1), unit: 'dBm' };
+}
+
+export function describeReceived(result: LinkResult): Quantity {
+  return describeLevel(roundLevels(result).rxDbm);
+}
+
+export function getEndLabel({ site, isMobile }: ResolvedEnd): string {
+  return isMobile ? t('receiver') : getSiteLabel(site);
 }
 
 /** What follows the path class: where the ray is blocked, or that only its Fresnel zone is. */
@@ -69,10 +78,10 @@ export function describeBudgetRow({
 }
 
 /** The two rows that follow the budget's gains and losses. */
-export function describeBudgetTotals({
-  rxDbm,
-  plan,
-}: LinkResult): Record<'received' | 'sensitivity', LabelledValue> {
+export function describeBudgetTotals(
+  result: LinkResult
+): Record<'received' | 'sensitivity', LabelledValue> {
+  const { rxDbm, sensitivityDbm } = roundLevels(result);
   return {
     received: {
       label: t('budgetReceived'),
@@ -80,7 +89,7 @@ export function describeBudgetTotals({
     },
     sensitivity: {
       label: t('field.sensitivityDbm'),
-      value: formatQuantity(describeLevel(plan.receiver.sensitivityDbm)),
+      value: formatQuantity(describeLevel(sensitivityDbm)),
     },
   };
 }
@@ -111,9 +120,7 @@ export function listAimingValues(
       ),
     },
     {
-      label: t(
-        end === 'transmitter' ? 'bearingToReceiver' : 'bearingToTransmitter'
-      ),
+      label: t('bearing'),
       value: t('bearingValue', {
         degrees: formatNumber(
           (Math.round(aiming.bearingDeg * 10) % 3600) / 10,
@@ -123,6 +130,19 @@ export function listAimingValues(
     },
     { label: t('tilt'), value: formatTilt(aiming.tiltDeg) },
   ];
+}
+
+function formatFresnelClearance(
+  { ratio, point }: NonNullable<PathAnalysis['leastFresnelClearance']>,
+  system: LengthSystem
+): string {
+  if (ratio >= 1) return t('fresnelFullyClear');
+  const distance = formatDistance(point.distanceM, system);
+  if (ratio <= -1) return t('fresnelFullyBlocked', { distance });
+  return t('fresnelClearanceValue', {
+    percent: formatNumber(Math.floor(ratio * 100), 0),
+    distance,
+  });
 }
 
 export function listClearanceValues(
@@ -147,10 +167,7 @@ export function listClearanceValues(
     },
     leastFresnelClearance && {
       label: t('leastFresnelClearance'),
-      value: t('fresnelClearanceValue', {
-        percent: formatNumber(Math.floor(leastFresnelClearance.ratio * 100), 0),
-        distance: formatDistance(leastFresnelClearance.point.distanceM, system),
-      }),
+      value: formatFresnelClearance(leastFresnelClearance, system),
     },
   ].filter((value) => value !== null);
 }

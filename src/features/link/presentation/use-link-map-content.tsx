@@ -13,6 +13,10 @@ import { usePalette } from '@/core/theme/use-theme';
 import { buildLinkLine } from '../domain/link-line';
 import { type LinkResult, locateOnPath } from '../domain/link-result';
 import { getPathPoint } from '../domain/path-analysis';
+import {
+  FirstObstructionMarker,
+  WorstObstructionMarker,
+} from './components/obstruction-markers';
 import { useLink } from './link-store';
 import { useIsLinkStale, useOpenLink } from './use-open-link';
 import { VERDICT_STYLES } from './verdict-style';
@@ -89,35 +93,29 @@ function listPathMarkers(
   cursorIndex: number | null
 ): MapMarker[] {
   const { analysis } = result;
-  const dots = [
+  const { firstObstruction, worstObstruction } = analysis;
+  const isFirstTheWorst =
+    firstObstruction?.distanceM === worstObstruction?.distanceM;
+  const markers = [
     {
       id: 'first-obstruction',
-      point: analysis.firstObstruction,
-      color: 'fails',
-      label: t('firstObstruction'),
+      point: isFirstTheWorst ? null : firstObstruction,
+      element: <FirstObstructionMarker />,
     },
     {
       id: 'worst-obstruction',
-      point: analysis.worstObstruction,
-      color: 'fails',
-      label: t('worstObstruction'),
+      point: worstObstruction,
+      element: <WorstObstructionMarker />,
     },
     {
       id: 'cursor',
       point: cursorIndex === null ? null : getPathPoint(analysis, cursorIndex),
-      color: 'cursorPin',
-      label: t('cursorPin'),
+      element: <MapDot color="cursorPin" label={t('cursorPin')} />,
     },
-  ] as const;
-  return dots.flatMap(({ id, point, color, label }) =>
+  ];
+  return markers.flatMap(({ id, point, element }) =>
     point
-      ? [
-          {
-            id,
-            position: locateOnPath(result, point.distanceM),
-            element: <MapDot color={color} label={label} />,
-          },
-        ]
+      ? { id, element, position: locateOnPath(result, point.distanceM) }
       : []
   );
 }

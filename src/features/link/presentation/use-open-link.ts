@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import { useConnection } from '@/features/connection/presentation/connection-store';
 import { useProject } from '@/features/project/presentation/project-store';
 
-import { isSameInput } from '../domain/link-result';
+import { isSameInput, type LinkResult } from '../domain/link-result';
 import {
   createLinkInput,
   type ResolvedLink,
   resolveLink,
+  reverseLink,
 } from '../domain/link-selection';
 import { useLink } from './link-store';
 
@@ -18,13 +19,27 @@ export function useOpenLink(): ResolvedLink | null {
   return useMemo(() => resolveLink(project, selection), [project, selection]);
 }
 
-export function useIsLinkStale(): boolean {
+function useIsCurrent(
+  result: LinkResult | null,
+  link: ResolvedLink | null
+): boolean {
   const project = useProject((state) => state.project);
   const server = useConnection((state) => state.server);
-  const result = useLink((state) => state.result);
-  const link = useOpenLink();
   return (
     result !== null &&
-    !isSameInput(result, createLinkInput(project, link, server))
+    isSameInput(result, createLinkInput(project, link, server))
   );
+}
+
+export function useIsLinkStale(): boolean {
+  const result = useLink((state) => state.result);
+  const isCurrent = useIsCurrent(result, useOpenLink());
+  return result !== null && !isCurrent;
+}
+
+/** The budget of the opposite direction, if there is a current one. */
+export function useTalkBackResult(): LinkResult | null {
+  const result = useLink((state) => state.talkBack.result);
+  const link = useOpenLink();
+  return useIsCurrent(result, link && reverseLink(link)) ? result : null;
 }

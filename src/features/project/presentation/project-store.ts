@@ -35,6 +35,11 @@ interface ProjectState {
   readonly project: Project;
   /** Set until the user has read that the stored projects could not be opened. */
   readonly storageProblem: StorageProblem | null;
+  /** The last edit, while it offers Undo. */
+  readonly lastEdit: {
+    readonly message: Message;
+    readonly undo: () => void;
+  } | null;
   readonly editProject: (action: ProjectAction, undo?: UndoOffer) => void;
   readonly editWorkspace: (action: WorkspaceAction, undo?: UndoOffer) => void;
   readonly dismissStorageProblem: () => void;
@@ -53,40 +58,44 @@ export function createProjectStore({
   showToast,
   withdrawToast,
 }: Dependencies): ProjectStore {
-  function commitWorkspace(workspace: Workspace) {
-    store.setState({ workspace, project: getOpenProject(workspace) });
+  function commitWorkspace(
+    workspace: Workspace,
+    lastEdit: ProjectState['lastEdit']
+  ) {
+    // An older snapshot would discard this edit too.
+    withdrawToast(UNDO_TOAST_CAUSE);
+    // The offer comes first, so that the error of a failed write replaces it.
+    if (lastEdit)
+      showToast({
+        tone: 'confirmation',
+        message: lastEdit.message,
+        cause: UNDO_TOAST_CAUSE,
+        action: { labelKey: 'undo', run: lastEdit.undo },
+      });
+    store.setState({ workspace, project: getOpenProject(workspace), lastEdit });
     saveDocument(document, () => store.getState().workspace, showToast);
   }
 
-  function offerUndo(snapshot: Workspace, { message, onUndo }: UndoOffer) {
-    function restoreSnapshot() {
-      commitWorkspace(snapshot);
-      onUndo?.();
-    }
-    showToast({
-      tone: 'confirmation',
-      message,
-      cause: UNDO_TOAST_CAUSE,
-      action: { labelKey: 'undo', run: restoreSnapshot },
-    });
-  }
-
-  function editWorkspace(action: WorkspaceAction, undo?: UndoOffer) {
+  function editWorkspace(action: WorkspaceAction, offer?: UndoOffer) {
     const snapshot = store.getState().workspace;
     const workspace = action(snapshot);
     if (workspace === snapshot) return;
 
-    // An older snapshot would discard this edit too.
-    withdrawToast(UNDO_TOAST_CAUSE);
-    // The offer comes first, so that the error of a failed write replaces it.
-    if (undo) offerUndo(snapshot, undo);
-    commitWorkspace(workspace);
+    function restoreSnapshot() {
+      commitWorkspace(snapshot, null);
+      offer?.onUndo?.();
+    }
+    commitWorkspace(
+      workspace,
+      offer ? { message: offer.message, undo: restoreSnapshot } : null
+    );
   }
 
   const store = createStore<ProjectState>()((set) => ({
     workspace: document.initialValue,
     project: getOpenProject(document.initialValue),
     storageProblem: document.problem,
+    lastEdit: null,
     editWorkspace,
     editProject: (action, undo) => editWorkspace(editOpenProject(action), undo),
     dismissStorageProblem: () => set({ storageProblem: null }),

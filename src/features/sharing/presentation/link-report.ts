@@ -9,6 +9,10 @@ import { listBudgetRows } from '@/features/link/domain/budget-rows';
 import type { LinkResult } from '@/features/link/domain/link-result';
 import { LINK_ENDS } from '@/features/link/domain/path-analysis';
 import {
+  describeChance,
+  listAvailabilityValues,
+} from '@/features/link/presentation/confidence-texts';
+import {
   describeBlockage,
   describeBudgetRow,
   describeBudgetTotals,
@@ -71,6 +75,15 @@ export function buildLinkReport(
     .join(', ');
   const summary = [
     { label: t('margin'), value: formatQuantity(describeMargin(result)) },
+    ...(result.successProbability === null
+      ? []
+      : [
+          {
+            label: t('chanceItWorks'),
+            value: formatQuantity(describeChance(result.successProbability)),
+          },
+        ]),
+    ...listAvailabilityValues(result),
     {
       label: t('distance'),
       value: formatDistance(result.analysis.distanceM, system),
@@ -104,7 +117,10 @@ export function buildLinkReport(
     ]),
     [t('linkBudget'), ...budget.map(formatLine)],
     ...(warnings.length > 0 ? [[t('reportWarnings'), ...warnings]] : []),
-    [t('estimatesNote')],
+    [
+      ...(result.successProbability === null ? [] : [t('chanceSource')]),
+      t('estimatesNote'),
+    ],
   ];
   return (
     paragraphs

@@ -69,6 +69,23 @@ export function PathDrawing({
         strokeWidth={strokes.thin}
       />
       <Path d={geometry.terrainArea} fill={`url(#${id}terrain)`} />
+      {geometry.clutterArea !== '' && (
+        <Path
+          testID="clutter"
+          d={geometry.clutterArea}
+          fill={palette.clutter}
+          fillOpacity={chart.terrainTopOpacity}
+        />
+      )}
+      {geometry.obstacleArea !== '' && (
+        <Path
+          testID="obstacles"
+          d={geometry.obstacleArea}
+          fill={palette.textSecondary}
+          stroke={palette.textSecondary}
+          strokeWidth={strokes.thick}
+        />
+      )}
       <Path
         d={geometry.terrainArea}
         fill={palette.fails}

@@ -2,19 +2,20 @@ import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { InlineMessage } from '@/core/components/inline-message';
-import { Stat } from '@/core/components/stat';
 import { t } from '@/core/i18n/translate';
 import { opacities, radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import { describeDistance } from '@/core/units/length';
+import { formatDistance } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
 import { useLink } from '../link-store';
-import { describeBlockage, describeLevel, describeMargin } from '../link-texts';
+import { describeBlockage } from '../link-texts';
 import { useIsLinkStale } from '../use-open-link';
-import { VERDICT_STYLES } from '../verdict-style';
+import { LinkDirections } from './_link-directions';
+import { ChanceSource, hasConfidence, LinkStats } from './_link-stats';
 import { ProfilePreview } from './_profile-preview';
+import { useLinkLayout } from './_use-link-layout';
 
 export function LinkSummary() {
   const styles = useStyles();
@@ -22,10 +23,16 @@ export function LinkSummary() {
   const result = useLink((state) => state.result);
   const status = useLink((state) => state.request.status);
   const isStale = useIsLinkStale();
+  const layout = useLinkLayout();
 
   if (!result) return status === 'loading' ? <SummarySkeleton /> : null;
 
-  const blockage = describeBlockage(result, system);
+  const pathDetails = [
+    hasConfidence(result)
+      ? formatDistance(result.analysis.distanceM, system)
+      : null,
+    describeBlockage(result, system),
+  ].filter((detail) => detail !== null);
   return (
     <View style={[styles.summary, isStale && styles.stale]}>
       <AppText variant="detail">
@@ -33,29 +40,17 @@ export function LinkSummary() {
         <AppText variant="detailStrong">
           {t(`pathClass.${result.pathClass}`)}
         </AppText>
-        {blockage && (
-          <AppText
-            variant="detail"
-            color="textSecondary"
-          >{` · ${blockage}`}</AppText>
-        )}
+        <AppText variant="detail" color="textSecondary">
+          {pathDetails.map((detail) => ` · ${detail}`).join('')}
+        </AppText>
       </AppText>
-      <View style={styles.stats}>
-        <Stat
-          label={t('margin')}
-          quantity={describeMargin(result)}
-          color={VERDICT_STYLES[result.verdict].text}
-        />
-        <Stat label={t('received')} quantity={describeLevel(result.rxDbm)} />
-        <Stat
-          label={t('distance')}
-          quantity={describeDistance(result.analysis.distanceM, system)}
-        />
-      </View>
+      <LinkStats result={result} />
+      {layout.isChanceSourceInSummary && <ChanceSource result={result} />}
       {listResultWarnings(result).map((warning) => (
         <InlineMessage key={warning} tone="warning" text={warning} />
       ))}
-      {status !== 'failed' && <ProfilePreview result={result} />}
+      {layout.isPreviewInSummary && <ProfilePreview result={result} />}
+      {layout.areDirectionsInSummary && <LinkDirections result={result} />}
     </View>
   );
 }
@@ -80,15 +75,9 @@ function SummarySkeleton() {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  summary: { gap: spacing.sm + spacing.xxs },
+  summary: { gap: spacing.sm },
   stale: { opacity: opacities.stale },
-  stats: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
+  stats: { flexDirection: 'row', gap: spacing.md },
   placeholder: { borderRadius: radii.field, backgroundColor: palette.control },
   pathPlaceholder: { width: '60%', height: spacing.lg + spacing.xs },
   statPlaceholder: { flex: 1, height: sizes.touchTarget },

@@ -24,7 +24,7 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
       buildChartGeometry(analysis, {
         left: spacing.lg,
         top: spacing.md,
-        width: width - 2 * spacing.lg,
+        width: width - spacing.lg - spacing.sm,
         height: sizes.profilePreviewHeight - spacing.md,
       }),
     [analysis, width]
@@ -34,27 +34,20 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
     <Touchable
       aria-label={t('profile')}
       onPress={() => router.navigate('/profile')}
-      onLayout={handleLayout}
       style={styles.card}
     >
-      {width > 0 && (
-        <Svg width={width} height={sizes.profilePreviewHeight}>
-          <PathDrawing
-            geometry={geometry}
-            distanceM={analysis.distanceM}
-            verdict={verdict}
-          />
-        </Svg>
-      )}
-      {/* The label is above the lower end of the ray, where it overlaps no path. */}
-      <View
-        style={[
-          styles.label,
-          geometry.getRayY(0) <= geometry.getRayY(analysis.distanceM)
-            ? styles.atEnd
-            : styles.atStart,
-        ]}
-      >
+      <View onLayout={handleLayout} style={styles.drawing}>
+        {width > 0 && (
+          <Svg width={width} height={sizes.profilePreviewHeight}>
+            <PathDrawing
+              geometry={geometry}
+              distanceM={analysis.distanceM}
+              verdict={verdict}
+            />
+          </Svg>
+        )}
+      </View>
+      <View style={styles.label}>
         <AppText
           variant="detailStrong"
           color="accent"
@@ -71,20 +64,16 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
 const useStyles = createThemedStyles((palette) => ({
   card: {
     height: sizes.profilePreviewHeight,
+    flexDirection: 'row',
     borderRadius: radii.card,
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
+  drawing: { flex: 1 },
   label: {
-    position: 'absolute',
-    top: spacing.xs + spacing.xxs,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: palette.panel,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
   },
-  atStart: { left: spacing.sm },
-  atEnd: { right: spacing.sm },
 }));

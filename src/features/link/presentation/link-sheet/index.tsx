@@ -11,6 +11,7 @@ import { LinkFailure } from '../components/link-failure';
 import { useLink } from '../link-store';
 import { LinkDetails } from './_link-details';
 import { LinkHeader } from './_link-header';
+import { LinkProblem } from './_link-problem';
 import { LinkSummary } from './_link-summary';
 import { getSummaryGap } from './use-link-sheet-height';
 
@@ -68,6 +69,7 @@ export function LinkSheet({
             onToggle={toggleSheet}
             onClose={closeSheet}
           />
+          <LinkProblem />
           <LinkFailure />
           <LinkSummary />
         </View>

@@ -5,7 +5,7 @@ import { SHEET_HANDLE_HEIGHT } from '@/core/components/sheet';
 import { useLayoutSize } from '@/core/components/use-layout-size';
 import { sizes, spacing } from '@/core/theme/tokens';
 
-const MAX_COLLAPSED_FRACTION = 0.46;
+const MAX_COLLAPSED_FRACTION = 0.56;
 
 /** The space under the summary, which keeps the details out of the collapsed sheet. */
 export function getSummaryGap(bottomInset: number): number {

@@ -7,15 +7,15 @@ import { LENGTH_UNITS, selectDistanceUnit } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { listAxisTicks } from '../../domain/axis-ticks';
-import type { ChartFrame, ChartGeometry } from '../../domain/chart-geometry';
+import type { ChartGeometry } from '../../domain/chart-geometry';
 
 interface ChartAxesProps {
   readonly geometry: ChartGeometry;
-  readonly frame: ChartFrame;
   readonly distanceM: number;
 }
 
-export function ChartAxes({ geometry, frame, distanceM }: ChartAxesProps) {
+export function ChartAxes({ geometry, distanceM }: ChartAxesProps) {
+  const { frame, window } = geometry;
   const palette = usePalette();
   const system = useLengthSystem();
   const altitudeUnit = LENGTH_UNITS[system].short;
@@ -26,9 +26,11 @@ export function ChartAxes({ geometry, frame, distanceM }: ChartAxesProps) {
     chart.altitudeIntervalCount
   );
   const distanceTicks = listAxisTicks(
-    0,
-    distanceM / distanceUnit.metres,
-    frame.width / chart.tickSpacing
+    window.startM / distanceUnit.metres,
+    (window.startM + window.spanM) / distanceUnit.metres,
+    // Labels have more digits once zoomed in.
+    frame.width /
+      (window.spanM < distanceM ? chart.zoomedTickSpacing : chart.tickSpacing)
   );
   const labelProps = {
     fill: palette.textSecondary,
@@ -70,7 +72,7 @@ export function ChartAxes({ geometry, frame, distanceM }: ChartAxesProps) {
           </G>
         );
       })}
-      {distanceTicks.map((tick) => (
+      {distanceTicks.map((tick, index) => (
         <Text
           key={tick}
           x={geometry.getX(tick * distanceUnit.metres)}
@@ -78,7 +80,8 @@ export function ChartAxes({ geometry, frame, distanceM }: ChartAxesProps) {
           textAnchor="middle"
           {...labelProps}
         >
-          {tick === 0 ? `0 ${distanceUnit.symbol}` : formatTrimmed(tick, 2)}
+          {formatTrimmed(tick, 3) +
+            (index === 0 ? ` ${distanceUnit.symbol}` : '')}
         </Text>
       ))}
     </G>

@@ -1,28 +1,29 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { chart, radii, spacing, strokes } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 
-import type { ChartFrame, ChartGeometry } from '../../domain/chart-geometry';
-import type { PathAnalysis } from '../../domain/path-analysis';
-import { type CursorStore, useCursorPoint } from './_cursor-store';
+import type { ChartGeometry } from '../../domain/chart-geometry';
+import { isInWindow } from '../../domain/chart-window';
+import { getPathPoint, type PathAnalysis } from '../../domain/path-analysis';
+import type { CursorStore } from './_cursor-store';
 
 interface ChartCursorProps {
   readonly analysis: PathAnalysis;
   readonly geometry: ChartGeometry;
-  readonly frame: ChartFrame;
   readonly cursor: CursorStore;
 }
 
 /** Plain views over the chart, because a change inside an `Svg` repaints all of it. */
-export function ChartCursor({
-  analysis,
-  geometry,
-  frame,
-  cursor,
-}: ChartCursorProps) {
+export function ChartCursor({ analysis, geometry, cursor }: ChartCursorProps) {
   const styles = useStyles();
-  const point = useCursorPoint(cursor, analysis);
+  const { frame, window } = geometry;
+  const point = getPathPoint(
+    analysis,
+    useStore(cursor, (state) => state.index)
+  );
+  if (!isInWindow(window, point.distanceM)) return null;
   return (
     <View
       style={[

@@ -1,4 +1,3 @@
-import type { Verdict } from '@ridgelink/protocol';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -7,11 +6,16 @@ import { t } from '@/core/i18n/translate';
 import { chart, iconSizes, spacing, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
+import type { LinkResult } from '../../domain/link-result';
 import { VERDICT_STYLES } from '../verdict-style';
 
 const SAMPLE_SIZE = iconSizes.small;
 
-export function ChartKey({ verdict }: { readonly verdict: Verdict }) {
+export function ChartKey({ result }: { readonly result: LinkResult }) {
+  const {
+    verdict,
+    analysis: { profile },
+  } = result;
   const palette = usePalette();
   const entries = [
     { label: t('terrain'), stroke: palette.terrain, strokeWidth: spacing.sm },
@@ -32,7 +36,17 @@ export function ChartKey({ verdict }: { readonly verdict: Verdict }) {
       strokeWidth: strokes.thin,
       strokeDasharray: chart.dashPattern,
     },
-  ];
+    profile.some(({ clutterM }) => clutterM) && {
+      label: t('field.clutter'),
+      stroke: palette.clutter,
+      strokeWidth: spacing.sm,
+    },
+    profile.some(({ obstacleM }) => obstacleM) && {
+      label: t('profileObstacle'),
+      stroke: palette.textSecondary,
+      strokeWidth: spacing.sm,
+    },
+  ].filter((entry) => entry !== false);
   return (
     <View style={styles.key}>
       {entries.map(({ label, ...lineProps }) => (

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Stat } from '@/core/components/stat';
 import { t } from '@/core/i18n/translate';
 import type { ColorName } from '@/core/theme/palettes';
-import { compactFontScale, spacing } from '@/core/theme/tokens';
+import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 import { formatSigned } from '@/core/units/format-number';
 import { describeDistance, describeHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -34,8 +34,10 @@ function selectClearanceColor({
 export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
   const system = useLengthSystem();
   const point = useCursorPoint(cursor, analysis);
+  const { width, fontScale } = useWindowDimensions();
+  // The column count depends only on the window, so that it holds during a drag.
   const cell =
-    useWindowDimensions().fontScale > compactFontScale
+    fontScale > compactFontScale || width < sizes.narrowWindowWidth
       ? styles.wideCell
       : styles.cell;
   return (
@@ -89,6 +91,6 @@ const styles = StyleSheet.create({
   },
   // Yoga resolves a percentage against the grid's parent, so the grid itself has no padding.
   frame: { paddingVertical: spacing.md + spacing.xxs, paddingLeft: spacing.lg },
-  cell: { minWidth: '33%', paddingRight: spacing.sm },
-  wideCell: { minWidth: '50%', paddingRight: spacing.sm },
+  cell: { width: '33%' },
+  wideCell: { width: '50%' },
 });

@@ -3,12 +3,20 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 import {
   findNearestIndex,
   getPathPoint,
+  type LinkEnd,
   type PathAnalysis,
   type PathPoint,
+  raisePoint,
 } from '../../domain/path-analysis';
 
-/** The cursor's sample index during a drag. Only the cursor and the readout subscribe to it. */
-export type CursorStore = StoreApi<{ readonly index: number }>;
+interface CursorState {
+  readonly index: number;
+  /** The mast that is being dragged, and how far it stands above its budgeted height. */
+  readonly mastDrag: { readonly end: LinkEnd; readonly riseM: number } | null;
+}
+
+/** What changes on every frame of a drag. The chart's drawing does not subscribe to it. */
+export type CursorStore = StoreApi<CursorState>;
 
 /** Starts at `lastIndex`, else at the worst obstruction, the least Fresnel clearance or mid-path. */
 export function createCursorStore(
@@ -23,12 +31,17 @@ export function createCursorStore(
       analysis,
       criticalPoint?.distanceM ?? analysis.distanceM / 2
     );
-  return createStore(() => ({ index }));
+  return createStore<CursorState>(() => ({ index, mastDrag: null }));
 }
 
+/** The point under the cursor, with the ray where a dragged mast holds it. */
 export function useCursorPoint(
   cursor: CursorStore,
   analysis: PathAnalysis
 ): PathPoint {
-  return getPathPoint(analysis, useStore(cursor).index);
+  const { index, mastDrag } = useStore(cursor);
+  const point = getPathPoint(analysis, index);
+  return mastDrag
+    ? raisePoint(analysis, point, mastDrag.end, mastDrag.riseM)
+    : point;
 }

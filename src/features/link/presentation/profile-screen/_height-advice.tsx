@@ -5,11 +5,6 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { formatAntennaHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
-import {
-  setMobile,
-  setSiteStation,
-} from '@/features/project/domain/project-actions';
-import { useProject } from '@/features/project/presentation/project-store';
 
 import { suggestAntennaHeight } from '../../domain/antenna-heights';
 import type { LinkResult } from '../../domain/link-result';
@@ -18,7 +13,9 @@ import {
   LINK_ENDS,
   type LinkEnd,
 } from '../../domain/path-analysis';
+import { getEndLabel } from '../link-texts';
 import { useIsLinkStale, useOpenLink } from '../use-open-link';
+import { useSetAntennaHeight } from '../use-set-antenna-height';
 
 const GOAL_TITLE_KEYS = {
   ray: 'adviceClearRay',
@@ -46,16 +43,17 @@ interface HeightRowProps {
 }
 
 function HeightRow({ result, goal, end }: HeightRowProps) {
-  const editProject = useProject((state) => state.editProject);
+  const setAntennaHeight = useSetAntennaHeight();
   const link = useOpenLink();
   const system = useLengthSystem();
   const isStale = useIsLinkStale();
-  const currentHeight = result.plan[end];
   const suggestedHeight = suggestAntennaHeight(result, end, goal, system);
+  if (!link) return null;
 
+  const name = getEndLabel(link[end]);
   if (!suggestedHeight) {
     return (
-      <Row label={t(end)}>
+      <Row label={name}>
         <AppText color="textSecondary">{t('adviceOutOfReach')}</AppText>
       </Row>
     );
@@ -63,29 +61,21 @@ function HeightRow({ result, goal, end }: HeightRowProps) {
 
   const values = {
     goal: t(GOAL_TITLE_KEYS[goal]),
-    end: t(end),
+    end: name,
     height: formatAntennaHeight(suggestedHeight, system),
   };
-
-  function applyHeight() {
-    if (!link) return;
-    const { site, isMobile, station } = link[end];
-    const setStation = isMobile ? setMobile : setSiteStation;
-    editProject(setStation(site.id, { ...station, ...suggestedHeight }), {
-      message: { key: 'adviceApplied', values },
-    });
-  }
-
   return (
-    <Row label={t(end)}>
+    <Row label={name}>
       <AppText variant="label" color="textSecondary">
-        {t('adviceNow', { height: formatAntennaHeight(currentHeight, system) })}
+        {t('adviceNow', {
+          height: formatAntennaHeight(link[end].station, system),
+        })}
       </AppText>
       <Button
         label={t('adviceTry', values)}
         accessibilityLabel={t('adviceTryLabel', values)}
         isDisabled={isStale}
-        onPress={applyHeight}
+        onPress={() => setAntennaHeight(end, suggestedHeight.heightM)}
       />
     </Row>
   );

@@ -12,21 +12,17 @@ import {
 } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
-import type { ChartFrame, ChartGeometry } from '../../domain/chart-geometry';
+import type { ChartGeometry } from '../../domain/chart-geometry';
 import type { PathPoint } from '../../domain/path-analysis';
 
 interface ObstructionFlagProps {
   readonly point: PathPoint;
   readonly geometry: ChartGeometry;
-  readonly frame: ChartFrame;
 }
 
 /** Marks where the ray first meets the ground. The label stays above the plot, so it hides no terrain. */
-export function ObstructionFlag({
-  point,
-  geometry,
-  frame,
-}: ObstructionFlagProps) {
+export function ObstructionFlag({ point, geometry }: ObstructionFlagProps) {
+  const { frame } = geometry;
   const palette = usePalette();
   const { width, height } = chart.flag;
   const x = geometry.getX(point.distanceM);

@@ -1,43 +1,54 @@
 import { clampToRange } from '@ridgelink/protocol';
-import { useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import {
   type AccessibilityActionEvent,
   AccessibilityInfo,
   StyleSheet,
   View,
 } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path } from 'react-native-svg';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
-import { chart, sizes, spacing, strokes } from '@/core/theme/tokens';
+import { chart, sizes, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatDistance, formatHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { buildChartGeometry } from '../../domain/chart-geometry';
+import { type ChartWindow, isInWindow } from '../../domain/chart-window';
 import type { LinkResult } from '../../domain/link-result';
-import { findNearestIndex, getPathPoint } from '../../domain/path-analysis';
+import { getPathPoint, LINK_ENDS } from '../../domain/path-analysis';
 import { PathDrawing } from '../components/path-drawing';
 import { useLink } from '../link-store';
 import { ChartAxes } from './_chart-axes';
 import { ChartCursor } from './_chart-cursor';
 import type { CursorStore } from './_cursor-store';
+import { MastHandle } from './_mast-handle';
+import { MastReadout } from './_mast-readout';
 import { ObstructionFlag } from './_obstruction-flag';
+import { useChartGesture } from './_use-chart-gesture';
 
 const ACCESSIBILITY_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ProfileChartProps {
   readonly result: LinkResult;
+  readonly window: ChartWindow;
   readonly cursor: CursorStore;
+  readonly onWindowChange: (window: ChartWindow) => void;
 }
 
 export function ProfileChart({
-  result: { analysis, verdict },
+  result,
+  window,
   cursor,
+  onWindowChange,
 }: ProfileChartProps) {
+  const { analysis, verdict } = result;
+  const { distanceM, firstObstruction } = analysis;
+  const clipId = useId();
   const palette = usePalette();
   const system = useLengthSystem();
   const setCursorIndex = useLink((state) => state.setCursorIndex);
@@ -52,23 +63,15 @@ export function ProfileChart({
     };
   }, [width]);
   const geometry = useMemo(
-    () => buildChartGeometry(analysis, frame),
-    [analysis, frame]
+    () => buildChartGeometry(analysis, frame, window),
+    [analysis, frame, window]
   );
-
-  function moveCursor({ x }: { readonly x: number }) {
-    cursor.setState({
-      index: findNearestIndex(
-        analysis,
-        ((x - frame.left) / frame.width) * analysis.distanceM
-      ),
-    });
-  }
-
-  function releaseCursor(event: { readonly x: number }) {
-    moveCursor(event);
-    setCursorIndex(cursor.getState().index);
-  }
+  const gesture = useChartGesture({
+    analysis,
+    geometry,
+    cursor,
+    onWindowChange,
+  });
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent) {
     const lastIndex = analysis.profile.length - 1;
@@ -81,78 +84,87 @@ export function ProfileChart({
     });
     cursor.setState({ index });
     setCursorIndex(index);
-    const { distanceM, clearanceM } = getPathPoint(analysis, index);
+    const point = getPathPoint(analysis, index);
     AccessibilityInfo.announceForAccessibility(
       t('cursorAnnouncement', {
-        distance: formatDistance(distanceM, system),
-        clearance: formatHeight(clearanceM, system),
+        distance: formatDistance(point.distanceM, system),
+        clearance: formatHeight(point.clearanceM, system),
       })
     );
   }
 
-  // A vertical drag fails the pan, so that the page still scrolls.
-  const drag = Gesture.Pan()
-    .withTestId('profile-drag')
-    .runOnJS(true)
-    .activeOffsetX([-spacing.xs, spacing.xs])
-    .failOffsetY([-spacing.md, spacing.md])
-    .onUpdate(moveCursor)
-    .onEnd(releaseCursor);
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(spacing.md)
-    .onStart(releaseCursor);
-
+  const visibleEnds = LINK_ENDS.filter((end) =>
+    isInWindow(window, end === 'transmitter' ? 0 : distanceM)
+  );
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('profileChart')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepCursor}
-        onLayout={handleLayout}
-        style={styles.chart}
-      >
-        {width > 0 && (
-          <>
-            <Svg width={width} height={sizes.profileChartHeight}>
-              <ChartAxes
+    <View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t('profileChart')}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={stepCursor}
+          onLayout={handleLayout}
+          style={styles.chart}
+        >
+          {width > 0 && (
+            <>
+              <Svg width={width} height={sizes.profileChartHeight}>
+                <Defs>
+                  <ClipPath id={clipId}>
+                    <Rect
+                      x={frame.left}
+                      width={frame.width}
+                      height={frame.top + frame.height}
+                    />
+                  </ClipPath>
+                </Defs>
+                <ChartAxes geometry={geometry} distanceM={distanceM} />
+                <G clipPath={`url(#${clipId})`}>
+                  <PathDrawing
+                    geometry={geometry}
+                    distanceM={distanceM}
+                    verdict={verdict}
+                  />
+                  <Path
+                    testID="fresnel-limit"
+                    d={geometry.fresnelLimitLine}
+                    fill="none"
+                    stroke={palette.accent}
+                    strokeWidth={strokes.thin}
+                    strokeDasharray={chart.dashPattern}
+                  />
+                </G>
+              </Svg>
+              <ChartCursor
+                analysis={analysis}
                 geometry={geometry}
-                frame={frame}
-                distanceM={analysis.distanceM}
+                cursor={cursor}
               />
-              <PathDrawing
-                geometry={geometry}
-                distanceM={analysis.distanceM}
-                verdict={verdict}
-              />
-              <Path
-                testID="fresnel-limit"
-                d={geometry.fresnelLimitLine}
-                fill="none"
-                stroke={palette.accent}
-                strokeWidth={strokes.thin}
-                strokeDasharray={chart.dashPattern}
-              />
-            </Svg>
-            <ChartCursor
-              analysis={analysis}
-              geometry={geometry}
-              frame={frame}
-              cursor={cursor}
-            />
-            {analysis.firstObstruction && (
-              <ObstructionFlag
-                point={analysis.firstObstruction}
-                geometry={geometry}
-                frame={frame}
-              />
-            )}
-          </>
-        )}
-      </View>
-    </GestureDetector>
+              {firstObstruction &&
+                isInWindow(window, firstObstruction.distanceM) && (
+                  <ObstructionFlag
+                    point={firstObstruction}
+                    geometry={geometry}
+                  />
+                )}
+            </>
+          )}
+        </View>
+      </GestureDetector>
+      <MastReadout result={result} cursor={cursor} />
+      {width > 0 &&
+        visibleEnds.map((end) => (
+          <MastHandle
+            key={end}
+            result={result}
+            end={end}
+            geometry={geometry}
+            cursor={cursor}
+          />
+        ))}
+    </View>
   );
 }
 

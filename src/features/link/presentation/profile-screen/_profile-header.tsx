@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { StaleTag } from '@/core/components/stale-tag';
+import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
 import { describeFrequency } from '@/core/units/frequency';
 import { describeDistance } from '@/core/units/length';
 import { formatQuantity } from '@/core/units/quantity';
@@ -10,12 +12,15 @@ import { useLengthSystem } from '@/features/app-settings/presentation/settings-s
 
 import type { LinkResult } from '../../domain/link-result';
 import { VerdictBadge } from '../components/verdict-badge';
+import { useLink } from '../link-store';
 import { useIsLinkStale } from '../use-open-link';
 
 export function ProfileHeader({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
+  const palette = usePalette();
   const isStale = useIsLinkStale();
-  const facts = [
+  const isLoading = useLink((state) => state.request.status === 'loading');
+  const quantities = [
     describeDistance(result.analysis.distanceM, system),
     describeFrequency(result.plan.propagation.freqMHz),
   ];
@@ -23,10 +28,18 @@ export function ProfileHeader({ result }: { readonly result: LinkResult }) {
     <View style={styles.header}>
       <VerdictBadge verdict={result.verdict} isStale={isStale} />
       {isStale ? (
-        <StaleTag />
+        <View style={styles.status}>
+          {isLoading && (
+            <ActivityIndicator
+              aria-label={t('linkLoading')}
+              color={palette.textSecondary}
+            />
+          )}
+          <StaleTag />
+        </View>
       ) : (
         <AppText variant="detail" color="textSecondary">
-          {facts.map(formatQuantity).join(' · ')}
+          {quantities.map(formatQuantity).join(' · ')}
         </AppText>
       )}
     </View>
@@ -34,6 +47,7 @@ export function ProfileHeader({ result }: { readonly result: LinkResult }) {
 }
 
 const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,7 +17,7 @@ export function ProfileScreen() {
         <>
           <ProfileHeader result={result} />
           <LinkFailure />
-          <ProfileInspector result={result} />
+          <ProfileInspector key={result.analysis.distanceM} result={result} />
           <ClearanceAdvice result={result} />
           <HeightAdvice result={result} />
         </>

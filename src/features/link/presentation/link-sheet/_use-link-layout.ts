@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '@/core/theme/tokens';
+import { canTransmit } from '@/features/project/domain/parameters';
+import { listResultWarnings } from '@/features/project/presentation/plan-texts';
+
+import { useLink } from '../link-store';
+import { useOpenLink } from '../use-open-link';
+
+/** Which parts fit in the collapsed sheet. The others lead the details. Warnings always fit. */
+export function useLinkLayout() {
+  const isShortWindow = useWindowDimensions().height < sizes.shortWindowHeight;
+  const link = useOpenLink();
+  const hasNotice = useLink(
+    ({ result, request }) =>
+      request.status === 'failed' ||
+      (result !== null && listResultWarnings(result).length > 0)
+  );
+  const hasTalkBack = link !== null && canTransmit(link.receiver.station);
+  const hasName =
+    link?.transmitter.site.name != null || link?.receiver.site.name != null;
+
+  const areDirectionsInSummary =
+    (hasTalkBack || hasName) && !(isShortWindow && hasNotice);
+  return {
+    hasTalkBack,
+    areDirectionsInSummary,
+    isPreviewInSummary: isShortWindow
+      ? !hasNotice && !areDirectionsInSummary
+      : !(hasNotice && areDirectionsInSummary),
+    isChanceSourceInSummary: !isShortWindow,
+  };
+}
