@@ -10,7 +10,7 @@ export const infoTexts = {
     'Settings and projects are stored on this device, and on iPhone in its backups. Results last until the app closes.',
   privacyServerTitle: 'What the server sees',
   privacyServerText:
-    'Positions and radio values go to the server in Settings when you compute, add sites or check links. Over http they are not encrypted.',
+    'Positions and radio values go to the server in Settings when you compute, add sites or check links. When you zoom in on coverage, so does the area on screen. Over http they are not encrypted.',
   privacyMapTitle: 'What Mapbox sees',
   privacyMapText:
     'Mapbox serves the map, so it sees your IP address and the area on screen, and counts usage for billing. Its telemetry is off.',
