@@ -31,6 +31,11 @@ const importZones = [
     target: './server/src/{coverage,link,pairs,site-search}/**',
     from: './server/src/{http,workers}/**',
   },
+  {
+    target: './server/src/terrain',
+    from: './server/src',
+    except: ['terrain', 'concurrency'],
+  },
   { target: './protocol/src', from: ['./src', './dev', './server', './test'] },
   { target: './src/core', from: './src', except: ['core'] },
   { target: './src/device', from: './src', except: ['core', 'device'] },

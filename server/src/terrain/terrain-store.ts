@@ -6,6 +6,7 @@ import type { TerrainSnapshot, TerrainTile } from './cache/layer';
 import type { TileCache } from './cache/tile-cache';
 import type { TerrainCatalog } from './catalog/catalog';
 import type { TileDownloader } from './catalog/tile-downloader';
+import { isMargin } from './catalog/tile-plan';
 import { DOWNLOAD_FAILED, DOWNLOAD_IN_PROGRESS } from './messages';
 import { TerrainUnavailableError } from './terrain-unavailable-error';
 import { getTileBounds, type TileId } from './tile';
@@ -64,7 +65,7 @@ export class TerrainStore {
 
     const isRequired = (id: TileId) => {
       const { surface, layers } = this.#parts.catalog.getPlan(id);
-      return surface !== 'sea' && layers.length === 0;
+      return surface !== 'sea' && layers.every(isMargin);
     };
     if (failedIds.some(isRequired))
       throw new TerrainUnavailableError(DOWNLOAD_FAILED);

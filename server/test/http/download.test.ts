@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { after, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';
 import {
   createCoverageRequest,
@@ -57,6 +58,7 @@ const FAULTS = {
   N41W111: (response) => sendEncoded(response, TILE),
   N42W111: (response) => sendEncoded(response, gzipSync(TILE)),
   N43W111: (response) => heldResponses.push(response),
+  N44W111: (response) => response.writeHead(500).end(),
   N32W041: (response) => response.writeHead(500).end(),
 };
 
@@ -72,6 +74,17 @@ await once(source, 'listening');
 const urlTemplate = `http://127.0.0.1:${source.address().port}/{lat}/{tile}.hgt.gz`;
 const directory = writeTerrainDirectory({
   'N49W101.hgt.gz': TILE,
+  // Its east edge lies six cells inside N44W111.
+  'neighbor.tif': encodeGeoTiff({
+    columnCount: 107,
+    rowCount: 100,
+    originX: -111.1,
+    originY: 44.6,
+    cellWidth: 0.001,
+    cellHeight: 0.001,
+    rasterType: 'point',
+    getValue: () => 800,
+  }),
   'fetched/N50W101.hgt.gz': DAMAGED_TILE,
 });
 const server = await startTestServer({
@@ -165,6 +178,10 @@ describe('a failed download', () => {
       assert.deepEqual(listFiles(new RegExp(`N${south}W101|\\.part`)), []);
     });
   }
+
+  it("answers 503 for a tile that only a neighbor's margin overlaps", async () => {
+    assertError(await postLinkInTile(44, -111), 503, /Try again/);
+  });
 
   it('does not contact the host of a redirect', async () => {
     await postLinkInTile(48);

@@ -2,6 +2,7 @@ import { doBoundsContain, doBoundsOverlap } from '../bounds';
 import { createFileFailure, type FileFailure } from '../catalog/file-failure';
 import {
   getStoredGeometry,
+  isMargin,
   type LayerPlan,
   type TilePlan,
 } from '../catalog/tile-plan';
@@ -35,9 +36,6 @@ export interface DecodeResult {
   /** The files that could not be read. */
   readonly failures: readonly FileFailure[];
 }
-
-/** A layer no wider than this is the margin by which a neighboring tile's file overlaps this tile. */
-const MAX_MARGIN_CELL_COUNT = 16;
 
 /** Settles everything about a tile's ground, so that sampling is nothing but interpolation. */
 export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
@@ -74,10 +72,9 @@ async function readFiles(task: DecodeTask, coast: CoastZones) {
   const failures: ExcludedFile[] = [];
   let { byteOffset } = task;
   for (const layerPlan of plan.layers) {
-    const { source, window, bounds } = layerPlan;
-    const isMargin =
-      Math.min(window.columnCount, window.rowCount) <= MAX_MARGIN_CELL_COUNT;
-    if (isMargin && files.some((file) => coversTile(file, plan))) continue;
+    const { source, bounds } = layerPlan;
+    if (isMargin(layerPlan) && files.some((file) => coversTile(file, plan)))
+      continue;
     try {
       const file = await readFile(layerPlan, { ...task, byteOffset });
       if (source.format === 'geotiff') voidZeroFill(file, coast);

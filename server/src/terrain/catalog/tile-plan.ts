@@ -45,6 +45,8 @@ export interface TilePlan {
 /** A tile with more cells than this has its sub-arc-second files decimated to about 1 arc-second. */
 const MAX_UNDECIMATED_CELL_COUNT = 40_000_000;
 
+const MAX_MARGIN_CELL_COUNT = 16;
+
 /** Keeps rounding error from adding a row or column to a window that is aligned with the tile. */
 const CELL_TOLERANCE = 1e-4;
 
@@ -73,6 +75,16 @@ export function planTile(
     layers: layers.sort(compareLayers),
     byteCount: cellCount * Int16Array.BYTES_PER_ELEMENT,
   };
+}
+
+/** Whether the layer is only the few cells by which the file of a neighboring tile overlaps this one. */
+export function isMargin({ source, window }: LayerPlan): boolean {
+  const { columnCount, rowCount } = source.geometry;
+  return (
+    (window.columnCount <= MAX_MARGIN_CELL_COUNT &&
+      window.columnCount < columnCount) ||
+    (window.rowCount <= MAX_MARGIN_CELL_COUNT && window.rowCount < rowCount)
+  );
 }
 
 /** The geometry of the stored layer: that of the window plus the apron. */
