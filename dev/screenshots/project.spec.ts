@@ -105,8 +105,6 @@ test('links', async ({ page, capture }) => {
   await pressButton(page, 'Retry');
   await page.getByText(/links work/).waitFor();
   await capture('links-04-result');
-  await scrollToText(page, /A link works when/);
-  await capture('links-05-notes');
 
   await tapMapAt(page, MESH_SITES.Walsenburg);
   await waitForSheet(page, 'Use as transmitter');
@@ -115,7 +113,7 @@ test('links', async ({ page, capture }) => {
   await page.getByText('Moved “Walsenburg”').waitFor();
   await dismissToast(page);
   await closeSheet(page);
-  await capture('links-06-offline-stale');
+  await capture('links-05-offline-stale');
 });
 
 test('long names and mixed sites', async ({ page, capture }) => {

@@ -17,6 +17,8 @@ export interface PinDefinition {
   readonly name?: string;
   /** As large as the transmitter's marker, so that the name clears a marker drawn over it. */
   readonly isLarge?: boolean;
+  /** A dot without an icon, for a crowded map. `isLarge` overrides it. */
+  readonly isSmall?: boolean;
 }
 
 /**
@@ -80,11 +82,18 @@ export function usePinContent(
   };
 }
 
+function getRadius({ isLarge, isSmall }: PinDefinition): number {
+  if (isLarge) return mapPins.largeRadius;
+  return isSmall ? mapPins.smallRadius : mapPins.radius;
+}
+
 function createPinShape(pins: readonly PinDefinition[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: pins.map(({ id, position, icon, color, name = '', isLarge }) => {
-      const radius = isLarge ? mapPins.largeRadius : mapPins.radius;
+    features: pins.map((pin) => {
+      const { id, position, color, name = '' } = pin;
+      const radius = getRadius(pin);
+      const icon = radius === mapPins.smallRadius ? '' : pin.icon;
       const offsetEm = (radius + mapPins.nameGap) / mapPins.fontSize;
       return {
         type: 'Feature',

@@ -156,6 +156,7 @@ export const chart = {
 /** Pins that are drawn as map layers. The radii exclude the border. */
 export const mapPins = {
   radius: 12,
+  smallRadius: 5,
   largeRadius: 18,
   nameGap: 6,
   fontSize: 13,

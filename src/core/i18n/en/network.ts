@@ -15,7 +15,7 @@ export const networkTexts = {
   linkMatrixTitle: 'Margin, dB',
   linkMatrixLegend: 'Each row transmits to each column.',
   linkListLegend: 'Open a site for its margin to and from each of the others.',
-  linksRule: 'A link works when neither direction is below 0 dB.',
+  linksRule: 'A link works when neither direction is below 0\u00A0dB.',
   linksFrequencyNote: 'Sites on different frequencies (≠) do not link.',
   linksDrawnNote: 'The map shows {count} of the strongest links.',
   linkListTo: 'To',
@@ -37,7 +37,8 @@ export const networkTexts = {
   'isolatedTitle.many': '{names} reach no one',
   'isolatedText.one': 'A higher antenna or one more site may join it.',
   'isolatedText.many': 'One more site may join them.',
-  isolatedUncertain: 'That is among the links that could be computed.',
+  isolatedUncertain:
+    'Some links could not be computed, so check the note below.',
   groupsTitle: '{count} groups cannot reach each other',
   groupsMore: '{count} more',
   'criticalTitle.one': 'Losing {names} would split the network',

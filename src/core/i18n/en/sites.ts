@@ -8,7 +8,7 @@ export const sitesTexts = {
   addSite: 'Add site',
   addSites: 'Add sites',
   addSitesTitle: 'Tap the map to add sites',
-  addSitesText: 'Each gets the transmitter’s radio and height.',
+  addSitesText: 'Each copies the transmitter’s values.',
   addSitesNone: 'None added yet',
   addSitesDone: 'Done',
   siteAdded: 'Added “{name}”',

@@ -18,7 +18,7 @@ import { useProject } from '@/features/project/presentation/project-store';
 import { summarizeRadio } from './radio-summary';
 
 const MAX_NAME_LENGTH = 30;
-const MEAN_CHARACTER_WIDTH = 6.4;
+const MEAN_CHARACTER_WIDTH = 6.1;
 
 /** The transmitter's name, if it has one, and its main values. Nothing is truncated but a long name. */
 export function SummaryChip({ onPress }: { readonly onPress: () => void }) {

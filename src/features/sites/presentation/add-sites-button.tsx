@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/core/components/button';
 import { InlineMessage } from '@/core/components/inline-message';
 import { t, translateMessage } from '@/core/i18n/translate';
@@ -12,7 +14,11 @@ export function AddSitesButton() {
   const isFull = useProject(({ project }) => countFreeSiteSlots(project) <= 0);
   const openPanel = usePanels((state) => state.openPanel);
   return isFull ? (
-    <InlineMessage tone="warning" text={translateMessage(SITE_LIMIT_MESSAGE)} />
+    <InlineMessage
+      tone="warning"
+      text={translateMessage(SITE_LIMIT_MESSAGE)}
+      style={styles.message}
+    />
   ) : (
     <Button
       appearance="filled"
@@ -22,3 +28,5 @@ export function AddSitesButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({ message: { width: '100%' } });

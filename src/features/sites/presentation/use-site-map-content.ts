@@ -9,6 +9,9 @@ import { useSelectedSite } from './use-selected-site';
 
 export const SITE_LAYER_ID = 'sites';
 
+/** More discs than this cover each other and their links when all are in view. */
+const MAX_FULL_SIZE_PIN_COUNT = 30;
+
 /** The visible sites under their names. The transmitter and the selected site lie under draggable markers. */
 export function useSiteMapContent(): MapContent {
   const palette = usePalette();
@@ -20,16 +23,15 @@ export function useSiteMapContent(): MapContent {
     () =>
       sites
         .filter(({ id, isVisible }) => isVisible || id === selectedSiteId)
-        .map(
-          ({ id, name, position }): PinDefinition => ({
-            id,
-            position,
-            name: name ?? undefined,
-            icon: 'tower',
-            color: id === activeSiteId ? palette.pin : palette.cursorPin,
-            isLarge: id === activeSiteId || id === selectedSiteId,
-          })
-        )
+        .map(({ id, name, position }): PinDefinition => ({
+          id,
+          position,
+          name: name ?? undefined,
+          icon: 'tower',
+          color: id === activeSiteId ? palette.pin : palette.cursorPin,
+          isSmall: sites.length > MAX_FULL_SIZE_PIN_COUNT,
+          isLarge: id === activeSiteId || id === selectedSiteId,
+        }))
         // Earlier pins keep their names when names collide.
         .sort((pin, other) => Number(other.isLarge) - Number(pin.isLarge)),
     [sites, activeSiteId, selectedSiteId, palette]
