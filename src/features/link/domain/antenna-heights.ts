@@ -3,9 +3,9 @@ import {
   isInRange,
   LIMITS,
   type NumberRange,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
-import { roundToDecimals } from '@/core/units/format-number';
 import {
   type AntennaHeight,
   LENGTH_UNITS,

@@ -2,14 +2,11 @@ import {
   type Availability,
   clampToRange,
   MAX_AVAILABILITY_PERCENT,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
 import { t } from '@/core/i18n/translate';
-import {
-  formatNumber,
-  formatTrimmed,
-  roundToDecimals,
-} from '@/core/units/format-number';
+import { formatNumber, formatTrimmed } from '@/core/units/format-number';
 import { formatQuantity, type Quantity } from '@/core/units/quantity';
 
 import type { LinkResult } from '../domain/link-result';
