@@ -96,4 +96,13 @@ test('all sites', async ({ page, context, capture }) => {
   await selectOption(page, 'This site');
   await computeCoverage(page);
   await capture('coverage-19-no-terrain');
+
+  await applyParameter(page, 'Transmitter: Sweep range', '15');
+  await computeCoverage(page);
+  await pressButton(page, 'Project');
+  await capture('coverage-20-areas');
+  await pressButton(page, 'Show the coverage outline of Walsenburg');
+  await pressButton(page, 'Show the coverage outline of La Veta');
+  await pressButton(page, 'Close');
+  await capture('coverage-21-outlines');
 });

@@ -3,7 +3,12 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { lightPalette } from '@/core/theme/palettes';
 
 import { launchApp, relaunchApp, runUntilIdle } from '../support/app-harness';
-import { createNamedSite, MESA, VALLEY } from '../support/project-fixtures';
+import {
+  createNamedSite,
+  MESA,
+  MILE_M,
+  VALLEY,
+} from '../support/project-fixtures';
 import {
   applyParameters,
   pressButton,
@@ -90,6 +95,41 @@ describe('the views of the legend', () => {
     await pressRadioOption('All sites');
 
     expect(getLegend()).toHaveTextContent(/Valley: No terrain here\./);
+  });
+});
+
+describe('a site’s outline', () => {
+  async function launchWithOutline() {
+    const app = await launchApp({
+      sites: [createNamedSite('Mesa', MESA, { rangeM: 5 * MILE_M })],
+    });
+    await pressButton('Project');
+    await pressButton('Show the coverage outline of Mesa');
+    return app;
+  }
+
+  it('is swept and drawn', async () => {
+    const { map } = await launchWithOutline();
+
+    expect(map.getFeatures('site-outlines')).toHaveLength(1);
+  });
+
+  it('is listed in the legend with its range', async () => {
+    await launchWithOutline();
+
+    await pressButton('Close');
+
+    expect(screen.getByTestId('legend-entry')).toHaveTextContent(
+      /^Mesa.* mi² within 5(\.0+)? mi$/
+    );
+  });
+
+  it('is removed by a second press', async () => {
+    const { map } = await launchWithOutline();
+
+    await pressButton('Hide the coverage outline of Mesa');
+
+    expect(map.getFeatures('site-outlines')).toEqual([]);
   });
 });
 
