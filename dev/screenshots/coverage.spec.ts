@@ -34,7 +34,8 @@ test('one site', async ({ page, capture }) => {
   await page.getByText(/^No finer detail/).waitFor({ state: 'hidden' });
   await capture('coverage-03-detail');
 
-  await applyParameter(page, 'Receiver: Sensitivity', '-155');
+  await applyParameter(page, 'Transmitter: Power', '50');
+  await applyParameter(page, 'Receiver: Sensitivity', '-160');
   await computeCoverage(page);
   await capture('coverage-04-stretched');
   await applyParameter(page, 'Receiver: Sensitivity', '-120');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { lightPalette } from '@/core/theme/palettes';
+import { durationsMs } from '@/core/theme/tokens';
 
 import { launchApp, relaunchApp, runUntilIdle } from '../support/app-harness';
 import {
@@ -122,6 +123,29 @@ describe('a site’s outline', () => {
     expect(screen.getByTestId('legend-entry')).toHaveTextContent(
       /^Mesa.* mi² within 5(\.0+)? mi$/
     );
+  });
+
+  it('gives its colour to the site’s pin', async () => {
+    const { map } = await launchWithOutline();
+
+    const pin = map
+      .getFeatures('sites')
+      .find(({ properties }) => properties.id === 'Mesa');
+    expect(pin.properties.color).toBe(
+      map.getFeatures('site-outlines')[0].properties.color
+    );
+  });
+
+  it('is framed again when the sheet closes', async () => {
+    const { map } = await launchWithOutline();
+    await runUntilIdle(() =>
+      jest.advanceTimersByTime(durationsMs.shapeDecoding)
+    );
+
+    await pressButton('Close');
+    await runUntilIdle(() => jest.advanceTimersByTime(durationsMs.fade));
+
+    expect(map.fitBounds).toHaveBeenCalledTimes(2);
   });
 
   it('is removed by a second press', async () => {

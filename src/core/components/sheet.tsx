@@ -16,6 +16,8 @@ export const SHEET_HANDLE_HEIGHT = spacing.lg;
 
 const ANIMATION_CONFIG = { duration: durationsMs.slide, easing: slideEasing };
 
+const PAN_OFFSET_RANGE: [number, number] = [-spacing.sm, spacing.sm];
+
 interface SheetProps extends BottomSheetProps {
   readonly ref: Ref<SheetHandle>;
 }
@@ -36,6 +38,8 @@ export function Sheet({ onChange, ...props }: SheetProps) {
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
         enablePanDownToClose
+        // Leaves horizontal drags to a slider in the sheet.
+        activeOffsetY={PAN_OFFSET_RANGE}
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
         // adjustResize turns keyboard avoidance off under edge-to-edge.

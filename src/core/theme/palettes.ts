@@ -106,29 +106,17 @@ export const mapColorSwatches = [
   { name: 'yellow', color: '#FDE047' },
 ] as const;
 
-/** Tell sites apart on the map. None is the green, amber or red of a verdict. */
-export const siteColors = {
-  light: [
-    '#1565F0',
-    '#D6248C',
-    '#00989E',
-    '#7C3AED',
-    '#8A5A2B',
-    '#3A3F4A',
-    '#46B8F5',
-    '#F08FD8',
-  ],
-  dark: [
-    '#5C9BFF',
-    '#FF5CB8',
-    '#2FD6CC',
-    '#A984FF',
-    '#C79A6B',
-    '#E6E9EF',
-    '#A8E1FF',
-    '#FFC2EE',
-  ],
-} as const;
+/** Tell sites apart on a light or a dark map. None is the green, amber or red of a verdict. */
+export const siteColors = [
+  '#E0339B',
+  '#00989E',
+  '#9B5CF6',
+  '#A9713A',
+  '#2F5FEF',
+  '#2FB8F0',
+  '#E77FCB',
+  '#7A8394',
+] as const;
 
 export const shadows = {
   panel: '0px 1px 2px #11141A14, 0px 8px 24px #11141A1A',

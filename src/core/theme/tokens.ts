@@ -186,7 +186,7 @@ export const mapOverlays = {
   outlineWidth: 0.8,
   ringWidth: 1.5,
   ringDashPattern: [3, 2.5],
-  siteOutlineWidth: 1.4,
+  siteOutlineWidth: 1.1,
   hatchOpacity: 0.8,
   linkWidth: 3.5,
   linkCasingWidth: 6.5,

@@ -12,7 +12,7 @@ export const coverageTexts = {
   legendOverlap: 'Overlap of {sites}',
   legendOneSite: '1 site',
   legendSites: '{count} sites',
-  legendTitleWithDirection: '{title}, {direction}',
+  textWithDirection: '{text}, {direction}',
   'legendDirection.talk-out': 'talk-out',
   'legendDirection.talk-back': 'talk-back',
   'legendDirection.weaker': 'weaker way',

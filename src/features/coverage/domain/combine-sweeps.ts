@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
+import { clampToRange, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 
 import type { GeoBounds } from '@/core/services/map-view';
 
@@ -116,7 +116,7 @@ function createGroupLayout(
     Math.sqrt((heightM * widthM) / cellCount)
   );
   const countCells = (lengthM: number) =>
-    Math.max(1, Math.round(lengthM / cellSizeM));
+    Math.round(clampToRange(lengthM / cellSizeM, { min: 1, max: cellCount }));
   return createLayout(bounds, countCells(heightM), countCells(widthM));
 }
 

@@ -23,8 +23,6 @@ import { type DetailState, useDetail } from './use-detail';
 import { useSiteColorIndices } from './use-site-colors';
 import { useStableList } from './use-stable-list';
 
-const NO_SITES: readonly Site[] = [];
-
 export interface SiteOutline extends SiteSweep {
   readonly colorIndex: number;
   readonly isStale: boolean;
@@ -86,7 +84,7 @@ export function CoverageSceneProvider({
     );
   }, [sites, outlinedSites, results, project, server]);
   const siteColorIndices = useSiteColorIndices(
-    view === 'strongest' || outlinedSites.length > 0 ? project.sites : NO_SITES
+    view === 'strongest' || outlinedSites.length > 0
   );
 
   const sweeps = useStableList(

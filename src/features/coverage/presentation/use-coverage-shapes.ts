@@ -2,6 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
 import { createFeatureCollection } from '@/core/helpers/geojson';
+import { siteColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
 
 import {
@@ -12,14 +13,12 @@ import { computeThresholdDbm } from '../domain/direction';
 import { findOutline } from '../domain/outline';
 import { buildRangeRing } from '../domain/range-ring';
 import { useCoverageScene } from './coverage-scene';
-import { useSitePalette } from './use-site-colors';
 
 /** The scene as GeoJSON. Only a view of one site has an area, an outline and a ring. */
 export function useCoverageShapes() {
   const { view, sweeps, overview, heatKey, outlines, detailState } =
     useCoverageScene();
   const { detail, isSwept } = detailState;
-  const sitePalette = useSitePalette();
   const sweep = view === 'site' ? sweeps[0] : undefined;
   const result = sweep?.result;
   const sweptDetail = sweep && isSwept ? detail : null;
@@ -66,12 +65,12 @@ export function useCoverageShapes() {
         type: 'Feature',
         geometry: findOutline(each.result, computeThresholdDbm(each)),
         properties: {
-          color: sitePalette[each.colorIndex],
+          color: siteColors[each.colorIndex],
           opacity: each.isStale ? mapOverlays.staleOpacity : 1,
         },
       })),
     }),
-    [outlines, sitePalette]
+    [outlines]
   );
   return { heat, area, outline, ring, missingTerrain, siteOutlines };
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import type { MapColor } from '@/core/services/map-view';
+import { siteColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 
 import { createHeatColors } from '../domain/heat-colors';
 import { useCoverageScene } from './coverage-scene';
-import { useSitePalette } from './use-site-colors';
 
 /** The ramp between the user's two colours. */
 export function useHeatColors(): readonly string[] {
@@ -40,7 +40,7 @@ export function useBandStyle(): BandStyle {
     margin: ramp,
     absolute: ramp,
     verdict: [palette.marginal, palette.closes],
-    strongest: useSitePalette(),
+    strongest: siteColors,
     overlap: [ramp[0]!, ramp[(ramp.length - 1) / 2]!, ramp.at(-1)!],
   };
   return {

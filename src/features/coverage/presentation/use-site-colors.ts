@@ -1,22 +1,17 @@
 import { useMemo } from 'react';
 
 import { siteColors } from '@/core/theme/palettes';
-import { useColorSchemeName } from '@/core/theme/use-theme';
-import type { Site } from '@/features/project/domain/project';
+import { useProject } from '@/features/project/presentation/project-store';
 
 import { assignColorIndices } from '../domain/site-colors';
 
-export function useSitePalette(): readonly string[] {
-  return siteColors[useColorSchemeName()];
-}
-
-/** Each site's index in `useSitePalette()`. */
+/** Each site's index in `siteColors`. It is empty unless `isNeeded`, since it costs the square of their number. */
 export function useSiteColorIndices(
-  sites: readonly Site[]
+  isNeeded: boolean
 ): ReadonlyMap<string, number> {
-  const colorCount = useSitePalette().length;
+  const sites = useProject((state) => (isNeeded ? state.project.sites : null));
   return useMemo(
-    () => assignColorIndices(sites, colorCount),
-    [sites, colorCount]
+    () => assignColorIndices(sites ?? [], siteColors.length),
+    [sites]
   );
 }

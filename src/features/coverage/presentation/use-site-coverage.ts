@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { t, translateMessage } from '@/core/i18n/translate';
+import { siteColors } from '@/core/theme/palettes';
 import { formatArea, formatDistance } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { useConnection } from '@/features/connection/presentation/connection-store';
@@ -12,11 +13,14 @@ import { useProject } from '@/features/project/presentation/project-store';
 
 import { computeCoveredAreaM2 } from '../domain/coverage-grid';
 import { isResultCurrent } from '../domain/coverage-result';
-import { computeThresholdDbm, createReception } from '../domain/direction';
+import {
+  canTalkBack,
+  computeThresholdDbm,
+  createReception,
+} from '../domain/direction';
 import { useCoverage } from './coverage-store';
-import { useSiteColorIndices, useSitePalette } from './use-site-colors';
-
-const NO_SITES: readonly Site[] = [];
+import { appendDirection } from './direction-texts';
+import { useSiteColorIndices } from './use-site-colors';
 
 export interface SiteCoverage {
   readonly status:
@@ -31,18 +35,14 @@ export interface SiteCoverage {
 
 /** One site's coverage, for a row of a list. */
 export function useSiteCoverage(site: Site): SiteCoverage {
-  const project = useProject((state) => state.project);
   const isOutlined = useCoverage((state) =>
     state.outlinedSiteIds.includes(site.id)
   );
   const toggleOutline = useCoverage((state) => state.toggleOutline);
-  const palette = useSitePalette();
-  const colorIndex = useSiteColorIndices(
-    isOutlined ? project.sites : NO_SITES
-  ).get(site.id);
+  const colorIndex = useSiteColorIndices(isOutlined).get(site.id);
   return {
     ...useSweepStatus(site),
-    outlineColor: colorIndex === undefined ? null : palette[colorIndex]!,
+    outlineColor: colorIndex === undefined ? null : siteColors[colorIndex]!,
     toggleOutline: () => toggleOutline(site.id),
   };
 }
@@ -77,11 +77,13 @@ function useSweepStatus(site: Site): Pick<SiteCoverage, 'status' | 'caption'> {
       caption: translateMessage(failed.failure.message),
     };
   if (!result) return { status: 'missing', caption: null };
+  const areaText = t('siteCoveredArea', {
+    area: formatArea(areaM2, system),
+    range: formatDistance(result.rangeRingM, system),
+  });
+  const isTalkOut = direction === 'talk-out' || !canTalkBack(project, site);
   return {
     status: isCurrent ? 'current' : 'stale',
-    caption: t('siteCoveredArea', {
-      area: formatArea(areaM2, system),
-      range: formatDistance(result.rangeRingM, system),
-    }),
+    caption: appendDirection(areaText, isTalkOut ? null : direction),
   };
 }

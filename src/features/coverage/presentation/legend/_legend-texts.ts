@@ -8,6 +8,7 @@ import type { Direction } from '../../domain/direction';
 import { type HeatScale, listBandEdges } from '../../domain/heat-scale';
 import type { SiteSweep } from '../../domain/site-sweeps';
 import type { CoverageScene } from '../coverage-scene';
+import { appendDirection } from '../direction-texts';
 
 const MEDIAN_RELIABILITY_PERCENT = DEFAULT_PROPAGATION.reliabilityPercent;
 
@@ -20,13 +21,7 @@ export function describeScene(
   scene: CoverageScene,
   direction: Direction | null
 ): string {
-  const title = describeKey(scene);
-  return direction
-    ? t('legendTitleWithDirection', {
-        title,
-        direction: t(`legendDirection.${direction}`),
-      })
-    : title;
+  return appendDirection(describeKey(scene), direction);
 }
 
 function describeKey({ view, sweeps, heatKey }: CoverageScene): string {
