@@ -71,14 +71,8 @@ describe('a scan of every sample agrees with', () => {
       );
       const edges = listPathEdges(path);
 
-      assertMaximum(
-        txSlope,
-        edges.map(({ startSlope }) => startSlope)
-      );
-      assertMaximum(
-        rxSlope,
-        edges.map(({ endSlope }) => endSlope)
-      );
+      assertMaximum(txSlope, [0, ...edges.map(({ startSlope }) => startSlope)]);
+      assertMaximum(rxSlope, [0, ...edges.map(({ endSlope }) => endSlope)]);
     });
   });
 

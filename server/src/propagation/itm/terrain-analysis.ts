@@ -88,7 +88,7 @@ function findHorizons(path: RadioPath, earthRadiusM: number): Horizons {
     obstruction,
     earthRadiusM
   );
-  const isClear = maxHeightM <= 0;
+  const isClear = maxHeightM === 0;
   return {
     txDistanceM: isClear
       ? distanceM

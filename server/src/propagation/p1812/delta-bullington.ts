@@ -66,7 +66,7 @@ function computeTerrainNu(
     path,
     earthRadiusM
   );
-  return maxHeightM < 0
+  return maxHeightM === 0
     ? findMainEdge(path, earthRadiusM, wavelengthM).nu
     : computeBullingtonNu(txSlope, rxSlope, path.distanceM, wavelengthM);
 }

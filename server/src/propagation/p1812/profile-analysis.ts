@@ -85,7 +85,7 @@ function findHorizons(
   if (obstruction.maxHeightM > 0) return obstruction;
   const { index } = findMainEdge(path, earthRadiusM, wavelengthM);
   return {
-    maxHeightM: obstruction.maxHeightM,
+    maxHeightM: 0,
     txSlope: 0,
     txHorizonIndex: index,
     rxSlope: 0,

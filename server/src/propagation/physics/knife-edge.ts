@@ -1,5 +1,6 @@
 import type { RadioPath } from '../model';
 import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
+import { MAX_SCANNED_VERTEX_COUNT } from '../profile/upper-hull';
 import { boundBlockRank, computeRank, createDirectRay, type Ray } from './ray';
 
 /** The ν below which an edge costs nothing. It is a clearance of 0.55 Fresnel radii. */
@@ -84,9 +85,10 @@ export function findMainEdge(
   const ray = createDirectRay(path, earthRadiusM);
   const { hull } = path.profile;
   const vertexCount = hull.updateVertices(path.rxIndex);
+  const stride = vertexCount > MAX_SCANNED_VERTEX_COUNT ? BLOCK_SIZE : 1;
   let maxRank = -Infinity;
   let edgeIndex = 0;
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
+  for (let vertex = 0; vertex < vertexCount; vertex += stride) {
     const index = hull.vertexIndices[vertex]!;
     const rank = computeRank(ray, index);
     if (rank >= maxRank) {
@@ -94,8 +96,8 @@ export function findMainEdge(
       edgeIndex = index;
     }
   }
-  // Only on a clear path can the main edge lie below the hull.
-  if (maxRank < 0) {
+  // A whole hull holds the main edge, unless the path is clear.
+  if (stride > 1 || maxRank < 0) {
     const blocks = path.profile.getBlocks();
     for (
       let blockIndex = getBlockIndex(path.rxIndex - 1);

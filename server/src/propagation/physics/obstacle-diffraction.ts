@@ -46,9 +46,9 @@ export function computeObstacleLossDb(
   for (const { distanceM: fromTxM, groundM, heightM } of points) {
     const fromRxM = path.distanceM - fromTxM;
     if (fromRxM < 0) break;
-    const horizonM = Math.max(
-      Math.min(terrain.txSlope * fromTxM, terrain.rxSlope * fromRxM),
-      0
+    const horizonM = Math.min(
+      terrain.txSlope * fromTxM,
+      terrain.rxSlope * fromRxM
     );
     const baseM = groundM - computeRayAltitudeM(ray, fromTxM) - horizonM;
     const topM = baseM + heightM;

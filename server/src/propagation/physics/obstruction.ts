@@ -1,9 +1,16 @@
 import type { RadioPath } from '../model';
-import { computeRayAltitudeM, createDirectRay } from './ray';
+import { BLOCK_SIZE } from '../profile/block-bounds';
+import { MAX_SCANNED_VERTEX_COUNT } from '../profile/upper-hull';
+import {
+  boundBlockExcessM,
+  computeRayAltitudeM,
+  createDirectRay,
+  type Ray,
+} from './ray';
 
 /**
  * The extremes of the terrain's height above the direct ray, over the samples between the
- * antennas. All three are negative on a clear path.
+ * antennas. All five values are 0 on a clear path.
  */
 export interface Obstruction {
   readonly maxHeightM: number;
@@ -20,21 +27,46 @@ export function measureObstruction(
   path: RadioPath,
   earthRadiusM: number
 ): Obstruction {
-  const { distancesM, elevationsM, hull } = path.profile;
+  const { hull } = path.profile;
   const ray = createDirectRay(path, earthRadiusM);
   const vertexCount = hull.updateVertices(path.rxIndex);
-  const { vertexIndices } = hull;
+  if (vertexCount <= MAX_SCANNED_VERTEX_COUNT)
+    return scanSamples(ray, hull.vertexIndices, vertexCount, 1);
 
-  let maxHeightM = -Infinity;
-  let txSlope = -Infinity;
-  let rxSlope = -Infinity;
+  const estimate = scanSamples(
+    ray,
+    hull.vertexIndices,
+    vertexCount,
+    BLOCK_SIZE
+  );
+  const { candidateIndices } = path.profile.getBlocks();
+  return scanSamples(
+    ray,
+    candidateIndices,
+    fillCandidates(ray, estimate, candidateIndices),
+    1
+  );
+}
+
+/** Over every `stride`-th of the first `count` of `indices`, which ascend. */
+function scanSamples(
+  ray: Ray,
+  indices: Int32Array,
+  count: number,
+  stride: number
+): Obstruction {
+  const { distancesM, elevationsM } = ray.profile;
+  let maxHeightM = 0;
+  let txSlope = 0;
+  let rxSlope = 0;
   let txHorizonIndex = 0;
   let rxHorizonIndex = 0;
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
-    const index = vertexIndices[vertex]!;
+  for (let position = 0; position < count; position += stride) {
+    const index = indices[position]!;
     const fromTxM = distancesM[index]!;
     const fromRxM = ray.lengthM - fromTxM;
     const heightM = elevationsM[index]! - computeRayAltitudeM(ray, fromTxM);
+    if (heightM <= 0) continue;
     if (heightM > maxHeightM) maxHeightM = heightM;
     if (heightM > txSlope * fromTxM) {
       txSlope = heightM / fromTxM;
@@ -46,4 +78,56 @@ export function measureObstruction(
     }
   }
   return { maxHeightM, txSlope, txHorizonIndex, rxSlope, rxHorizonIndex };
+}
+
+/** Writes the samples of each block that may reach an extreme of `estimate`, and returns their count. */
+function fillCandidates(
+  ray: Ray,
+  estimate: Obstruction,
+  indices: Int32Array
+): number {
+  const blocks = ray.profile.getBlocks();
+  let count = 0;
+  let startShortfallM = computeShortfallM(ray, estimate, 0);
+  for (
+    let blockIndex = 0;
+    blockIndex * BLOCK_SIZE < ray.endIndex;
+    blockIndex++
+  ) {
+    const startIndex = blockIndex * BLOCK_SIZE;
+    const endIndex = Math.min(
+      startIndex + BLOCK_SIZE,
+      ray.profile.elevationsM.length - 1
+    );
+    const endShortfallM = computeShortfallM(ray, estimate, endIndex);
+    const excessM = boundBlockExcessM(ray, blocks, blockIndex);
+    if (excessM >= startShortfallM || excessM >= endShortfallM) {
+      for (
+        let index = Math.max(startIndex, 1);
+        index < Math.min(endIndex, ray.endIndex);
+        index++
+      ) {
+        indices[count++] = index;
+      }
+    }
+    startShortfallM = endShortfallM;
+  }
+  return count;
+}
+
+/** How far the sample at `index` is below the nearest extreme of `obstruction`. */
+function computeShortfallM(
+  ray: Ray,
+  obstruction: Obstruction,
+  index: number
+): number {
+  const fromTxM = ray.profile.distancesM[index]!;
+  const heightM =
+    ray.profile.elevationsM[index]! - computeRayAltitudeM(ray, fromTxM);
+  const extremeM = Math.min(
+    obstruction.maxHeightM,
+    obstruction.txSlope * fromTxM,
+    obstruction.rxSlope * (ray.lengthM - fromTxM)
+  );
+  return extremeM - heightM;
 }

@@ -24,8 +24,8 @@ export function computeRaySlopes(
   const directSlope = (path.rxAltitudeM - path.txAltitudeM) / path.distanceM;
   const dip = path.distanceM / (2 * earthRadiusM);
   return {
-    txSlope: Math.max(obstruction.txSlope, 0) + directSlope - dip,
-    rxSlope: Math.max(obstruction.rxSlope, 0) - directSlope - dip,
+    txSlope: obstruction.txSlope + directSlope - dip,
+    rxSlope: obstruction.rxSlope - directSlope - dip,
   };
 }
 

@@ -68,6 +68,18 @@ export function computeRank(ray: Ray, index: number): number {
   return (heightM * Math.abs(heightM)) / (offsetM * (ray.lengthM - offsetM));
 }
 
+/** An upper bound on the height of a block's samples above the chord between its ends, with the earth's bulge. */
+export function boundBlockExcessM(
+  ray: Ray,
+  blocks: BlockBounds,
+  blockIndex: number
+): number {
+  return (
+    blocks.excessesM[blockIndex]! +
+    (blocks.maxWidthM / 2) ** 2 * ray.halfCurvaturePerM
+  );
+}
+
 /** An upper bound on the ranks of a block's samples between the ends of `ray`. */
 export function boundBlockRank(
   ray: Ray,
@@ -84,8 +96,7 @@ export function boundBlockRank(
   const endHeightM = elevationsM[endIndex]! - computeRayAltitudeM(ray, farM);
   const maxHeightM =
     (startHeightM > endHeightM ? startHeightM : endHeightM) +
-    blocks.excessesM[blockIndex]! +
-    ((farM - nearM) / 2) ** 2 * ray.halfCurvaturePerM;
+    boundBlockExcessM(ray, blocks, blockIndex);
   // Within the block, d1·d2 is at most the first of these products and at least the second.
   if (maxHeightM <= 0)
     return -(maxHeightM ** 2) / (farM * (ray.lengthM - nearM));

@@ -47,7 +47,7 @@ export function computeDiffractionSurface(
   fitted: SmoothSurface
 ): SmoothSurface {
   const { maxHeightM, txSlope, rxSlope } = measureObstruction(path, Infinity);
-  if (maxHeightM <= 0) return limitToGround(path, fitted);
+  if (maxHeightM === 0) return limitToGround(path, fitted);
   const txShare = txSlope / (txSlope + rxSlope);
   return limitToGround(path, {
     txElevationM: fitted.txElevationM - maxHeightM * txShare,

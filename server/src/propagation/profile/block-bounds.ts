@@ -8,26 +8,34 @@ export function getBlockIndex(index: number): number {
   return (index / BLOCK_SIZE) | 0;
 }
 
-/** Lets a search for edges below the hull skip each block of samples that is too low to matter. */
+/** Lets a search skip each block of samples that is too low to matter. */
 export class BlockBounds {
   /** For each block, the greatest depth of a sample below the chord between the block's ends. */
   deficitsM: Float64Array = new Float64Array();
   /** For each block, the greatest height of a sample above that chord. */
   excessesM: Float64Array = new Float64Array();
 
+  maxWidthM = NaN;
+  /** Room for a search to list any of the samples. */
+  candidateIndices = new Int32Array();
+
   load(distancesM: Float64Array, elevationsM: Float64Array): void {
+    if (this.candidateIndices.length < elevationsM.length) {
+      this.candidateIndices = new Int32Array(2 * elevationsM.length);
+    }
     const lastIndex = elevationsM.length - 1;
     const blockCount = Math.ceil(lastIndex / BLOCK_SIZE);
     const deficitsM = reserveBuffer(this.deficitsM, blockCount);
     const excessesM = reserveBuffer(this.excessesM, blockCount);
+    let maxWidthM = 0;
     for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
       const startIndex = blockIndex * BLOCK_SIZE;
       const endIndex = Math.min(startIndex + BLOCK_SIZE, lastIndex);
       const startM = distancesM[startIndex]!;
       const startElevationM = elevationsM[startIndex]!;
-      const slope =
-        (elevationsM[endIndex]! - startElevationM) /
-        (distancesM[endIndex]! - startM);
+      const widthM = distancesM[endIndex]! - startM;
+      const slope = (elevationsM[endIndex]! - startElevationM) / widthM;
+      maxWidthM = Math.max(maxWidthM, widthM);
       let deficitM = 0;
       let excessM = 0;
       for (let index = startIndex + 1; index < endIndex; index++) {
@@ -39,6 +47,7 @@ export class BlockBounds {
       deficitsM[blockIndex] = deficitM;
       excessesM[blockIndex] = excessM;
     }
+    this.maxWidthM = maxWidthM;
     this.deficitsM = deficitsM;
     this.excessesM = excessesM;
   }

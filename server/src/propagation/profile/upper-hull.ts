@@ -1,6 +1,9 @@
 /** The curvature of the earth without refraction, 1/m. Every model's effective earth is flatter. */
 const MAX_CURVATURE_PER_M = 157e-9;
 
+/** Over the sea or a plain nearly every sample is a vertex. Beyond this many, a search by blocks is faster. */
+export const MAX_SCANNED_VERTEX_COUNT = 128;
+
 /**
  * The upper convex hull of the samples between the antennas, bent over the earth. A sample below
  * this hull is also below the hull on any flatter earth. So in every model the horizons, and the
