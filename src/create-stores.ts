@@ -18,8 +18,18 @@ import { createSearchStore } from '@/features/places/presentation/search-store';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
 import { createProjectStore } from '@/features/project/presentation/project-store';
 
+type StoreServices = Pick<
+  AppServices,
+  | 'storage'
+  | 'fetch'
+  | 'gazetteer'
+  | 'haptics'
+  | 'builtInServerUrl'
+  | 'numberFormat'
+>;
+
 /** Builds the app's one dependency graph. */
-export function createStores(services: AppServices, toasts: Toasts) {
+export function createStores(services: StoreServices, toasts: Toasts) {
   setNumberFormat(services.numberFormat);
   const { showToast } = toasts;
   const { storage, haptics } = services;

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import {
   MESH_SITES,
@@ -99,8 +99,10 @@ test('links', async ({ page, capture }) => {
     })
   );
   await pressButton(page, 'Compute');
-  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Retry').first().waitFor();
   await capture('links-03-failed');
+  await dismissToast(page);
+  await expect(getButton(page, 'Retry')).toHaveCount(1);
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await page.getByText(/links work/).waitFor();

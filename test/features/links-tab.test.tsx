@@ -9,6 +9,7 @@ import {
 } from '../support/project-fixtures';
 import {
   getButton,
+  getToast,
   pressButton,
   pressRadioOption,
   pressToastAction,
@@ -168,6 +169,30 @@ describe('links on the map', () => {
     await pressToastAction('Undo');
 
     expect(map.getFeatures('network')).toHaveLength(2);
+  });
+
+  it('can be cleared without a transmitter', async () => {
+    const { map } = await launchMesh({
+      transmitterPosition: null,
+      sites: [...SITES, createNamedSite('Summit', SUMMIT)],
+    });
+    await openLinksTab();
+    await pressButton('Close');
+
+    await pressButton('Clear');
+
+    expect(map.getFeatures('network')).toEqual([]);
+  });
+
+  it('report a failure while no tab is open to show it', async () => {
+    const { server } = await launchMesh({ sites: [] });
+    server.configure({ error: { status: 500 } });
+    await pressButton('Project');
+    await pressButton('Add sites');
+
+    await tapMap(VALLEY);
+
+    expect(getToast()).toHaveTextContent(/Server error, try again/);
   });
 
   it('appear while sites are added', async () => {

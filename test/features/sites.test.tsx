@@ -13,6 +13,7 @@ import {
 } from '../support/app-harness';
 import {
   createNamedSite,
+  FOOT_M,
   MESA,
   MILE_M,
   SUMMIT,
@@ -236,6 +237,19 @@ describe('the site callout', () => {
 
     expect(screen.getByText('Another site has this name.')).toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
+  });
+
+  it('edits the site in place, and no other', async () => {
+    const { readStoredProject } = await openMesa();
+    await pressButton('Edit');
+
+    await typeText(/Height$/, '100');
+    await pressButton('Apply');
+
+    const heightsFt = readStoredProject().sites.map(({ station }) =>
+      Math.round(station.heightM / FOOT_M)
+    );
+    expect(heightsFt).toEqual([100, 50, 50]);
   });
 
   it('lets the site be dragged', async () => {

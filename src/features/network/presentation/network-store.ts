@@ -120,9 +120,8 @@ export function createNetworkStore({
     if (signal.aborted) return;
 
     store.setState({ request: failure ? { status: 'failed', failure } : IDLE });
-    // The Links tab shows the failure, and a probe tells the rest of the app about an outage.
-    if (failure?.code === 'unreachable')
-      void connection.getState().probeServer();
+    if (failure)
+      connection.getState().reportFailure(failure, url, computeLinks);
     // The project may have changed in the meantime.
     requestIfIdle();
   }

@@ -1,18 +1,24 @@
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
-import { useNetworkApi } from '@/features/network/presentation/network-store';
+import {
+  useNetwork,
+  useNetworkApi,
+} from '@/features/network/presentation/network-store';
 import { clearTransmitter } from '@/features/project/domain/project-actions';
 import {
   useHasTransmitter,
   useProject,
 } from '@/features/project/presentation/project-store';
 
-/** Returns the Clear action, or null without a transmitter. It removes the pins and the results, and no named site. */
+/** Returns the Clear action, or null with nothing to clear. It removes the pins and the results, and no named site. */
 export function useClearMap(): (() => void) | null {
   const editProject = useProject((state) => state.editProject);
   const coverage = useCoverageApi();
   const link = useLinkApi();
   const network = useNetworkApi();
+  const hasLines = useNetwork(
+    (state) => (state.network?.summary.workingLinks.length ?? 0) > 0
+  );
   const hasTransmitter = useHasTransmitter();
 
   function clearMap() {
@@ -30,5 +36,5 @@ export function useClearMap(): (() => void) | null {
     });
   }
 
-  return hasTransmitter ? clearMap : null;
+  return hasTransmitter || hasLines ? clearMap : null;
 }
