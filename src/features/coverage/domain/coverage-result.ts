@@ -1,7 +1,12 @@
 import type { MultiPolygon, Polygon } from 'geojson';
 
-import type { Plan } from '@/features/project/domain/plan';
+import {
+  createSitePlan,
+  type Plan,
+  type PropagationServer,
+} from '@/features/project/domain/plan';
 import { createPlanKey } from '@/features/project/domain/plan-request';
+import type { Project, Site } from '@/features/project/domain/project';
 
 import {
   computeCoveredAreaM2,
@@ -23,6 +28,8 @@ export interface CoverageResult {
   /** For talk-out. */
   readonly coveredAreaM2: number;
   readonly warnings: readonly string[];
+  /** The ISO 8601 time of a result from a project file, whose plan names no real server. */
+  readonly savedAt?: string;
 }
 
 export type ResultsBySiteId = Readonly<Partial<Record<string, CoverageResult>>>;
@@ -50,6 +57,17 @@ export function isResultCurrent(
   plan: Plan | null
 ): boolean {
   return !!result && plan !== null && result.planKey === createPlanKey(plan);
+}
+
+/** A result from a project file stays current with any server, or none, until the site's values change. */
+export function isSiteResultCurrent(
+  result: CoverageResult | undefined,
+  project: Project,
+  site: Site,
+  server: PropagationServer | null
+): boolean {
+  const planServer = result?.savedAt ? result.plan.server : server;
+  return isResultCurrent(result, createSitePlan(project, site, planServer));
 }
 
 /** Whether the sweep has no value because its receiver, given above sea level, is underground at every cell. */

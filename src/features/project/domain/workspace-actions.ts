@@ -45,23 +45,25 @@ export function renameOpenProject(name: string): WorkspaceAction {
   return editOpenProject((project) => ({ ...project, name }));
 }
 
-/** Adds a copy and opens it. Its sites and routes get new IDs, because results are stored by ID. */
-export function duplicateOpenProject(name: string): WorkspaceAction {
-  return (workspace) => {
-    const project = getOpenProject(workspace);
-    const sites = project.sites.map((site) => ({ ...site, id: createId() }));
-    const activeIndex = project.sites.findIndex(
-      ({ id }) => id === project.activeSiteId
-    );
-    return addProject({
-      ...project,
-      id: createId(),
-      name,
-      sites,
-      routes: project.routes.map((route) => ({ ...route, id: createId() })),
-      activeSiteId: sites[activeIndex]?.id ?? null,
-    })(workspace);
+/** The copy and all of its parts get new IDs, because results are stored by ID. */
+export function copyProject(project: Project): Project {
+  const sites = project.sites.map((site) => ({ ...site, id: createId() }));
+  const activeIndex = project.sites.findIndex(
+    ({ id }) => id === project.activeSiteId
+  );
+  return {
+    ...project,
+    id: createId(),
+    sites,
+    routes: project.routes.map((route) => ({ ...route, id: createId() })),
+    activeSiteId: sites[activeIndex]?.id ?? null,
   };
+}
+
+/** Adds a copy and opens it. */
+export function duplicateOpenProject(name: string): WorkspaceAction {
+  return (workspace) =>
+    addProject({ ...copyProject(getOpenProject(workspace)), name })(workspace);
 }
 
 /** Opens the newest remaining project, or an empty one if none remains. */
