@@ -6,7 +6,9 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 /** A feature imports only from features in later layers. */
 const FEATURE_LAYERS = [
   ['map', 'settings'],
-  ['import', 'sharing'],
+  ['import'],
+  ['project-file'],
+  ['cell-reading', 'sharing'],
   ['network'],
   ['sites'],
   ['coverage', 'link', 'map-options', 'places'],

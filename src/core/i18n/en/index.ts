@@ -10,6 +10,7 @@ import { parametersTexts } from './parameters';
 import { placesTexts } from './places';
 import { profileTexts } from './profile';
 import { projectTexts } from './project';
+import { projectFileTexts } from './project-file';
 import { routesTexts } from './routes';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
@@ -30,6 +31,7 @@ export const en = {
   ...placesTexts,
   ...profileTexts,
   ...projectTexts,
+  ...projectFileTexts,
   ...routesTexts,
   ...settingsTexts,
   ...sharingTexts,

@@ -1,0 +1,45 @@
+export const projectFileTexts = {
+  projectFile: 'Project file',
+  projectFileDetail: 'Opens in Ridgelink on another phone',
+  projectFileIncludeResults: 'Include results',
+  projectFileIncludeResultsDetail: 'To read them without a network',
+  projectFileNoResults: 'There are no current results',
+  projectFileBackup: 'Back up all projects',
+  projectFileBackupDetail: 'One file, with your own radios',
+  projectFileBackupName: 'Ridgelink backup {date}',
+  projectFileShareFailed: 'The file could not be shared. Try again.',
+  projectFileResultsTooLarge:
+    'With its results this file would be over {limit} MB, too large to open. Switch off Include results.',
+  projectFileBackupTooLarge:
+    'This backup would be over {limit} MB, too large to open. Share each project as its own file.',
+
+  projectFileNotJson:
+    'This project file is damaged or cut short. Ask for it again.',
+  projectFileNewer:
+    'A newer version of Ridgelink saved this project file. Update the app to open it.',
+  projectFileInvalid:
+    'This project file is damaged: “{path}” is missing or not valid.',
+  projectFileDuplicateId:
+    'This project file is damaged: two of its projects, sites or routes have the same ID.',
+  projectFileOverLimit:
+    'This project file is damaged: a project has more than {siteLimit} sites or {routeLimit} routes.',
+  projectFileUnnamedSites:
+    'This project file is damaged: several sites have no name.',
+  projectFileLongRoute:
+    'This project file is damaged: a route is longer than Ridgelink allows.',
+  projectFileTransmitterWithoutPower:
+    'This project file is damaged: its transmitter has no power.',
+  projectFileDanglingResult:
+    'This project file is damaged: a result belongs to none of its sites.',
+
+  resultsSavedOn: 'Saved {date}',
+  linksFromFile: 'From the project file, saved {date}',
+  linksRecompute: 'Recompute',
+
+  cellReadingTitle: 'Read from the map',
+  cellReadingSite: 'Signal of {name}',
+  cellReadingBestSite: 'Best signal: {name}',
+  cellReadingNote:
+    'This is the value of the heat map’s cell. The exact link and its profile need the server.',
+  cellReadingEmpty: 'The heat map has no value here.',
+} as const;
