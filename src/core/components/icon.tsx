@@ -32,6 +32,7 @@ import RenameIcon from 'lucide-react-native/icons/pencil';
 import AddIcon from 'lucide-react-native/icons/plus';
 import RadarIcon from 'lucide-react-native/icons/radar';
 import TowerIcon from 'lucide-react-native/icons/radio-tower';
+import RouteIcon from 'lucide-react-native/icons/route';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SearchEmptyIcon from 'lucide-react-native/icons/search-x';
 import ServerOffIcon from 'lucide-react-native/icons/server-off';
@@ -41,6 +42,7 @@ import ShieldIcon from 'lucide-react-native/icons/shield-check';
 import SlidersIcon from 'lucide-react-native/icons/sliders-horizontal';
 import DeleteIcon from 'lucide-react-native/icons/trash-2';
 import WarningIcon from 'lucide-react-native/icons/triangle-alert';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import NetworkIcon from 'lucide-react-native/icons/waypoints';
 import OfflineIcon from 'lucide-react-native/icons/wifi-off';
@@ -88,6 +90,7 @@ const GLYPHS = {
   project: ProjectIcon,
   radar: RadarIcon,
   rename: RenameIcon,
+  route: RouteIcon,
   search: SearchIcon,
   searchEmpty: SearchEmptyIcon,
   serverOff: ServerOffIcon,
@@ -97,6 +100,7 @@ const GLYPHS = {
   sliders: SlidersIcon,
   swap: SwapIcon,
   tower: TowerIcon,
+  undo: UndoIcon,
   unlink: UnlinkIcon,
   visible: VisibleIcon,
   warning: WarningIcon,

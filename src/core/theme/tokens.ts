@@ -168,6 +168,26 @@ export const networkLines = {
   dashPattern: [2, 1.6],
 } as const;
 
+export const routeLines = {
+  width: 4,
+  casingWidth: 7,
+  haloWidth: 20,
+  haloOpacity: 0.3,
+  dashPattern: [1, 1.6],
+  vertexRadius: 3.5,
+  endRadius: 7,
+} as const;
+
+export const routeChart = {
+  height: 148,
+  /** Space around the plot area for the axis labels. */
+  insets: { top: 8, right: 14, bottom: 26, left: 40 },
+  /** The least distances between the labels of the axes. */
+  marginTickSpacing: 18,
+  distanceTickSpacing: 36,
+  gapOpacity: 0.18,
+} as const;
+
 export const linkMatrix = {
   minNameWidth: 62,
   maxNameWidth: 130,

@@ -33,7 +33,7 @@ export function canTalkBack(project: Project, site: Site): boolean {
  * without a power has only talk-out.
  */
 export function createReception(
-  { plan }: CoverageResult,
+  { plan }: Pick<CoverageResult, 'plan'>,
   project: Project,
   site: Site,
   direction: Direction

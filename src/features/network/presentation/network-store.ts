@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Failure } from '@/core/errors/failure';
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import { budgetLinkBatch } from '@/features/connection/data/budget-link-batch';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
+import type { BatchRequest } from '@/features/connection/presentation/batch-status';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
 import { hasCapability } from '@/features/project/domain/plan';
 import type { ProjectStore } from '@/features/project/presentation/project-store';
@@ -34,15 +34,10 @@ export interface Network {
   readonly topology: Topology | null;
 }
 
-type NetworkRequest =
-  | { readonly status: 'idle' | 'cancelled' }
-  | { readonly status: 'computing'; readonly percent: number }
-  | { readonly status: 'failed'; readonly failure: Failure };
-
 interface NetworkState {
   /** Null until `startNetwork`, so that a project whose links nobody looks at costs nothing. */
   readonly network: Network | null;
-  readonly request: NetworkRequest;
+  readonly request: BatchRequest;
   /** From now on, keeps the links current while that takes only a few requests. */
   readonly startNetwork: () => void;
   /** Budgets every direction that has no current budget, however many. */
@@ -60,7 +55,7 @@ interface Dependencies {
   readonly connection: ConnectionStore;
 }
 
-const IDLE: NetworkRequest = { status: 'idle' };
+const IDLE: BatchRequest = { status: 'idle' };
 
 function createNetwork(
   nodes: readonly NetworkNode[],
@@ -153,7 +148,7 @@ export function createNetworkStore({
     requestIfIdle();
   }
 
-  function stopRequest(request: NetworkRequest) {
+  function stopRequest(request: BatchRequest) {
     requestSlot.abortRequest();
     store.setState({ request });
   }

@@ -1,4 +1,11 @@
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
@@ -18,7 +25,13 @@ import { usePanels } from './panel-store';
 /** Leaves a third of the window to the map until the user pulls the sheet up. */
 const MAX_HEIGHT_FRACTION = 0.64;
 
+export interface PanelSheetHandle {
+  /** Returns a sheet that was pulled up to its first height, so that the map shows. */
+  readonly collapse: () => void;
+}
+
 interface PanelSheetProps {
+  readonly ref?: Ref<PanelSheetHandle>;
   /** A string is shown as the heading. It wraps, since it may be a long name. */
   readonly title: ReactNode;
   readonly subtitle?: string;
@@ -35,6 +48,7 @@ interface PanelSheetProps {
 
 /** A sheet beside which the map stays usable. The map screen hides its controls for it. */
 export function PanelSheet({
+  ref,
   title,
   subtitle,
   headerActions,
@@ -57,6 +71,10 @@ export function PanelSheet({
     setSheetHeight(height);
     return () => setSheetHeight(null);
   }, [height, setSheetHeight]);
+
+  useImperativeHandle(ref, () => ({
+    collapse: () => sheetRef.current?.collapse(),
+  }));
 
   // `close` skips `onClose` when the snap points change during its animation.
   const closeSheet = () => sheetRef.current?.forceClose();

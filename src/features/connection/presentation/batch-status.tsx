@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Button } from '@/core/components/button';
+import { InlineMessage } from '@/core/components/inline-message';
+import { Section } from '@/core/components/section';
+import { StaleTag } from '@/core/components/stale-tag';
+import type { Failure } from '@/core/errors/failure';
+import { t, translateMessage } from '@/core/i18n/translate';
+import { sizes, spacing } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+
+import { useConnection } from './connection-store';
+
+/** The state of a request for many links. */
+export type BatchRequest =
+  | { readonly status: 'idle' | 'cancelled' }
+  | { readonly status: 'computing'; readonly percent: number }
+  | { readonly status: 'failed'; readonly failure: Failure };
+
+const UNAVAILABLE_KEYS = {
+  offline: 'bannerOffline',
+  unreachable: 'bannerUnreachable',
+  unconfigured: 'bannerUnconfigured',
+} as const;
+
+interface BatchStatusProps {
+  readonly request: BatchRequest;
+  /** Says what the Compute button would compute. */
+  readonly pendingText: string;
+  /** Whether an earlier result is on screen. */
+  readonly isStale: boolean;
+  readonly onCompute: () => void;
+  readonly onCancel: () => void;
+}
+
+/** Why a result of many links is not current, and what to do about it. */
+export function BatchStatus({
+  request,
+  pendingText,
+  isStale,
+  onCompute,
+  onCancel,
+}: BatchStatusProps) {
+  const palette = usePalette();
+  const availability = useConnection((state) => state.availability);
+
+  if (request.status === 'computing')
+    return (
+      <StatusRow
+        button={
+          <Button appearance="neutral" label={t('cancel')} onPress={onCancel} />
+        }
+      >
+        <ActivityIndicator color={palette.textSecondary} aria-hidden />
+        <AppText variant="detail">
+          {t('linksComputing', { percent: request.percent })}
+        </AppText>
+      </StatusRow>
+    );
+
+  if (availability !== 'available')
+    return (
+      <StatusRow>
+        <InlineMessage
+          tone="warning"
+          text={t(UNAVAILABLE_KEYS[availability])}
+          style={styles.message}
+        />
+        {isStale && <StaleTag />}
+      </StatusRow>
+    );
+
+  if (request.status === 'failed')
+    return (
+      <StatusRow button={<Button label={t('retry')} onPress={onCompute} />}>
+        <InlineMessage
+          tone="error"
+          text={translateMessage(request.failure.message)}
+          style={styles.message}
+        />
+      </StatusRow>
+    );
+
+  return (
+    <StatusRow
+      button={
+        <Button
+          appearance="filled"
+          label={t('linksCompute')}
+          onPress={onCompute}
+        />
+      }
+    >
+      <AppText variant="detail">{pendingText}</AppText>
+    </StatusRow>
+  );
+}
+
+interface StatusRowProps {
+  readonly children: ReactNode;
+  readonly button?: ReactNode;
+}
+
+function StatusRow({ children, button }: StatusRowProps) {
+  return (
+    <Section>
+      <View testID="batch-status" style={styles.row}>
+        <View style={styles.content}>{children}</View>
+        {button}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1 },
+});
