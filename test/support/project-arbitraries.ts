@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { OBSTACLE_PARAMETERS } from '@/features/project/domain/obstacle';
 import {
   PROPAGATION_PARAMETERS,
   STATION_PARAMETERS,
@@ -11,8 +12,22 @@ const generateNumber = ({ min, max }) =>
   fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 const generateRecord = (fields) => fc.record(fields, { noNullPrototype: true });
 
+const attenuations = fc
+  .nat(40)
+  .map((peakDb) =>
+    Array.from({ length: 360 }, (_, index) => (peakDb * index) / 360)
+  );
+const patternFile = generateRecord({
+  name: fc.string(),
+  horizontalDb: attenuations,
+  verticalDb: attenuations,
+});
+
 function generateValue(parameter) {
   if (parameter.type === 'choice') return fc.constantFrom(...parameter.options);
+  if (parameter.type === 'group')
+    return fc.option(generateGroup(parameter.group));
+  if (parameter.type === 'patternFile') return fc.option(patternFile);
   const number = generateNumber(parameter.range);
   return parameter.defaultValue === null ? fc.option(number) : number;
 }
@@ -56,6 +71,9 @@ const route = generateRecord({
     maxLength: 2,
   }),
 });
+const obstacle = fc
+  .tuple(fc.uuid(), position, generateGroup(OBSTACLE_PARAMETERS))
+  .map(([id, position, shape]) => ({ id, position, ...shape }));
 
 export const arbitraryProject = generateRecord({
   id: fc.uuid(),
@@ -64,6 +82,7 @@ export const arbitraryProject = generateRecord({
   mobile: station,
   sites: fc.array(site, { maxLength: 3 }),
   routes: fc.array(route, { maxLength: 2 }),
+  obstacles: fc.array(obstacle, { maxLength: 2 }),
   pendingSetup: generateRecord(setupFields),
 }).map((project) => ({
   ...project,

@@ -17,7 +17,13 @@ export const MESA = { lat: 37.4, lon: -105.1 };
 
 export const SERVER = {
   url: 'https://radio.example.org',
-  capabilities: ['surroundings', 'reliability', 'availability'],
+  capabilities: [
+    'surroundings',
+    'reliability',
+    'availability',
+    'antenna',
+    'obstacles',
+  ],
 };
 
 /** A site whose ID is its name. `station` and `propagation` hold changes to the first-launch values. */
@@ -71,6 +77,7 @@ export function createTestProject({
     mobile: { ...DEFAULT_MOBILE_STATION, ...receiver },
     sites: activeSite ? [...sites, activeSite] : sites,
     routes: [],
+    obstacles: [],
     activeSiteId: activeSite?.id ?? null,
     pendingSetup: setup,
     ...changes,

@@ -61,6 +61,8 @@ export const parametersTexts = {
   errorLatitude: 'Enter a latitude from {min} to {max}°.',
   errorLongitude: 'Enter a longitude from {min} to {max}°.',
   errorHeight: 'Enter a height from {min} to {max} {unit}.',
+  errorWidth: 'Enter a width from {min} to {max} {unit}.',
+  errorAngle: 'Enter an angle from {min} to {max}°.',
   errorFrequency: 'Enter a frequency from {min} to {max} {unit}.',
   errorPower: 'Enter a power from {min} to {max} {unit}.',
   errorGain: 'Enter a gain from {min} to {max} {unit}.',

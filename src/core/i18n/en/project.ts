@@ -29,6 +29,9 @@ export const projectTexts = {
     'This server leaves out surroundings, so the margin is optimistic.',
   'missingCapability.reliability':
     'This server leaves out the reliability allowance, so the margin is for 50 %.',
+  'missingCapability.antenna':
+    'This server leaves out antenna patterns, so the peak gain applies in every direction.',
+  'missingCapability.obstacles': 'This server leaves out your obstacles.',
   'missingCapability.availability':
     'This server does not compute availability.',
   siteMoved: 'Moved “{name}”',

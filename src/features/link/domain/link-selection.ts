@@ -119,6 +119,7 @@ export function createLinkInput(
       receiver: receiver.station,
       propagation: getPropagation(project, transmitter.site),
       rangeM: transmitter.site.rangeM,
+      obstacles: project.obstacles,
     },
     receiverPosition: receiver.position,
   };

@@ -37,6 +37,13 @@ const COORDINATE_FORMAT = {
   syntaxErrorKey: 'errorNotDecimalDegrees',
 } as const;
 
+const SHORT_LENGTH_FORMAT: Omit<QuantityFormat, 'rangeErrorKey'> = {
+  units: [length.ft, length.m],
+  typedUnits: [length.mi, length.km],
+  selectDefaultUnit: ({ lengthSystem }) =>
+    lengthSystem === 'metric' ? length.m : length.ft,
+};
+
 export const QUANTITY_FORMATS: Record<QuantityKind, QuantityFormat> = {
   latitude: {
     ...COORDINATE_FORMAT,
@@ -48,13 +55,9 @@ export const QUANTITY_FORMATS: Record<QuantityKind, QuantityFormat> = {
     typedUnits: [createHemisphereUnit('E', 1), createHemisphereUnit('W', -1)],
     rangeErrorKey: 'errorLongitude',
   },
-  height: {
-    units: [length.ft, length.m],
-    typedUnits: [length.mi, length.km],
-    selectDefaultUnit: ({ lengthSystem }) =>
-      lengthSystem === 'metric' ? length.m : length.ft,
-    rangeErrorKey: 'errorHeight',
-  },
+  height: { ...SHORT_LENGTH_FORMAT, rangeErrorKey: 'errorHeight' },
+  width: { ...SHORT_LENGTH_FORMAT, rangeErrorKey: 'errorWidth' },
+  angle: { units: [DEGREE], rangeErrorKey: 'errorAngle' },
   distance: {
     units: [length.mi, length.km],
     typedUnits: [length.ft, length.m],

@@ -1,10 +1,15 @@
-import { createRangeSchema } from '@ridgelink/protocol';
+import {
+  ANTENNA_TABLE_LENGTH,
+  createRangeSchema,
+  LIMITS,
+} from '@ridgelink/protocol';
 import * as z from 'zod';
 
-import type {
-  Parameter,
-  ParameterGroup,
-  ValuesOf,
+import {
+  createDefaultValues,
+  type Parameter,
+  type ParameterGroup,
+  type ValuesOf,
 } from '../domain/parameter-declaration';
 
 /** Decides whether an invalid value takes `fallback` or fails the parse. */
@@ -16,10 +21,35 @@ export type Recovery = <Value>(
 export const recoverWithFallback: Recovery = (schema, fallback) =>
   schema.catch(fallback);
 
-function createValueSchema(parameter: Parameter): z.ZodType<unknown> {
-  if (parameter.type === 'choice') return z.literal(parameter.options);
-  const schema = createRangeSchema(parameter.range);
-  return parameter.defaultValue === null ? schema.nullable() : schema;
+const attenuationsSchema = z
+  .array(createRangeSchema(LIMITS.attenuationDb))
+  .length(ANTENNA_TABLE_LENGTH);
+const patternFileSchema = z.object({
+  name: z.string(),
+  horizontalDb: attenuationsSchema,
+  verticalDb: attenuationsSchema,
+});
+
+function createValueSchema(
+  parameter: Parameter,
+  recover: Recovery
+): z.ZodType<unknown> {
+  switch (parameter.type) {
+    case 'choice':
+      return z.literal(parameter.options);
+    case 'number': {
+      const schema = createRangeSchema(parameter.range);
+      return parameter.defaultValue === null ? schema.nullable() : schema;
+    }
+    case 'group':
+      return createGroupSchema(
+        parameter.group,
+        createDefaultValues(parameter.group),
+        recover
+      ).nullable();
+    case 'patternFile':
+      return patternFileSchema.nullable();
+  }
 }
 
 /** The schema of a group's values, in which each parameter recovers by itself. */
@@ -30,7 +60,7 @@ export function createGroupSchema<Group extends ParameterGroup>(
 ): z.ZodType<ValuesOf<Group>> {
   const shape = Object.entries(group).map(([name, parameter]) => [
     name,
-    recover(createValueSchema(parameter), fallbacks[name]),
+    recover(createValueSchema(parameter, recover), fallbacks[name]),
   ]);
   return z.object(Object.fromEntries(shape)) as z.ZodType<ValuesOf<Group>>;
 }

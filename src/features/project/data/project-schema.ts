@@ -1,6 +1,8 @@
 import { createRangeSchema, LIMITS } from '@ridgelink/protocol';
 import * as z from 'zod';
 
+import { OBSTACLE_PARAMETERS } from '../domain/obstacle';
+import { createDefaultValues } from '../domain/parameter-declaration';
 import {
   DEFAULT_MOBILE_STATION,
   DEFAULT_PROPAGATION,
@@ -73,6 +75,15 @@ export function createProjectSchema(recover: Recovery): z.ZodType<Project> {
     isVisible: recover(z.boolean(), true),
     ...setupSchema.shape,
   });
+  const obstacleSchema = z
+    .object({ id: idSchema, position: positionSchema })
+    .and(
+      createGroupSchema(
+        OBSTACLE_PARAMETERS,
+        createDefaultValues(OBSTACLE_PARAMETERS),
+        recover
+      )
+    );
   const routeSchema = z.object({
     id: idSchema,
     name: nameSchema,
@@ -87,6 +98,7 @@ export function createProjectSchema(recover: Recovery): z.ZodType<Project> {
       mobile: recover(mobileSchema, DEFAULT_MOBILE_STATION),
       sites: createListSchema(siteSchema, recover),
       routes: createListSchema(routeSchema, recover),
+      obstacles: createListSchema(obstacleSchema, recover),
       activeSiteId: recover(idSchema.nullable(), null),
       pendingSetup: recover(setupSchema, DEFAULT_SITE_SETUP),
     })

@@ -5,7 +5,9 @@ export type QuantityKind =
   | 'latitude'
   | 'longitude'
   | 'height'
+  | 'width'
   | 'distance'
+  | 'angle'
   | 'frequency'
   | 'power'
   | 'gain'
@@ -30,7 +32,27 @@ export interface ChoiceParameter<
   readonly defaultValue: Value;
 }
 
-export type Parameter = NumberParameter | ChoiceParameter;
+/** A nested group of parameters, which is null as a whole until it is set. */
+export interface GroupParameter<Values extends object = object> {
+  readonly type: 'group';
+  readonly group: ParameterGroup;
+  readonly defaultValue: Values | null;
+}
+
+/** A measured antenna pattern: 360 attenuations in each plane, as in an MSI file. */
+export interface PatternFile {
+  readonly name: string;
+  readonly horizontalDb: number[];
+  readonly verticalDb: number[];
+}
+
+export interface PatternFileParameter {
+  readonly type: 'patternFile';
+  readonly defaultValue: PatternFile | null;
+}
+
+export type Parameter =
+  NumberParameter | ChoiceParameter | GroupParameter | PatternFileParameter;
 export type ParameterGroup = Readonly<Record<string, Parameter>>;
 
 export type ValuesOf<Group extends ParameterGroup> = {
@@ -57,6 +79,16 @@ export function declareChoice<Value extends string | number | null>(
   defaultValue: NoInfer<Value>
 ): ChoiceParameter<Value> {
   return { type: 'choice', options, defaultValue };
+}
+
+export function declareOptionalGroup<Group extends ParameterGroup>(
+  group: Group
+): GroupParameter<ValuesOf<Group>> {
+  return { type: 'group', group, defaultValue: null };
+}
+
+export function declarePatternFile(): PatternFileParameter {
+  return { type: 'patternFile', defaultValue: null };
 }
 
 export function createDefaultValues<Group extends ParameterGroup>(

@@ -17,10 +17,12 @@ import {
 
 import { convertPower, POWER_UNITS } from '@/core/units/power';
 
+import { ANTENNA_PARAMETERS } from './antenna';
 import {
   createDefaultValues,
   declareChoice,
   declareNumber,
+  declareOptionalGroup,
   declareOptionalNumber,
   type ValuesOf,
 } from './parameter-declaration';
@@ -41,6 +43,8 @@ export const STATION_PARAMETERS = {
   /** The unit in which the power is shown. Null selects the default unit of the settings. */
   powerUnit: declareChoice([null, 'mW', ...POWER_UNITS], null),
   gainDbi: declareNumber('gain', LIMITS.gainDbi, 0),
+  /** Null for the same gain in every direction. */
+  antenna: declareOptionalGroup(ANTENNA_PARAMETERS),
   cableLossDb: declareNumber('loss', { min: 0, max: 60 }, 0),
   sensitivityDbm: declareNumber('sensitivity', LIMITS.sensitivityDbm, -110),
 };

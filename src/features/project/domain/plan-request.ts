@@ -3,10 +3,13 @@ import {
   type CoverageRequest,
   LIMITS,
   type NumberRange,
+  type Obstacle,
   roundToDecimals,
   selectSupportedOptions,
 } from '@ridgelink/protocol';
 
+import { buildAntennaRequest } from './antenna';
+import type { ProjectObstacle } from './obstacle';
 import { DEFAULT_PROPAGATION, type Station } from './parameters';
 import { hasCapability, type Plan, type PropagationServer } from './plan';
 
@@ -17,11 +20,24 @@ function roundIntoRange(value: number, range: NumberRange): number {
 
 /** The fields of either end that need a capability. A server would ignore them without saying so. */
 function buildStationExtensions(station: Station, server: PropagationServer) {
+  const antenna =
+    hasCapability(server, 'antenna') &&
+    station.antenna &&
+    buildAntennaRequest(station.antenna, station.gainDbi);
   return {
+    ...(antenna && { antenna }),
     ...(hasCapability(server, 'surroundings') && {
       surroundings: station.surroundings,
     }),
   };
+}
+
+function buildObstacleRequest({
+  position,
+  widthM,
+  heightM,
+}: ProjectObstacle): Obstacle {
+  return { ...position, radiusM: widthM / 2, heightM };
 }
 
 function hasReliabilityAllowance({ propagation }: Plan): boolean {
@@ -70,6 +86,10 @@ export function buildCoverageRequest(plan: Plan): CoverageRequest {
       ...selectSupportedOptions(propagation),
       ...(climate && { climate }),
     },
+    ...(plan.obstacles.length > 0 &&
+      hasCapability(server, 'obstacles') && {
+        obstacles: plan.obstacles.map(buildObstacleRequest),
+      }),
     ...(hasReliabilityAllowance(plan) &&
       hasCapability(server, 'reliability') && {
         reliabilityPercent: propagation.reliabilityPercent,
@@ -87,6 +107,11 @@ export function listMissingCapabilities(plan: Plan) {
     },
     { capability: 'reliability', isUsed: hasReliabilityAllowance(plan) },
     { capability: 'availability', isUsed: selectClimate(plan) !== undefined },
+    {
+      capability: 'antenna',
+      isUsed: stations.some(({ antenna }) => antenna !== null),
+    },
+    { capability: 'obstacles', isUsed: plan.obstacles.length > 0 },
   ] as const;
   return usages
     .filter(

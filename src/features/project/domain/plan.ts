@@ -1,5 +1,6 @@
 import type { Capability, GeoPoint } from '@ridgelink/protocol';
 
+import type { ProjectObstacle } from './obstacle';
 import {
   canTransmit,
   type Propagation,
@@ -29,6 +30,7 @@ export interface Plan {
   readonly receiver: Station;
   readonly propagation: Propagation;
   readonly rangeM: number;
+  readonly obstacles: readonly ProjectObstacle[];
 }
 
 export function hasCapability(
@@ -52,6 +54,7 @@ export function createSitePlan(
     receiver: getMobile(project, site),
     propagation: getPropagation(project, site),
     rangeM: site.rangeM,
+    obstacles: project.obstacles,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 import { nanoid } from 'nanoid/non-secure';
 
+import type { ProjectObstacle } from './obstacle';
 import {
   DEFAULT_MOBILE_STATION,
   DEFAULT_PROPAGATION,
@@ -51,6 +52,7 @@ export interface Project {
   readonly mobile: Station;
   readonly sites: readonly Site[];
   readonly routes: readonly Route[];
+  readonly obstacles: readonly ProjectObstacle[];
   /** The transmitter. Its station has a power. */
   readonly activeSiteId: string | null;
   /** The values of the next transmitter while no site is active. Its station has a power. */
@@ -105,6 +107,7 @@ export function createProject(name: string | null): Project {
     mobile: DEFAULT_MOBILE_STATION,
     sites: [],
     routes: [],
+    obstacles: [],
     activeSiteId: null,
     pendingSetup: DEFAULT_SITE_SETUP,
   };
