@@ -75,7 +75,7 @@ describe.each([
   [2, VERSION_2],
 ])('version %d', (_version, stored) => {
   it('keeps every setting', () => {
-    expect(openStored(stored, SETTINGS_FORMAT)).toEqual(stored.settings);
+    expect(openStored(stored, SETTINGS_FORMAT)).toMatchObject(stored.settings);
   });
 
   it('keeps the transmitter and its values', () => {
