@@ -49,12 +49,14 @@ export class CellLocator {
   }
 
   computeDistanceM(cellIndex: number): number {
-    const row = this.#rows[Math.floor(cellIndex / this.#columnCount)]!;
-    const column = this.#columns[cellIndex % this.#columnCount]!;
-    const haversine =
-      row.latDeltaHaversine +
-      this.#originLatCosine * row.latCosine * column.lonDeltaHaversine;
-    return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+    const haversine = Math.min(1, this.#computeHaversine(cellIndex));
+    return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+  }
+
+  /** Tells whether a cell is within `rangeM`, at a fraction of the cost of its distance. */
+  createRangeTest(rangeM: number): (cellIndex: number) => boolean {
+    const maxHaversine = Math.sin(rangeM / (2 * EARTH_RADIUS_M)) ** 2;
+    return (cellIndex) => this.#computeHaversine(cellIndex) <= maxHaversine;
   }
 
   /** From −180 to 180, clockwise from true north. */
@@ -67,5 +69,14 @@ export class CellLocator {
       this.#originLatCosine * row.latSine -
       this.#originLatSine * row.latCosine * lonDeltaCosine;
     return Math.atan2(east, north) / RADIANS_PER_DEGREE;
+  }
+
+  #computeHaversine(cellIndex: number): number {
+    const row = this.#rows[Math.floor(cellIndex / this.#columnCount)]!;
+    const column = this.#columns[cellIndex % this.#columnCount]!;
+    return (
+      row.latDeltaHaversine +
+      this.#originLatCosine * row.latCosine * column.lonDeltaHaversine
+    );
   }
 }

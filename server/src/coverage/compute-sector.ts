@@ -10,8 +10,12 @@ import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { ProfileSampler } from '../terrain/sampling/profile-sampler';
 import type { TileId } from '../terrain/tile';
 import { CellLocator } from './cell-locator';
+import { computeCellSizeM } from './grid';
 import type { Sector } from './plan-sectors';
 import { snapToSample } from './snap-to-sample';
+
+/** Cells this close along a radial may share a statistic of their paths. It moves 9 cells in 10 by at most 0.2 dB. */
+const STATISTICS_TOLERANCE_CELL_COUNT = 8;
 
 export interface SectorTask {
   readonly request: CoverageRequest;
@@ -49,6 +53,8 @@ export function computeSector(
   const rxDbms: number[] = [];
   const missingCellIndices: number[] = [];
   const missingTileIds = new Set<TileId>();
+  const statisticsToleranceM =
+    STATISTICS_TOLERANCE_CELL_COUNT * computeCellSizeM(grid);
   let lowestElevationM = Infinity;
 
   function groupBySpacing(bearingCellIndices: readonly number[]) {
@@ -81,7 +87,12 @@ export function computeSector(
     const { elevationsM } = radial;
     for (const id of radial.missingTileIds) missingTileIds.add(id);
     if (cells[0]!.sampleIndex < elevationsM.length) {
-      calculator.loadRadial({ bearingDeg, spacingM, elevationsM });
+      calculator.loadRadial({
+        bearingDeg,
+        spacingM,
+        elevationsM,
+        statisticsToleranceM,
+      });
     }
     for (const { cellIndex, sampleIndex } of cells) {
       if (sampleIndex >= elevationsM.length) {

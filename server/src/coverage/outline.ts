@@ -61,7 +61,8 @@ function createMarginField(
     rowCount: rowCount + 2 * BORDER_SIZE,
     columnCount: columnCount + 2 * BORDER_SIZE,
   });
-  const rimSlopeDbPerM = MAX_MARGIN_DB / computeCellSizeM(grid);
+  const cellSizeM = computeCellSizeM(grid);
+  const isInterior = locator.createRangeTest(Math.max(rangeM - cellSizeM, 0));
   const field: number[] = [];
   for (let row = -BORDER_SIZE; row < rowCount + BORDER_SIZE; row++) {
     for (
@@ -69,13 +70,14 @@ function createMarginField(
       column < columnCount + BORDER_SIZE;
       column++
     ) {
-      const distanceM = locator.computeDistanceM(field.length);
+      const rimMarginDb = isInterior(field.length)
+        ? MAX_MARGIN_DB
+        : (MAX_MARGIN_DB * (rangeM - locator.computeDistanceM(field.length))) /
+          cellSizeM;
       const isInGrid =
         row >= 0 && row < rowCount && column >= 0 && column < columnCount;
       const marginDb = isInGrid ? getMarginDb(row * columnCount + column) : NaN;
-      field.push(
-        limitMarginDb(marginDb, rimSlopeDbPerM * (rangeM - distanceM))
-      );
+      field.push(limitMarginDb(marginDb, rimMarginDb));
     }
   }
   return field;

@@ -5,11 +5,8 @@ import { MAX_LINK_DISTANCE_M } from '../link/path-budget';
 import { CellLocator } from './cell-locator';
 import { computeCellSizeM, type SweepArea } from './grid';
 
-/** A cell is computed at a point within this fraction of its size from its centre, along and across the path. */
-const CELL_TOLERANCE = 1 / 3;
-
-/** Of the longest path. It bounds the number of radials in a very small or narrow window. */
-const MIN_RELATIVE_TOLERANCE = 1 / 20_000;
+/** Of the longest path. Smaller cells share points, which bounds the number of radials in a tiny or narrow window. */
+const MIN_RELATIVE_RESOLUTION = 1 / 10_000;
 
 /** Small enough that an abort or another request waits only tens of milliseconds. */
 const MAX_CELLS_PER_SECTOR = 4096;
@@ -30,7 +27,8 @@ export interface BearingCells {
 /** Adjacent bearings, whose terrain therefore stays in the processor's cache. */
 export interface Sector {
   readonly bearings: readonly BearingCells[];
-  readonly toleranceM: number;
+  /** The size of a cell, and the gap between adjacent bearings at the farthest one. */
+  readonly resolutionM: number;
   /** The length of the longest path in the whole sweep. */
   readonly maxDistanceM: number;
 }
@@ -43,49 +41,44 @@ export function planSectors({
 }: SectorPlanTask): Sector[] {
   const locator = new CellLocator(origin, area.grid);
   const { cellIndices, maxDistanceM } = listCells(area, locator);
-  const toleranceM = Math.max(
-    CELL_TOLERANCE * computeCellSizeM(area.grid),
-    MIN_RELATIVE_TOLERANCE * maxDistanceM
+  const resolutionM = Math.max(
+    computeCellSizeM(area.grid),
+    MIN_RELATIVE_RESOLUTION * maxDistanceM
   );
-  // The circumference, over twice the tolerance.
-  const bearingCount = Math.ceil((Math.PI * maxDistanceM) / toleranceM);
+  const bearingCount = Math.ceil((2 * Math.PI * maxDistanceM) / resolutionM);
   const bearingStepDeg = 360 / bearingCount;
 
-  const cellIndicesByBearing = new Map<number, number[]>();
+  const bearings = Array.from({ length: bearingCount }, (_, index) => ({
+    bearingDeg: index * bearingStepDeg,
+    cellIndices: new Array<number>(),
+  }));
   for (const cellIndex of cellIndices) {
     const stepCount = Math.round(
       locator.computeBearingDeg(cellIndex) / bearingStepDeg
     );
-    const bearingIndex = (stepCount + bearingCount) % bearingCount;
-    const bearingCellIndices = cellIndicesByBearing.get(bearingIndex);
-    if (bearingCellIndices) bearingCellIndices.push(cellIndex);
-    else cellIndicesByBearing.set(bearingIndex, [cellIndex]);
+    bearings[(stepCount + bearingCount) % bearingCount]!.cellIndices.push(
+      cellIndex
+    );
   }
 
   const cellsPerSector = Math.min(
     MAX_CELLS_PER_SECTOR,
     cellIndices.length / minSectorCount
   );
-  const bearings = [...cellIndicesByBearing]
-    .map(([index, cellIndices]) => ({
-      bearingDeg: index * bearingStepDeg,
-      cellIndices,
-    }))
-    .sort((a, b) => a.bearingDeg - b.bearingDeg);
   return groupBearings(bearings, cellsPerSector).map((bearings) => ({
     bearings,
-    toleranceM,
+    resolutionM,
     maxDistanceM,
   }));
 }
 
 /** The cells of `area` to which a link from the origin of `locator` has a valid length. */
 function listCells({ grid, center, rangeM }: SweepArea, locator: CellLocator) {
-  const rangeLocator = new CellLocator(center, grid);
+  const isInRange = new CellLocator(center, grid).createRangeTest(rangeM);
   const cellIndices: number[] = [];
   let maxDistanceM = 0;
   for (let index = 0; index < grid.rowCount * grid.columnCount; index++) {
-    if (rangeLocator.computeDistanceM(index) > rangeM) continue;
+    if (!isInRange(index)) continue;
     const distanceM = locator.computeDistanceM(index);
     if (distanceM < MIN_LINK_DISTANCE_M || distanceM > MAX_LINK_DISTANCE_M) {
       continue;
@@ -103,6 +96,7 @@ function groupBearings(
   const groups: BearingCells[][] = [];
   let cellCount = Infinity;
   for (const bearing of bearings) {
+    if (bearing.cellIndices.length === 0) continue;
     if (cellCount >= cellsPerGroup) {
       groups.push([]);
       cellCount = 0;

@@ -1,6 +1,7 @@
 import { getCellCenter, roundToDecimals } from '@ridgelink/protocol';
 
 import { type ComputedArea, countCoordinateDecimals } from './grid';
+import { joinJson } from './join-json';
 
 /** Keeps a value that is a whole number of tenths, apart from floating-point error, from being rounded down. */
 const ROUNDING_TOLERANCE_DB = 1e-9;
@@ -27,11 +28,20 @@ export function serializeCells({ area, rxDbmByCell }: ComputedArea): string {
   return `[${cellTexts.join(',')}]`;
 }
 
-/** The JSON of `raster`, in which NaN becomes null. */
+/** The JSON of `raster`. It has few distinct values, and formatting each once is several times faster. */
 export function serializeRaster({ area, rxDbmByCell }: ComputedArea): string {
-  const rxDbm: number[] = [];
-  for (const value of rxDbmByCell) {
-    rxDbm.push(Math.floor((value + ROUNDING_TOLERANCE_DB) * 10) / 10);
+  const textByTenths = new Map<number, string>();
+  function formatValue(rxDbm: number): string {
+    if (Number.isNaN(rxDbm)) return 'null';
+    const tenths = Math.floor((rxDbm + ROUNDING_TOLERANCE_DB) * 10);
+    let text = textByTenths.get(tenths);
+    if (text === undefined)
+      textByTenths.set(tenths, (text = String(tenths / 10)));
+    return text;
   }
-  return JSON.stringify({ ...area.grid, rxDbm });
+
+  const texts = new Array<string>(rxDbmByCell.length);
+  for (let index = 0; index < texts.length; index++)
+    texts[index] = formatValue(rxDbmByCell[index]!);
+  return joinJson(area.grid, { rxDbm: `[${texts.join(',')}]` });
 }

@@ -4,6 +4,9 @@ import {
 } from '../terrain/sampling/profile-sampler';
 import type { Sector } from './plan-sectors';
 
+/** A cell's sample is within this fraction of its size from its distance. */
+const CELL_TOLERANCE = 1 / 3;
+
 /** Near the transmitter the tolerance shrinks to this fraction of the distance: 0.14 dB of free-space loss. */
 const MAX_RELATIVE_TOLERANCE = 1 / 64;
 
@@ -23,14 +26,14 @@ export interface RadialSample {
 export function snapToSample(
   distanceM: number,
   linkSpacingM: number,
-  sector: Pick<Sector, 'toleranceM' | 'maxDistanceM'>
+  sector: Pick<Sector, 'resolutionM' | 'maxDistanceM'>
 ): RadialSample {
   const nominalSpacingM =
     distanceM > MAX_INTERVAL_COUNT * linkSpacingM
       ? sector.maxDistanceM / MAX_INTERVAL_COUNT
       : linkSpacingM;
   const toleranceM = Math.min(
-    sector.toleranceM,
+    sector.resolutionM * CELL_TOLERANCE,
     distanceM * MAX_RELATIVE_TOLERANCE,
     nominalSpacingM / 2
   );

@@ -74,7 +74,12 @@ export class LinkBudgetCalculator {
    *
    * @throws {UncomputableError} The transmitter is below the ground.
    */
-  loadRadial({ bearingDeg, spacingM, elevationsM }: Radial): void {
+  loadRadial({
+    bearingDeg,
+    spacingM,
+    elevationsM,
+    statisticsToleranceM,
+  }: Radial): void {
     const { transmitter } = this.#request;
     const intervalCount = elevationsM.length - 1;
     const center = computeDestination(
@@ -83,7 +88,7 @@ export class LinkBudgetCalculator {
       (intervalCount * spacingM) / 2
     );
     this.#txHeightM = computeTxHeightM(transmitter, elevationsM[0]!);
-    this.#profile.load(elevationsM, spacingM);
+    this.#profile.load(elevationsM, spacingM, statisticsToleranceM);
     this.#bearingDeg = bearingDeg;
     this.#centerLatStepDeg = (center.lat - transmitter.lat) / intervalCount;
   }

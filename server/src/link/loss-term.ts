@@ -9,6 +9,8 @@ export interface Radial {
   readonly spacingM: number;
   /** Above sea level, starting at the transmitter. At least three samples, all finite. */
   readonly elevationsM: Float64Array;
+  /** Receivers closer together than this may share a statistic of their whole path. By default none do. */
+  readonly statisticsToleranceM?: number;
 }
 
 /** A prefix of a radial, with an antenna at each end. */

@@ -14,6 +14,8 @@ export class PreparedProfile {
   elevationsM: Float64Array = new Float64Array();
   /** NaN if the samples are not evenly spaced. */
   spacingM = NaN;
+  /** A model may keep a statistic of a whole path for a prefix that is longer by less than this. */
+  statisticsToleranceM = 0;
   /** Changes with each load, so that data derived from the samples can tell that it is stale. */
   revision = 0;
   readonly hull = new UpperHull();
@@ -24,7 +26,11 @@ export class PreparedProfile {
   #evenDistancesM: Float64Array = new Float64Array();
 
   /** `elevationsM` stays the caller's, and must not change until the next load. */
-  load(elevationsM: Float64Array, spacingM: number): void {
+  load(
+    elevationsM: Float64Array,
+    spacingM: number,
+    statisticsToleranceM = 0
+  ): void {
     const distancesM = reserveBuffer(this.#evenDistancesM, elevationsM.length);
     for (let index = 0; index < elevationsM.length; index++) {
       distancesM[index] = index * spacingM;
@@ -32,6 +38,7 @@ export class PreparedProfile {
     this.#evenDistancesM = distancesM;
     this.loadAtDistances(elevationsM, distancesM);
     this.spacingM = spacingM;
+    this.statisticsToleranceM = statisticsToleranceM;
   }
 
   /** For samples at any spacing, as in P.1812's validation profiles. ITM needs {@link load}. */
@@ -39,6 +46,7 @@ export class PreparedProfile {
     this.distancesM = distancesM;
     this.elevationsM = elevationsM;
     this.spacingM = NaN;
+    this.statisticsToleranceM = 0;
     this.revision++;
     this.hull.reset(distancesM, elevationsM);
   }
