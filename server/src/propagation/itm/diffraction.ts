@@ -1,6 +1,5 @@
 import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
 
-import { computeMagnitude } from '../physics/complex';
 import {
   computeIrregularityFraction,
   computeRmsDeviationM,
@@ -152,9 +151,7 @@ function normalizeTerminalArc(wave: ItmWave, terminal: ItmTerminal): Arc {
 /** Vogler (1964), equations 2, 6a and 7a. */
 function normalizeArc(wave: ItmWave, radiusM: number, lengthM: number): Arc {
   const radiusFactor = Math.cbrt(REFERENCE_RADIUS_M / radiusM);
-  const admittance =
-    (0.017778 * radiusFactor) /
-    (wave.freqCubeRoot * computeMagnitude(wave.groundImpedance));
+  const admittance = wave.referenceAdmittance * radiusFactor;
   const lengthKm = lengthM / METRES_PER_KILOMETRE;
   return {
     normalizedLength:

@@ -10,6 +10,8 @@ export interface ItmWave {
   readonly freqCubeRoot: number;
   readonly wavenumberPerM: number;
   readonly groundImpedance: Complex;
+  /** Vogler's K on the reference earth. */
+  readonly referenceAdmittance: number;
 }
 
 export interface ItmTerminal {

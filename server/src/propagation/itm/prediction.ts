@@ -1,6 +1,7 @@
 import { isInRange } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
+import { computeMagnitude } from '../physics/complex';
 import { computeSurfaceImpedance, type GroundWave } from '../physics/ground';
 import { fitDiffractionLine } from './diffraction';
 import { createIrregularityFunction } from './irregularity';
@@ -41,11 +42,15 @@ export function createItmPredictor(
   settings: ItmSettings
 ): (path: RadioPath) => ItmPrediction {
   validateSettings(settings);
+  const freqCubeRoot = Math.cbrt(settings.freqMHz);
+  const groundImpedance = computeSurfaceImpedance(settings);
   const wave: ItmWave = {
     freqMHz: settings.freqMHz,
-    freqCubeRoot: Math.cbrt(settings.freqMHz),
+    freqCubeRoot,
     wavenumberPerM: settings.freqMHz / 47.7,
-    groundImpedance: computeSurfaceImpedance(settings),
+    groundImpedance,
+    referenceAdmittance:
+      0.017778 / (freqCubeRoot * computeMagnitude(groundImpedance)),
   };
   const computeIrregularityM = createIrregularityFunction();
   const applyVariability = createVariability(settings.variability, wave);

@@ -1,7 +1,7 @@
 import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
-import { BLOCK_SIZE } from '../profile/block-bounds';
+import { getBlockIndex } from '../profile/block-bounds';
 import { RevisionTracker } from '../profile/revision-tracker';
 import {
   computeCorrectionWeight,
@@ -11,7 +11,13 @@ import {
   type Edge,
   findMainEdge,
 } from './knife-edge';
-import { boundBlockRank, computeRank, createDirectRay } from './ray';
+import {
+  boundBlockRank,
+  computeRank,
+  createDirectRay,
+  getBlockEndIndex,
+  getBlockStartIndex,
+} from './ray';
 import { SideEdgeFinder } from './side-edge-finder';
 
 /** The decibels added to a substitute main edge for each decibel by which it is weaker than the true one. */
@@ -138,19 +144,13 @@ class DeygoutConstruction {
       this.#wavelengthM
     );
     const blocks = path.profile.getBlocks();
+    const lastBlockIndex = getBlockIndex(path.rxIndex - 1);
     let minSidesDb = sidesDb;
-    for (
-      let blockIndex = 0;
-      blockIndex * BLOCK_SIZE < path.rxIndex;
-      blockIndex++
-    ) {
+    for (let blockIndex = 0; blockIndex <= lastBlockIndex; blockIndex++) {
       if (boundBlockRank(ray, blocks, blockIndex) <= minRank) continue;
-      const endIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, path.rxIndex);
-      for (
-        let index = Math.max(blockIndex * BLOCK_SIZE, 1);
-        index < endIndex;
-        index++
-      ) {
+      const startIndex = getBlockStartIndex(ray, blockIndex);
+      const endIndex = getBlockEndIndex(ray, blockIndex);
+      for (let index = startIndex; index < endIndex; index++) {
         if (index === main.index || computeRank(ray, index) <= minRank)
           continue;
         const shortfallDb =

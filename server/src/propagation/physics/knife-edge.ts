@@ -1,7 +1,14 @@
 import type { RadioPath } from '../model';
 import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
 import { MAX_SCANNED_VERTEX_COUNT } from '../profile/upper-hull';
-import { boundBlockRank, computeRank, createDirectRay, type Ray } from './ray';
+import {
+  boundBlockRank,
+  computeRank,
+  createDirectRay,
+  getBlockEndIndex,
+  getBlockStartIndex,
+  type Ray,
+} from './ray';
 
 /** The ν below which an edge costs nothing. It is a clearance of 0.55 Fresnel radii. */
 const CLEAR_NU = -0.78;
@@ -96,31 +103,35 @@ export function findMainEdge(
       edgeIndex = index;
     }
   }
-  // A whole hull holds the main edge, unless the path is clear.
-  if (stride > 1 || maxRank < 0) {
-    const blocks = path.profile.getBlocks();
-    for (
-      let blockIndex = getBlockIndex(path.rxIndex - 1);
-      blockIndex >= 0;
-      blockIndex--
-    ) {
-      if (boundBlockRank(ray, blocks, blockIndex) < maxRank) continue;
-      const endIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, path.rxIndex);
-      for (
-        let index = Math.max(blockIndex * BLOCK_SIZE, 1);
-        index < endIndex;
-        index++
-      ) {
-        const rank = computeRank(ray, index);
-        if (rank > maxRank) {
-          maxRank = rank;
-          edgeIndex = index;
-        }
+  // The main edge may be a vertex that the stride skipped, or below the hull on a clear path.
+  if (stride > 1 || maxRank < 0) edgeIndex = searchBlocks(ray, edgeIndex);
+  return {
+    index: edgeIndex,
+    nu: convertRankToNu(
+      computeRank(ray, edgeIndex),
+      path.distanceM,
+      wavelengthM
+    ),
+  };
+}
+
+/** The sample of the highest rank along `ray`, starting from the estimate `initialIndex`. */
+function searchBlocks(ray: Ray, initialIndex: number): number {
+  const blocks = ray.profile.getBlocks();
+  const lastBlockIndex = getBlockIndex(ray.endIndex - 1);
+  let edgeIndex = initialIndex;
+  let maxRank = computeRank(ray, initialIndex);
+  for (let blockIndex = lastBlockIndex; blockIndex >= 0; blockIndex--) {
+    if (boundBlockRank(ray, blocks, blockIndex) < maxRank) continue;
+    const startIndex = getBlockStartIndex(ray, blockIndex);
+    const endIndex = getBlockEndIndex(ray, blockIndex);
+    for (let index = startIndex; index < endIndex; index++) {
+      const rank = computeRank(ray, index);
+      if (rank > maxRank) {
+        maxRank = rank;
+        edgeIndex = index;
       }
     }
   }
-  return {
-    index: edgeIndex,
-    nu: convertRankToNu(maxRank, path.distanceM, wavelengthM),
-  };
+  return edgeIndex;
 }

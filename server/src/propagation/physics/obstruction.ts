@@ -1,10 +1,12 @@
 import type { RadioPath } from '../model';
-import { BLOCK_SIZE } from '../profile/block-bounds';
+import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
 import { MAX_SCANNED_VERTEX_COUNT } from '../profile/upper-hull';
 import {
   boundBlockExcessM,
   computeRayAltitudeM,
   createDirectRay,
+  getBlockEndIndex,
+  getBlockStartIndex,
   type Ray,
 } from './ray';
 
@@ -87,30 +89,21 @@ function fillCandidates(
   indices: Int32Array
 ): number {
   const blocks = ray.profile.getBlocks();
+  const lastIndex = ray.profile.elevationsM.length - 1;
+  const lastBlockIndex = getBlockIndex(ray.endIndex - 1);
   let count = 0;
-  let startShortfallM = computeShortfallM(ray, estimate, 0);
-  for (
-    let blockIndex = 0;
-    blockIndex * BLOCK_SIZE < ray.endIndex;
-    blockIndex++
-  ) {
-    const startIndex = blockIndex * BLOCK_SIZE;
-    const endIndex = Math.min(
-      startIndex + BLOCK_SIZE,
-      ray.profile.elevationsM.length - 1
-    );
-    const endShortfallM = computeShortfallM(ray, estimate, endIndex);
+  let nearShortfallM = computeShortfallM(ray, estimate, 0);
+  for (let blockIndex = 0; blockIndex <= lastBlockIndex; blockIndex++) {
+    const farIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, lastIndex);
+    const farShortfallM = computeShortfallM(ray, estimate, farIndex);
     const excessM = boundBlockExcessM(ray, blocks, blockIndex);
-    if (excessM >= startShortfallM || excessM >= endShortfallM) {
-      for (
-        let index = Math.max(startIndex, 1);
-        index < Math.min(endIndex, ray.endIndex);
-        index++
-      ) {
+    if (excessM >= nearShortfallM || excessM >= farShortfallM) {
+      const startIndex = getBlockStartIndex(ray, blockIndex);
+      const endIndex = getBlockEndIndex(ray, blockIndex);
+      for (let index = startIndex; index < endIndex; index++)
         indices[count++] = index;
-      }
     }
-    startShortfallM = endShortfallM;
+    nearShortfallM = farShortfallM;
   }
   return count;
 }

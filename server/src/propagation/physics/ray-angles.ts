@@ -4,13 +4,13 @@ import type { RadioPath } from '../model';
 import { measureObstruction, type Obstruction } from './obstruction';
 
 /** The tangents of the ray's elevation angles, above the local horizontal at each antenna. */
-export interface RaySlopes {
+interface RaySlopes {
   readonly txSlope: number;
   readonly rxSlope: number;
 }
 
 /** Above the local horizontal at each antenna. */
-export interface RayAngles {
+interface RayAngles {
   readonly txElevationRad: number;
   readonly rxElevationRad: number;
 }

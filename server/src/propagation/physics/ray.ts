@@ -68,6 +68,16 @@ export function computeRank(ray: Ray, index: number): number {
   return (heightM * Math.abs(heightM)) / (offsetM * (ray.lengthM - offsetM));
 }
 
+/** The first of a block's samples between the ends of `ray`. */
+export function getBlockStartIndex(ray: Ray, blockIndex: number): number {
+  return Math.max(blockIndex * BLOCK_SIZE, ray.startIndex + 1);
+}
+
+/** One past the last of a block's samples between the ends of `ray`. */
+export function getBlockEndIndex(ray: Ray, blockIndex: number): number {
+  return Math.min((blockIndex + 1) * BLOCK_SIZE, ray.endIndex);
+}
+
 /** An upper bound on the height of a block's samples above the chord between its ends, with the earth's bulge. */
 export function boundBlockExcessM(
   ray: Ray,

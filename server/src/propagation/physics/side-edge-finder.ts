@@ -1,9 +1,16 @@
 import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
-import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
+import { getBlockIndex } from '../profile/block-bounds';
 import { computeRankAtLoss, computeSampleLossDb } from './knife-edge';
-import { boundBlockRank, computeRank, createRay, type Ray } from './ray';
+import {
+  boundBlockRank,
+  computeRank,
+  createRay,
+  getBlockEndIndex,
+  getBlockStartIndex,
+  type Ray,
+} from './ray';
 import { boundBlockSeparation, computeSeparation } from './valley-separation';
 
 /**
@@ -86,10 +93,10 @@ export class SideEdgeFinder {
     minRank: number,
     minLossDb: number
   ): number {
-    const firstIndex = Math.max(blockIndex * BLOCK_SIZE, ray.startIndex + 1);
-    const endIndex = Math.min((blockIndex + 1) * BLOCK_SIZE, ray.endIndex);
+    const startIndex = getBlockStartIndex(ray, blockIndex);
+    const endIndex = getBlockEndIndex(ray, blockIndex);
     let maxLossDb = minLossDb;
-    for (let index = firstIndex; index < endIndex; index++) {
+    for (let index = startIndex; index < endIndex; index++) {
       if (computeRank(ray, index) <= minRank) continue;
       const lossDb = this.#computeLossDb(ray, mainIndex, index);
       if (lossDb > maxLossDb) {
