@@ -72,6 +72,17 @@ describe('the views of the legend', () => {
     expect(listEntryNames().sort()).toEqual(['Mesa', 'Summit', 'Valley']);
   });
 
+  it('give the transmitter its marker’s colour in Strongest', async () => {
+    const { map } = await launchApp({ sites: SITES });
+
+    await pressRadioOption('Strongest');
+
+    const pins = map
+      .getFeatures('sites')
+      .filter(({ properties }) => properties.color === lightPalette.pin);
+    expect(pins).toMatchObject([{ properties: { id: 'transmitter' } }]);
+  });
+
   it('draw one, two and three sites in Overlap', async () => {
     const { map } = await launchApp({ sites: SITES });
 

@@ -106,16 +106,16 @@ export const mapColorSwatches = [
   { name: 'yellow', color: '#FDE047' },
 ] as const;
 
-/** Tell sites apart on a light or a dark map. None is the green, amber or red of a verdict. */
+/** Tell sites apart on a light or a dark map. The first is the transmitter's, and none is the colour of a verdict. */
 export const siteColors = [
+  lightPalette.pin,
   '#E0339B',
   '#00989E',
   '#9B5CF6',
   '#A9713A',
-  '#2F5FEF',
-  '#2FB8F0',
-  '#E77FCB',
   '#7A8394',
+  '#E77FCB',
+  '#2FB8F0',
 ] as const;
 
 export const shadows = {

@@ -10,8 +10,15 @@ export function useSiteColorIndices(
   isNeeded: boolean
 ): ReadonlyMap<string, number> {
   const sites = useProject((state) => (isNeeded ? state.project.sites : null));
-  return useMemo(
-    () => assignColorIndices(sites ?? [], siteColors.length),
-    [sites]
-  );
+  const activeSiteId = useProject((state) => state.project.activeSiteId);
+  return useMemo(() => {
+    // The transmitter's area matches its marker. It keeps its slot, so that no other site changes colour with it.
+    const indices = assignColorIndices(sites ?? [], siteColors.length - 1);
+    return new Map(
+      [...indices].map(([id, index]) => [
+        id,
+        id === activeSiteId ? 0 : index + 1,
+      ])
+    );
+  }, [sites, activeSiteId]);
 }
