@@ -95,9 +95,19 @@ export class SideEdgeFinder {
   ): number {
     const startIndex = getBlockStartIndex(ray, blockIndex);
     const endIndex = getBlockEndIndex(ray, blockIndex);
+    const { profile, startM, lengthM } = ray;
+    const { distancesM, elevationsM } = profile;
     let maxLossDb = minLossDb;
     for (let index = startIndex; index < endIndex; index++) {
-      if (computeRank(ray, index) <= minRank) continue;
+      // `computeRank` without its call and division, which cost a sweep a tenth of its time.
+      const offsetM = distancesM[index]! - startM;
+      const productM2 = offsetM * (lengthM - offsetM);
+      const heightM =
+        elevationsM[index]! -
+        (ray.startAltitudeM +
+          offsetM * ray.slope -
+          productM2 * ray.halfCurvaturePerM);
+      if (heightM * Math.abs(heightM) <= minRank * productM2) continue;
       const lossDb = this.#computeLossDb(ray, mainIndex, index);
       if (lossDb > maxLossDb) {
         maxLossDb = lossDb;
