@@ -179,9 +179,9 @@ export const routeLines = {
 } as const;
 
 export const routeChart = {
-  height: 148,
+  height: 144,
   /** Space around the plot area for the axis labels. */
-  insets: { top: 8, right: 14, bottom: 26, left: 40 },
+  insets: { top: 4, right: 14, bottom: 26, left: 40 },
   /** The least distances between the labels of the axes. */
   marginTickSpacing: 18,
   distanceTickSpacing: 36,

@@ -14,9 +14,9 @@ import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 
 import { COVERAGE_VIEWS } from '../../domain/coverage-view';
-import { DIRECTIONS } from '../../domain/direction';
 import { useCoverageScene } from '../coverage-scene';
 import { useCoverage } from '../coverage-store';
+import { DirectionControl } from '../direction-control';
 import { BandLabels } from './_band-labels';
 import { CategoryList, OutlineList } from './_key-list';
 import { LegendHeader } from './_legend-header';
@@ -69,7 +69,6 @@ function HeatMapKey({ actions }: LegendProps) {
   const { view, canCombine, heatKey } = useCoverageScene();
   const [isExpanded, setIsExpanded] = useState(false);
   const direction = useDirection();
-  const setDirection = useCoverage((state) => state.setDirection);
 
   return (
     <>
@@ -90,14 +89,7 @@ function HeatMapKey({ actions }: LegendProps) {
       <CategoryList />
       {isExpanded && direction && (
         <View style={styles.options}>
-          <SegmentedControl
-            isStretched
-            label={t('legendDirections')}
-            options={DIRECTIONS}
-            value={direction}
-            getOptionLabel={(option) => t(`legendDirectionOption.${option}`)}
-            onChange={setDirection}
-          />
+          <DirectionControl />
         </View>
       )}
       {isExpanded && view === 'site' && (

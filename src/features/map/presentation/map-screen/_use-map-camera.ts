@@ -96,7 +96,11 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (site && sites.length === 1)
       return createViewport(site.position, 2 * site.rangeM, freeSize);
 
-    const bounds = findEnclosingBounds(sites.map(({ position }) => position));
+    const bounds = findEnclosingBounds(
+      site
+        ? sites.map(({ position }) => position)
+        : project.routes.flatMap(({ segments }) => segments.flat())
+    );
     return (
       bounds &&
       computeFittingViewport(bounds, {
