@@ -73,7 +73,12 @@ export function LinkMatrix({ network, names, nameWidth }: LinkMatrixProps) {
       </View>
       {network.nodes.map(({ siteId }, rowIndex) => (
         <View key={siteId} style={styles.row}>
-          <AppText aria-hidden variant="label" style={{ width: nameWidth }}>
+          <AppText
+            aria-hidden
+            variant="label"
+            maxFontSizeMultiplier={compactFontScale}
+            style={{ width: nameWidth }}
+          >
             {getPrefix(rowIndex) +
               shortenName(
                 names[rowIndex]!,
