@@ -22,7 +22,7 @@ import type { SearchJob } from './search-context';
 const LINKS_PER_BATCH = 400;
 
 /** Each round of a climb tries the neighbours of this many best positions, and of the best on this many hills. */
-const CLIMBING_POSITION_COUNT = 12;
+const CLIMBING_POSITION_COUNT = 24;
 const CLIMBING_HILL_COUNT = 8;
 
 const MAX_FINE_ROUND_COUNT = 6;

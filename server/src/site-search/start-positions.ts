@@ -8,8 +8,8 @@ import { findNode, formatPosition, type Lattice } from './lattice';
 import { listExplorationOrders, type Score, scoreMargins } from './score';
 
 /** In all exploration orders together. */
-const BEST_NODE_COUNT = 400;
-const BEST_BLOCK_COUNT = 100;
+const BEST_NODE_COUNT = 600;
+const BEST_BLOCK_COUNT = 140;
 
 const CELLS_PER_BLOCK_SIDE = 8;
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 
 import {
+  computeDestination,
   computeDistanceM,
   getCellCenter,
   siteSearchResponseSchema,
@@ -220,6 +221,34 @@ it('a search at sea has five candidates, although it has no hills', async () => 
   assert.ok(
     listPairs(candidates).every(([a, b]) => computeDistanceM(a, b) >= 1000)
   );
+});
+
+it('a spike is dropped: here, the line through a narrow gap between two towers', async () => {
+  const target = { lat: -45, lon: -125 };
+  const gap = computeDestination(target, 0, 3000);
+  const center = computeDestination(target, 0, 4000);
+  const obstacles = [90, 270].map((bearingDeg) => ({
+    ...computeDestination(gap, bearingDeg, 402),
+    radiusM: 400,
+    heightM: 100,
+  }));
+  const request = {
+    ...createSearch([target], {
+      ...center,
+      rangeM: 300,
+      freqMHz: 5800,
+      heightM: 30,
+    }),
+    obstacles,
+  };
+  const { candidates } = await getResult(request);
+  const throughGap = await getBody('/link', {
+    ...request,
+    rxLat: target.lat,
+    rxLon: target.lon,
+  });
+  assert.ok(throughGap.marginDb > candidates[0].marginDb + 10);
+  assert.ok(candidates.every(({ lon }) => lon !== target.lon));
 });
 
 describe('a search without targets', async () => {
