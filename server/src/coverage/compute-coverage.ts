@@ -31,11 +31,11 @@ export interface CoverageContext {
   readonly defaultGridSize: number;
 }
 
-/** Returns the `/coverage` response as JSON text, which the workers write to keep the main thread free. */
+/** Returns the `/coverage` response as JSON, which the workers write to keep the main thread free. */
 export async function computeCoverage(
   request: SweepRequest,
   { terrain, job, defaultGridSize }: CoverageContext
-): Promise<string> {
+): Promise<Buffer> {
   const { transmitter } = request;
   assertRadioComputable(request);
   assertNoPoleInDisc({ center: transmitter, rangeM: transmitter.rangeM });
@@ -77,7 +77,7 @@ async function serializeResponse(
   request: SweepRequest,
   sweep: Sweep,
   job: SweepJob
-): Promise<string> {
+): Promise<Buffer> {
   const { area, rxDbmByCell, missingCellIndices } = sweep;
   const { sensitivityDbm } = request.receiver;
   const isRaster = request.format === 'raster';

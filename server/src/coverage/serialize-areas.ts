@@ -1,6 +1,7 @@
 import { computeMarginDb } from '@ridgelink/protocol';
 
 import type { ComputedArea, SweepArea } from './grid';
+import type { JsonBytes } from './join-json';
 import { traceOutline } from './outline';
 
 export interface OutlineTask extends ComputedArea {
@@ -17,10 +18,12 @@ export function serializeOutline({
   area,
   rxDbmByCell,
   sensitivityDbm,
-}: OutlineTask): string {
-  return JSON.stringify(
-    traceOutline(area, (cellIndex) =>
-      computeMarginDb(rxDbmByCell[cellIndex]!, sensitivityDbm)
+}: OutlineTask): JsonBytes {
+  return Buffer.from(
+    JSON.stringify(
+      traceOutline(area, (cellIndex) =>
+        computeMarginDb(rxDbmByCell[cellIndex]!, sensitivityDbm)
+      )
     )
   );
 }
@@ -29,10 +32,12 @@ export function serializeOutline({
 export function serializeMissingTerrain({
   area,
   missingCellIndices,
-}: MissingTerrainTask): string {
+}: MissingTerrainTask): JsonBytes {
   const isMissing = new Uint8Array(area.grid.rowCount * area.grid.columnCount);
   for (const cellIndex of missingCellIndices) isMissing[cellIndex] = 1;
-  return JSON.stringify(
-    traceOutline(area, (cellIndex) => (isMissing[cellIndex] ? Infinity : NaN))
+  return Buffer.from(
+    JSON.stringify(
+      traceOutline(area, (cellIndex) => (isMissing[cellIndex] ? Infinity : NaN))
+    )
   );
 }

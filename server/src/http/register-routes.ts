@@ -64,12 +64,12 @@ export async function registerRoutes(
   const linkLimiter = new RequestLimiter(MAX_PENDING_LINK_COUNT);
   const jobLimiter = new RequestLimiter(maxPendingSweepCount);
 
-  /** Adds a route that runs on the workers, and whose `compute` returns JSON text. */
+  /** Adds a route that runs on the workers, and whose `compute` returns serialized JSON. */
   function addJobRoute<Request>(
     url: string,
     options: RouteShorthandOptions,
     schema: ZodType<Request>,
-    compute: (request: Request, context: JobContext) => Promise<string>
+    compute: (request: Request, context: JobContext) => Promise<string | Buffer>
   ): void {
     app.post(url, options, async ({ body }, reply) => {
       const request = parseRequest(schema, body);
@@ -77,7 +77,7 @@ export async function registerRoutes(
       const json = await jobLimiter.runTask(() =>
         compute(request, { terrain, job, defaultGridSize })
       );
-      return reply.type('application/json').send(json);
+      return reply.type('application/json; charset=utf-8').send(json);
     });
   }
 

@@ -6,11 +6,11 @@ import { searchByArea } from './search-by-area';
 import { searchByTargets } from './search-by-targets';
 import type { SearchContext } from './search-context';
 
-/** Returns the `/site-search` response as JSON text. */
+/** Returns the `/site-search` response as JSON. */
 export async function computeSiteSearch(
   request: SiteSearchRequest,
   context: SearchContext
-): Promise<string> {
+): Promise<Buffer> {
   assertRadioComputable(request);
   const search = request.targets.length > 0 ? searchByTargets : searchByArea;
   const { candidates, map, warnings } = await search(request, context);
