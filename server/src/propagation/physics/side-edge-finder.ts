@@ -5,7 +5,6 @@ import { getBlockIndex } from '../profile/block-bounds';
 import { computeRankAtLoss, computeSampleLossDb } from './knife-edge';
 import {
   boundBlockRank,
-  computeRank,
   createRay,
   getBlockEndIndex,
   getBlockStartIndex,
