@@ -8,6 +8,35 @@ const REQUIRED_PRODUCTION_VARIABLES = [
   'PROPAGATION_SERVER_URL',
 ];
 
+/** The formats for which iOS has no type of its own. */
+const IMPORTED_TYPES = [
+  { identifier: 'com.topografix.gpx', extension: 'gpx', parent: 'public.xml' },
+  {
+    identifier: 'com.google.earth.kml',
+    extension: 'kml',
+    parent: 'public.xml',
+  },
+  {
+    identifier: 'com.google.earth.kmz',
+    extension: 'kmz',
+    parent: 'public.data',
+  },
+  { identifier: 'public.geojson', extension: 'geojson', parent: 'public.json' },
+];
+
+const OPENED_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'application/gpx+xml',
+  'application/vnd.google-earth.kml+xml',
+  'application/vnd.google-earth.kmz',
+  'application/geo+json',
+  'application/json',
+  // Android gives this type to an extension that it does not know, often GPX and GeoJSON.
+  'application/octet-stream',
+];
+
 function assertValidEnvironment(): void {
   const missingNames = REQUIRED_PRODUCTION_VARIABLES.filter(
     (name) => !process.env[name]?.trim()
@@ -59,11 +88,46 @@ export default function createConfig(): ExpoConfig {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
         NSLocalNetworkUsageDescription:
           'Ridgelink connects to a propagation server on your network when Settings names one.',
+        // iOS then hands over a copy, which needs no security-scoped access.
+        LSSupportsOpeningDocumentsInPlace: false,
+        CFBundleDocumentTypes: [
+          {
+            CFBundleTypeName: 'Sites, routes and projects',
+            CFBundleTypeRole: 'Viewer',
+            LSHandlerRank: 'Alternate',
+            LSItemContentTypes: [
+              'public.comma-separated-values-text',
+              'public.tab-separated-values-text',
+              'public.json',
+              ...IMPORTED_TYPES.map(({ identifier }) => identifier),
+            ],
+          },
+        ],
+        UTImportedTypeDeclarations: IMPORTED_TYPES.map(
+          ({ identifier, extension, parent }) => ({
+            UTTypeIdentifier: identifier,
+            UTTypeConformsTo: [parent],
+            UTTypeTagSpecification: {
+              'public.filename-extension': [extension],
+            },
+          })
+        ),
       },
     },
     android: {
       package: applicationId,
       allowBackup: false,
+      // Only content: URIs carry their own permission; a file: URI would need that of the storage.
+      intentFilters: [
+        {
+          action: 'VIEW',
+          category: ['DEFAULT'],
+          data: OPENED_MIME_TYPES.map((mimeType) => ({
+            scheme: 'content',
+            mimeType,
+          })),
+        },
+      ],
       adaptiveIcon: {
         backgroundColor: ACCENT_COLOR,
         foregroundImage: './assets/adaptive-icon.png',

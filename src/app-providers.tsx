@@ -14,6 +14,7 @@ import { ConnectionProvider } from '@/features/connection/presentation/connectio
 import { monitorConnection } from '@/features/connection/presentation/monitor-connection';
 import { CoverageSceneProvider } from '@/features/coverage/presentation/coverage-scene';
 import { CoverageProvider } from '@/features/coverage/presentation/coverage-store';
+import { ImportProvider } from '@/features/import/presentation/import-store';
 import { LinkProvider } from '@/features/link/presentation/link-store';
 import { NetworkProvider } from '@/features/network/presentation/network-store';
 import { PanelProvider } from '@/features/panels/presentation/panel-store';
@@ -42,6 +43,7 @@ function StoreProviders({ stores, children }: StoreProvidersProps) {
     <LinkProvider key="link" value={stores.link} />,
     <NetworkProvider key="network" value={stores.network} />,
     <PanelProvider key="panels" value={stores.panels} />,
+    <ImportProvider key="import" value={stores.imports} />,
     <SearchProvider key="search" value={stores.search} />,
   ];
   return providers.reduceRight(

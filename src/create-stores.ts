@@ -11,6 +11,7 @@ import {
 import { createPropagationClient } from '@/features/connection/data/propagation-client';
 import { createConnectionStore } from '@/features/connection/presentation/connection-store';
 import { createCoverageStore } from '@/features/coverage/presentation/coverage-store';
+import { createImportStore } from '@/features/import/presentation/import-store';
 import { createLinkStore } from '@/features/link/presentation/link-store';
 import { createNetworkStore } from '@/features/network/presentation/network-store';
 import { createPanelStore } from '@/features/panels/presentation/panel-store';
@@ -22,6 +23,7 @@ type StoreServices = Pick<
   AppServices,
   | 'storage'
   | 'fetch'
+  | 'files'
   | 'gazetteer'
   | 'haptics'
   | 'builtInServerUrl'
@@ -54,6 +56,10 @@ export function createStores(services: StoreServices, toasts: Toasts) {
   const link = createLinkStore({ client, project, connection, haptics });
   const network = createNetworkStore({ client, project, connection });
   const panels = createPanelStore();
+  const imports = createImportStore({
+    files: services.files,
+    getLengthSystem: () => settings.getState().settings.lengthSystem,
+  });
 
   // Changes flow one way: settings to the connection, and the project and connection to results.
   function refreshResults() {
@@ -72,6 +78,10 @@ export function createStores(services: StoreServices, toasts: Toasts) {
   });
   project.subscribe(refreshResults);
   connection.subscribe(refreshResults);
+  panels.subscribe((state) => {
+    if (!state.panels.some(({ type }) => type === 'import'))
+      imports.getState().resetImport();
+  });
 
   return {
     settings,
@@ -81,6 +91,7 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     link,
     network,
     panels,
+    imports,
     search: createSearchStore(services.gazetteer),
   };
 }

@@ -1,4 +1,5 @@
 import AntennaIcon from 'lucide-react-native/icons/antenna';
+import ArchiveIcon from 'lucide-react-native/icons/archive';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import SwapIcon from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
@@ -19,7 +20,9 @@ import CrosshairIcon from 'lucide-react-native/icons/crosshair';
 import EraserIcon from 'lucide-react-native/icons/eraser';
 import VisibleIcon from 'lucide-react-native/icons/eye';
 import HiddenIcon from 'lucide-react-native/icons/eye-off';
+import FileIcon from 'lucide-react-native/icons/file';
 import GlobeIcon from 'lucide-react-native/icons/globe';
+import ImportIcon from 'lucide-react-native/icons/import';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayersIcon from 'lucide-react-native/icons/layers';
 import CompareIcon from 'lucide-react-native/icons/layers-2';
@@ -58,6 +61,7 @@ const GLYPHS = {
   add: AddIcon,
   alert: AlertIcon,
   antenna: AntennaIcon,
+  archive: ArchiveIcon,
   arrowLeft: ArrowLeftIcon,
   arrowRight: ArrowRightIcon,
   back: BackIcon,
@@ -76,9 +80,11 @@ const GLYPHS = {
   duplicate: DuplicateIcon,
   eraser: EraserIcon,
   failCircle: FailCircleIcon,
+  file: FileIcon,
   flatMap: FlatMapIcon,
   globe: GlobeIcon,
   hidden: HiddenIcon,
+  import: ImportIcon,
   info: InfoIcon,
   layers: LayersIcon,
   link: LinkIcon,

@@ -2,6 +2,7 @@ import { commonTexts } from './common';
 import { connectionTexts } from './connection';
 import { coverageTexts } from './coverage';
 import { importTexts } from './import';
+import { importSheetTexts } from './import-sheet';
 import { infoTexts } from './info';
 import { linkTexts } from './link';
 import { mapTexts } from './map';
@@ -23,6 +24,7 @@ export const en = {
   ...connectionTexts,
   ...coverageTexts,
   ...importTexts,
+  ...importSheetTexts,
   ...infoTexts,
   ...linkTexts,
   ...mapTexts,

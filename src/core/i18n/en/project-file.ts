@@ -3,10 +3,11 @@ export const projectFileTexts = {
   projectFileDetail: 'Opens in Ridgelink on another phone',
   projectFileIncludeResults: 'Include results',
   projectFileIncludeResultsDetail: 'To read them without a network',
-  projectFileNoResults: 'There are no current results',
   projectFileBackup: 'Back up all projects',
   projectFileBackupDetail: 'One file, with your own radios',
   projectFileBackupName: 'Ridgelink backup {date}',
+  projectFileOpened: 'Opened “{name}”',
+  projectFileProjectsAdded: 'Added {count} projects',
   projectFileShareFailed: 'The file could not be shared. Try again.',
   projectFileResultsTooLarge:
     'With its results this file would be over {limit} MB, too large to open. Switch off Include results.',
@@ -33,11 +34,10 @@ export const projectFileTexts = {
     'This project file is damaged: a result belongs to none of its sites.',
 
   resultsSavedOn: 'Saved {date}',
-  linksFromFile: 'From the project file, saved {date}',
-  linksRecompute: 'Recompute',
+  resultsFromFile: 'From the project file',
+  legendSavedOn: 'From the project file, saved {date}',
 
   cellReadingTitle: 'Read from the map',
-  cellReadingSite: 'Signal of {name}',
   cellReadingBestSite: 'Best signal: {name}',
   cellReadingNote:
     'This is the value of the heat map’s cell. The exact link and its profile need the server.',

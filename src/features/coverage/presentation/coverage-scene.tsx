@@ -2,13 +2,12 @@ import { createContext, type ReactNode, use, useMemo } from 'react';
 
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { useConnection } from '@/features/connection/presentation/connection-store';
-import { createSitePlan } from '@/features/project/domain/plan';
 import type { Site } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { combineOverview, type MarginRaster } from '../domain/combine-sweeps';
 import { type CoverageAreas, measureAreas } from '../domain/coverage-areas';
-import { isResultCurrent } from '../domain/coverage-result';
+import { isSiteResultCurrent } from '../domain/coverage-result';
 import {
   canCombineSites,
   type CoverageView,
@@ -78,7 +77,7 @@ export function CoverageSceneProvider({
   const staleSiteIds = useMemo(() => {
     const isStale = (site: Site) =>
       results[site.id] &&
-      !isResultCurrent(results[site.id], createSitePlan(project, site, server));
+      !isSiteResultCurrent(results[site.id], project, site, server);
     return new Set(
       [...sites, ...outlinedSites].filter(isStale).map(({ id }) => id)
     );

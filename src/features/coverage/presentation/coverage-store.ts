@@ -2,19 +2,22 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createStoreContext } from '@/core/stores/create-store-context';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
-import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
-import { useActivePlan } from '@/features/connection/presentation/use-active-plan';
+import {
+  type ConnectionStore,
+  useConnection,
+} from '@/features/connection/presentation/connection-store';
 import { createSitePlan } from '@/features/project/domain/plan';
 import { findSite } from '@/features/project/domain/project';
 import {
   type ProjectStore,
+  useActiveSite,
   useProject,
 } from '@/features/project/presentation/project-store';
 
 import { createSweepRequester, type RequestSweep } from '../data/request-sweep';
 import {
   type CoverageResult,
-  isResultCurrent,
+  isSiteResultCurrent,
   type ResultsBySiteId,
 } from '../domain/coverage-result';
 import { type CoverageView, listViewSites } from '../domain/coverage-view';
@@ -56,6 +59,8 @@ interface CoverageState extends RetainedResults {
   readonly toggleOutline: (siteId: string) => void;
   /** Adds results that were computed elsewhere. */
   readonly addResults: (results: ResultsBySiteId) => void;
+  /** Shows the results of a project file, in a view that holds them all. */
+  readonly showSavedResults: (results: ResultsBySiteId) => void;
   /** Removes the site's result if it is stale. `Restore` brings back the result that it had, stale or not. */
   readonly removeStaleResult: (siteId: string) => Restore;
   readonly clearCoverage: () => Restore;
@@ -86,8 +91,13 @@ export function createCoverageStore({
   }
 
   return createStore<CoverageState>()((set, get) => {
-    const isOutdated = (siteId: string) =>
-      !isResultCurrent(get().results[siteId], getPlan(siteId));
+    function isOutdated(siteId: string) {
+      const site = findSite(getProject(), siteId);
+      const { server } = connection.getState();
+      const result = get().results[siteId];
+      return !site || !isSiteResultCurrent(result, getProject(), site, server);
+    }
+
     const requestFrame = () =>
       set({ frameRequestCount: get().frameRequestCount + 1 });
 
@@ -142,6 +152,15 @@ export function createCoverageStore({
       requestSweep,
       computeSites,
       addResults,
+      showSavedResults: (results) => {
+        const { activeSiteId } = getProject();
+        const hasOtherSites = Object.keys(results).some(
+          (id) => id !== activeSiteId
+        );
+        addResults(results);
+        set({ view: hasOtherSites ? 'best' : 'site' });
+        requestFrame();
+      },
       cancelCoverage: batch.cancelBatch,
       computeCoverage: () => {
         batch.cancelBatch();
@@ -206,6 +225,10 @@ export function useActiveCoverage(): CoverageResult | null {
 
 export function useIsCoverageStale(): boolean {
   const result = useActiveCoverage();
-  const plan = useActivePlan();
-  return result !== null && !isResultCurrent(result, plan);
+  const project = useProject((state) => state.project);
+  const site = useActiveSite();
+  const server = useConnection((state) => state.server);
+  return (
+    !!result && !!site && !isSiteResultCurrent(result, project, site, server)
+  );
 }

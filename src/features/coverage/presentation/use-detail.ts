@@ -34,6 +34,7 @@ export interface DetailState {
   readonly detail: Detail | null;
   /** Whether the server swept the window, so that its outline no longer fits there. */
   readonly isSwept: boolean;
+  readonly gridsByResult: WindowGrids['gridsByResult'] | undefined;
   readonly isLoading: boolean;
   readonly failure: Failure | null;
   /** Takes the visible bounds when the camera rests, and null when it moves. */
@@ -51,7 +52,9 @@ export function useDetail(
   const isAvailable = useConnection(
     (state) => state.availability === 'available'
   );
-  const canRequest = isAvailable && !isStale && !isComputing;
+  // A result from a project file has no server that could refine it.
+  const hasSavedResult = sweeps.some(({ result }) => result.savedAt);
+  const canRequest = isAvailable && !isStale && !isComputing && !hasSavedResult;
   const results = useStableList(sweeps.map(({ result }) => result));
   const [restingBounds, setRestingBounds] = useState<GeoBounds | null>(null);
   const [isLoading, setIsLoading] = useState(false);
@@ -108,6 +111,7 @@ export function useDetail(
     () => ({
       detail,
       isSwept: !!loaded?.gridsByResult.size,
+      gridsByResult: loaded?.gridsByResult,
       isLoading,
       failure: loaded?.failure ?? null,
       setRestingBounds,

@@ -12,7 +12,7 @@ import type { Site } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { computeCoveredAreaM2 } from '../domain/coverage-grid';
-import { isResultCurrent } from '../domain/coverage-result';
+import { isSiteResultCurrent } from '../domain/coverage-result';
 import {
   canTalkBack,
   computeThresholdDbm,
@@ -70,7 +70,7 @@ function useSweepStatus(site: Site): Pick<SiteCoverage, 'status' | 'caption'> {
   if (isComputing) return { status: 'computing', caption: t('siteComputing') };
 
   const plan = createSitePlan(project, site, server);
-  const isCurrent = isResultCurrent(result, plan);
+  const isCurrent = isSiteResultCurrent(result, project, site, server);
   if (!isCurrent && failed && isSamePlan(failed.plan, plan))
     return {
       status: 'failed',

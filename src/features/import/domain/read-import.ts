@@ -22,10 +22,10 @@ type FeaturesResult = Result<readonly SourceFeature[], Message>;
  */
 export async function readImportFile(
   bytes: Uint8Array,
-  answers: ImportAnswers = {}
+  answers: ImportAnswers = {},
+  slicer = createTimeSlicer()
 ): Promise<Result<ImportResult, Message>> {
   if (bytes.length > MAX_IMPORT_SIZE_BYTES) return err(TOO_LARGE_MESSAGE);
-  const slicer = createTimeSlicer();
   const features = isZipArchive(bytes)
     ? await readArchiveFeatures(bytes, slicer)
     : await readByteFeatures(bytes, slicer);
@@ -37,10 +37,10 @@ export async function readImportFile(
 /** As {@link readImportFile}, for pasted text: one of those formats, or a position on each line. */
 export async function readImportText(
   text: string,
-  answers: ImportAnswers = {}
+  answers: ImportAnswers = {},
+  slicer = createTimeSlicer()
 ): Promise<Result<ImportResult, Message>> {
   if (text.length > MAX_IMPORT_SIZE_BYTES) return err(TOO_LARGE_MESSAGE);
-  const slicer = createTimeSlicer();
   const features = await readTextFeatures(text, slicer);
   return features.isOk()
     ? assembleImport(features.value, answers, slicer)
@@ -71,6 +71,14 @@ async function readByteFeatures(
   bytes: Uint8Array,
   slicer: TimeSlicer
 ): Promise<FeaturesResult> {
+  const text = await decodeText(bytes, slicer);
+  return text.isOk() ? readTextFeatures(text.value, slicer) : err(text.error);
+}
+
+export async function decodeText(
+  bytes: Uint8Array,
+  slicer: TimeSlicer
+): Promise<Result<string, Message>> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const decodeChunk = fromThrowable((start: number, end: number) =>
     decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
@@ -83,7 +91,7 @@ async function readByteFeatures(
     parts.push(part.value);
     await slicer.yieldIfDue();
   }
-  return readTextFeatures(parts.join(''), slicer);
+  return ok(parts.join(''));
 }
 
 async function readTextFeatures(

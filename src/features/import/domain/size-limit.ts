@@ -1,11 +1,12 @@
 import type { Message } from '@/core/i18n/translate';
+import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB } from '@/features/project-file/domain/project-file';
 
-const MAX_IMPORT_SIZE_MB = 20;
-export const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1_000_000;
+/** One limit for all formats, since the size is checked before the content is known. */
+export const MAX_IMPORT_SIZE_BYTES = MAX_FILE_SIZE_BYTES;
 
 export const TOO_LARGE_MESSAGE: Message = {
   key: 'importTooLarge',
-  values: { limit: MAX_IMPORT_SIZE_MB },
+  values: { limit: MAX_FILE_SIZE_MB },
 };
 
 export const TOO_LARGE_UNZIPPED_MESSAGE: Message = {

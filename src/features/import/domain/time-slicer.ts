@@ -15,12 +15,14 @@ export interface TimeSlicer {
   ) => Promise<void>;
 }
 
-export function createTimeSlicer(): TimeSlicer {
+/** Once `signal` aborts, the work rejects at the end of its current slice. */
+export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   let sliceEndMs = Date.now() + SLICE_DURATION_MS;
 
   async function yieldIfDue(): Promise<void> {
     if (Date.now() < sliceEndMs) return;
     await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal?.aborted) throw new Error('The sliced work was aborted');
     sliceEndMs = Date.now() + SLICE_DURATION_MS;
   }
 

@@ -6,7 +6,10 @@ import { budgetLinkBatch } from '@/features/connection/data/budget-link-batch';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
 import type { BatchRequest } from '@/features/connection/presentation/batch-status';
 import type { ConnectionStore } from '@/features/connection/presentation/connection-store';
-import { hasCapability } from '@/features/project/domain/plan';
+import {
+  hasCapability,
+  type PropagationServer,
+} from '@/features/project/domain/plan';
 import type { ProjectStore } from '@/features/project/presentation/project-store';
 
 import { type NetworkNode, updateNodes } from '../domain/network-node';
@@ -34,10 +37,23 @@ export interface Network {
   readonly topology: Topology | null;
 }
 
+/** Where the budgets of a project file came from. */
+interface SavedOrigin {
+  readonly server: PropagationServer;
+  /** An ISO 8601 time. */
+  readonly savedAt: string;
+}
+
 interface NetworkState {
   /** Null until `startNetwork`, so that a project whose links nobody looks at costs nothing. */
   readonly network: Network | null;
   readonly request: BatchRequest;
+  /** Set while the budgets are a project file's, which is until the next request. */
+  readonly savedOrigin: SavedOrigin | null;
+  readonly showSavedBudgets: (
+    origin: SavedOrigin,
+    budgets: PairBudgets
+  ) => void;
   /** From now on, keeps the links current while that takes only a few requests. */
   readonly startNetwork: () => void;
   /** Budgets every direction that has no current budget, however many. */
@@ -93,6 +109,10 @@ export function createNetworkStore({
   async function requestBudgets(getPairLimit: () => number) {
     const signal = requestSlot.startRequest();
     reportProgress(0);
+    if (store.getState().savedOrigin) {
+      store.setState({ savedOrigin: null });
+      refreshNetwork();
+    }
     await connection.getState().waitForCapabilities();
     const { network } = store.getState();
     if (signal.aborted || !network) return;
@@ -133,12 +153,12 @@ export function createNetworkStore({
     if (server?.url !== serverUrl) stopRequest(IDLE);
     serverUrl = server?.url;
 
-    const { network, request } = store.getState();
+    const { network, request, savedOrigin } = store.getState();
     if (!network) return;
     const nodes = updateNodes(
       network.nodes,
       project.getState().project,
-      server
+      savedOrigin?.server ?? server
     );
     if (nodes !== network.nodes)
       store.setState({
@@ -161,19 +181,25 @@ export function createNetworkStore({
   const store = createStore<NetworkState>()((set, get) => ({
     network: null,
     request: IDLE,
+    savedOrigin: null,
     computeLinks,
     refreshNetwork,
+    showSavedBudgets: (savedOrigin, budgets) => {
+      stopRequest(IDLE);
+      set({ savedOrigin, network: createNetwork([], budgets) });
+      refreshNetwork();
+    },
     cancelLinks: () => stopRequest({ status: 'cancelled' }),
     startNetwork: () => {
       if (!get().network) set({ network: createNetwork([], new Map()) });
       refreshNetwork();
     },
     clearNetwork: () => {
-      const { network } = get();
+      const { network, savedOrigin } = get();
       stopRequest(IDLE);
-      set({ network: null });
+      set({ network: null, savedOrigin: null });
       return () => {
-        if (network) set({ network });
+        if (network) set({ network, savedOrigin });
         refreshNetwork();
       };
     },

@@ -1,4 +1,5 @@
 import {
+  type FC,
   type ReactNode,
   type Ref,
   useEffect,
@@ -15,6 +16,7 @@ import {
   SHEET_HANDLE_HEIGHT,
   type SheetHandle,
 } from '@/core/components/sheet';
+import type { SheetFooterProps } from '@/core/components/sheet-footer';
 import { useBackButton } from '@/core/components/use-back-button';
 import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
@@ -43,6 +45,8 @@ interface PanelSheetProps {
   readonly contentHeight?: number;
   /** A `BottomSheetScrollView` or `BottomSheetFlatList`, with any fixed rows above it. */
   readonly children: ReactNode;
+  /** Renders a `SheetFooter`. */
+  readonly footerComponent?: FC<SheetFooterProps>;
   readonly onClose: () => void;
 }
 
@@ -55,6 +59,7 @@ export function PanelSheet({
   preferredHeight = Infinity,
   contentHeight = Infinity,
   children,
+  footerComponent,
   onClose,
 }: PanelSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
@@ -81,7 +86,12 @@ export function PanelSheet({
   useBackButton(closeSheet);
 
   return (
-    <Sheet ref={sheetRef} snapPoints={snapPoints} onClose={onClose}>
+    <Sheet
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      footerComponent={footerComponent}
+      onClose={onClose}
+    >
       <View onLayout={handleHeaderLayout} style={styles.header}>
         <View style={styles.titles}>
           {typeof title === 'string' ? (

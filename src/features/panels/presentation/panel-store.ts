@@ -11,6 +11,9 @@ export type Panel =
   | { readonly type: 'projectMenu' }
   | { readonly type: 'site'; readonly siteId: string }
   | { readonly type: 'addSites' }
+  | { readonly type: 'import' }
+  /** The heat map's value at a tap, while no server is available. */
+  | { readonly type: 'cellReading'; readonly position: GeoPoint }
   /** The link sheet, over a sheet that returns when the link closes. */
   | { readonly type: 'link' }
   | {

@@ -7,6 +7,7 @@ import { InlineMessage } from '@/core/components/inline-message';
 import { t } from '@/core/i18n/translate';
 import { iconSizes, spacing, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
+import { formatDate } from '@/core/units/format-date';
 
 import { isReceiverUnderground } from '../../domain/coverage-result';
 import { useCoverageScene } from '../coverage-scene';
@@ -25,7 +26,13 @@ export function LegendNotes({ isExpanded }: { readonly isExpanded: boolean }) {
     [sweeps]
   );
 
+  const [oldestSavedAt] = sweeps
+    .flatMap(({ result }) => result.savedAt ?? [])
+    .sort();
+
   const captions = [
+    oldestSavedAt !== undefined &&
+      t('legendSavedOn', { date: formatDate(oldestSavedAt) }),
     areas.coveredM2 === 0 &&
       staleCount === 0 &&
       t(isUnderground ? 'legendUndergroundText' : 'legendNothingCoveredText'),

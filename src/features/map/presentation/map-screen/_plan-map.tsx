@@ -1,8 +1,10 @@
 import { useServices } from '@/core/services/services-context';
 import { useColorSchemeName, usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
+import { useCellReadingContent } from '@/features/cell-reading/presentation/use-cell-reading-content';
 import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import { useCoverageMapContent } from '@/features/coverage/presentation/use-coverage-map-content';
+import { useImportMapContent } from '@/features/import/presentation/use-import-map-content';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
 import { useNetworkMapContent } from '@/features/network/presentation/use-network-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
@@ -33,6 +35,8 @@ export function PlanMap({
     useLinkMapContent(),
     useFoundPlaceContent(),
     useSiteMapContent(),
+    useCellReadingContent(),
+    useImportMapContent(),
   ];
 
   const { handlePress, handleLongPress } = useMapTaps();

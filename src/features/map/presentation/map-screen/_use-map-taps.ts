@@ -2,6 +2,7 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 import type { MapHit } from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
+import { useOpenCellReading } from '@/features/cell-reading/presentation/use-open-cell-reading';
 import { useLinkApi } from '@/features/link/presentation/link-store';
 import {
   NETWORK_LAYER_ID,
@@ -30,10 +31,14 @@ export function useMapTaps() {
   const editProject = useProject((state) => state.editProject);
   const hasTransmitter = useHasTransmitter();
   const addSite = useAddSite();
+  const openCellReading = useOpenCellReading();
   const { openCallout, openLink } = useSiteCommands();
 
   function handlePress(position: GeoPoint, hit: MapHit | null) {
     switch (panel?.type) {
+      case 'import':
+        // A stray tap must not discard the preview.
+        return;
       case 'addSites':
         // The second tap of a double tap lands on the site that the first added.
         if (hit?.layerId !== SITE_LAYER_ID)
@@ -48,6 +53,7 @@ export function useMapTaps() {
         return openLink(...parseLinkFeatureId(hit.featureId));
     }
 
+    if (openCellReading(normalizePosition(position))) return;
     if (panel && sheetHeight !== null) return closePanel(panel.type);
     handleGroundPress(normalizePosition(position));
   }

@@ -1,3 +1,5 @@
+import { CellReadingSheet } from '@/features/cell-reading/presentation/cell-reading-sheet';
+import { ImportSheet } from '@/features/import/presentation/import-sheet';
 import { MapOptionsSheet } from '@/features/map-options/presentation/map-options-sheet';
 import {
   usePanels,
@@ -32,6 +34,10 @@ export function VisiblePanel() {
       return <SiteCallout onClose={onClose} />;
     case 'addSites':
       return <AddSitesSheet onClose={onClose} />;
+    case 'import':
+      return <ImportSheet onClose={onClose} />;
+    case 'cellReading':
+      return <CellReadingSheet position={panel.position} onClose={onClose} />;
     case 'link':
       return <LinkPanel onClose={onClose} />;
     case 'parameters':

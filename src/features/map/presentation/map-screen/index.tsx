@@ -8,6 +8,7 @@ import { spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { hideRequestFailureToast, useToastTop } from '@/core/toasts/toast-host';
 import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
+import { useOpenedFiles } from '@/features/import/presentation/use-opened-files';
 import { LinkSheet } from '@/features/link/presentation/link-sheet';
 import { useLinkSheetHeight } from '@/features/link/presentation/link-sheet/use-link-sheet-height';
 import { useLink } from '@/features/link/presentation/link-store';
@@ -59,6 +60,8 @@ export function MapScreen() {
   const linkResult = useLink((state) => state.result);
   const coverageResult = useActiveCoverage();
   useEffect(hideRequestFailureToast, [linkResult, coverageResult]);
+
+  useOpenedFiles();
 
   const openParameters = () => openPanel({ type: 'parameters' });
 

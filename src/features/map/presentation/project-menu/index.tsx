@@ -6,12 +6,14 @@ import { Section } from '@/core/components/section';
 import { SheetScrollView } from '@/core/components/sheet-scroll-view';
 import { t } from '@/core/i18n/translate';
 import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
+import { usePanels } from '@/features/panels/presentation/panel-store';
 import {
   openProject,
   removeOpenProject,
 } from '@/features/project/domain/workspace-actions';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
+import { ProjectFileSection } from '@/features/project-file/presentation/project-file-section';
 
 import { type NamingCommand, ProjectNameDialog } from './_project-name-dialog';
 import { ProjectRow } from './_project-row';
@@ -20,6 +22,7 @@ import { ProjectRow } from './_project-row';
 export function ProjectMenu({ onClose }: { readonly onClose: () => void }) {
   const { workspace, project, editWorkspace } = useProject((state) => state);
   const [command, setCommand] = useState<NamingCommand | null>(null);
+  const openPanel = usePanels((state) => state.openPanel);
   const name = getProjectLabel(project);
 
   function deleteProject() {
@@ -43,6 +46,11 @@ export function ProjectMenu({ onClose }: { readonly onClose: () => void }) {
               icon="duplicate"
               label={t('duplicateProject')}
               onPress={() => setCommand('duplicate')}
+            />
+            <ActionTile
+              icon="import"
+              label={t('import')}
+              onPress={() => openPanel({ type: 'import' })}
             />
             <ActionTile
               isDestructive
@@ -69,6 +77,7 @@ export function ProjectMenu({ onClose }: { readonly onClose: () => void }) {
               />
             ))}
           </Section>
+          <ProjectFileSection />
         </SheetScrollView>
       </PanelSheet>
       {command && (

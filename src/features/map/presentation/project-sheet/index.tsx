@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
+import { ImportButton } from '@/features/import/presentation/import-button';
 import { LinksTab } from '@/features/network/presentation/links-tab';
 import { useNetwork } from '@/features/network/presentation/network-store';
 import { describeWorkingLinks } from '@/features/network/presentation/network-texts';
@@ -20,7 +21,7 @@ import { SitesTab } from '@/features/sites/presentation/sites-tab';
 import { ProjectTitle } from './_project-title';
 
 const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
-  sites: <SitesTab />,
+  sites: <SitesTab actions={<ImportButton />} />,
   links: <LinksTab />,
 };
 

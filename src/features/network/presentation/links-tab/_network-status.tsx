@@ -4,8 +4,9 @@ import { BatchStatus } from '@/features/connection/presentation/batch-status';
 import type { NetworkSummary } from '../../domain/network-summary';
 import { useNetwork } from '../network-store';
 import { formatLinkCount } from '../network-texts';
+import { SavedStatus } from './_saved-status';
 
-/** Why some links are not current, and what to do about it. Nothing while all are. */
+/** Why some links are not current, and what to do about it. While all are, only the date of saved ones. */
 export function NetworkStatus({
   summary,
 }: {
@@ -13,7 +14,7 @@ export function NetworkStatus({
 }) {
   const { request, computeLinks, cancelLinks } = useNetwork((state) => state);
   const pendingCount = summary.missingCount + summary.staleCount;
-  if (pendingCount === 0) return null;
+  if (pendingCount === 0) return <SavedStatus />;
 
   return (
     <BatchStatus

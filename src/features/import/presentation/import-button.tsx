@@ -1,0 +1,14 @@
+import { Button } from '@/core/components/button';
+import { t } from '@/core/i18n/translate';
+import { usePanels } from '@/features/panels/presentation/panel-store';
+
+export function ImportButton() {
+  const openPanel = usePanels((state) => state.openPanel);
+  return (
+    <Button
+      icon="import"
+      label={t('import')}
+      onPress={() => openPanel({ type: 'import' })}
+    />
+  );
+}

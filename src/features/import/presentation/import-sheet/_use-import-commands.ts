@@ -1,0 +1,56 @@
+import { t } from '@/core/i18n/translate';
+import { usePanelApi } from '@/features/panels/presentation/panel-store';
+import { useRadioOptions } from '@/features/parameters/presentation/use-radio-options';
+import { addNewProjects } from '@/features/project/domain/add-new-projects';
+import {
+  editOpenProject,
+  type WorkspaceAction,
+} from '@/features/project/domain/workspace-actions';
+import { useProject } from '@/features/project/presentation/project-store';
+
+import {
+  addImportedItems,
+  createImportedProjects,
+} from '../../domain/plan-import';
+import { type ItemsStep, useImport } from '../import-store';
+import { formatItemCounts } from '../import-texts';
+import { listPositions } from '../use-import-map-content';
+
+function suggestProjectName(fileName: string | null): string {
+  const stem = fileName?.replace(/\.[^.]*$/, '').trim();
+  return stem || t('importDefaultProjectName');
+}
+
+/** Each command is one edit, so one Undo reverses the whole import. */
+export function useImportCommands() {
+  const panels = usePanelApi();
+  const { project, editWorkspace } = useProject((state) => state);
+  const { radioName, setPastedText } = useImport((state) => state);
+  const radio =
+    useRadioOptions().find(({ name }) => name === radioName)?.radio ?? null;
+
+  function commitImport(
+    { result, source }: ItemsStep,
+    action: WorkspaceAction
+  ) {
+    const { closeAllPanels, showSubject } = panels.getState();
+    const values = { items: formatItemCounts(result) };
+    closeAllPanels();
+    editWorkspace(action, { message: { key: 'importAdded', values } });
+    showSubject({ type: 'positions', positions: listPositions(result) });
+    if (typeof source === 'string') setPastedText('');
+  }
+
+  return {
+    addToOpenProject: (step: ItemsStep) =>
+      commitImport(
+        step,
+        editOpenProject(addImportedItems(step.result, project, radio))
+      ),
+    addToNewProjects: (step: ItemsStep) => {
+      const name = suggestProjectName(step.origin.fileName);
+      const projects = createImportedProjects(name, step.result, project, radio);
+      commitImport(step, addNewProjects(projects));
+    },
+  };
+}
