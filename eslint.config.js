@@ -9,7 +9,7 @@ const FEATURE_LAYERS = [
   ['import'],
   ['project-file'],
   ['cell-reading', 'sharing'],
-  ['network'],
+  ['network', 'routes'],
   ['sites'],
   ['coverage', 'link', 'map-options', 'places'],
   ['parameters'],

@@ -20,6 +20,7 @@ import { NetworkProvider } from '@/features/network/presentation/network-store';
 import { PanelProvider } from '@/features/panels/presentation/panel-store';
 import { SearchProvider } from '@/features/places/presentation/search-store';
 import { ProjectProvider } from '@/features/project/presentation/project-store';
+import { RouteProvider } from '@/features/routes/presentation/route-store';
 
 import { createStores } from './create-stores';
 
@@ -42,6 +43,7 @@ function StoreProviders({ stores, children }: StoreProvidersProps) {
     <CoverageSceneProvider key="coverageScene" />,
     <LinkProvider key="link" value={stores.link} />,
     <NetworkProvider key="network" value={stores.network} />,
+    <RouteProvider key="routes" value={stores.routes} />,
     <PanelProvider key="panels" value={stores.panels} />,
     <ImportProvider key="import" value={stores.imports} />,
     <SearchProvider key="search" value={stores.search} />,

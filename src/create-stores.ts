@@ -18,6 +18,7 @@ import { createPanelStore } from '@/features/panels/presentation/panel-store';
 import { createSearchStore } from '@/features/places/presentation/search-store';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
 import { createProjectStore } from '@/features/project/presentation/project-store';
+import { createRouteStore } from '@/features/routes/presentation/route-store';
 
 type StoreServices = Pick<
   AppServices,
@@ -55,6 +56,12 @@ export function createStores(services: StoreServices, toasts: Toasts) {
   const coverage = createCoverageStore({ client, project, connection });
   const link = createLinkStore({ client, project, connection, haptics });
   const network = createNetworkStore({ client, project, connection });
+  const routes = createRouteStore({
+    client,
+    project,
+    connection,
+    getDirection: () => coverage.getState().direction,
+  });
   const panels = createPanelStore();
   const imports = createImportStore({
     files: services.files,
@@ -66,6 +73,7 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     coverage.getState().refreshCoverage();
     link.getState().refreshLink();
     network.getState().refreshNetwork();
+    routes.getState().refreshRoutes();
   }
   settings.subscribe((state) =>
     connection.getState().setServerUrl(selectServerUrl(state))
@@ -74,10 +82,15 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     if (state.project.id === previous.project.id) return;
     link.getState().closeLink();
     network.getState().clearNetwork();
+    routes.getState().clearRoutes();
     panels.getState().showSubject({ type: 'project' });
   });
   project.subscribe(refreshResults);
   connection.subscribe(refreshResults);
+  coverage.subscribe((state, previous) => {
+    if (state.direction !== previous.direction)
+      routes.getState().refreshRoutes();
+  });
   panels.subscribe((state) => {
     if (!state.panels.some(({ type }) => type === 'import'))
       imports.getState().resetImport();
@@ -90,6 +103,7 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     coverage,
     link,
     network,
+    routes,
     panels,
     imports,
     search: createSearchStore(services.gazetteer),

@@ -11,6 +11,8 @@ export type Panel =
   | { readonly type: 'projectMenu' }
   | { readonly type: 'site'; readonly siteId: string }
   | { readonly type: 'addSites' }
+  | { readonly type: 'route'; readonly routeId: string }
+  | { readonly type: 'drawRoute' }
   | { readonly type: 'import' }
   /** The heat map's value at a tap, while no server is available. */
   | { readonly type: 'cellReading'; readonly position: GeoPoint }
@@ -22,7 +24,7 @@ export type Panel =
       readonly end?: { readonly siteId: string; readonly isMobile: boolean };
     };
 
-export const PROJECT_TABS = ['sites', 'links'] as const;
+export const PROJECT_TABS = ['sites', 'links', 'routes'] as const;
 export type ProjectTab = (typeof PROJECT_TABS)[number];
 
 export type CameraSubject =

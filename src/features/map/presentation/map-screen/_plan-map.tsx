@@ -7,6 +7,8 @@ import { useCoverageMapContent } from '@/features/coverage/presentation/use-cove
 import { useImportMapContent } from '@/features/import/presentation/use-import-map-content';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
 import { useNetworkMapContent } from '@/features/network/presentation/use-network-map-content';
+import { useRouteDraftContent } from '@/features/routes/presentation/use-route-draft-content';
+import { useRouteMapContent } from '@/features/routes/presentation/use-route-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
 
 import { useFoundPlaceContent } from './_use-found-place-content';
@@ -32,6 +34,8 @@ export function PlanMap({
   const contents = [
     useCoverageMapContent(),
     useNetworkMapContent(),
+    useRouteMapContent(),
+    useRouteDraftContent(),
     useLinkMapContent(),
     useFoundPlaceContent(),
     useSiteMapContent(),

@@ -9,6 +9,7 @@ import {
   useHasTransmitter,
   useProject,
 } from '@/features/project/presentation/project-store';
+import { useRouteApi } from '@/features/routes/presentation/route-store';
 
 /** Returns the Clear action, or null with nothing to clear. It removes the pins and the results, and no named site. */
 export function useClearMap(): (() => void) | null {
@@ -16,6 +17,7 @@ export function useClearMap(): (() => void) | null {
   const coverage = useCoverageApi();
   const link = useLinkApi();
   const network = useNetworkApi();
+  const routes = useRouteApi();
   const hasLines = useNetwork(
     (state) => (state.network?.summary.workingLinks.length ?? 0) > 0
   );
@@ -25,12 +27,14 @@ export function useClearMap(): (() => void) | null {
     const linkSnapshot = link.getState();
     const restoreCoverage = coverage.getState().clearCoverage();
     const restoreNetwork = network.getState().clearNetwork();
+    const restoreRoutes = routes.getState().clearRoutes();
     linkSnapshot.closeLink();
     editProject(clearTransmitter(), {
       message: { key: 'mapCleared' },
       onUndo: () => {
         restoreCoverage();
         restoreNetwork();
+        restoreRoutes();
         linkSnapshot.restoreLink(linkSnapshot);
       },
     });

@@ -18,6 +18,8 @@ import {
   useHasTransmitter,
   useProject,
 } from '@/features/project/presentation/project-store';
+import { ROUTE_LAYER_ID } from '@/features/routes/presentation/use-route-map-content';
+import { useRouteTaps } from '@/features/routes/presentation/use-route-taps';
 import { useAddSite } from '@/features/sites/presentation/use-add-site';
 import { useSiteCommands } from '@/features/sites/presentation/use-site-commands';
 import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
@@ -33,12 +35,15 @@ export function useMapTaps() {
   const addSite = useAddSite();
   const openCellReading = useOpenCellReading();
   const { openCallout, openLink } = useSiteCommands();
+  const { handleRoutePress, addDraftPoint } = useRouteTaps();
 
   function handlePress(position: GeoPoint, hit: MapHit | null) {
     switch (panel?.type) {
       case 'import':
         // A stray tap must not discard the preview.
         return;
+      case 'drawRoute':
+        return addDraftPoint(position, hit);
       case 'addSites':
         // The second tap of a double tap lands on the site that the first added.
         if (hit?.layerId !== SITE_LAYER_ID)
@@ -49,6 +54,8 @@ export function useMapTaps() {
     switch (hit?.layerId) {
       case SITE_LAYER_ID:
         return openCallout(hit.featureId);
+      case ROUTE_LAYER_ID:
+        return handleRoutePress(hit.featureId, position);
       case NETWORK_LAYER_ID:
         return openLink(...parseLinkFeatureId(hit.featureId));
     }
@@ -71,7 +78,8 @@ export function useMapTaps() {
   }
 
   function handleLongPress(position: GeoPoint, hit: MapHit | null) {
-    if (hit?.layerId === SITE_LAYER_ID) handlePress(position, hit);
+    if (hit?.layerId === SITE_LAYER_ID || panel?.type === 'drawRoute')
+      handlePress(position, hit);
     else addSite(position, { isSilent: panel?.type === 'addSites' });
   }
 

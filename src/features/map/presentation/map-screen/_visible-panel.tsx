@@ -6,6 +6,8 @@ import {
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
 import { ParametersSheet } from '@/features/parameters/presentation/parameters-sheet';
+import { DrawRouteSheet } from '@/features/routes/presentation/draw-route-sheet';
+import { RouteSheet } from '@/features/routes/presentation/route-sheet';
 import { AddSitesSheet } from '@/features/sites/presentation/add-sites-sheet';
 import { SiteCallout } from '@/features/sites/presentation/site-callout';
 
@@ -38,6 +40,10 @@ export function VisiblePanel() {
       return <ImportSheet onClose={onClose} />;
     case 'cellReading':
       return <CellReadingSheet position={panel.position} onClose={onClose} />;
+    case 'route':
+      return <RouteSheet routeId={panel.routeId} onClose={onClose} />;
+    case 'drawRoute':
+      return <DrawRouteSheet onClose={onClose} />;
     case 'link':
       return <LinkPanel onClose={onClose} />;
     case 'parameters':

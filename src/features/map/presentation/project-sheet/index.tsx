@@ -16,6 +16,7 @@ import {
 } from '@/features/panels/presentation/panel-store';
 import { useProject } from '@/features/project/presentation/project-store';
 import { formatSiteCount } from '@/features/project/presentation/project-texts';
+import { RoutesTab } from '@/features/routes/presentation/routes-tab';
 import { SitesTab } from '@/features/sites/presentation/sites-tab';
 
 import { ProjectTitle } from './_project-title';
@@ -23,6 +24,7 @@ import { ProjectTitle } from './_project-title';
 const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
   sites: <SitesTab actions={<ImportButton />} />,
   links: <LinksTab />,
+  routes: <RoutesTab actions={<ImportButton />} />,
 };
 
 export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {

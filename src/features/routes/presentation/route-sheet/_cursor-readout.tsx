@@ -1,0 +1,118 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Icon } from '@/core/components/icon';
+import { Touchable } from '@/core/components/touchable';
+import { t } from '@/core/i18n/translate';
+import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { useLinkApi } from '@/features/link/presentation/link-store';
+import { usePanelApi } from '@/features/panels/presentation/panel-store';
+import { useProject } from '@/features/project/presentation/project-store';
+import { getSiteLabel } from '@/features/project/presentation/site-texts';
+
+import { getMiddleM } from '../../domain/route-samples';
+import type { RouteResult } from '../../domain/route-view';
+import {
+  formatMargin,
+  formatRoutePosition,
+  listResultSites,
+} from '../route-texts';
+import { ROUTE_VERDICT_STYLES } from '../route-verdict-style';
+import { useCursorReading } from '../use-cursor-reading';
+
+/** The position and the margin under the cursor, as the texts at the two ends of one line. */
+export function useCursorTexts(result: RouteResult | null) {
+  const system = useLengthSystem();
+  const project = useProject((state) => state.project);
+  const reading = useCursorReading();
+  if (!reading || !result) return null;
+
+  const { sample, marginDb, verdict, siteIndex } = reading;
+  const position = formatRoutePosition(getMiddleM(sample), system);
+  const color = ROUTE_VERDICT_STYLES[verdict].text;
+  const verdictText = t(`routeVerdict.${verdict}`);
+  if (verdict === 'unknown') return { position, margin: verdictText, color };
+
+  const sites = listResultSites(result, project);
+  return {
+    position:
+      sites.length > 1
+        ? `${position} · ${getSiteLabel(sites[siteIndex]!)}`
+        : position,
+    margin: `${verdictText} ${formatMargin(marginDb)}`,
+    color,
+  };
+}
+
+/** Opens the link to the cursor's position. Null unless the transmitter serves it, since a link to a point starts there. */
+function useOpenCursorLink(result: RouteResult | null): (() => void) | null {
+  const link = useLinkApi();
+  const panels = usePanelApi();
+  const activeSiteId = useProject(({ project }) => project.activeSiteId);
+  const reading = useCursorReading();
+  if (!reading || reading.verdict === 'unknown') return null;
+  if (result?.request.sites[reading.siteIndex]?.site.id !== activeSiteId)
+    return null;
+
+  return () => {
+    link.getState().placeReceiver(reading.sample.position);
+    // Without a server, the store shows a toast instead.
+    if (!link.getState().selection) return;
+    panels.getState().openPanel({ type: 'link' });
+    panels.getState().showSubject({ type: 'link' });
+  };
+}
+
+export function CursorReadout({
+  result,
+}: {
+  readonly result: RouteResult | null;
+}) {
+  const texts = useCursorTexts(result);
+  const openLink = useOpenCursorLink(result);
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
+  const content = (
+    <>
+      <AppText {...line} variant="labelStrong" style={styles.position}>
+        {texts?.position ?? t('routeChartTitle')}
+      </AppText>
+      <AppText
+        {...line}
+        variant={texts ? 'labelStrong' : 'label'}
+        color={texts?.color ?? 'textSecondary'}
+        style={styles.margin}
+      >
+        {texts?.margin ?? (result && t('routeChartHint'))}
+      </AppText>
+    </>
+  );
+
+  return openLink ? (
+    <Touchable
+      testID="route-readout"
+      aria-label={t('routeOpenLink', { position: texts?.position ?? '' })}
+      onPress={openLink}
+      style={styles.readout}
+    >
+      {content}
+      <Icon name="chevronRight" color="textSecondary" size="small" />
+    </Touchable>
+  ) : (
+    <View testID="route-readout" style={styles.readout}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
+  position: { flex: 1 },
+  margin: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});
