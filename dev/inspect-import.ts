@@ -6,9 +6,12 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { translateMessage } from '@/core/i18n/translate';
+import { readContent } from '@/features/import/data/read-content';
 import type { ImportResult } from '@/features/import/domain/import-result';
-import { readImportFile } from '@/features/import/domain/read-import';
+import { skipUnusableRoutes } from '@/features/import/domain/plan-import';
 import { countPoints } from '@/features/import/domain/simplify-route';
+import { getSiteLabel } from '@/features/project/presentation/site-texts';
+import type { ProjectFile } from '@/features/project-file/domain/project-file';
 
 const USAGE =
   'Usage: inspect-import FILE [--firstAxis lat|lon] [--heightUnit ft|m] [--heightMeaning antenna|ground] [--rowMeaning sites|route]';
@@ -45,6 +48,24 @@ function summarizeResult({ sites, routes, skipped, questions }: ImportResult) {
   };
 }
 
+/** The sites and routes of all of its projects. */
+function convertProjectFile({ projects }: ProjectFile): ImportResult {
+  return {
+    sites: projects
+      .flatMap(({ sites }) => sites)
+      .map((site) => ({
+        name: getSiteLabel(site),
+        position: site.position,
+        height: { heightM: site.station.heightM, reference: site.station.heightRef },
+      })),
+    routes: projects
+      .flatMap(({ routes }) => routes)
+      .map((route) => ({ ...route, sourcePointCount: countPoints(route.segments) })),
+    skipped: [],
+    questions: [],
+  };
+}
+
 async function inspectImport(): Promise<string> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -60,9 +81,13 @@ async function inspectImport(): Promise<string> {
 
   // npm runs a script in the repository root, and keeps the caller's directory in INIT_CWD.
   const filePath = path.resolve(process.env.INIT_CWD ?? '', positionals[0]!);
-  const result = await readImportFile(await readFile(filePath), answers.data);
-  if (result.isErr()) throw new Error(translateMessage(result.error));
-  return JSON.stringify(summarizeResult(result.value), null, 2);
+  const content = await readContent(await readFile(filePath), answers.data);
+  if (content.isErr()) throw new Error(translateMessage(content.error));
+  const result =
+    content.value.type === 'items'
+      ? skipUnusableRoutes(content.value.result, 'imperial')
+      : convertProjectFile(content.value.file);
+  return JSON.stringify(summarizeResult(result), null, 2);
 }
 
 inspectImport().then(console.log, (error: Error) => {

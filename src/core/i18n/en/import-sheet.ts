@@ -1,6 +1,6 @@
 export const importSheetTexts = {
   import: 'Import',
-  importSubtitle: 'CSV, GPX, KML, GeoJSON or a project file',
+  importSubtitle: 'CSV, GPX, KML, GeoJSON, project file',
   importChooseFile: 'Choose a file',
   importPasteTitle: 'Or paste rows or coordinates',
   importPasteLabel: 'Text to import',

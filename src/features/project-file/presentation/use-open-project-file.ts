@@ -2,7 +2,7 @@ import type { Message } from '@/core/i18n/translate';
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useNetworkApi } from '@/features/network/presentation/network-store';
 import { usePanelApi } from '@/features/panels/presentation/panel-store';
-import { getOpenProject } from '@/features/project/domain/project';
+import { getOpenProject, type Project } from '@/features/project/domain/project';
 import { useProjectApi } from '@/features/project/presentation/project-store';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
 
@@ -10,9 +10,9 @@ import { addProjectFile } from '../domain/add-project-file';
 import type { ProjectFile } from '../domain/project-file';
 import { restoreLinks, restoreSweeps } from '../domain/saved-results';
 
-function describeOpening(file: ProjectFile): Message {
+function describeOpening(file: ProjectFile, project: Project): Message {
   const count = file.projects.length;
-  const name = getProjectLabel(getOpenProject(file));
+  const name = getProjectLabel(project);
   return count > 1
     ? { key: 'projectFileProjectsAdded', values: { count } }
     : { key: 'projectFileOpened', values: { name } };
@@ -26,13 +26,13 @@ export function useOpenProjectFile(): (file: ProjectFile) => void {
   const panels = usePanelApi();
 
   return (file) => {
+    const { workspace, editWorkspace } = projectStore.getState();
+    const newWorkspace = addProjectFile(file)(workspace);
+    const project = getOpenProject(newWorkspace);
     panels.getState().closeAllPanels();
-    projectStore
-      .getState()
-      .editWorkspace(addProjectFile(file), { message: describeOpening(file) });
+    editWorkspace(() => newWorkspace, { message: describeOpening(file, project) });
     if (!file.results) return;
 
-    const { project } = projectStore.getState();
     const { sweeps, links } = file.results;
     if (sweeps.length > 0)
       coverage.getState().showSavedResults(restoreSweeps(project, sweeps));

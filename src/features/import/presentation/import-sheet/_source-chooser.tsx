@@ -74,8 +74,7 @@ const styles = StyleSheet.create({
   field: {
     height: 2 * sizes.row,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
 });

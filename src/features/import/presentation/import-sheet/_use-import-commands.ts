@@ -14,7 +14,6 @@ import {
 } from '../../domain/plan-import';
 import { type ItemsStep, useImport } from '../import-store';
 import { formatItemCounts } from '../import-texts';
-import { listPositions } from '../use-import-map-content';
 
 function suggestProjectName(fileName: string | null): string {
   const stem = fileName?.replace(/\.[^.]*$/, '').trim();
@@ -37,7 +36,8 @@ export function useImportCommands() {
     const values = { items: formatItemCounts(result) };
     closeAllPanels();
     editWorkspace(action, { message: { key: 'importAdded', values } });
-    showSubject({ type: 'positions', positions: listPositions(result) });
+    // Routes alone stay as the preview framed them.
+    if (result.sites.length > 0) showSubject({ type: 'project' });
     if (typeof source === 'string') setPastedText('');
   }
 

@@ -1,0 +1,101 @@
+import {
+  chooseFile,
+  downloadFile,
+  NODES_CSV,
+  openImportSheet,
+  pressSheetButton,
+  showFileRows,
+} from '../../test/e2e/support/exchange';
+import {
+  computeCoverage,
+  getButton,
+  pressButton,
+  selectOption,
+} from '../../test/e2e/support/planner';
+import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { dismissToast, scrollToText, test } from './capture';
+
+const TRACKS_GPX = `<gpx>
+  <wpt lat="37.379" lon="-105.1"><name>Cuchara village water tank on the long ridge above the old ski area</name></wpt>
+  <rte><name>Highway 12</name><rtept lat="37.505" lon="-105.01"/><rtept lat="37.45" lon="-105.05"/><rtept lat="37.33" lon="-105.09"/></rte>
+  <rte><name>Coast to coast</name><rtept lat="37.8" lon="-122.4"/><rtept lat="40.7" lon="-74"/></rte>
+</gpx>`;
+
+const MANY_SITES_CSV = Array.from(
+  { length: 450 },
+  (_, index) =>
+    `Node ${index + 1},${37.2 + (index % 30) / 50},${-105.8 + Math.floor(index / 30) / 20}`
+).join('\n');
+
+test('import', async ({ page, capture }) => {
+  async function previewFile(name: string, text: string) {
+    await pressSheetButton(page, 'Close');
+    await pressSheetButton(page, 'Import');
+    await chooseFile(page, name, text);
+    await getButton(page, /^Add (all|\d)/).waitFor();
+  }
+
+  await openImportSheet(page);
+  await capture('import-01-sources');
+  await chooseFile(page, 'survey.gpx', '<gpx><wpt');
+  await capture('import-02-failed');
+  await previewFile('Huerfano county repeaters and tracks.gpx', TRACKS_GPX);
+  await capture('import-03-routes');
+  await previewFile('mesh.csv', MANY_SITES_CSV);
+  await capture('import-04-over-limit');
+  await previewFile('nodes.csv', NODES_CSV);
+  await capture('import-05-preview');
+  await pressSheetButton(page, /^Radio/);
+  await scrollToText(page, /^Its power/);
+  await capture('import-06-radio');
+  await pressButton(page, 'Add 5 sites');
+  await capture('import-07-added');
+
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await dismissToast(page);
+  await openImportSheet(page);
+  await chooseFile(page, 'long-track.gpx', TRACKS_GPX);
+  await capture('import-08-reading');
+});
+
+test('project file', async ({ page, capture }) => {
+  await openImportSheet(page);
+  await chooseFile(page, 'Huerfano mesh.csv', NODES_CSV);
+  await pressSheetButton(page, 'New project');
+  await dismissToast(page);
+  await computeCoverage(page);
+  await pressButton(page, 'Project');
+  await page.getByText(/links work/).waitFor();
+  await showFileRows(page);
+  const fileText = await downloadFile(page, 'Project file');
+  await scrollToText(page, /^One file/);
+  await capture('project-file-01-share');
+  await pressSheetButton(page, 'Close');
+
+  await page.context().setOffline(true);
+  await dismissToast(page);
+  await pressSheetButton(page, 'Import');
+  await chooseFile(page, 'mesh.json', fileText.replace(':1,', ':2,'));
+  await capture('project-file-02-newer');
+  await chooseFile(page, 'mesh.json', fileText);
+  await capture('project-file-03-preview');
+  await pressSheetButton(page, 'Open as a new project');
+  await dismissToast(page);
+  await capture('project-file-04-offline');
+  await tapMapAt(page, { lat: 37.66, lon: -105.02 });
+  await capture('project-file-05-cell');
+  await pressSheetButton(page, 'Close');
+
+  await pressButton(page, 'Project');
+  await showFileRows(page);
+  const backupText = await downloadFile(page, 'Back up all projects');
+  await pressSheetButton(page, 'Close');
+  await pressSheetButton(page, 'Import');
+  await chooseFile(page, 'backup.json', backupText);
+  await capture('project-file-06-backup');
+  await pressSheetButton(page, 'Close');
+  await selectOption(page, 'Links');
+  await capture('project-file-07-links');
+});
