@@ -21,9 +21,9 @@ export const projectFileTexts = {
   projectFileInvalid:
     'This project file is damaged: “{path}” is missing or not valid.',
   projectFileDuplicateId:
-    'This project file is damaged: two of its projects, sites or routes have the same ID.',
+    'This project file is damaged: two of its items have the same ID.',
   projectFileOverLimit:
-    'This project file is damaged: a project has more than {siteLimit} sites or {routeLimit} routes.',
+    'This project file is damaged: a project has more than {siteLimit} sites, {routeLimit} routes or {obstacleLimit} obstacles.',
   projectFileUnnamedSites:
     'This project file is damaged: several sites have no name.',
   projectFileLongRoute:

@@ -1,4 +1,5 @@
 import type { Message, TextKey } from '@/core/i18n/translate';
+import { MAX_PROJECT_OBSTACLE_COUNT } from '@/features/project/domain/obstacle';
 import { canTransmit } from '@/features/project/domain/parameters';
 import {
   countFreeSiteSlots,
@@ -22,10 +23,14 @@ function hasDuplicateIds(items: readonly { readonly id: string }[]): boolean {
 }
 
 function findProjectInconsistency(project: Project): TextKey | null {
-  const { sites, routes } = project;
-  if (hasDuplicateIds(sites) || hasDuplicateIds(routes))
+  const { sites, routes, obstacles } = project;
+  if ([sites, routes, obstacles].some(hasDuplicateIds))
     return 'projectFileDuplicateId';
-  if (countFreeSiteSlots(project) < 0 || countFreeRouteSlots(project) < 0)
+  if (
+    countFreeSiteSlots(project) < 0 ||
+    countFreeRouteSlots(project) < 0 ||
+    obstacles.length > MAX_PROJECT_OBSTACLE_COUNT
+  )
     return 'projectFileOverLimit';
   if (sites.filter(({ name }) => name === null).length > 1)
     return 'projectFileUnnamedSites';
@@ -68,7 +73,11 @@ export function findInconsistency(file: ProjectFile): Message | null {
 
   for (const project of file.projects) {
     const key = findProjectInconsistency(project);
-    const values = { siteLimit: MAX_SITE_COUNT, routeLimit: MAX_ROUTE_COUNT };
+    const values = {
+      siteLimit: MAX_SITE_COUNT,
+      routeLimit: MAX_ROUTE_COUNT,
+      obstacleLimit: MAX_PROJECT_OBSTACLE_COUNT,
+    };
     if (key) return { key, values };
   }
   return file.results && hasDanglingResult(openProject, file.results)

@@ -56,6 +56,10 @@ export function copyProject(project: Project): Project {
     id: createId(),
     sites,
     routes: project.routes.map((route) => ({ ...route, id: createId() })),
+    obstacles: project.obstacles.map((obstacle) => ({
+      ...obstacle,
+      id: createId(),
+    })),
     activeSiteId: sites[activeIndex]?.id ?? null,
   };
 }
