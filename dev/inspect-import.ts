@@ -56,11 +56,17 @@ function convertProjectFile({ projects }: ProjectFile): ImportResult {
       .map((site) => ({
         name: getSiteLabel(site),
         position: site.position,
-        height: { heightM: site.station.heightM, reference: site.station.heightRef },
+        height: {
+          heightM: site.station.heightM,
+          reference: site.station.heightRef,
+        },
       })),
     routes: projects
       .flatMap(({ routes }) => routes)
-      .map((route) => ({ ...route, sourcePointCount: countPoints(route.segments) })),
+      .map((route) => ({
+        ...route,
+        sourcePointCount: countPoints(route.segments),
+      })),
     skipped: [],
     questions: [],
   };

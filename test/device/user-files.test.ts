@@ -60,8 +60,14 @@ describe('the picker', () => {
 describe('a file that another app opens', () => {
   it.each([
     [INBOX_URI, 'my nodes.csv'],
-    ['content://com.android.externalstorage.documents/document/primary%3ADownload%2Ftrack.gpx', 'track.gpx'],
-    ['content://com.android.providers.downloads.documents/document/msf%3A42', null],
+    [
+      'content://com.android.externalstorage.documents/document/primary%3ADownload%2Ftrack.gpx',
+      'track.gpx',
+    ],
+    [
+      'content://com.android.providers.downloads.documents/document/msf%3A42',
+      null,
+    ],
   ])('at %s is named %p', (url, name) => {
     expect(receiveFiles(url)).toMatchObject([{ name }]);
   });

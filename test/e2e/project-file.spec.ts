@@ -48,7 +48,9 @@ test('a project moves with its results to a fresh, offline app', async ({
   await pressButton(fieldPage, 'Project');
   await expect(fieldPage.getByText(linksText)).toBeVisible();
 
-  const storedText = await fieldPage.evaluate(() => JSON.stringify(localStorage));
+  const storedText = await fieldPage.evaluate(() =>
+    JSON.stringify(localStorage)
+  );
   expect(storedText).toContain('Walsenburg');
   expect(storedText).not.toMatch(/rxDbm|marginDb/);
   await fieldContext.close();

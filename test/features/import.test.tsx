@@ -40,7 +40,9 @@ async function previewNodes(options) {
 describe('the sources', () => {
   it('reads a file from the picker', async () => {
     const { services } = await launchApp();
-    services.files.pickFile.mockResolvedValue(createUserFile('nodes.csv', NODES_CSV));
+    services.files.pickFile.mockResolvedValue(
+      createUserFile('nodes.csv', NODES_CSV)
+    );
     await openImportSheet();
 
     await pressButton('Choose a file');
@@ -68,7 +70,9 @@ describe('the sources', () => {
     await waitForReader();
 
     expect(screen.getByText('Could not import pasted text')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Text to import')).toHaveDisplayValue('the hill behind the barn');
+    expect(screen.getByLabelText('Text to import')).toHaveDisplayValue(
+      'the hill behind the barn'
+    );
   });
 
   it('previews the file that launched the app', async () => {
@@ -101,10 +105,14 @@ describe('the sources', () => {
     const { services } = await launchApp();
     let finishReading;
     const readBytes = () => new Promise((resolve) => (finishReading = resolve));
-    await runUntilIdle(() => services.files.openFile({ name: 'slow.csv', readBytes }));
+    await runUntilIdle(() =>
+      services.files.openFile({ name: 'slow.csv', readBytes })
+    );
 
     await pressButton('Cancel');
-    await runUntilIdle(() => finishReading(new TextEncoder().encode(NODES_CSV)));
+    await runUntilIdle(() =>
+      finishReading(new TextEncoder().encode(NODES_CSV))
+    );
 
     expect(getButton('Choose a file')).toBeOnTheScreen();
   });
@@ -151,14 +159,24 @@ describe('adding', () => {
   });
 
   it('gives each site the chosen radio', async () => {
-    const radio = { powerDbm: 27, gainDbi: 5.8, cableLossDb: 1, sensitivityDbm: -130 };
-    const app = await previewNodes({ radios: [{ name: 'Solar node', ...radio }] });
+    const radio = {
+      powerDbm: 27,
+      gainDbi: 5.8,
+      cableLossDb: 1,
+      sensitivityDbm: -130,
+    };
+    const app = await previewNodes({
+      radios: [{ name: 'Solar node', ...radio }],
+    });
     await pressButton(/^Radio/);
     await pressRadioOption(/Solar node/);
 
     await pressButton('Add 2 sites');
 
-    expect(app.readStoredProject().sites).toMatchObject([{ station: radio }, { station: radio }]);
+    expect(app.readStoredProject().sites).toMatchObject([
+      { station: radio },
+      { station: radio },
+    ]);
   });
 
   it('is one Undo', async () => {
@@ -183,7 +201,9 @@ describe('adding', () => {
   });
 
   it('offers only a new project when this one has no room', async () => {
-    const sites = Array.from({ length: 199 }, (_, index) => createNamedSite(`Site ${index}`, MESA));
+    const sites = Array.from({ length: 199 }, (_, index) =>
+      createNamedSite(`Site ${index}`, MESA)
+    );
 
     await previewNodes({ sites });
 

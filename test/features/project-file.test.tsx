@@ -4,7 +4,11 @@ import { durationsMs } from '@/core/theme/tokens';
 
 import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import { openFile } from '../support/import-actions';
-import { createNamedSite, createTestProject, MESA } from '../support/project-fixtures';
+import {
+  createNamedSite,
+  createTestProject,
+  MESA,
+} from '../support/project-fixtures';
 import {
   applyParameters,
   getToast,
@@ -13,7 +17,10 @@ import {
   pressToastAction,
   readFigure,
 } from '../support/user-actions';
-import { editFixture, FIXTURE_TEXT } from '../unit/project-file/project-file-helpers';
+import {
+  editFixture,
+  FIXTURE_TEXT,
+} from '../unit/project-file/project-file-helpers';
 
 /** In the fixture's cell of −117.6 dBm, against a sensitivity of −130 dBm. */
 const NORTH_CELL = { lat: 37.615, lon: -105.14 };
@@ -121,7 +128,9 @@ describe('opening', () => {
   it('stores no result', async () => {
     const app = await openFixture();
 
-    expect(JSON.stringify(app.readStoredWorkspace())).not.toMatch(/rxDbm|marginDb/);
+    expect(JSON.stringify(app.readStoredWorkspace())).not.toMatch(
+      /rxDbm|marginDb/
+    );
   });
 
   it('names the cause of a damaged file, and changes nothing', async () => {
@@ -146,7 +155,9 @@ describe('opening', () => {
     await runUntilIdle(() => jest.advanceTimersByTime(durationsMs.cameraRest));
 
     expect(server.requests.map(({ path }) => path)).toEqual(['/version']);
-    expect(screen.getByTestId('legend')).not.toHaveTextContent(/detail|unreachable/i);
+    expect(screen.getByTestId('legend')).not.toHaveTextContent(
+      /detail|unreachable/i
+    );
   });
 });
 

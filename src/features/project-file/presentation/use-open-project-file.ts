@@ -2,7 +2,10 @@ import type { Message } from '@/core/i18n/translate';
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useNetworkApi } from '@/features/network/presentation/network-store';
 import { usePanelApi } from '@/features/panels/presentation/panel-store';
-import { getOpenProject, type Project } from '@/features/project/domain/project';
+import {
+  getOpenProject,
+  type Project,
+} from '@/features/project/domain/project';
 import { useProjectApi } from '@/features/project/presentation/project-store';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
 
@@ -30,7 +33,9 @@ export function useOpenProjectFile(): (file: ProjectFile) => void {
     const newWorkspace = addProjectFile(file)(workspace);
     const project = getOpenProject(newWorkspace);
     panels.getState().closeAllPanels();
-    editWorkspace(() => newWorkspace, { message: describeOpening(file, project) });
+    editWorkspace(() => newWorkspace, {
+      message: describeOpening(file, project),
+    });
     if (!file.results) return;
 
     const { sweeps, links } = file.results;

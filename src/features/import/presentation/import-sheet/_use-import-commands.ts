@@ -49,7 +49,12 @@ export function useImportCommands() {
       ),
     addToNewProjects: (step: ItemsStep) => {
       const name = suggestProjectName(step.origin.fileName);
-      const projects = createImportedProjects(name, step.result, project, radio);
+      const projects = createImportedProjects(
+        name,
+        step.result,
+        project,
+        radio
+      );
       commitImport(step, addNewProjects(projects));
     },
   };
