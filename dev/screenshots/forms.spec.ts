@@ -15,13 +15,23 @@ test('parameters', async ({ page, capture }) => {
   await capture('parameters-02-presets');
   await page.getByRole('radio', { name: /5.8/ }).click();
 
+  await fillParameter(page, 'Transmitter: Frequency', '27,185');
+  await pressButton(page, /^Change the unit of Transmitter: Frequency/);
+  await scrollToText(page, 'Sweep range');
+  await capture('parameters-07-units');
+  await fillParameter(page, 'Transmitter: Frequency', '5800');
+  await pressButton(page, /^Receiver: Radio/);
+  await scrollToText(page, '70 cm repeater');
+  await capture('parameters-08-radios');
+  await pressButton(page, /^Receiver: Radio/);
+
   await pressButton(page, /^Model/);
   await scrollToText(page, /microwave links/);
   await capture('parameters-03-models');
   await page.getByRole('radio', { name: /^Hata/ }).click();
   await capture('parameters-04-warning');
   await fillParameter(page, 'Transmitter: Antenna gain', '75');
-  await scrollToText(page, 'Sweep range');
+  await scrollToText(page, 'EIRP');
   await capture('parameters-05-error');
   await pressButton(page, 'Cancel');
   await capture('parameters-06-discard');

@@ -1,7 +1,10 @@
 import {
+  applyForm,
   computeCoverage,
   DEMO_RECEIVER,
   DEMO_TRANSMITTER,
+  openParameters,
+  pickOption,
   placeReceiver,
   pressButton,
   tapReceiver,
@@ -55,6 +58,11 @@ test('link and profile', async ({ page, capture }) => {
   await capture('profile-04-short-path');
   await pressButton(page, 'Back');
 
+  await openParameters(page);
+  await pickOption(page, /^Receiver: Radio/, 'Handheld');
+  await applyForm(page);
+  await placeReceiver(page, '37.44, -105.32');
+  await capture('link-09-talk-back');
   await placeReceiver(page, '37.7, -105.9');
   await capture('link-07-fails');
   await page.route('**/link', (route) =>

@@ -71,12 +71,16 @@ export async function openProfile() {
   );
 }
 
+export function getChartX(pathFraction) {
+  const { left, right } = chart.insets;
+  return left + pathFraction * (CHART_WIDTH - left - right);
+}
+
 /** Drags through each fraction of the path's length, and releases at the last. */
 export function dragProfileCursor(...pathFractions) {
-  const { left, right } = chart.insets;
   const moves = pathFractions.map((fraction) => ({
     state: State.ACTIVE,
-    x: left + fraction * (CHART_WIDTH - left - right),
+    x: getChartX(fraction),
   }));
   return runUntilIdle(() =>
     fireGestureHandler(getByGestureTestId('profile-drag'), [

@@ -35,6 +35,7 @@ import RenameIcon from 'lucide-react-native/icons/pencil';
 import AddIcon from 'lucide-react-native/icons/plus';
 import RadarIcon from 'lucide-react-native/icons/radar';
 import TowerIcon from 'lucide-react-native/icons/radio-tower';
+import RotateIcon from 'lucide-react-native/icons/rotate-cw';
 import RouteIcon from 'lucide-react-native/icons/route';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SearchEmptyIcon from 'lucide-react-native/icons/search-x';
@@ -97,6 +98,7 @@ const GLYPHS = {
   radar: RadarIcon,
   rename: RenameIcon,
   route: RouteIcon,
+  rotate: RotateIcon,
   search: SearchIcon,
   searchEmpty: SearchEmptyIcon,
   serverOff: ServerOffIcon,

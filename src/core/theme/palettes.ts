@@ -40,6 +40,7 @@ export const lightPalette = {
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
   cursorPin: '#11141A',
+  obstaclePin: '#76603F',
 };
 
 export type ColorName = keyof typeof lightPalette;
@@ -87,6 +88,7 @@ export const darkPalette: Palette = {
   pin: '#1565F0',
   pinBorder: '#FFFFFF',
   cursorPin: '#11141A',
+  obstaclePin: '#76603F',
 };
 
 /** The initial map colours. The user can change each in Settings. */

@@ -52,6 +52,9 @@ export const sizes = {
   /** The link summary at the default text size; its measured height replaces this. */
   linkSummaryHeight: 218,
   profileChartHeight: 300,
+  shortProfileChartHeight: 210,
+  patternPlotHeight: 130,
+  beamLength: 88,
   colorPanelHeight: 130,
   narrowWindowWidth: 375,
   shortWindowHeight: 700,
@@ -138,7 +141,7 @@ export type TextVariant = keyof typeof typography;
 
 export const chart = {
   /** Space around the plot area for the axis labels. */
-  insets: { top: 34, right: 16, bottom: 26, left: 52 },
+  insets: { top: 34, right: 16, bottom: 26, left: 56 },
   dotRadius: 4.5,
   dashPattern: [4, 3],
   /** The least distance between the labels of the x axis. */
@@ -208,6 +211,7 @@ export const mapOverlays = {
   ringDashPattern: [3, 2.5],
   siteOutlineWidth: 1.1,
   hatchOpacity: 0.8,
+  footprintOpacity: 0.28,
   linkWidth: 3.5,
   linkCasingWidth: 6.5,
 } as const;

@@ -1,6 +1,7 @@
 import { commonTexts } from './common';
 import { connectionTexts } from './connection';
 import { coverageTexts } from './coverage';
+import { hardwareTexts } from './hardware';
 import { importTexts } from './import';
 import { importSheetTexts } from './import-sheet';
 import { infoTexts } from './info';
@@ -23,6 +24,7 @@ export const en = {
   ...commonTexts,
   ...connectionTexts,
   ...coverageTexts,
+  ...hardwareTexts,
   ...importTexts,
   ...importSheetTexts,
   ...infoTexts,

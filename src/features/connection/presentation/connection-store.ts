@@ -28,6 +28,8 @@ interface ConnectionState {
   readonly setOnline: (isOnline: boolean) => void;
   /** Requests `/version` and updates `availability`. */
   readonly probeServer: () => Promise<Result<VersionResponse, Failure>>;
+  /** One `/link` request whose failure the caller reports. */
+  readonly requestLink: PropagationClient['postLink'];
   /** Aborts the probe and its back-off timer. */
   readonly stopProbing: () => void;
   /**
@@ -151,6 +153,7 @@ export function createConnectionStore({
       if (!store.getState().areCapabilitiesKnown) await pendingProbe;
     },
     probeServer,
+    requestLink: client.postLink,
     stopProbing,
     reportUnavailable,
     setOnline: (value) => {

@@ -1,9 +1,6 @@
-import {
-  computeBearingDeg,
-  EFFECTIVE_EARTH_RADIUS_M,
-  type GeoPoint,
-  RADIANS_PER_DEGREE,
-} from '@ridgelink/protocol';
+import { computeBearingDeg, type GeoPoint } from '@ridgelink/protocol';
+
+import { computeTiltDeg } from '@/features/project/domain/tilt';
 
 import type { LinkResult } from './link-result';
 import type { LinkEnd } from './path-analysis';
@@ -33,14 +30,11 @@ export function computeAiming(
   };
   const [near, far] =
     end === 'transmitter' ? [transmitter, receiver] : [receiver, transmitter];
-  const slope =
-    (far.sample.losM - near.sample.losM) / distanceM -
-    distanceM / (2 * EFFECTIVE_EARTH_RADIUS_M);
   return {
     position: near.position,
     groundElevationM: near.sample.terrainM,
     antennaHeightM: near.sample.losM - near.sample.terrainM,
     bearingDeg: computeBearingDeg(near.position, far.position),
-    tiltDeg: Math.atan(slope) / RADIANS_PER_DEGREE,
+    tiltDeg: computeTiltDeg(near.sample.losM, far.sample.losM, distanceM),
   };
 }

@@ -16,6 +16,14 @@ export type Panel =
   | { readonly type: 'import' }
   /** The heat map's value at a tap, while no server is available. */
   | { readonly type: 'cellReading'; readonly position: GeoPoint }
+  | { readonly type: 'obstacle'; readonly obstacleId: string }
+  /** The next tap moves the obstacle, or without an ID adds one. */
+  | { readonly type: 'placeObstacle'; readonly obstacleId?: string }
+  | {
+      readonly type: 'obstacleForm';
+      readonly subject:
+        { readonly obstacleId: string } | { readonly position: GeoPoint };
+    }
   /** The link sheet, over a sheet that returns when the link closes. */
   | { readonly type: 'link' }
   | {

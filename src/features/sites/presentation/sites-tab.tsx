@@ -5,6 +5,7 @@ import { Callout } from '@/core/components/callout';
 import { Section } from '@/core/components/section';
 import { SheetList } from '@/core/components/sheet-list';
 import { t } from '@/core/i18n/translate';
+import { AddObstacleButton } from '@/features/obstacles/presentation/place-obstacle-sheet';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { AddSitesButton } from './add-sites-button';
@@ -40,7 +41,14 @@ export function SitesTab({ actions }: SitesTabProps) {
           </ButtonGroup>
         </>
       }
-      footer={sites.length > 1 && <ComputeAreasButton />}
+      footer={
+        sites.length > 0 && (
+          <ButtonGroup>
+            {sites.length > 1 && <ComputeAreasButton />}
+            <AddObstacleButton />
+          </ButtonGroup>
+        )
+      }
     />
   );
 }

@@ -38,7 +38,7 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
 
   return (
     <View style={styles.column}>
-      {!layout.isChanceSourceInSummary && <ChanceSource result={result} />}
+      {layout.isShortWindow && <ChanceSource result={result} />}
       {layout.hasTalkBack && !layout.areDirectionsInSummary && (
         <View style={staleStyle}>
           <LinkDirections result={result} />

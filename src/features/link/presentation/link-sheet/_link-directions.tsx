@@ -23,8 +23,17 @@ import { VERDICT_STYLES } from '../verdict-style';
 
 const MAX_NAME_LENGTH = 16;
 
+interface LinkDirectionsProps {
+  readonly result: LinkResult;
+  /** Leaves out the direction shown, whose margin the summary has. */
+  readonly isTalkBackOnly?: boolean;
+}
+
 /** The direction shown, and talk-back if the receiver has a power. */
-export function LinkDirections({ result }: { readonly result: LinkResult }) {
+export function LinkDirections({
+  result,
+  isTalkBackOnly,
+}: LinkDirectionsProps) {
   const palette = usePalette();
   const powerUnit = useSettings((state) => state.settings.powerUnit);
   const link = useOpenLink();
@@ -53,13 +62,15 @@ export function LinkDirections({ result }: { readonly result: LinkResult }) {
 
   return (
     <Section>
-      <DirectionRow
-        icon="arrowRight"
-        title={t('linkDirection', { from, to })}
-        detail={formatPower(transmitter)}
-      >
-        <Margin result={result} />
-      </DirectionRow>
+      {!isTalkBackOnly && (
+        <DirectionRow
+          icon="arrowRight"
+          title={t('linkDirection', { from, to })}
+          detail={formatPower(transmitter)}
+        >
+          <Margin result={result} />
+        </DirectionRow>
+      )}
       {canTransmit(receiver.station) && (
         <Touchable
           testID="talk-back"

@@ -45,12 +45,14 @@ export function LinkSummary() {
         </AppText>
       </AppText>
       <LinkStats result={result} />
-      {layout.isChanceSourceInSummary && <ChanceSource result={result} />}
+      {!layout.isShortWindow && <ChanceSource result={result} />}
       {listResultWarnings(result).map((warning) => (
         <InlineMessage key={warning} tone="warning" text={warning} />
       ))}
       {layout.isPreviewInSummary && <ProfilePreview result={result} />}
-      {layout.areDirectionsInSummary && <LinkDirections result={result} />}
+      {layout.areDirectionsInSummary && (
+        <LinkDirections result={result} isTalkBackOnly={layout.isShortWindow} />
+      )}
     </View>
   );
 }

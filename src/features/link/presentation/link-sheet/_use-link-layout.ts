@@ -20,14 +20,15 @@ export function useLinkLayout() {
   const hasName =
     link?.transmitter.site.name != null || link?.receiver.site.name != null;
 
-  const areDirectionsInSummary =
-    (hasTalkBack || hasName) && !(isShortWindow && hasNotice);
+  const areDirectionsInSummary = isShortWindow
+    ? hasTalkBack && !hasNotice
+    : hasTalkBack || hasName;
   return {
     hasTalkBack,
+    isShortWindow,
     areDirectionsInSummary,
     isPreviewInSummary: isShortWindow
       ? !hasNotice && !areDirectionsInSummary
       : !(hasNotice && areDirectionsInSummary),
-    isChanceSourceInSummary: !isShortWindow,
   };
 }

@@ -37,7 +37,7 @@ export function ChartAxes({ geometry, distanceM }: ChartAxesProps) {
     fontFamily: typography.tab.fontFamily,
     fontSize: typography.tab.fontSize,
   };
-  const altitudeLabelX = frame.left - spacing.sm;
+  const altitudeLabelX = frame.left - spacing.md;
 
   return (
     <G>

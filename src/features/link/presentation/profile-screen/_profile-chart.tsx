@@ -3,7 +3,6 @@ import { useId, useMemo } from 'react';
 import {
   type AccessibilityActionEvent,
   AccessibilityInfo,
-  StyleSheet,
   View,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -11,7 +10,7 @@ import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
-import { chart, sizes, strokes } from '@/core/theme/tokens';
+import { chart, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatDistance, formatHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -35,16 +34,20 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ProfileChartProps {
   readonly result: LinkResult;
+  readonly height: number;
   readonly window: ChartWindow;
   readonly cursor: CursorStore;
   readonly onWindowChange: (window: ChartWindow) => void;
+  readonly onLongPress: (distanceM: number, toleranceM: number) => void;
 }
 
 export function ProfileChart({
   result,
+  height,
   window,
   cursor,
   onWindowChange,
+  onLongPress,
 }: ProfileChartProps) {
   const { analysis, verdict } = result;
   const { distanceM, firstObstruction } = analysis;
@@ -59,9 +62,9 @@ export function ProfileChart({
       left,
       top,
       width: width - left - right,
-      height: sizes.profileChartHeight - top - bottom,
+      height: height - top - bottom,
     };
-  }, [width]);
+  }, [width, height]);
   const geometry = useMemo(
     () => buildChartGeometry(analysis, frame, window),
     [analysis, frame, window]
@@ -71,6 +74,7 @@ export function ProfileChart({
     geometry,
     cursor,
     onWindowChange,
+    onLongPress,
   });
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent) {
@@ -106,11 +110,11 @@ export function ProfileChart({
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={stepCursor}
           onLayout={handleLayout}
-          style={styles.chart}
+          style={{ height }}
         >
           {width > 0 && (
             <>
-              <Svg width={width} height={sizes.profileChartHeight}>
+              <Svg width={width} height={height}>
                 <Defs>
                   <ClipPath id={clipId}>
                     <Rect
@@ -167,7 +171,3 @@ export function ProfileChart({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { height: sizes.profileChartHeight },
-});

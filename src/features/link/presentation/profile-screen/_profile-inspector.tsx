@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '@/core/components/button';
 import { Section } from '@/core/components/section';
-import { opacities, spacing } from '@/core/theme/tokens';
+import { t } from '@/core/i18n/translate';
+import { opacities, sizes, spacing } from '@/core/theme/tokens';
 
 import { type ChartWindow, createFullWindow } from '../../domain/chart-window';
 import type { LinkResult } from '../../domain/link-result';
@@ -14,10 +16,19 @@ import { createCursorStore } from './_cursor-store';
 import { ProfileChart } from './_profile-chart';
 import { ZoomBar } from './_zoom-bar';
 
+interface ProfileInspectorProps {
+  readonly result: LinkResult;
+  readonly onOpenObstacle: (distanceM: number, toleranceM: number) => void;
+}
+
 /** The chart and the readout that share a cursor. */
-export function ProfileInspector({ result }: { readonly result: LinkResult }) {
+export function ProfileInspector({
+  result,
+  onOpenObstacle,
+}: ProfileInspectorProps) {
   const link = useLinkApi();
   const isStale = useIsLinkStale();
+  const isShortWindow = useWindowDimensions().height < sizes.shortWindowHeight;
   const { analysis } = result;
   const cursor = useMemo(
     () => createCursorStore(analysis, link.getState().cursorIndex),
@@ -33,14 +44,31 @@ export function ProfileInspector({ result }: { readonly result: LinkResult }) {
     <View style={[styles.column, isStale && styles.stale]}>
       <Section>
         <View>
-          <ProfileChart result={result} {...chartProps} />
-          <ChartKey result={result} />
+          <ProfileChart
+            result={result}
+            height={
+              isShortWindow
+                ? sizes.shortProfileChartHeight
+                : sizes.profileChartHeight
+            }
+            onLongPress={onOpenObstacle}
+            {...chartProps}
+          />
+          {!isShortWindow && <ChartKey result={result} />}
         </View>
         <ZoomBar analysis={analysis} {...chartProps} />
-      </Section>
-      <Section>
         <CursorReadout analysis={analysis} cursor={cursor} />
       </Section>
+      {/* On a short window the readout comes first, so that it is in view during a drag. */}
+      {isShortWindow && <ChartKey result={result} />}
+      <Button
+        appearance="neutral"
+        icon="obstacle"
+        label={t('addObstacleAtCursor')}
+        onPress={() =>
+          onOpenObstacle(analysis.profile[cursor.getState().index]!.dM, 0)
+        }
+      />
     </View>
   );
 }

@@ -18,6 +18,8 @@ interface Options {
   readonly geometry: ChartGeometry;
   readonly cursor: CursorStore;
   readonly onWindowChange: (window: ChartWindow) => void;
+  /** `toleranceM` is the distance that half a fingertip covers. */
+  readonly onLongPress: (distanceM: number, toleranceM: number) => void;
 }
 
 /**
@@ -29,6 +31,7 @@ export function useChartGesture({
   geometry,
   cursor,
   onWindowChange,
+  onLongPress,
 }: Options) {
   const setCursorIndex = useLink((state) => state.setCursorIndex);
   const { frame, window } = geometry;
@@ -103,5 +106,18 @@ export function useChartGesture({
       releaseCursor();
     });
 
-  return Gesture.Race(pinch, drag, tap);
+  const longPress = Gesture.LongPress()
+    .withTestId('profile-long-press')
+    .runOnJS(true)
+    .onStart(({ x }) =>
+      onLongPress(
+        clampToRange(getDistanceM(window, getFraction(x)), {
+          min: 0,
+          max: analysis.distanceM,
+        }),
+        (window.spanM * spacing.sm) / frame.width
+      )
+    );
+
+  return Gesture.Race(pinch, drag, longPress, tap);
 }

@@ -8,22 +8,31 @@ import { EmptyProfile } from './_empty-profile';
 import { HeightAdvice } from './_height-advice';
 import { ProfileHeader } from './_profile-header';
 import { ProfileInspector } from './_profile-inspector';
+import { useProfileObstacle } from './_use-profile-obstacle';
 
 export function ProfileScreen() {
   const result = useLink((state) => state.result);
+  const { openObstacleAt, obstacleForm } = useProfileObstacle(result);
   return (
-    <Page title={t('profileTitle')}>
-      {result ? (
-        <>
-          <ProfileHeader result={result} />
-          <LinkFailure />
-          <ProfileInspector key={result.analysis.distanceM} result={result} />
-          <ClearanceAdvice result={result} />
-          <HeightAdvice result={result} />
-        </>
-      ) : (
-        <EmptyProfile />
-      )}
-    </Page>
+    <>
+      <Page title={t('profileTitle')}>
+        {result ? (
+          <>
+            <ProfileHeader result={result} />
+            <LinkFailure />
+            <ProfileInspector
+              key={result.analysis.distanceM}
+              result={result}
+              onOpenObstacle={openObstacleAt}
+            />
+            <ClearanceAdvice result={result} />
+            <HeightAdvice result={result} />
+          </>
+        ) : (
+          <EmptyProfile />
+        )}
+      </Page>
+      {obstacleForm}
+    </>
   );
 }

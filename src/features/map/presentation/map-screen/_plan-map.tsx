@@ -9,8 +9,10 @@ import { useLinkMapContent } from '@/features/link/presentation/use-link-map-con
 import { useNetworkMapContent } from '@/features/network/presentation/use-network-map-content';
 import { useRouteDraftContent } from '@/features/routes/presentation/use-route-draft-content';
 import { useRouteMapContent } from '@/features/routes/presentation/use-route-map-content';
+import { useObstacleMapContent } from '@/features/obstacles/presentation/use-obstacle-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
 
+import { useAzimuthHandle } from './_use-azimuth-handle';
 import { useFoundPlaceContent } from './_use-found-place-content';
 import type { MapCamera } from './_use-map-camera';
 import { useMapTaps } from './_use-map-taps';
@@ -31,12 +33,15 @@ export function PlanMap({
   const colorScheme = useColorSchemeName();
   const { mapMode, baseMap, isTilted } = useSettings((state) => state.settings);
   const { setRestingBounds } = useCoverageScene().detailState;
+  const azimuthHandle = useAzimuthHandle({ mapRef, viewportStore });
   const contents = [
     useCoverageMapContent(),
     useNetworkMapContent(),
     useRouteMapContent(),
     useRouteDraftContent(),
+    azimuthHandle.content,
     useLinkMapContent(),
+    useObstacleMapContent(),
     useFoundPlaceContent(),
     useSiteMapContent(),
     useCellReadingContent(),
@@ -44,7 +49,11 @@ export function PlanMap({
   ];
 
   const { handlePress, handleLongPress } = useMapTaps();
-  const { markers, draggedPin } = useSiteMarkers(mapRef, handlePress);
+  const { markers, draggedPin: draggedSite } = useSiteMarkers(
+    mapRef,
+    handlePress
+  );
+  const draggedPin = draggedSite ?? azimuthHandle.draggedPin;
   const isDragging = draggedPin !== undefined;
 
   return (

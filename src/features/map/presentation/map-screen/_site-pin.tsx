@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -15,7 +16,11 @@ interface PinProps {
   readonly isTransmitter: boolean;
 }
 
-function TowerPin({ isTransmitter }: Pick<PinProps, 'isTransmitter'>) {
+export function getPinTargetStyle(drag: PinDrag) {
+  return [styles.target, drag.isDragging && styles.origin];
+}
+
+export function TowerPin({ isTransmitter }: Pick<PinProps, 'isTransmitter'>) {
   const fill = isTransmitter ? 'pin' : 'cursorPin';
   return <MapPin icon="tower" size="medium" fill={fill} onFill="pinBorder" />;
 }
@@ -35,7 +40,7 @@ export function SitePin({
         accessible
         aria-label={t(isTransmitter ? 'transmitterPin' : 'selectedSitePin')}
         accessibilityHint={t('transmitterPinHint')}
-        style={[styles.target, drag.isDragging && styles.origin]}
+        style={getPinTargetStyle(drag)}
       >
         <TowerPin isTransmitter={isTransmitter} />
       </View>
@@ -44,7 +49,13 @@ export function SitePin({
 }
 
 /** Follows the finger above the map, since a marker cannot draw outside its own bounds. */
-export function DraggedPin({ drag: { center }, isTransmitter }: PinProps) {
+export function DraggedPin({
+  drag: { center },
+  children,
+}: {
+  readonly drag: PinDrag;
+  readonly children: ReactNode;
+}) {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: center.get().x },
@@ -54,7 +65,7 @@ export function DraggedPin({ drag: { center }, isTransmitter }: PinProps) {
   }));
   return (
     <Animated.View style={[styles.target, styles.dragged, positionStyle]}>
-      <TowerPin isTransmitter={isTransmitter} />
+      {children}
     </Animated.View>
   );
 }

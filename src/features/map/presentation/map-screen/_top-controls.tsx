@@ -1,10 +1,17 @@
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/core/i18n/translate';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { ConnectionBanner } from '@/features/connection/presentation/connection-banner';
+import { useLink } from '@/features/link/presentation/link-store';
 import {
   type CameraSubject,
   usePanels,
@@ -42,6 +49,10 @@ export function TopControls({
   const insets = useSafeAreaInsets();
   const setQuery = useSearch((state) => state.setQuery);
   const hasTransmitter = useHasTransmitter();
+  const isLinkOpen = useLink((state) => state.selection !== null);
+  const isShortWindow = useWindowDimensions().height < sizes.shortWindowHeight;
+  // On a short window, the link needs the chip's part of the map.
+  const isChipShown = hasTransmitter && !(isLinkOpen && isShortWindow);
 
   function closeSearch(subject?: CameraSubject) {
     Keyboard.dismiss();
@@ -88,7 +99,7 @@ export function TopControls({
           )}
         </View>
         {!isSearchOpen && <ConnectionBanner />}
-        {!isSearchOpen && hasTransmitter && (
+        {!isSearchOpen && isChipShown && (
           <SummaryChip onPress={onOpenParameters} />
         )}
       </View>

@@ -8,6 +8,8 @@ import {
   NETWORK_LAYER_ID,
   parseLinkFeatureId,
 } from '@/features/network/presentation/use-network-map-content';
+import { usePlaceObstacle } from '@/features/obstacles/presentation/use-obstacle-commands';
+import { OBSTACLE_LAYER_ID } from '@/features/obstacles/presentation/use-obstacle-map-content';
 import {
   usePanels,
   useVisiblePanel,
@@ -29,11 +31,14 @@ export function useMapTaps() {
   const { haptics } = useServices();
   const link = useLinkApi();
   const panel = useVisiblePanel();
-  const { sheetHeight, closePanel, showSubject } = usePanels((state) => state);
+  const { sheetHeight, openPanel, closePanel, showSubject } = usePanels(
+    (state) => state
+  );
   const editProject = useProject((state) => state.editProject);
   const hasTransmitter = useHasTransmitter();
   const addSite = useAddSite();
   const openCellReading = useOpenCellReading();
+  const placeObstacle = usePlaceObstacle();
   const { openCallout, openLink } = useSiteCommands();
   const { handleRoutePress, addDraftPoint } = useRouteTaps();
 
@@ -44,6 +49,8 @@ export function useMapTaps() {
         return;
       case 'drawRoute':
         return addDraftPoint(position, hit);
+      case 'placeObstacle':
+        return placeObstacle(position, panel.obstacleId);
       case 'addSites':
         // The second tap of a double tap lands on the site that the first added.
         if (hit?.layerId !== SITE_LAYER_ID)
@@ -52,6 +59,8 @@ export function useMapTaps() {
     }
 
     switch (hit?.layerId) {
+      case OBSTACLE_LAYER_ID:
+        return openPanel({ type: 'obstacle', obstacleId: hit.featureId });
       case SITE_LAYER_ID:
         return openCallout(hit.featureId);
       case ROUTE_LAYER_ID:

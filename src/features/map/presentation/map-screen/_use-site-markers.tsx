@@ -8,7 +8,7 @@ import { useActiveSite } from '@/features/project/presentation/project-store';
 import { useSelectedSite } from '@/features/sites/presentation/use-selected-site';
 import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
 
-import { DraggedPin, SitePin } from './_site-pin';
+import { DraggedPin, SitePin, TowerPin } from './_site-pin';
 import { useDropSite } from './_use-drop-site';
 import type { MapCamera } from './_use-map-camera';
 import { usePinDrag } from './_use-pin-drag';
@@ -72,7 +72,9 @@ function useSiteMarker(
   return {
     marker,
     draggedPin: drag.isDragging ? (
-      <DraggedPin drag={drag} isTransmitter={isTransmitter} />
+      <DraggedPin drag={drag}>
+        <TowerPin isTransmitter={isTransmitter} />
+      </DraggedPin>
     ) : undefined,
   };
 }

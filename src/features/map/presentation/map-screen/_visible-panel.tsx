@@ -1,6 +1,9 @@
 import { CellReadingSheet } from '@/features/cell-reading/presentation/cell-reading-sheet';
 import { ImportSheet } from '@/features/import/presentation/import-sheet';
 import { MapOptionsSheet } from '@/features/map-options/presentation/map-options-sheet';
+import { ObstacleCallout } from '@/features/obstacles/presentation/obstacle-callout';
+import { ObstacleForm } from '@/features/obstacles/presentation/obstacle-form';
+import { PlaceObstacleSheet } from '@/features/obstacles/presentation/place-obstacle-sheet';
 import {
   usePanels,
   useVisiblePanel,
@@ -44,6 +47,14 @@ export function VisiblePanel() {
       return <RouteSheet routeId={panel.routeId} onClose={onClose} />;
     case 'drawRoute':
       return <DrawRouteSheet onClose={onClose} />;
+    case 'obstacle':
+      return (
+        <ObstacleCallout obstacleId={panel.obstacleId} onClose={onClose} />
+      );
+    case 'placeObstacle':
+      return <PlaceObstacleSheet isNew={!panel.obstacleId} onClose={onClose} />;
+    case 'obstacleForm':
+      return <ObstacleForm subject={panel.subject} onClose={onClose} />;
     case 'link':
       return <LinkPanel onClose={onClose} />;
     case 'parameters':

@@ -34,6 +34,7 @@ export function MapScreen() {
   const insets = useSafeAreaInsets();
   const isLinkOpen = useLink((state) => state.selection !== null);
   const panelType = useVisiblePanel()?.type;
+  const isFormOpen = panelType === 'parameters' || panelType === 'obstacleForm';
   const { openPanel, closePanel, showSubject, sheetHeight } = usePanels(
     (state) => state
   );
@@ -52,7 +53,7 @@ export function MapScreen() {
   const camera = useMapCamera({ top: topHeight, bottom: bottomHeight });
 
   useToastTop(
-    panelType !== 'search' && panelType !== 'parameters' && topSize.height > 0
+    panelType !== 'search' && !isFormOpen && topSize.height > 0
       ? topHeight + spacing.xs
       : null
   );
@@ -68,7 +69,7 @@ export function MapScreen() {
   return (
     <View style={styles.screen}>
       {/* Screen readers skip what a panel covers. */}
-      <View aria-hidden={panelType === 'parameters'} style={styles.screen}>
+      <View aria-hidden={isFormOpen} style={styles.screen}>
         <View
           // Otherwise a change of aria-hidden ends view flattening, which remounts the native map.
           collapsable={false}

@@ -47,7 +47,7 @@ export function UnitLabel({
 }
 
 const styles = StyleSheet.create({
-  fixed: { flexShrink: 0, paddingRight: spacing.sm },
+  fixed: { flexShrink: 0, paddingLeft: spacing.xxs, paddingRight: spacing.sm },
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -19,6 +19,8 @@ interface TypedText {
   readonly text: string;
   /** Returns while the text is invalid, so that a valid prefix such as the 30 of 300 is not kept. */
   readonly valueBeforeTyping: number | null;
+  /** The value that `text` gave the form. Any other value was set from elsewhere, and replaces the text. */
+  readonly value: number | null;
   readonly resetCount: number;
 }
 
@@ -35,7 +37,10 @@ export function useFieldText({
 }: FieldOptions) {
   const { resetCount } = useForm();
   const [lastTyped, setTyped] = useState<TypedText | null>(null);
-  const typed = lastTyped?.resetCount === resetCount ? lastTyped : null;
+  const typed =
+    lastTyped?.resetCount === resetCount && lastTyped.value === value
+      ? lastTyped
+      : null;
   const text =
     typed?.text ??
     (value === null ? '' : formatFieldText(parameter, value, unit));
@@ -50,13 +55,14 @@ export function useFieldText({
 
   function changeText(newText: string, textUnit = unit) {
     const valueBeforeTyping = typed ? typed.valueBeforeTyping : value;
-    setTyped({ text: newText, valueBeforeTyping, resetCount });
-    if (newText.trim() === '' && isOptional) return onChange(null);
-    onChange(
-      readFieldText(parameter, newText, textUnit).value.unwrapOr(
-        valueBeforeTyping
-      )
-    );
+    const newValue =
+      newText.trim() === '' && isOptional
+        ? null
+        : readFieldText(parameter, newText, textUnit).value.unwrapOr(
+            valueBeforeTyping
+          );
+    setTyped({ text: newText, value: newValue, valueBeforeTyping, resetCount });
+    onChange(newValue);
   }
 
   return {

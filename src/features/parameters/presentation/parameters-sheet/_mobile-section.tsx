@@ -1,28 +1,32 @@
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
+import { useIsOffered } from '@/features/connection/presentation/use-is-offered';
 import { STATION_PARAMETERS } from '@/features/project/domain/parameters';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import { bindFields } from '../form/bind-fields';
 import { NumberRow } from '../form/number-row';
+import { AntennaRow } from './_antenna-row';
 import { RadioRow } from './_radio-row';
 import { ScopeRow, useHasOtherSites } from './_scope-row';
-import {
-  HeightRow,
-  PowerRow,
-  SurroundingsRow,
-  useIsOffered,
-} from './_station-rows';
+import { HeightRow, PowerRow, SurroundingsRow } from './_station-rows';
 import type { SectionProps } from './_use-form-values';
 
 interface MobileSectionProps extends SectionProps {
   readonly isTitled: boolean;
+  readonly onEditAntenna: () => void;
 }
 
-export function MobileSection({ isTitled, ...form }: MobileSectionProps) {
+export function MobileSection({
+  isTitled,
+  onEditAntenna,
+  ...form
+}: MobileSectionProps) {
   const { values, updateValues } = form;
   const projectMobile = useProject((state) => state.project.mobile);
   const hasOtherSites = useHasOtherSites();
+  // A pattern that is set can always be removed.
+  const hasAntenna = useIsOffered('antenna') || values.mobile.antenna !== null;
   const hasSurroundings = useIsOffered('surroundings');
 
   const section = t('receiver');
@@ -56,6 +60,7 @@ export function MobileSection({ isTitled, ...form }: MobileSectionProps) {
       )}
       <RadioRow {...stationProps} isPowerRequired={false} />
       <NumberRow {...bindStation('gainDbi')} />
+      {hasAntenna && <AntennaRow {...stationProps} onPress={onEditAntenna} />}
       <NumberRow {...bindStation('cableLossDb')} />
       <NumberRow {...bindStation('sensitivityDbm')} />
       <PowerRow {...stationProps} label={t('fieldTalkBackPower')} isOptional />

@@ -6,11 +6,11 @@ import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
+import { useIsOffered } from '@/features/connection/presentation/use-is-offered';
 import { PROPAGATION_PARAMETERS } from '@/features/project/domain/parameters';
 
 import { bindFields, getChoiceProps } from '../form/bind-fields';
 import { BandWarning } from './_band-warning';
-import { useIsOffered } from './_station-rows';
 import type { SectionProps } from './_use-form-values';
 import { WeatherSection } from './_weather-section';
 

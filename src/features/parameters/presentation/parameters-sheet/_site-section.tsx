@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
+import { useIsOffered } from '@/features/connection/presentation/use-is-offered';
 import {
   POSITION_PARAMETERS,
   PROPAGATION_PARAMETERS,
@@ -13,28 +14,32 @@ import { useProject } from '@/features/project/presentation/project-store';
 
 import { bindFields } from '../form/bind-fields';
 import { NumberRow } from '../form/number-row';
+import { AntennaRow } from './_antenna-row';
 import { BandWarning } from './_band-warning';
 import { EirpRow } from './_eirp-row';
 import { RadioRow } from './_radio-row';
 import { ScopeRow, useHasOtherSites } from './_scope-row';
-import {
-  HeightRow,
-  PowerRow,
-  SurroundingsRow,
-  useIsOffered,
-} from './_station-rows';
+import { HeightRow, PowerRow, SurroundingsRow } from './_station-rows';
 import type { SectionProps } from './_use-form-values';
 
 interface SiteSectionProps extends SectionProps {
   /** Undefined while the transmitter is not placed. */
   readonly site: Site | undefined;
   readonly isTitled: boolean;
+  readonly onEditAntenna: () => void;
 }
 
-export function SiteSection({ site, isTitled, ...form }: SiteSectionProps) {
+export function SiteSection({
+  site,
+  isTitled,
+  onEditAntenna,
+  ...form
+}: SiteSectionProps) {
   const { values, updateValues, updateStation } = form;
   const project = useProject((state) => state.project);
   const hasOtherSites = useHasOtherSites();
+  // A pattern that is set can always be removed.
+  const hasAntenna = useIsOffered('antenna') || values.station.antenna !== null;
   const hasSurroundings = useIsOffered('surroundings');
   const isTransmitter = !site || site.id === project.activeSiteId;
   const isPositionOptional =
@@ -102,6 +107,7 @@ export function SiteSection({ site, isTitled, ...form }: SiteSectionProps) {
           isUnitControlInline
         />
         <NumberRow {...bindStation('gainDbi')} />
+        {hasAntenna && <AntennaRow {...stationProps} onPress={onEditAntenna} />}
         <NumberRow {...bindStation('cableLossDb')} />
         <EirpRow station={values.station} />
         <NumberRow {...bindStation('sensitivityDbm')} />

@@ -1,17 +1,13 @@
-import type { Capability } from '@ridgelink/protocol';
-
 import { PickerRow } from '@/core/components/picker-row';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
 import type { Unit } from '@/core/units/unit';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
-import { useConnection } from '@/features/connection/presentation/connection-store';
 import {
   type Propagation,
   type Station,
   STATION_PARAMETERS,
 } from '@/features/project/domain/parameters';
-import { hasCapability } from '@/features/project/domain/plan';
 
 import { bindFields, getChoiceProps } from '../form/bind-fields';
 import { NumberRow } from '../form/number-row';
@@ -24,14 +20,6 @@ export interface StationRowProps {
 
 function bindStation({ section, station, updateStation }: StationRowProps) {
   return bindFields(section, STATION_PARAMETERS, station, updateStation);
-}
-
-/** False once the server has said that it lacks `capability`. Offline, every value can be edited. */
-export function useIsOffered(capability: Capability): boolean {
-  return useConnection(
-    (state) =>
-      !state.areCapabilitiesKnown || hasCapability(state.server, capability)
-  );
 }
 
 export function HeightRow({

@@ -7,12 +7,12 @@ import {
 import { PickerRow } from '@/core/components/picker-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
+import { useIsOffered } from '@/features/connection/presentation/use-is-offered';
 import { PROPAGATION_PARAMETERS } from '@/features/project/domain/parameters';
 
 import { bindFields, getChoiceProps } from '../form/bind-fields';
 import { useForm } from '../form/form-context';
 import { NumberRow } from '../form/number-row';
-import { useIsOffered } from './_station-rows';
 import type { SectionProps } from './_use-form-values';
 
 /** The rain and climate of P.530, in plain words or as figures. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/core/i18n/translate';
 import { usePanels } from '@/features/panels/presentation/panel-store';
@@ -15,6 +16,7 @@ import {
 } from '@/features/project/domain/site-parameters';
 import { useProject } from '@/features/project/presentation/project-store';
 
+import { AntennaSheet } from '../antenna-sheet';
 import { FormSheet } from '../form/form-sheet';
 import { MobileSection } from './_mobile-section';
 import { PresetSection } from './_preset-section';
@@ -39,11 +41,15 @@ export function ParametersSheet({ end, onClose }: ParametersSheetProps) {
   }));
   const form = useFormValues(initialValues);
   const { values } = form;
+  const { lat, lon } = values;
+  const position = lat === null || lon === null ? null : { lat, lon };
+  const [antennaEnd, setAntennaEnd] = useState<'station' | 'mobile' | null>(
+    null
+  );
+  const siteLabel = site?.name ?? t('transmitter');
 
   function applyValues() {
     const setParameters = setSiteParameters(site?.id ?? null, values);
-    const { lat, lon } = values;
-    const position = lat === null || lon === null ? null : { lat, lon };
     if (!position || isSamePosition(position, site?.position))
       return editProject(setParameters);
 
@@ -58,21 +64,60 @@ export function ParametersSheet({ end, onClose }: ParametersSheetProps) {
 
   function getTitle() {
     if (!end) return t('parametersTitle');
-    return end.isMobile ? t('receiver') : (site?.name ?? t('transmitter'));
+    return end.isMobile ? t('receiver') : siteLabel;
   }
 
   return (
-    <FormSheet
-      title={getTitle()}
-      testID="parameters-form"
-      isChanged={JSON.stringify(values) !== JSON.stringify(initialValues)}
-      onApply={applyValues}
-      onClose={onClose}
-    >
-      {!end && <PresetSection {...form} />}
-      {!end?.isMobile && <SiteSection {...form} site={site} isTitled={!end} />}
-      {(!end || end.isMobile) && <MobileSection {...form} isTitled={!end} />}
-      {!end?.isMobile && <PropagationSection {...form} />}
-    </FormSheet>
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={antennaEnd !== null}
+        style={styles.layer}
+      >
+        <FormSheet
+          title={getTitle()}
+          testID="parameters-form"
+          isChanged={JSON.stringify(values) !== JSON.stringify(initialValues)}
+          onApply={applyValues}
+          onClose={onClose}
+        >
+          {!end && <PresetSection {...form} />}
+          {!end?.isMobile && (
+            <SiteSection
+              {...form}
+              site={site}
+              isTitled={!end}
+              onEditAntenna={() => setAntennaEnd('station')}
+            />
+          )}
+          {(!end || end.isMobile) && (
+            <MobileSection
+              {...form}
+              isTitled={!end}
+              onEditAntenna={() => setAntennaEnd('mobile')}
+            />
+          )}
+          {!end?.isMobile && <PropagationSection {...form} />}
+        </FormSheet>
+      </View>
+      {antennaEnd && (
+        <AntennaSheet
+          title={t('antennaTitle', {
+            name: antennaEnd === 'mobile' ? t('receiver') : siteLabel,
+          })}
+          station={values[antennaEnd]}
+          freqMHz={values.propagation.freqMHz}
+          site={antennaEnd === 'mobile' ? null : { id: site?.id, position }}
+          onApply={
+            antennaEnd === 'mobile' ? form.updateMobile : form.updateStation
+          }
+          onClose={() => setAntennaEnd(null)}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

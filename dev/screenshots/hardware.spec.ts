@@ -1,0 +1,87 @@
+import {
+  applyForm,
+  computeCoverage,
+  DEMO_TRANSMITTER,
+  fillParameter,
+  openAntennaEditor,
+  openParameters,
+  pickOption,
+  placeReceiver,
+  pressButton,
+  selectOption,
+  waitForLink,
+} from '../../test/e2e/support/planner';
+import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { dismissToast, scrollToText, test } from './capture';
+
+test('antennas', async ({ page, capture }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await openParameters(page);
+  await openAntennaEditor(page, 'Omni');
+  await fillParameter(page, 'Antenna: Gain', '9');
+  await capture('antenna-01-omni');
+  await selectOption(page, 'Dish');
+  await fillParameter(page, 'Antenna: Gain', '23');
+  await capture('antenna-02-dish');
+
+  await selectOption(page, 'File');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'notes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Notes'),
+  });
+  await scrollToText(page, /^This is not an MSI/);
+  await capture('antenna-03-file-refused');
+
+  await selectOption(page, 'Sector');
+  await fillParameter(page, 'Antenna: Gain', '16');
+  await fillParameter(page, 'Antenna: Azimuth, true', '135');
+  await fillParameter(page, 'Antenna: Downtilt', '4');
+  await scrollToText(page, 'Uniform');
+  await capture('antenna-04-sector');
+  await applyForm(page, 'antenna-form');
+  await applyForm(page);
+  await computeCoverage(page);
+  await capture('antenna-05-map');
+});
+
+test('a backhaul with an obstacle', async ({ page, capture }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await openParameters(page);
+  await pickOption(page, /^Radio preset/, '5.8 GHz');
+  await fillParameter(page, 'Receiver: Altitude', '150');
+  await pickOption(page, /^Model/, 'ITU-R P.530');
+  await scrollToText(page, /^The rain rate is/);
+  await capture('backhaul-01-weather');
+  await applyForm(page);
+  await placeReceiver(page, '37.52, -105.0');
+  await capture('backhaul-02-link');
+  await pressButton(page, 'Show link details');
+  await scrollToText(page, /^Needed for 99.999/);
+  await capture('backhaul-03-availability');
+
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Add an obstacle at the cursor');
+  await fillParameter(page, 'Obstacle: Height', '400');
+  await fillParameter(page, 'Obstacle: Width', '600');
+  await capture('obstacle-01-form');
+  await waitForLink(page, () => applyForm(page, 'obstacle-form'));
+  await dismissToast(page);
+  await scrollToText(page, 'Path profile');
+  await pressButton(page, 'Zoom in');
+  await capture('obstacle-02-profile');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close link');
+  await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
+  await tapMapAt(
+    page,
+    await page.evaluate(
+      () => JSON.parse(localStorage.projects).projects[0].obstacles[0].position
+    )
+  );
+  await capture('obstacle-03-callout');
+});
