@@ -9,6 +9,7 @@ const FEATURE_LAYERS = [
   ['import'],
   ['project-file'],
   ['cell-reading', 'sharing'],
+  ['site-search'],
   ['network', 'routes'],
   ['sites'],
   ['link', 'map-options', 'places'],

@@ -21,6 +21,8 @@ import { PanelProvider } from '@/features/panels/presentation/panel-store';
 import { SearchProvider } from '@/features/places/presentation/search-store';
 import { ProjectProvider } from '@/features/project/presentation/project-store';
 import { RouteProvider } from '@/features/routes/presentation/route-store';
+import { HighPointProvider } from '@/features/site-search/presentation/high-point/high-point-store';
+import { SiteSearchProvider } from '@/features/site-search/presentation/site-search-store';
 
 import { createStores } from './create-stores';
 
@@ -44,6 +46,8 @@ function StoreProviders({ stores, children }: StoreProvidersProps) {
     <LinkProvider key="link" value={stores.link} />,
     <NetworkProvider key="network" value={stores.network} />,
     <RouteProvider key="routes" value={stores.routes} />,
+    <SiteSearchProvider key="siteSearch" value={stores.siteSearch} />,
+    <HighPointProvider key="highPoint" value={stores.highPoint} />,
     <PanelProvider key="panels" value={stores.panels} />,
     <ImportProvider key="import" value={stores.imports} />,
     <SearchProvider key="search" value={stores.search} />,

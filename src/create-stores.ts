@@ -19,6 +19,8 @@ import { createSearchStore } from '@/features/places/presentation/search-store';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
 import { createProjectStore } from '@/features/project/presentation/project-store';
 import { createRouteStore } from '@/features/routes/presentation/route-store';
+import { createHighPointStore } from '@/features/site-search/presentation/high-point/high-point-store';
+import { createSiteSearchStore } from '@/features/site-search/presentation/site-search-store';
 
 type StoreServices = Pick<
   AppServices,
@@ -62,6 +64,7 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     connection,
     getDirection: () => coverage.getState().direction,
   });
+  const siteSearch = createSiteSearchStore({ client, project, connection });
   const panels = createPanelStore();
   const imports = createImportStore({
     files: services.files,
@@ -82,6 +85,7 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     if (state.project.id === previous.project.id) return;
     link.getState().closeLink();
     network.getState().clearNetwork();
+    siteSearch.getState().clearSearch();
     routes.getState().clearRoutes();
     panels.getState().showSubject({ type: 'project' });
   });
@@ -106,6 +110,8 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     routes,
     panels,
     imports,
+    siteSearch,
+    highPoint: createHighPointStore({ client, connection }),
     search: createSearchStore(services.gazetteer),
   };
 }

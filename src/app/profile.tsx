@@ -1,1 +1,6 @@
-export { ProfileScreen as default } from '@/features/link/presentation/profile-screen';
+import { ProfileScreen } from '@/features/link/presentation/profile-screen';
+import { RelayAdvice } from '@/features/site-search/presentation/find-relay';
+
+export default function ProfileRoute() {
+  return <ProfileScreen leadingAdvice={<RelayAdvice />} />;
+}

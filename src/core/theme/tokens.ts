@@ -201,6 +201,17 @@ export const linkMatrix = {
   listCellWidth: 54,
 } as const;
 
+export const siteSearch = {
+  /** The sheet's height before a result, at the default text size. */
+  queryHeight: 252,
+  optionsHeight: 284,
+  /** The sheet's height with a result, as a fraction of the window's. */
+  resultHeightFraction: 0.55,
+  badgeSize: 30,
+  pinSize: 26,
+  selectedPinSize: 34,
+} as const;
+
 export const mapOverlays = {
   staleOpacity: 0.35,
   heatOpacity: 0.6,

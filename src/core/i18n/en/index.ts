@@ -16,6 +16,7 @@ import { projectFileTexts } from './project-file';
 import { routesTexts } from './routes';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
+import { siteSearchTexts } from './site-search';
 import { sitesTexts } from './sites';
 import { unitsTexts } from './units';
 
@@ -39,6 +40,7 @@ export const en = {
   ...routesTexts,
   ...settingsTexts,
   ...sharingTexts,
+  ...siteSearchTexts,
   ...sitesTexts,
   ...unitsTexts,
 } as const;

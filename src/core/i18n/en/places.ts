@@ -5,7 +5,7 @@ export const placesTexts = {
   searchClose: 'Close search',
   searchClear: 'Clear search',
   searchLoading: 'Searching…',
-  searchTipTitle: 'Find a site',
+  searchTipTitle: 'Find a place',
   searchTipText:
     'Type a town, or paste a map link or coordinates such as {example}. UTM, MGRS and locators such as DM77jo work too.',
   searchEmptyTitle: 'No places found',

@@ -2,6 +2,9 @@ import {
   type CoverageRequest,
   type CoverageResponse,
   coverageResponseSchema,
+  type HighPointRequest,
+  type HighPointResponse,
+  highPointResponseSchema,
   type LinkRequest,
   type LinkResponse,
   linkResponseSchema,
@@ -10,6 +13,9 @@ import {
   linksResponseSchema,
   type RasterResponse,
   rasterResponseSchema,
+  type SiteSearchRequest,
+  type SiteSearchResponse,
+  siteSearchResponseSchema,
   type SweepRequest,
   type VersionResponse,
   versionResponseSchema,
@@ -22,6 +28,8 @@ import { requestJson } from '@/core/http/request-json';
 const VERSION_TIMEOUT_MS = 10_000;
 const LINK_TIMEOUT_MS = 20_000;
 const COVERAGE_TIMEOUT_MS = 60_000;
+/** A search takes about one sweep for each of up to 50 targets. */
+const SITE_SEARCH_TIMEOUT_MS = 180_000;
 
 type ResponseResult<Body> = Promise<Result<Body, Failure>>;
 
@@ -53,6 +61,18 @@ export interface PropagationClient {
     body: Omit<SweepRequest, 'format'>,
     signal: AbortSignal
   ) => ResponseResult<RasterResponse>;
+  /** Needs the `site-search` capability. */
+  readonly postSiteSearch: (
+    serverUrl: string,
+    body: SiteSearchRequest,
+    signal: AbortSignal
+  ) => ResponseResult<SiteSearchResponse>;
+  /** Needs the `site-search` capability. */
+  readonly postHighPoint: (
+    serverUrl: string,
+    body: HighPointRequest,
+    signal: AbortSignal
+  ) => ResponseResult<HighPointResponse>;
 }
 
 export function createPropagationClient(
@@ -87,6 +107,22 @@ export function createPropagationClient(
         url: `${serverUrl}/coverage`,
         body: { ...body, format: 'raster' },
         responseSchema: rasterResponseSchema,
+        timeoutMs: COVERAGE_TIMEOUT_MS,
+        signal,
+      }),
+    postSiteSearch: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/site-search`,
+        body,
+        responseSchema: siteSearchResponseSchema,
+        timeoutMs: SITE_SEARCH_TIMEOUT_MS,
+        signal,
+      }),
+    postHighPoint: (serverUrl, body, signal) =>
+      requestJson(fetchResource, {
+        url: `${serverUrl}/high-point`,
+        body,
+        responseSchema: highPointResponseSchema,
         timeoutMs: COVERAGE_TIMEOUT_MS,
         signal,
       }),

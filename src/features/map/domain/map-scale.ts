@@ -5,10 +5,9 @@ import {
   EARTH_RADIUS_M,
   type GeoPoint,
   RADIANS_PER_DEGREE,
-  unwrapLongitude,
 } from '@ridgelink/protocol';
 
-import type { GeoBounds, MapViewport } from '@/core/services/map-view';
+import type { MapViewport } from '@/core/services/map-view';
 import { formatTrimmed } from '@/core/units/format-number';
 import { type LengthSystem, selectDistanceUnit } from '@/core/units/length';
 import type { Quantity } from '@/core/units/quantity';
@@ -63,46 +62,4 @@ export function computeMidpoint(start: GeoPoint, end: GeoPoint): GeoPoint {
     computeBearingDeg(start, end),
     computeDistanceM(start, end) / 2
   );
-}
-
-/** A disc around the middle of the positions' extent. Null for no positions. */
-export function findEnclosingDisc(
-  positions: readonly GeoPoint[]
-): { readonly center: GeoPoint; readonly radiusM: number } | null {
-  const [first] = positions;
-  if (!first) return null;
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => unwrapLongitude(lon, first.lon));
-  const center = { lat: findMidrange(lats), lon: findMidrange(lons) };
-  const distancesM = positions.map((position) =>
-    computeDistanceM(center, position)
-  );
-  return { center, radiusM: findMaximum(distancesM) };
-}
-
-/** The extent of the positions, also across 180°. Null for no positions. */
-export function findEnclosingBounds(
-  positions: readonly GeoPoint[]
-): GeoBounds | null {
-  const [first] = positions;
-  if (!first) return null;
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => unwrapLongitude(lon, first.lon));
-  return {
-    southWest: { lat: findMinimum(lats), lon: findMinimum(lons) },
-    northEast: { lat: findMaximum(lats), lon: findMaximum(lons) },
-  };
-}
-
-/** A route has more points than `Math.max` accepts as arguments. */
-function findMaximum(values: readonly number[]): number {
-  return values.reduce((maximum, value) => Math.max(maximum, value));
-}
-
-function findMinimum(values: readonly number[]): number {
-  return values.reduce((minimum, value) => Math.min(minimum, value));
-}
-
-function findMidrange(values: readonly number[]): number {
-  return (findMaximum(values) + findMinimum(values)) / 2;
 }

@@ -11,6 +11,11 @@ export type Panel =
   | { readonly type: 'projectMenu' }
   | { readonly type: 'site'; readonly siteId: string }
   | { readonly type: 'addSites' }
+  | { readonly type: 'siteSearch' }
+  | { readonly type: 'siteSearchOptions' }
+  | { readonly type: 'siteSearchPlaces' }
+  /** A `siteId` of null moves the receiver. */
+  | { readonly type: 'highPoint'; readonly siteId: string | null }
   | { readonly type: 'route'; readonly routeId: string }
   | { readonly type: 'drawRoute' }
   | { readonly type: 'import' }
@@ -48,6 +53,8 @@ export type CameraSubject =
   | { readonly type: 'project' }
   /** All of the positions. */
   | { readonly type: 'positions'; readonly positions: readonly GeoPoint[] }
+  /** Pins at the positions, as large as they fit with their names. */
+  | { readonly type: 'pins'; readonly positions: readonly GeoPoint[] }
   /** The sweep range around the transmitter. */
   | { readonly type: 'range' }
   /** Both ends of the link. */

@@ -15,7 +15,7 @@ import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 
 import { useSearch } from './search-store';
 
-export function SearchField({ onFocus }: { readonly onFocus: () => void }) {
+export function SearchField({ onFocus }: { readonly onFocus?: () => void }) {
   const inputRef = useRef<TextInput>(null);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < sizes.narrowWindowWidth;

@@ -72,6 +72,11 @@ function SiteSheet({
             }
           />
           <ActionTile
+            icon="mountain"
+            label={t('highPointTile')}
+            onPress={() => openPanel({ type: 'highPoint', siteId: site.id })}
+          />
+          <ActionTile
             icon={isNamed ? 'rename' : 'bookmarkAdd'}
             label={t(isNamed ? 'rename' : 'nameSite')}
             onPress={() => setIsNaming(true)}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Page } from '@/core/components/page';
 import { t } from '@/core/i18n/translate';
 
@@ -10,7 +12,12 @@ import { ProfileHeader } from './_profile-header';
 import { ProfileInspector } from './_profile-inspector';
 import { useProfileObstacle } from './_use-profile-obstacle';
 
-export function ProfileScreen() {
+interface ProfileScreenProps {
+  /** Shown before the advice on clearance and heights. */
+  readonly leadingAdvice: ReactNode;
+}
+
+export function ProfileScreen({ leadingAdvice }: ProfileScreenProps) {
   const result = useLink((state) => state.result);
   const { openObstacleAt, obstacleForm } = useProfileObstacle(result);
   return (
@@ -25,6 +32,7 @@ export function ProfileScreen() {
               result={result}
               onOpenObstacle={openObstacleAt}
             />
+            {leadingAdvice}
             <ClearanceAdvice result={result} />
             <HeightAdvice result={result} />
           </>

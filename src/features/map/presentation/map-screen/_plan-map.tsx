@@ -7,9 +7,10 @@ import { useCoverageMapContent } from '@/features/coverage/presentation/use-cove
 import { useImportMapContent } from '@/features/import/presentation/use-import-map-content';
 import { useLinkMapContent } from '@/features/link/presentation/use-link-map-content';
 import { useNetworkMapContent } from '@/features/network/presentation/use-network-map-content';
+import { useObstacleMapContent } from '@/features/obstacles/presentation/use-obstacle-map-content';
 import { useRouteDraftContent } from '@/features/routes/presentation/use-route-draft-content';
 import { useRouteMapContent } from '@/features/routes/presentation/use-route-map-content';
-import { useObstacleMapContent } from '@/features/obstacles/presentation/use-obstacle-map-content';
+import { useSiteSearchMapContent } from '@/features/site-search/presentation/map-content/use-site-search-map-content';
 import { useSiteMapContent } from '@/features/sites/presentation/use-site-map-content';
 
 import { useAzimuthHandle } from './_use-azimuth-handle';
@@ -34,8 +35,9 @@ export function PlanMap({
   const { mapMode, baseMap, isTilted } = useSettings((state) => state.settings);
   const { setRestingBounds } = useCoverageScene().detailState;
   const azimuthHandle = useAzimuthHandle({ mapRef, viewportStore });
+  const siteSearch = useSiteSearchMapContent(useCoverageMapContent());
   const contents = [
-    useCoverageMapContent(),
+    ...siteSearch.grounds,
     useNetworkMapContent(),
     useRouteMapContent(),
     useRouteDraftContent(),
@@ -43,6 +45,7 @@ export function PlanMap({
     useLinkMapContent(),
     useObstacleMapContent(),
     useFoundPlaceContent(),
+    ...siteSearch.overlays,
     useSiteMapContent(),
     useCellReadingContent(),
     useImportMapContent(),

@@ -3,8 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { MapHandle, MapViewport } from '@/core/services/map-view';
 import { computeFittingViewport } from '@/core/map/camera';
+import {
+  findEnclosingBounds,
+  findEnclosingDisc,
+} from '@/core/map/enclosing-shapes';
+import type { MapHandle, MapViewport } from '@/core/services/map-view';
 import { durationsMs, sizes, spacing } from '@/core/theme/tokens';
 import { useCoverageFraming } from '@/features/coverage/presentation/use-coverage-framing';
 import { useOpenLink } from '@/features/link/presentation/use-open-link';
@@ -21,8 +25,6 @@ import {
   computeMetresPerPoint,
   computeMidpoint,
   createViewport,
-  findEnclosingBounds,
-  findEnclosingDisc,
 } from '../../domain/map-scale';
 import { useGlobeZoom } from './_use-globe-zoom';
 
@@ -89,18 +91,26 @@ export function useMapCamera(panelHeights: PanelHeights) {
     );
   }
 
-  function fitProject({ top, bottom } = padding): MapViewport | null {
+  function fitProject(insets = padding): MapViewport | null {
     const { project } = projectStore.getState();
     const sites = project.sites.filter(({ isVisible }) => isVisible);
     const [site] = sites;
     if (site && sites.length === 1)
       return createViewport(site.position, 2 * site.rangeM, freeSize);
 
-    const bounds = findEnclosingBounds(
+    return fitPins(
       site
         ? sites.map(({ position }) => position)
-        : project.routes.flatMap(({ segments }) => segments.flat())
+        : project.routes.flatMap(({ segments }) => segments.flat()),
+      insets
     );
+  }
+
+  function fitPins(
+    positions: readonly GeoPoint[],
+    { top, bottom } = padding
+  ): MapViewport | null {
+    const bounds = findEnclosingBounds(positions);
     return (
       bounds &&
       computeFittingViewport(bounds, {
@@ -123,6 +133,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (target.type === 'positions') return fitPositions(target.positions);
 
     if (target.type === 'project') return fitProject();
+    if (target.type === 'pins') return fitPins(target.positions);
 
     const viewport = viewportStore.getState();
     if (target.type === 'point')
@@ -197,8 +208,12 @@ export function useMapCamera(panelHeights: PanelHeights) {
   // The sites follow the free space as sheets open and close, until the user moves the map.
   const sheetHeight = usePanels((state) => state.sheetHeight);
   const reframeProject = useEffectEvent(() => {
-    if (subject?.type === 'project' && isSubjectFramedRef.current)
-      moveToSubject();
+    // A sheet that shows a link or a range as it closes is still measured at that moment.
+    const isFollowing =
+      subject?.type === 'project' ||
+      (sheetHeight === null &&
+        (subject?.type === 'link' || subject?.type === 'range'));
+    if (isFollowing && isSubjectFramedRef.current) moveToSubject();
   });
   useEffect(() => reframeProject(), [sheetHeight]);
 

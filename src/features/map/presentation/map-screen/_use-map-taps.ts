@@ -22,6 +22,7 @@ import {
 } from '@/features/project/presentation/project-store';
 import { ROUTE_LAYER_ID } from '@/features/routes/presentation/use-route-map-content';
 import { useRouteTaps } from '@/features/routes/presentation/use-route-taps';
+import { useSearchTaps } from '@/features/site-search/presentation/use-search-taps';
 import { useAddSite } from '@/features/sites/presentation/use-add-site';
 import { useSiteCommands } from '@/features/sites/presentation/use-site-commands';
 import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
@@ -37,6 +38,7 @@ export function useMapTaps() {
   const editProject = useProject((state) => state.editProject);
   const hasTransmitter = useHasTransmitter();
   const addSite = useAddSite();
+  const { addTappedTarget, moveSearchArea } = useSearchTaps();
   const openCellReading = useOpenCellReading();
   const placeObstacle = usePlaceObstacle();
   const { openCallout, openLink } = useSiteCommands();
@@ -44,6 +46,11 @@ export function useMapTaps() {
 
   function handlePress(position: GeoPoint, hit: MapHit | null) {
     switch (panel?.type) {
+      case 'siteSearch':
+      case 'siteSearchPlaces':
+        return addTappedTarget(position, hit);
+      case 'siteSearchOptions':
+        return moveSearchArea(position);
       case 'import':
         // A stray tap must not discard the preview.
         return;

@@ -11,6 +11,10 @@ import {
 import { ParametersSheet } from '@/features/parameters/presentation/parameters-sheet';
 import { DrawRouteSheet } from '@/features/routes/presentation/draw-route-sheet';
 import { RouteSheet } from '@/features/routes/presentation/route-sheet';
+import { HighPointSheet } from '@/features/site-search/presentation/high-point/high-point-sheet';
+import { PlacePickerSheet } from '@/features/site-search/presentation/place-picker-sheet';
+import { SearchOptionsSheet } from '@/features/site-search/presentation/search-options-sheet';
+import { SiteSearchSheet } from '@/features/site-search/presentation/search-sheet';
 import { AddSitesSheet } from '@/features/sites/presentation/add-sites-sheet';
 import { SiteCallout } from '@/features/sites/presentation/site-callout';
 
@@ -55,6 +59,14 @@ export function VisiblePanel() {
       return <PlaceObstacleSheet isNew={!panel.obstacleId} onClose={onClose} />;
     case 'obstacleForm':
       return <ObstacleForm subject={panel.subject} onClose={onClose} />;
+    case 'siteSearch':
+      return <SiteSearchSheet onClose={onClose} />;
+    case 'siteSearchOptions':
+      return <SearchOptionsSheet onClose={onClose} />;
+    case 'siteSearchPlaces':
+      return <PlacePickerSheet onClose={onClose} />;
+    case 'highPoint':
+      return <HighPointSheet onClose={onClose} />;
     case 'link':
       return <LinkPanel onClose={onClose} />;
     case 'parameters':

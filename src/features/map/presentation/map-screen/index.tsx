@@ -21,6 +21,8 @@ import {
   ShareKmlButton,
   ShareReportButton,
 } from '@/features/sharing/presentation/share-buttons';
+import { FindRelayButton } from '@/features/site-search/presentation/find-relay';
+import { ReceiverHighPointButton } from '@/features/site-search/presentation/high-point/receiver-high-point-button';
 
 import { BottomControls } from './_bottom-controls';
 import { PlanMap } from './_plan-map';
@@ -109,8 +111,10 @@ export function MapScreen() {
             onSummaryLayout={handleSummaryLayout}
             actions={
               <>
+                <FindRelayButton />
                 <ShareReportButton />
                 <ShareKmlButton />
+                <ReceiverHighPointButton />
               </>
             }
           />

@@ -17,13 +17,26 @@ import {
 import { useProject } from '@/features/project/presentation/project-store';
 import { formatSiteCount } from '@/features/project/presentation/project-texts';
 import { RoutesTab } from '@/features/routes/presentation/routes-tab';
+import {
+  FindNextSiteButton,
+  FindSiteButton,
+} from '@/features/site-search/presentation/find-buttons';
 import { SitesTab } from '@/features/sites/presentation/sites-tab';
 
 import { ProjectTitle } from './_project-title';
 
 const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
-  sites: <SitesTab actions={<ImportButton />} />,
-  links: <LinksTab />,
+  sites: (
+    <SitesTab
+      actions={
+        <>
+          <FindSiteButton />
+          <ImportButton />
+        </>
+      }
+    />
+  ),
+  links: <LinksTab joinAction={<FindNextSiteButton />} />,
   routes: <RoutesTab actions={<ImportButton />} />,
 };
 

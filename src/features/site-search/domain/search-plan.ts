@@ -1,0 +1,131 @@
+import { clampToRange, type GeoPoint, LIMITS } from '@ridgelink/protocol';
+
+import { findEnclosingDisc } from '@/core/map/enclosing-shapes';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
+import {
+  canTransmit,
+  DEFAULT_SITE_STATION,
+  type Propagation,
+  type Station,
+  type TransmittingStation,
+} from '@/features/project/domain/parameters';
+import {
+  copySetup,
+  findActiveSite,
+  findSite,
+  getMobile,
+  getPropagation,
+  type Project,
+  type SiteSetup,
+} from '@/features/project/domain/project';
+
+import type { SearchArea, SearchQuery, Target } from './search-query';
+
+/** The best hill often stands behind a place, so the default area is wider than the places' own disc. */
+const AREA_RADIUS_FACTOR = 1.5;
+const MIN_AREA_RADIUS_M = 3000;
+
+/** A target with its current values. */
+export interface Place extends Pick<Target, 'id' | 'type' | 'group'> {
+  /** Null for the unnamed transmitter. */
+  readonly name: string | null;
+  readonly position: GeoPoint;
+  readonly station: Station;
+  /** What its talk-back is budgeted with. */
+  readonly propagation: Propagation;
+}
+
+/** A query resolved against the project. */
+export interface SearchPlan {
+  /** What a candidate gets when it becomes a site. */
+  readonly setup: SiteSetup & { readonly station: TransmittingStation };
+  readonly propagation: Propagation;
+  readonly mobile: Station;
+  readonly obstacles: Project['obstacles'];
+  readonly places: readonly Place[];
+  /** The sites that are left out of `places`, because no link to them can exist. */
+  readonly otherFrequencyPlaces: readonly Place[];
+  /** Null without a limit, a place or a transmitter. */
+  readonly area: SearchArea | null;
+}
+
+export function createSearchPlan(
+  project: Project,
+  query: SearchQuery
+): SearchPlan {
+  const setup = createSetup(project, query);
+  const propagation = getPropagation(project, setup);
+  const mobile = getMobile(project, setup);
+
+  function resolveTarget(target: Target): Place[] {
+    if (target.type === 'point')
+      return [{ ...target, station: mobile, propagation }];
+    const site = findSite(project, target.id);
+    if (!site) return [];
+    const { name, position, station } = site;
+    const sitePropagation = getPropagation(project, site);
+    return [
+      { ...target, name, position, station, propagation: sitePropagation },
+    ];
+  }
+
+  const allPlaces = query.targets.flatMap(resolveTarget);
+  const isOnFrequency = (place: Place) =>
+    place.propagation.freqMHz === propagation.freqMHz;
+  const places = allPlaces.filter(isOnFrequency);
+  return {
+    setup,
+    propagation,
+    mobile,
+    obstacles: project.obstacles,
+    places,
+    otherFrequencyPlaces: allPlaces.filter((place) => !isOnFrequency(place)),
+    area: query.areaLimit ?? findDefaultArea(project, places, setup.rangeM),
+  };
+}
+
+function createSetup(
+  project: Project,
+  { radioSiteId, mastHeightM }: SearchQuery
+): SearchPlan['setup'] {
+  const radioSite = findSite(project, radioSiteId);
+  const source =
+    radioSite && canTransmit(radioSite.station)
+      ? radioSite
+      : (findActiveSite(project) ?? project.pendingSetup);
+  const station = canTransmit(source.station)
+    ? source.station
+    : DEFAULT_SITE_STATION;
+  // A height above sea level belongs to one position, and is no mast at any other.
+  const defaultHeightM =
+    station.heightRef === 'AGL'
+      ? station.heightM
+      : DEFAULT_SITE_STATION.heightM;
+  return {
+    ...copySetup(source),
+    station: {
+      ...station,
+      heightM: mastHeightM ?? defaultHeightM,
+      heightRef: 'AGL',
+    },
+  };
+}
+
+/** Around the places; or the sweep range around the only place, or around the transmitter. */
+function findDefaultArea(
+  project: Project,
+  places: readonly Place[],
+  rangeM: number
+): SearchArea | null {
+  const disc = findEnclosingDisc(places.map(({ position }) => position));
+  const center = disc?.center ?? findActiveSite(project)?.position;
+  if (!center) return null;
+  const radiusM =
+    disc && places.length > 1
+      ? Math.max(disc.radiusM * AREA_RADIUS_FACTOR, MIN_AREA_RADIUS_M)
+      : rangeM;
+  return {
+    center: normalizePosition(center),
+    radiusM: clampToRange(radiusM, LIMITS.rangeM),
+  };
+}

@@ -1,0 +1,125 @@
+import type { HighPointResponse } from '@ridgelink/protocol';
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/core/components/button';
+import { InlineMessage } from '@/core/components/inline-message';
+import { type Message, t } from '@/core/i18n/translate';
+import { useServices } from '@/core/services/services-context';
+import { formatHeight, type LengthSystem } from '@/core/units/length';
+import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { FittedPanelSheet } from '@/features/panels/presentation/fitted-panel-sheet';
+import { usePanels } from '@/features/panels/presentation/panel-store';
+import { normalizePosition } from '@/features/project/domain/normalize-position';
+import { isSamePosition } from '@/features/project/domain/plan';
+
+import { HIGH_POINT_RADII_M } from '../../domain/radius-options';
+import type { SearchArea } from '../../domain/search-query';
+import { formatRadius, RadiusControl } from '../radius-control';
+import { RequestStatus } from '../request-status';
+import { useAreaFraming } from '../use-area-framing';
+import { useHighPoint } from './high-point-store';
+import {
+  type HighPointPin,
+  useHighPointArea,
+  useHighPointPin,
+} from './use-high-point-pin';
+import { useMovePin } from './use-move-pin';
+
+interface HighPointSheetProps {
+  readonly onClose: () => void;
+}
+
+/** Moves a site or the receiver to the highest ground nearby. It closes when that pin is removed. */
+export function HighPointSheet({ onClose }: HighPointSheetProps) {
+  const pin = useHighPointPin();
+  const area = useHighPointArea();
+  useEffect(() => {
+    if (!area) onClose();
+  }, [area, onClose]);
+  return pin && area && <PinSheet pin={pin} area={area} onClose={onClose} />;
+}
+
+interface PinSheetProps extends HighPointSheetProps {
+  readonly pin: HighPointPin;
+  readonly area: SearchArea;
+}
+
+function PinSheet({ pin, area, onClose }: PinSheetProps) {
+  const { haptics } = useServices();
+  const system = useLengthSystem();
+  const showSubject = usePanels((state) => state.showSubject);
+  const { request, setRadiusIndex, findHighPoint, cancelRequest } =
+    useHighPoint((state) => state);
+  const movePin = useMovePin();
+  /** The area in which the pin turned out to be highest. */
+  const [toppedArea, setToppedArea] = useState<SearchArea | null>(null);
+  const optionsM = HIGH_POINT_RADII_M[system];
+  const radius = formatRadius(area.radiusM, system);
+  useAreaFraming(area);
+  // An answer for another disc, or after the sheet has closed, must move nothing.
+  useEffect(() => cancelRequest, [area, cancelRequest]);
+
+  function closeSheet() {
+    onClose();
+    if (pin.siteId === null) showSubject({ type: 'link' });
+  }
+
+  async function moveToHighPoint() {
+    const { center, radiusM } = area;
+    const response = await findHighPoint(center, radiusM, moveToHighPoint);
+    if (!response) return;
+    const position = normalizePosition(response);
+    if (isSamePosition(position, normalizePosition(center)))
+      return setToppedArea(area);
+    movePin(pin, position, describeMove(response, system));
+    haptics.playImpact();
+    closeSheet();
+  }
+
+  return (
+    <FittedPanelSheet
+      title={t('highPointTitle')}
+      subtitle={t('highPointSubtitle', { name: pin.name, radius })}
+      onClose={closeSheet}
+    >
+      <RadiusControl
+        label={t('highPointRadius')}
+        optionsM={optionsM}
+        radiusM={area.radiusM}
+        onChange={(radiusM) => setRadiusIndex(optionsM.indexOf(radiusM))}
+      />
+      <RequestStatus
+        request={request}
+        loadingText={t('findSearching')}
+        unsupportedTitle={t('highPointUnsupportedTitle')}
+        onRetry={moveToHighPoint}
+        onCancel={cancelRequest}
+      >
+        {toppedArea === area ? (
+          <InlineMessage
+            tone="success"
+            text={t('highPointAlready', { radius })}
+          />
+        ) : (
+          <Button
+            appearance="filled"
+            icon="mountain"
+            label={t('highPointMove')}
+            onPress={moveToHighPoint}
+          />
+        )}
+      </RequestStatus>
+    </FittedPanelSheet>
+  );
+}
+
+function describeMove(
+  { groundElevationM, startElevationM = null }: HighPointResponse,
+  system: LengthSystem
+): Message {
+  const elevation = formatHeight(groundElevationM, system);
+  if (startElevationM === null)
+    return { key: 'highPointMoved', values: { elevation } };
+  const gain = formatHeight(groundElevationM - startElevationM, system);
+  return { key: 'highPointGained', values: { gain, elevation } };
+}

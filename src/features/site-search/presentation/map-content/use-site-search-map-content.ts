@@ -1,0 +1,94 @@
+import { useMemo } from 'react';
+
+import { createFeatureCollection } from '@/core/helpers/geojson';
+import type { MapContent } from '@/core/services/map-content';
+import { mapOverlays } from '@/core/theme/tokens';
+import { usePalette } from '@/core/theme/use-theme';
+import { useSettings } from '@/features/app-settings/presentation/settings-store';
+import { buildRangeRing } from '@/features/coverage/domain/range-ring';
+import {
+  createBandColor,
+  useHeatColors,
+} from '@/features/coverage/presentation/use-heat-colors';
+import {
+  type Panel,
+  useVisiblePanel,
+} from '@/features/panels/presentation/panel-store';
+
+import { useHighPointArea } from '../high-point/use-high-point-pin';
+import { useSiteSearch } from '../site-search-store';
+import { useIsSearchStale, useSearchPlan } from '../use-search-plan';
+import { useCandidateContent } from './use-candidate-content';
+import { usePlaceContent } from './use-place-content';
+
+const NO_SHAPE = createFeatureCollection(null);
+
+const SEARCH_PANEL_TYPES: readonly (Panel['type'] | undefined)[] = [
+  'siteSearch',
+  'siteSearchOptions',
+  'siteSearchPlaces',
+];
+
+/**
+ * `grounds` lie under the lines of other features, and `overlays` above them. While a search is
+ * shown, its shading takes the place of `coverage`, which has the same colours.
+ */
+export function useSiteSearchMapContent(
+  coverage: MapContent
+): Record<'grounds' | 'overlays', readonly MapContent[]> {
+  const palette = usePalette();
+  const heatColors = useHeatColors();
+  const heatOpacity = useSettings((state) => state.settings.heatOpacity);
+  const isShown = SEARCH_PANEL_TYPES.includes(useVisiblePanel()?.type);
+  const result = useSiteSearch((state) => (isShown ? state.result : null));
+  const searchPlan = useSearchPlan();
+  const opacity = useIsSearchStale(searchPlan) ? mapOverlays.staleOpacity : 1;
+  const highPointArea = useHighPointArea();
+  const area = isShown ? searchPlan.area : highPointArea;
+  const ring = useMemo(
+    () =>
+      area
+        ? createFeatureCollection(buildRangeRing(area.center, area.radiusM))
+        : NO_SHAPE,
+    [area]
+  );
+
+  const ground: MapContent = {
+    sources: [
+      { id: 'search-ground', shape: result?.shapes ?? NO_SHAPE },
+      { id: 'search-area', shape: ring },
+    ],
+    layers: [
+      {
+        type: 'fill',
+        id: 'search-ground',
+        sourceId: 'search-ground',
+        color: createBandColor(heatColors),
+        opacity: heatOpacity * opacity,
+      },
+      {
+        type: 'line',
+        id: 'search-area',
+        sourceId: 'search-area',
+        color: palette.accent,
+        opacity: 1,
+        width: mapOverlays.ringWidth,
+        dashPattern: mapOverlays.ringDashPattern,
+      },
+    ],
+    markers: [],
+  };
+
+  return {
+    grounds: [isShown ? hideLayers(coverage) : coverage, ground],
+    overlays: [
+      useCandidateContent(result, opacity),
+      usePlaceContent(isShown ? searchPlan.places : null),
+    ],
+  };
+}
+
+function hideLayers(content: MapContent): MapContent {
+  const layers = content.layers.map((layer) => ({ ...layer, opacity: 0 }));
+  return { ...content, layers };
+}

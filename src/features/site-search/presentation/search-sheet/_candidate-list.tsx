@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Callout } from '@/core/components/callout';
+import { InlineMessage } from '@/core/components/inline-message';
+import { Section } from '@/core/components/section';
+import { t } from '@/core/i18n/translate';
+import { opacities, spacing } from '@/core/theme/tokens';
+
+import type { SearchResult } from '../../domain/search-result';
+import { listSearchWarnings } from '../search-texts';
+import { useSiteSearch } from '../site-search-store';
+import { CandidateButtons } from './_candidate-buttons';
+import { CandidateRow } from './_candidate-row';
+import { HopList } from './_hop-list';
+
+interface CandidateListProps {
+  readonly result: SearchResult;
+  readonly isStale: boolean;
+}
+
+export function CandidateList({ result, isStale }: CandidateListProps) {
+  const { selectedIndex, selectCandidate } = useSiteSearch((state) => state);
+  const selected = result.candidates[selectedIndex];
+
+  return (
+    <View style={[styles.column, isStale && styles.stale]}>
+      {selected ? (
+        <Section footer={t('findAccessNote')}>
+          {result.candidates.map((candidate, index) => (
+            <View key={index}>
+              <CandidateRow
+                result={result}
+                candidate={candidate}
+                rank={index + 1}
+                isSelected={candidate === selected}
+                onPress={() => selectCandidate(index)}
+              />
+              {/* The links of a stale candidate would differ from the margins shown. */}
+              {candidate === selected && !isStale && (
+                <CandidateButtons result={result} candidate={candidate} />
+              )}
+            </View>
+          ))}
+        </Section>
+      ) : (
+        <Section>
+          <Callout
+            icon="searchEmpty"
+            title={t('findEmptyTitle')}
+            text={t('findEmptyText')}
+          />
+        </Section>
+      )}
+      {listSearchWarnings(result).map((warning) => (
+        <InlineMessage key={warning} tone="warning" text={warning} />
+      ))}
+      {selected && selected.hops.length > 1 && (
+        <HopList rank={selectedIndex + 1} hops={selected.hops} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  stale: { opacity: opacities.stale },
+});

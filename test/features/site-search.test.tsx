@@ -1,0 +1,514 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
+import {
+  createNamedSite,
+  FOOT_M,
+  MESA,
+  MILE_M,
+  SUMMIT,
+  VALLEY,
+} from '../support/project-fixtures';
+import { PUEBLO } from '../support/test-host';
+import {
+  getButton,
+  getToast,
+  openProfile,
+  pressButton,
+  pressElement,
+  pressRadioOption,
+  pressToastAction,
+  readFigure,
+  typeText,
+} from '../support/user-actions';
+
+const MAST_FIELD = 'Mast and area: Mast height';
+
+/** Against the default −110 dBm, from anywhere: Valley has +25 dB, and every other place +12.5 dB. */
+function computeRxDbm({ rxLat }) {
+  return rxLat === VALLEY.lat ? -85 : -97.5;
+}
+
+async function openSearch(options) {
+  const app = await launchApp(options);
+  app.server.configure({ computeRxDbm });
+  await pressButton('Project');
+  await pressButton('Find a site');
+  return app;
+}
+
+async function markTwoPlaces(options) {
+  const app = await openSearch(options);
+  await tapMap(VALLEY);
+  await tapMap(MESA);
+  return app;
+}
+
+async function searchTwoPlaces(options) {
+  const app = await markTwoPlaces(options);
+  await pressButton('Search');
+  return app;
+}
+
+const getLastRequest = ({ server }) => server.listBodies('/site-search').at(-1);
+const getCandidates = () => screen.getAllByTestId('candidate');
+
+describe('places to reach', () => {
+  it('takes them from taps', async () => {
+    const app = await searchTwoPlaces();
+
+    expect(getLastRequest(app).targets).toMatchObject([VALLEY, MESA]);
+  });
+
+  it('marks one place for a double tap', async () => {
+    const { map } = await openSearch();
+
+    await tapMap(VALLEY);
+    await tapMap({ ...VALLEY, lon: VALLEY.lon + 0.0001 });
+
+    expect(map.getFeatures('search-places')).toHaveLength(1);
+  });
+
+  it('takes a tapped site with its own station', async () => {
+    const station = { heightM: 7, sensitivityDbm: -120 };
+    const app = await openSearch({
+      sites: [createNamedSite('Mesa', MESA, { station })],
+    });
+
+    await tapMap(MESA);
+    await pressButton('Search');
+
+    expect(getLastRequest(app).targets).toMatchObject([
+      { receiver: { altitudeM: 7, sensitivityDbm: -120 } },
+    ]);
+  });
+
+  it('takes a search result with its name', async () => {
+    await openSearch();
+
+    await pressButton('Add a town or site');
+    await typeText('Search a place or coordinates', PUEBLO.name);
+    await pressButton('Add this place');
+
+    expect(getButton('Remove Pueblo')).toBeOnTheScreen();
+  });
+
+  it('takes a site from the list', async () => {
+    await openSearch({ sites: [createNamedSite('Mesa', MESA)] });
+
+    await pressButton('Add a town or site');
+    await pressElement(screen.getByRole('checkbox', { name: 'Mesa' }));
+    await pressButton('Done');
+
+    expect(getButton('Remove Mesa')).toBeOnTheScreen();
+  });
+
+  it('refuses the 51st', async () => {
+    const { map } = await openSearch();
+
+    await runUntilIdle(() => {
+      for (let index = 0; index < 51; index++)
+        map.getProps().onPress({ lat: 38 + index / 100, lon: -105 });
+    });
+
+    expect(map.getFeatures('search-places')).toHaveLength(50);
+    expect(getToast()).toHaveTextContent(/up to 50 places/);
+  });
+
+  it('names a site that is on another frequency', async () => {
+    const propagation = { freqMHz: 915 };
+    await openSearch({
+      sites: [createNamedSite('Mesa', MESA, { propagation })],
+    });
+
+    await tapMap(MESA);
+
+    expect(
+      screen.getByText('Left out, on another frequency: Mesa')
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps them when the sheet is closed and opened again', async () => {
+    await markTwoPlaces();
+
+    await pressButton('Close');
+    await pressButton('Find a site');
+
+    expect(getButton('Remove Place 2')).toBeOnTheScreen();
+  });
+});
+
+describe('the mast and the area', () => {
+  it('searches with the typed mast', async () => {
+    const app = await markTwoPlaces();
+
+    await pressButton('Mast and area');
+    await typeText(MAST_FIELD, '120');
+    await pressButton('Done');
+    await pressButton('Search');
+
+    expect(getLastRequest(app).transmitter.heightM).toBeCloseTo(120 * FOOT_M);
+  });
+
+  it('keeps the earlier mast when the sheet closes on an invalid one', async () => {
+    await markTwoPlaces();
+
+    await pressButton('Mast and area');
+    await typeText(MAST_FIELD, '9');
+    await typeText(MAST_FIELD, '9999999');
+    await pressButton('Close');
+
+    expect(screen.getByText(/^50\sft mast$/)).toBeOnTheScreen();
+  });
+
+  it('limits the search to the tapped circle', async () => {
+    const app = await markTwoPlaces();
+
+    await pressButton('Mast and area');
+    await tapMap(MESA);
+    await pressRadioOption(/^10\smi$/);
+    await pressButton('Done');
+    await pressButton('Search');
+
+    expect(getLastRequest(app).transmitter).toMatchObject({
+      ...MESA,
+      rangeM: 10 * MILE_M,
+    });
+  });
+
+  it('cannot search without a place, a transmitter or an area', async () => {
+    await openSearch({ transmitterPosition: null });
+
+    expect(getButton('Find the widest coverage')).toBeDisabled();
+  });
+});
+
+describe('the result', () => {
+  it('lists each candidate with its ground, worst margin and the place that sets it', async () => {
+    await searchTwoPlaces();
+
+    expect(getCandidates()).toHaveLength(5);
+    // The stand-in's first candidate stands at 2,000 m.
+    expect(getCandidates()[0]).toHaveTextContent(
+      /6,562\sft.*Weakest: Place 2\+12\.5 dB/
+    );
+  });
+
+  it('names talk-back where that is the weaker direction', async () => {
+    const { server } = await markTwoPlaces({ receiver: { powerDbm: 20 } });
+    server.configure({
+      computeRxDbm: ({ transmitter }) =>
+        transmitter.lat === VALLEY.lat ? -104 : -80,
+    });
+
+    await pressButton('Search');
+
+    expect(getCandidates()[0]).toHaveTextContent(
+      /Weakest: Place 1, talk-back\+6\.0 dB/
+    );
+  });
+
+  it('says that it knows nothing of access', async () => {
+    await searchTwoPlaces();
+
+    expect(screen.getByText(/access or ownership/)).toBeOnTheScreen();
+  });
+
+  it('shades the ground in place of the coverage', async () => {
+    const { map } = await searchTwoPlaces();
+
+    expect(map.getFeatures('search-ground')).not.toHaveLength(0);
+    expect(map.getLayer('heat-fill').opacity).toBe(0);
+  });
+
+  it('draws the hops of the candidate whose marker is tapped', async () => {
+    const { map } = await searchTwoPlaces();
+    const { lat, lon } = map.getMarkerPosition('candidate-3');
+
+    await pressButton('Candidate 3');
+
+    const starts = map
+      .getFeatures('search-hops')
+      .map(({ geometry }) => geometry.coordinates[0]);
+    const expectedStart = [expect.closeTo(lon), expect.closeTo(lat)];
+    expect(starts).toEqual([expectedStart, expectedStart]);
+  });
+
+  it('leaves the map when the sheet closes', async () => {
+    const { map } = await searchTwoPlaces();
+
+    await pressButton('Close');
+
+    expect(map.getFeatures('search-ground')).toHaveLength(0);
+    expect(map.getMarkerPosition('candidate-2')).toBeUndefined();
+  });
+
+  it('names who is left out of a partial answer', async () => {
+    const { server } = await markTwoPlaces();
+    server.configure({
+      computeRxDbm: ({ rxLat }) => (rxLat === VALLEY.lat ? -85 : -130),
+    });
+
+    await pressButton('Search');
+
+    expect(screen.getByText(/^Nothing here reaches both/)).toBeOnTheScreen();
+    expect(getCandidates()[0]).toHaveTextContent(/Leaves out Place 2\+25\.0/);
+  });
+
+  it('uses the name of a place in a warning that numbers it', async () => {
+    const { server } = await markTwoPlaces();
+    await pressButton('Remove Place 1');
+    server.configure({ warnings: ['Place 1 cannot be reached.'] });
+
+    await pressButton('Search');
+
+    expect(screen.getByText('Place 2 cannot be reached.')).toBeOnTheScreen();
+  });
+
+  it('ranks by area without places', async () => {
+    await openSearch();
+
+    await pressButton('Find the widest coverage');
+
+    // The stand-in's best covers half of the disc of 15 mi: 353 mi².
+    expect(getCandidates()[0]).toHaveTextContent(/within 15\smi353\smi²/);
+  });
+
+  it('says when there is no candidate', async () => {
+    const { server } = await markTwoPlaces();
+    server.configure({ candidateCount: 0 });
+
+    await pressButton('Search');
+
+    expect(screen.getByText('No site found here')).toBeOnTheScreen();
+  });
+
+  it('is stale, and offers no candidate, after a place is added', async () => {
+    await searchTwoPlaces();
+
+    await tapMap(PUEBLO.position);
+
+    expect(screen.getByText('Stale')).toBeOnTheScreen();
+    expect(screen.queryByText('Use as transmitter')).toBeNull();
+  });
+
+  it('is current again once that place is removed', async () => {
+    await searchTwoPlaces();
+    await tapMap(PUEBLO.position);
+
+    await pressButton('Remove Place 3');
+
+    expect(screen.queryByText('Stale')).toBeNull();
+  });
+});
+
+describe('choosing a candidate', () => {
+  it('makes it the transmitter, and opens its weakest link', async () => {
+    const { map, readStoredTransmitter } = await searchTwoPlaces();
+    const position = map.getMarkerPosition('candidate-selected-1');
+
+    await pressButton('Use as transmitter');
+
+    expect(readStoredTransmitter().position).toEqual(position);
+    expect(map.getMarkerPosition('receiver')).toEqual(MESA);
+    expect(readFigure('Margin')).toBe(12.5);
+  });
+
+  it('puts the transmitter back on Undo', async () => {
+    const { readStoredTransmitter } = await searchTwoPlaces();
+    await pressButton('Use as transmitter');
+
+    await pressToastAction('Undo');
+
+    expect(readStoredTransmitter().position).toEqual(SUMMIT);
+  });
+
+  it('keeps an unnamed transmitter that is one of the places', async () => {
+    const { readStoredProject } = await openSearch();
+    await tapMap(SUMMIT);
+    await pressButton('Search');
+
+    await pressButton('Use as transmitter');
+
+    expect(readStoredProject().sites).toMatchObject([
+      { name: null, position: SUMMIT },
+      { name: 'Site 1' },
+    ]);
+  });
+
+  it('adds it as a site with the mast that was searched for', async () => {
+    const { readStoredProject } = await markTwoPlaces();
+    await pressButton('Mast and area');
+    await typeText(MAST_FIELD, '30 m');
+    await pressButton('Done');
+    await pressButton('Search');
+
+    await pressButton('Add site');
+
+    expect(readStoredProject().sites.at(-1).station.heightM).toBeCloseTo(30);
+  });
+
+  it('adds it only once', async () => {
+    await searchTwoPlaces();
+
+    await pressButton('Add site');
+
+    expect(getButton('Added')).toBeDisabled();
+  });
+});
+
+describe('a request', () => {
+  it('can be cancelled, and its late answer is ignored', async () => {
+    const { transport } = await markTwoPlaces();
+    transport.holdResponses({ ignoresAbort: true });
+    await pressButton('Search');
+
+    await pressButton('Cancel');
+    await runUntilIdle(transport.releaseResponses);
+
+    expect(screen.queryByTestId('candidate')).toBeNull();
+    expect(getButton('Search')).toBeEnabled();
+  });
+
+  it('shows how long it has run', async () => {
+    const { transport } = await markTwoPlaces();
+    transport.holdResponses();
+    await pressButton('Search');
+
+    await runUntilIdle(() => jest.advanceTimersByTime(3000));
+
+    expect(screen.getByText('3 s')).toBeOnTheScreen();
+  });
+
+  it('can be retried after a server error', async () => {
+    const { server } = await markTwoPlaces();
+    server.configure({ error: { status: 500, message: 'Failed' } });
+    await pressButton('Search');
+    server.configure({ error: undefined });
+
+    await pressButton('Retry');
+
+    expect(getCandidates()).toHaveLength(5);
+  });
+
+  it('is not offered offline', async () => {
+    const { services } = await markTwoPlaces();
+
+    await runUntilIdle(() => services.network.setOnline(false));
+
+    expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Search' })).toBeNull();
+  });
+
+  it('is not offered by a server without the capability', async () => {
+    const { server, services } = await markTwoPlaces();
+    server.configure({ omittedCapabilities: ['site-search'] });
+
+    await runUntilIdle(() => services.network.setOnline(false));
+    await runUntilIdle(() => services.network.setOnline(true));
+
+    expect(
+      screen.getByText('This server cannot search for sites')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Find a relay', () => {
+  /** The direct link has `directDbm`, and every other one +20 dB. */
+  async function openLink(directDbm, behaviour) {
+    const app = await launchApp();
+    app.server.configure({
+      computeRxDbm: ({ transmitter, rxLat }) =>
+        transmitter.lat === SUMMIT.lat && rxLat === MESA.lat ? directDbm : -90,
+      ...behaviour,
+    });
+    await tapMap(MESA);
+    return app;
+  }
+
+  it('is not offered for a link that closes', async () => {
+    await openLink(-100);
+
+    expect(screen.queryByText('Find a relay')).toBeNull();
+  });
+
+  it.each([
+    ['marginal', -105],
+    ['failed', -130],
+  ])('searches between the ends of a %s link', async (_, directDbm) => {
+    const app = await openLink(directDbm);
+
+    await pressButton('Find a relay');
+
+    expect(getLastRequest(app).targets).toMatchObject([SUMMIT, MESA]);
+  });
+
+  it('draws both hops', async () => {
+    const { map } = await openLink(-130);
+
+    await pressButton('Find a relay');
+
+    expect(map.getFeatures('search-hops-closes')).toHaveLength(2);
+  });
+
+  it('adds the relay beside the transmitter', async () => {
+    const { readStoredProject } = await openLink(-130);
+    await pressButton('Find a relay');
+
+    await pressButton('Add site');
+
+    expect(readStoredProject()).toMatchObject({
+      activeSiteId: 'transmitter',
+      sites: [{ position: SUMMIT }, { name: 'Relay' }],
+    });
+  });
+
+  it('keeps the hop to the transmitter on the map once the relay is added', async () => {
+    const { map } = await openLink(-130);
+    await pressButton('Find a relay');
+
+    await pressButton('Add site');
+    await pressButton('Close');
+
+    expect(map.getFeatures('network-closes')).toHaveLength(1);
+  });
+
+  it('leads the profile when no ordinary mast clears the ridge', async () => {
+    const app = await openLink(-130, { pathClass: 'terrain' });
+    await openProfile();
+
+    await pressButton('Find a relay');
+
+    expect(getLastRequest(app).targets).toHaveLength(2);
+    expect(getCandidates()[0]).toBeVisible();
+  });
+
+  it('is not advised on the profile of a clear path', async () => {
+    await openLink(-130, { pathClass: 'los' });
+
+    await openProfile();
+
+    expect(screen.queryByText('A relay is the likelier fix')).toBeNull();
+  });
+});
+
+describe('Find the next site', () => {
+  it('sends each group of the network as one group of targets', async () => {
+    const app = await launchApp({
+      sites: [createNamedSite('Valley', VALLEY), createNamedSite('Mesa', MESA)],
+    });
+    app.server.configure({
+      computeRxDbm: ({ transmitter, rxLat }) =>
+        [transmitter.lat, rxLat].includes(MESA.lat) ? -130 : -90,
+    });
+    await pressButton('Project');
+    await pressRadioOption('Links');
+
+    await pressButton('Find the next site');
+
+    const getGroup = ({ lat }) =>
+      getLastRequest(app).targets.find((target) => target.lat === lat).group;
+    expect(getGroup(VALLEY)).toBe(getGroup(SUMMIT));
+    expect(getGroup(MESA)).not.toBe(getGroup(SUMMIT));
+  });
+});
