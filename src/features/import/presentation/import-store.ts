@@ -9,6 +9,7 @@ import { LENGTH_UNITS, type LengthSystem } from '@/core/units/length';
 import type { ProjectFile } from '@/features/project-file/domain/project-file';
 
 import { type ImportContent, readContent } from '../data/read-content';
+import { abbreviateText } from '../domain/clean-text';
 import type { ImportAnswers, ImportResult } from '../domain/import-result';
 import { skipUnusableRoutes } from '../domain/plan-import';
 import { MAX_IMPORT_SIZE_BYTES, TOO_LARGE_MESSAGE } from '../domain/size-limit';
@@ -115,7 +116,7 @@ export function createImportStore({
   }
 
   async function readFile(file: UserFile) {
-    const label = file.name ?? t('importUnnamedFile');
+    const label = abbreviateText(file.name ?? t('importUnnamedFile'));
     const origin = { label, fileName: file.name };
     const signal = startReading(origin);
     const bytes = await fromPromise(
