@@ -4,13 +4,13 @@ import {
   NODES_CSV,
   openImportSheet,
   pressSheetButton,
+  selectTab,
   showFileRows,
 } from '../../test/e2e/support/exchange';
 import {
   computeCoverage,
   getButton,
   pressButton,
-  selectOption,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
@@ -67,7 +67,9 @@ test('project file', async ({ page, capture }) => {
   await dismissToast(page);
   await computeCoverage(page);
   await pressButton(page, 'Project');
+  await selectTab(page, 'Links');
   await page.getByText(/links work/).waitFor();
+  await selectTab(page, 'Sites');
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');
   await scrollToText(page, /^One file/);
@@ -96,6 +98,6 @@ test('project file', async ({ page, capture }) => {
   await chooseFile(page, 'backup.json', backupText);
   await capture('project-file-06-backup');
   await pressSheetButton(page, 'Close');
-  await selectOption(page, 'Links');
+  await selectTab(page, 'Links');
   await capture('project-file-07-links');
 });

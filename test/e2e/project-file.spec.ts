@@ -6,6 +6,7 @@ import {
   NODES_CSV,
   openImportSheet,
   pressSheetButton,
+  selectTab,
   showFileRows,
 } from './support/exchange';
 import { computeCoverage, pressButton } from './support/planner';
@@ -24,6 +25,7 @@ test('a project moves with its results to a fresh, offline app', async ({
   await computeCoverage(page);
   const areaText = await page.getByText(/mi² covered/).innerText();
   await pressButton(page, 'Project');
+  await selectTab(page, 'Links');
   const linksText = await page.getByText(/of 10 links work/).innerText();
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');

@@ -7,6 +7,9 @@ import type { MapIconName } from '../services/map-layers';
 import { mapPins, strokes } from '../theme/tokens';
 import { usePalette } from '../theme/use-theme';
 
+/** More discs than this cover each other and their links when all are in view. */
+export const MAX_FULL_SIZE_PIN_COUNT = 30;
+
 export interface PinDefinition {
   /** The `featureId` of a tap on the pin. */
   readonly id: string;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, pressButton } from './planner';
+import { getButton, pressButton, selectOption } from './planner';
 
 export const NODES_CSV = `name,lat,lon,antenna
 Mestas,37.5831,-105.1478,30
@@ -13,10 +13,19 @@ Cuchara,37.379,-105.1,25
 Gardner,37.783,-105.165,20`;
 
 /** Waits for a sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
-export async function pressSheetButton(page: Page, name: string | RegExp) {
+async function waitForSheet(page: Page) {
   await expect(getButton(page, 'Close')).toBeInViewport({ ratio: 0.9 });
   await getButton(page, 'Close').hover();
+}
+
+export async function pressSheetButton(page: Page, name: string | RegExp) {
+  await waitForSheet(page);
   await pressButton(page, name);
+}
+
+export async function selectTab(page: Page, name: string) {
+  await waitForSheet(page);
+  await selectOption(page, name);
 }
 
 export async function openImportSheet(page: Page) {

@@ -1,12 +1,18 @@
-import { type GeoPoint, unwrapLongitude } from '@ridgelink/protocol';
+import type { GeoPoint } from '@ridgelink/protocol';
 import { useMemo } from 'react';
 
 import { createFeatureCollection } from '@/core/helpers/geojson';
-import { type PinDefinition, usePinContent } from '@/core/map/use-pin-content';
+import {
+  MAX_FULL_SIZE_PIN_COUNT,
+  type PinDefinition,
+  usePinContent,
+} from '@/core/map/use-pin-content';
 import type { MapContent } from '@/core/services/map-content';
-import { strokes } from '@/core/theme/tokens';
+import { routeLines } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { getOpenProject } from '@/features/project/domain/project';
+import { buildRoutePath } from '@/features/routes/domain/route-path';
+import { buildPathLines } from '@/features/routes/domain/route-shapes';
 
 import { useImport } from './import-store';
 
@@ -44,20 +50,19 @@ export function useImportMapContent(): MapContent {
   const { sites, routes } = usePreviewItems();
   const pins = useMemo(
     () =>
-      sites.map(
-        ({ name, position }, index): PinDefinition => ({
-          id: String(index),
-          position,
-          name: name ?? undefined,
-          icon: 'tower',
-          color: palette.pin,
-        })
-      ),
+      sites.map(({ name, position }, index): PinDefinition => ({
+        id: String(index),
+        position,
+        name: name ?? undefined,
+        icon: 'tower',
+        color: palette.pin,
+        isSmall: sites.length > MAX_FULL_SIZE_PIN_COUNT,
+      })),
     [sites, palette]
   );
   const shape = useMemo(() => {
-    const coordinates = routes.flatMap(({ segments }) =>
-      segments.map(toLineCoordinates)
+    const coordinates = routes.flatMap(
+      ({ segments }) => buildPathLines(buildRoutePath(segments)).coordinates
     );
     return createFeatureCollection(
       coordinates.length > 0 ? { type: 'MultiLineString', coordinates } : null
@@ -73,19 +78,11 @@ export function useImportMapContent(): MapContent {
         id: ROUTES_ID,
         sourceId: ROUTES_ID,
         opacity: 1,
-        color: palette.pin,
-        width: strokes.thick,
+        color: palette.accent,
+        width: routeLines.width,
       },
       ...pinContent.layers,
     ],
     markers: [],
   };
-}
-
-/** The longitudes stay continuous across the antimeridian. */
-function toLineCoordinates(points: readonly GeoPoint[]): number[][] {
-  return points.map(({ lat, lon }) => [
-    unwrapLongitude(lon, points[0]!.lon),
-    lat,
-  ]);
 }

@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 
-import { type PinDefinition, usePinContent } from '@/core/map/use-pin-content';
+import {
+  MAX_FULL_SIZE_PIN_COUNT,
+  type PinDefinition,
+  usePinContent,
+} from '@/core/map/use-pin-content';
 import type { MapContent } from '@/core/services/map-content';
 import { usePalette } from '@/core/theme/use-theme';
 import { useKeyColors } from '@/features/coverage/presentation/use-key-colors';
@@ -9,9 +13,6 @@ import { useProject } from '@/features/project/presentation/project-store';
 import { useSelectedSite } from './use-selected-site';
 
 export const SITE_LAYER_ID = 'sites';
-
-/** More discs than this cover each other and their links when all are in view. */
-const MAX_FULL_SIZE_PIN_COUNT = 30;
 
 /** The visible sites under their names. The transmitter and the selected site lie under draggable markers. */
 export function useSiteMapContent(): MapContent {
