@@ -16,6 +16,9 @@ import {
 } from '../../domain/margin-chart';
 import type { RouteView } from '../../domain/route-view';
 
+/** A line that changes verdict this often would hide the bands at the regular width. */
+const DENSE_RUN_COUNT = 50;
+
 interface MarginPlotProps {
   readonly view: RouteView;
   readonly scale: MarginScale;
@@ -47,6 +50,7 @@ export function MarginPlot({
       },
     [analysis, path, scale]
   );
+  const isDense = (analysis?.runs.length ?? 0) > DENSE_RUN_COUNT;
   const bands = [
     { fill: palette.closesTint, topDb: maxDb, bottomDb: CLOSING_MARGIN_DB },
     { fill: palette.marginalTint, topDb: CLOSING_MARGIN_DB, bottomDb: 0 },
@@ -77,7 +81,7 @@ export function MarginPlot({
             d={paths.margin}
             fill="none"
             stroke={palette.text}
-            strokeWidth={strokes.regular}
+            strokeWidth={isDense ? strokes.thin : strokes.regular}
             strokeLinejoin="round"
           />
         </>
