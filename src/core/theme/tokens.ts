@@ -176,7 +176,7 @@ export const routeLines = {
   casingWidth: 7,
   haloWidth: 20,
   haloOpacity: 0.3,
-  dashPattern: [1, 1.6],
+  dashPattern: [1, 0.6],
   vertexRadius: 3.5,
   endRadius: 7,
 } as const;
