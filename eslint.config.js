@@ -56,6 +56,7 @@ const NATIVE_ONLY_MODULES = [
   'expo-document-picker',
   'expo-file-system',
   'expo-haptics',
+  'expo-print',
   'expo-sharing',
 ];
 

@@ -7,6 +7,7 @@ import { systemHaptics } from '@/device/haptics';
 import { getDeviceNumberFormat } from '@/device/locale';
 import { MapboxMapView } from '@/device/map/mapbox-map-view';
 import { createNetInfoMonitor } from '@/device/network-monitor';
+import { systemPrinter } from '@/device/printer';
 import { systemSharing } from '@/device/sharing';
 import { createMmkvStorage } from '@/device/storage';
 import { systemFiles } from '@/device/user-files';
@@ -21,6 +22,7 @@ const services: AppServices = {
   gazetteer: createBundledGazetteer(readGazetteerAsset),
   files: systemFiles,
   sharing: systemSharing,
+  printer: systemPrinter,
   haptics: systemHaptics,
   builtInServerUrl: getBuiltInServerUrl(),
   appVersion: getAppVersion(),

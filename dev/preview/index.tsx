@@ -11,6 +11,7 @@ import { Root } from '@/root';
 import packageJson from '../../package.json';
 import { ASSET_PATHS, type PreviewSettings } from './asset-paths';
 import { browserFiles } from './browser-files';
+import { browserPrinter } from './browser-printer';
 import {
   browserNetwork,
   browserSharing,
@@ -38,6 +39,7 @@ async function startPreview(): Promise<void> {
     ),
     files: browserFiles,
     sharing: browserSharing,
+    printer: browserPrinter,
     haptics: silentHaptics,
     builtInServerUrl: settings.serverUrl,
     appVersion: packageJson.version,

@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import type { Sharing } from '@/core/services/app-services';
 
 /** `Paths.join` leaves these characters unescaped, and Android's `URI.create` throws on them. */
-function createCacheUri(fileName: string): string {
+export function createCacheUri(fileName: string): string {
   return Paths.join(Paths.cache, fileName).replace(
     /[[\]^|]/g,
     encodeURIComponent

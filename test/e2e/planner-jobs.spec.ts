@@ -29,9 +29,10 @@ test('confirm a remote site: the link closes and the crew gets the plan', async 
   await expect(page.getByText('LINK CLOSES')).toBeInViewport({ ratio: 1 });
 
   await pressButton(page, 'Show link details');
-  await expect(getButton(page, 'Share KML')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Share report')).toBeInViewport({ ratio: 1 });
+  await pressButton(page, 'Share report');
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Share KML');
+  await pressButton(page, 'KML for Google Earth');
 
   const kml = await readFile(await (await download).path(), 'utf8');
   expect(kml).toContain('LINK CLOSES');

@@ -38,7 +38,7 @@ function openFixtureWithoutServer() {
 
 async function showFileRows() {
   await pressButton('Project');
-  await pressButton(/^Project menu/);
+  await pressButton('Share project');
 }
 
 async function shareFile({ services }, buttonName) {

@@ -1,9 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 
 import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
-import { SUMMIT, VALLEY } from '../support/project-fixtures';
+import {
+  createNamedSite,
+  MESA,
+  SUMMIT,
+  VALLEY,
+} from '../support/project-fixtures';
 import {
   applyParameters,
   getButton,
@@ -11,15 +16,29 @@ import {
   pressButton,
 } from '../support/user-actions';
 
-async function launchWithResults(siteName) {
-  const { services } = await launchApp({ transmitterName: siteName });
+async function launchWithResults(siteName, changes) {
+  const { services } = await launchApp({
+    transmitterName: siteName,
+    ...changes,
+  });
   await pressButton('Compute coverage');
   await tapMap(VALLEY);
   return services;
 }
 
+/** An export starts after a timeout, so that its indicator shows first. */
+async function pressExport(label) {
+  await pressButton(label);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+async function shareReport(format) {
+  await pressButton('Share report');
+  await pressExport(format);
+}
+
 async function shareKml({ sharing }) {
-  await pressButton('Share KML');
+  await shareReport('KML for Google Earth');
   const [file] = sharing.shareFile.mock.lastCall;
   const { features } = kml(
     new DOMParser().parseFromString(file.content, 'text/xml')
@@ -42,12 +61,12 @@ describe('the report', () => {
   it('is the open link under its site’s name', async () => {
     const { sharing } = await launchWithResults('Summit');
 
-    await pressButton('Share report');
+    await shareReport('Text');
 
     expect(sharing.shareText.mock.calls).toEqual([
       [
         expect.stringMatching(
-          /^Ridgelink link report: Summit\n\nLINK CLOSES\n/
+          /^Ridgelink link report: Summit to Receiver\n.+\n\nLINK CLOSES\n/
         ),
       ],
     ]);
@@ -66,7 +85,7 @@ describe('the report', () => {
     const { sharing } = await launchWithResults();
     sharing.shareText.mockRejectedValue(new Error('No activity'));
 
-    await pressButton('Share report');
+    await shareReport('Text');
 
     expect(getToast()).toHaveTextContent(
       'The share sheet could not be opened.'
@@ -74,7 +93,120 @@ describe('the report', () => {
   });
 });
 
+describe('the link’s PDF', () => {
+  it('is named after both ends', async () => {
+    const { printer } = await launchWithResults('Summit');
+
+    await shareReport('PDF report');
+
+    expect(printer.sharePdf).toHaveBeenCalledWith(
+      'Summit to Receiver.pdf',
+      expect.objectContaining({ html: expect.stringContaining('LINK CLOSES') })
+    );
+  });
+
+  it('starts no second export while it is being prepared', async () => {
+    const { printer } = await launchWithResults();
+    printer.sharePdf.mockReturnValue(new Promise(() => {}));
+    await shareReport('PDF report');
+
+    await pressExport('PDF report');
+
+    expect(printer.sharePdf).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Preparing…')).toBeOnTheScreen();
+  });
+
+  it('says when printing fails', async () => {
+    const { printer } = await launchWithResults();
+    printer.sharePdf.mockRejectedValue(new Error('No WebView'));
+
+    await shareReport('PDF report');
+
+    expect(getToast()).toHaveTextContent(/The PDF could not be made/);
+  });
+
+  it('can be tried again after a failure', async () => {
+    const { printer } = await launchWithResults();
+    printer.sharePdf.mockRejectedValueOnce(new Error('No WebView'));
+    await shareReport('PDF report');
+
+    await pressExport('PDF report');
+
+    expect(printer.sharePdf).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the project’s share sheet', () => {
+  const MESH = { name: 'Mesh', sites: [createNamedSite('Mesa', MESA)] };
+
+  async function openShareSheet() {
+    await pressButton('Project');
+    await pressButton('Share project');
+  }
+
+  it.each([
+    ['KML for Google Earth', 'Mesh.kml'],
+    ['Sites as CSV', 'Mesh sites.csv'],
+    ['Links as CSV', 'Mesh links.csv'],
+    ['Sites as GPX', 'Mesh sites.gpx'],
+  ])('shares %s as %s', async (label, name) => {
+    const { services } = await launchApp(MESH);
+    await openShareSheet();
+
+    await pressExport(label);
+
+    expect(services.sharing.shareFile.mock.calls).toMatchObject([
+      [{ name, content: expect.stringContaining('Mesa') }],
+    ]);
+  });
+
+  it('computes the links for the PDF', async () => {
+    const { services } = await launchApp(MESH);
+    await openShareSheet();
+
+    await pressExport('PDF report');
+
+    expect(services.printer.sharePdf.mock.lastCall[1].html).toContain(
+      '1 of 1 link works'
+    );
+  });
+
+  it('offers no export of an empty project', async () => {
+    await launchApp({ transmitterPosition: null });
+
+    await openShareSheet();
+
+    expect(
+      screen.queryByRole('button', { name: /PDF|KML|CSV|GPX/ })
+    ).toBeNull();
+  });
+
+  it('says which links it leaves out while offline', async () => {
+    const { services } = await launchApp(MESH);
+    await runUntilIdle(() => services.network.setOnline(false));
+    await applyParameters({ 'Transmitter: Height': '80' });
+
+    await openShareSheet();
+
+    expect(
+      screen.getByText('Left out: 1 link without a current budget.')
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('the KML', () => {
+  it('is shared from the legend', async () => {
+    const { services } = await launchApp();
+    await pressButton('Compute coverage');
+    await pressButton('Coverage options');
+
+    await pressExport('Share KML');
+
+    expect(services.sharing.shareFile.mock.lastCall[0].content).toContain(
+      'Covered by Transmitter'
+    );
+  });
+
   it('has the pins, link, outline and heat bands', async () => {
     const { names } = await shareKml(await launchWithResults());
 
@@ -82,8 +214,8 @@ describe('the KML', () => {
       expect.arrayContaining([
         'Transmitter',
         'Receiver',
-        'LINK CLOSES, margin +30.0 dB',
-        'Covered area',
+        'Transmitter to Receiver: LINK CLOSES',
+        'Covered by Transmitter',
         '0 to 5 dB',
         '40+ dB',
       ])
@@ -96,7 +228,7 @@ describe('the KML', () => {
 
     const { names } = await shareKml(services);
 
-    expect(names).not.toContain('Covered area');
+    expect(names).not.toContain('Covered by Transmitter');
   });
 
   it('shows a toast when it omits stale coverage', async () => {
@@ -126,9 +258,9 @@ describe('the KML', () => {
   );
 
   it.each(['<b>A & B</b>', '../x'])(
-    'has a plain file name for the site %s',
-    async (siteName) => {
-      const { file } = await shareKml(await launchWithResults(siteName));
+    'has a plain file name for the project %s',
+    async (name) => {
+      const { file } = await shareKml(await launchWithResults(null, { name }));
 
       expect(file.name).toMatch(/^\w[\w &]*\.kml$/);
     }

@@ -84,6 +84,7 @@ export async function createTestHost({
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },
+    printer: { sharePdf: jest.fn(async () => {}) },
     haptics: { playImpact: jest.fn(), playNotification: jest.fn() },
     builtInServerUrl: server.url,
     appVersion: '1.2.3',

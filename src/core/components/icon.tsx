@@ -21,6 +21,7 @@ import EraserIcon from 'lucide-react-native/icons/eraser';
 import VisibleIcon from 'lucide-react-native/icons/eye';
 import HiddenIcon from 'lucide-react-native/icons/eye-off';
 import FileIcon from 'lucide-react-native/icons/file';
+import ReportIcon from 'lucide-react-native/icons/file-text';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import ImportIcon from 'lucide-react-native/icons/import';
 import InfoIcon from 'lucide-react-native/icons/info';
@@ -30,6 +31,7 @@ import LinkIcon from 'lucide-react-native/icons/link';
 import FlatMapIcon from 'lucide-react-native/icons/map';
 import PlaceIcon from 'lucide-react-native/icons/map-pin';
 import ProjectIcon from 'lucide-react-native/icons/map-pinned';
+import MessageIcon from 'lucide-react-native/icons/message-square-text';
 import MountainIcon from 'lucide-react-native/icons/mountain';
 import RenameIcon from 'lucide-react-native/icons/pencil';
 import AddIcon from 'lucide-react-native/icons/plus';
@@ -44,6 +46,7 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShareIcon from 'lucide-react-native/icons/share';
 import ShieldIcon from 'lucide-react-native/icons/shield-check';
 import SlidersIcon from 'lucide-react-native/icons/sliders-horizontal';
+import TableIcon from 'lucide-react-native/icons/table';
 import DeleteIcon from 'lucide-react-native/icons/trash-2';
 import WarningIcon from 'lucide-react-native/icons/triangle-alert';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
@@ -89,6 +92,7 @@ const GLYPHS = {
   info: InfoIcon,
   layers: LayersIcon,
   link: LinkIcon,
+  message: MessageIcon,
   mountain: MountainIcon,
   network: NetworkIcon,
   obstacle: ObstacleIcon,
@@ -97,6 +101,7 @@ const GLYPHS = {
   project: ProjectIcon,
   radar: RadarIcon,
   rename: RenameIcon,
+  report: ReportIcon,
   route: RouteIcon,
   rotate: RotateIcon,
   search: SearchIcon,
@@ -107,6 +112,7 @@ const GLYPHS = {
   shield: ShieldIcon,
   sliders: SlidersIcon,
   swap: SwapIcon,
+  table: TableIcon,
   tower: TowerIcon,
   undo: UndoIcon,
   unlink: UnlinkIcon,

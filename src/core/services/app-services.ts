@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { NumberFormat } from '../units/number-format';
 import type { Gazetteer } from './gazetteer';
 import type { MapViewProps } from './map-view';
+import type { Printer } from './printer';
 import type { UserFiles } from './user-files';
 
 /** Synchronous storage that persists across launches. `setString` throws when the write fails. */
@@ -45,6 +46,7 @@ export interface AppServices {
   readonly gazetteer: Gazetteer;
   readonly files: UserFiles;
   readonly sharing: Sharing;
+  readonly printer: Printer;
   readonly haptics: Haptics;
   /** Null when the build has no `PROPAGATION_SERVER_URL`. */
   readonly builtInServerUrl: string | null;

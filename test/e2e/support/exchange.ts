@@ -43,7 +43,7 @@ export async function chooseFile(page: Page, name: string, text: string) {
 
 /** From the project sheet, shows the rows that share a project file. */
 export async function showFileRows(page: Page) {
-  await pressSheetButton(page, /^Project menu/);
+  await pressSheetButton(page, 'Share project');
 }
 
 /** Presses a row of `showFileRows`, and returns the text of the file that it shares. */

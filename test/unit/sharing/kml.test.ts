@@ -1,7 +1,8 @@
 import { kml, kmlWithFolders } from '@tmcw/togeojson';
-import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 
 import { buildKml } from '@/features/sharing/domain/kml';
+
+import { parseXml } from './export-fixtures';
 
 const SUMMIT = { lat: 37.5842, lon: -105.2217 };
 const VALLEY = { lat: 37.4544, lon: -105.3672 };
@@ -16,32 +17,31 @@ function createRectangle(west, south, east, north) {
   ];
 }
 
-function createPlan(fields) {
-  return {
-    name: 'Plan',
-    pins: [],
-    link: null,
-    outlines: [],
-    heatBands: [],
-    heatFolderName: 'Margin',
-    ...fields,
-  };
+function createPlan(placemark) {
+  return [{ name: 'Margin', placemarks: [placemark] }];
+}
+
+function createAntenna(position, heightRef = 'AGL') {
+  return { position, height: { heightM: 10, heightRef } };
 }
 
 function createPinPlan(name, position = SUMMIT) {
-  return createPlan({ pins: [{ name, position, color: '#1565F0' }] });
+  const antenna = createAntenna(position);
+  return createPlan({ type: 'site', name, antenna, color: '#1565F0' });
 }
 
-function createOutlinePlan(coordinates, isFilled = true) {
+function createLinkPlan(endReference) {
+  const ends = [createAntenna(SUMMIT), createAntenna(VALLEY, endReference)];
+  return createPlan({ type: 'link', name: 'Link', ends, color: '#F5A200' });
+}
+
+function createOutlinePlan(coordinates, type = 'area') {
   const geometry = { type: 'Polygon', coordinates };
-  return createPlan({
-    outlines: [{ name: 'Covered', geometry, color: '#2447C5', isFilled }],
-  });
+  return createPlan({ type, name: 'Covered', geometry, color: '#2447C5' });
 }
 
 function parseDocument(plan) {
-  const parser = new DOMParser({ onError: onWarningStopParsing });
-  return parser.parseFromString(buildKml(plan), 'text/xml');
+  return parseXml(buildKml('Plan', plan));
 }
 
 function parseFeature(plan) {
@@ -50,23 +50,35 @@ function parseFeature(plan) {
 
 test('a pin keeps its name, position and colour', () => {
   expect(parseFeature(createPinPlan('Summit'))).toMatchObject({
-    geometry: { type: 'Point', coordinates: [-105.2217, 37.5842] },
+    geometry: { type: 'Point', coordinates: [-105.2217, 37.5842, 10] },
     properties: { name: 'Summit', 'label-color': '#1565f0' },
   });
 });
 
-test('the link keeps its ends and colour', () => {
-  const link = { name: 'Link', start: SUMMIT, end: VALLEY, color: '#F5A200' };
-  expect(parseFeature(createPlan({ link }))).toMatchObject({
+test('a link has its ground track, its ray and its colour', () => {
+  expect(parseFeature(createLinkPlan('AGL'))).toMatchObject({
     geometry: {
-      type: 'LineString',
-      coordinates: [
-        [-105.2217, 37.5842],
-        [-105.3672, 37.4544],
+      geometries: [
+        {
+          coordinates: [
+            [-105.2217, 37.5842],
+            [-105.3672, 37.4544],
+          ],
+        },
+        {
+          coordinates: [
+            [-105.2217, 37.5842, 10],
+            [-105.3672, 37.4544, 10],
+          ],
+        },
       ],
     },
     properties: { stroke: '#f5a200' },
   });
+});
+
+test('a link between heights of different references has no ray', () => {
+  expect(parseFeature(createLinkPlan('AMSL')).geometry.type).toBe('LineString');
 });
 
 describe('an outline', () => {
@@ -81,8 +93,8 @@ describe('an outline', () => {
     );
   });
 
-  test('has no fill when isFilled is false', () => {
-    const { properties } = parseFeature(createOutlinePlan(rings, false));
+  test('has no fill as a ring', () => {
+    const { properties } = parseFeature(createOutlinePlan(rings, 'ring'));
     expect(properties).toMatchObject({ stroke: '#2447c5', 'fill-opacity': 0 });
   });
 
@@ -98,7 +110,10 @@ describe('a heat band', () => {
   ];
   const geometry = { type: 'MultiPolygon', coordinates: polygons };
   const plan = createPlan({
-    heatBands: [{ name: '0 to 5 dB', geometry, color: '#3DD6F5' }],
+    type: 'heatBand',
+    name: '0 to 5 dB',
+    geometry,
+    color: '#3DD6F5',
   });
 
   test('keeps its polygons', () => {
@@ -137,7 +152,7 @@ describe('across 180°', () => {
     const { geometry } = parseFeature(
       createPinPlan('Pin', { lat: 5, lon: -246 })
     );
-    expect(geometry.coordinates).toEqual([114, 5]);
+    expect(geometry.coordinates).toEqual([114, 5, 10]);
   });
 
   test('a polygon past +180 is cut, and its hole goes with the part that holds it', () => {
@@ -186,7 +201,7 @@ describe('names', () => {
   });
 
   test('the CDATA terminator, which XML forbids in text, is escaped', () => {
-    expect(buildKml(createPinPlan('a]]>b'))).not.toContain(']]>');
+    expect(buildKml('Plan', createPinPlan('a]]>b'))).not.toContain(']]>');
   });
 
   test('characters that XML forbids are removed', () => {

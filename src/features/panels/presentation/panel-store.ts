@@ -9,6 +9,8 @@ export type Panel =
   | { readonly type: 'mapOptions' }
   | { readonly type: 'project' }
   | { readonly type: 'projectMenu' }
+  | { readonly type: 'share' }
+  | { readonly type: 'linkReport' }
   | { readonly type: 'site'; readonly siteId: string }
   | { readonly type: 'addSites' }
   | { readonly type: 'siteSearch' }

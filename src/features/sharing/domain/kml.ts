@@ -1,115 +1,158 @@
 import { type GeoPoint, wrapLongitude } from '@ridgelink/protocol';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
-import { toXml } from 'xast-util-to-xml';
 import { x } from 'xastscript';
 
+import type { AntennaHeight } from '@/core/units/length';
+
 import { splitAtAntimeridian } from './antimeridian';
-import { removeNonTextCharacters } from './plain-text';
+import { DERIVED_DATA_NAME } from './derived-data';
+import {
+  buildName,
+  COORDINATE_DECIMAL_COUNT,
+  createHeightField,
+  serializeXml,
+  type XmlElement,
+} from './xml';
 
-/** Every colour is `#RRGGBB`. */
-export interface KmlPlan {
+export interface KmlFolder {
   readonly name: string;
-  readonly pins: readonly KmlPin[];
-  readonly link: KmlLink | null;
-  readonly outlines: readonly KmlOutline[];
-  readonly heatBands: readonly KmlHeatBand[];
-  readonly heatFolderName: string;
+  readonly placemarks: readonly KmlPlacemark[];
 }
 
-interface KmlPin {
+export type KmlPlacemark = KmlShape & {
   readonly name: string;
+  /** `#RRGGBB`. */
+  readonly color: string;
+  /** Viewers render these lines as HTML, so they must hold no text of the user's. */
+  readonly details?: readonly string[];
+  readonly isHidden?: boolean;
+};
+
+export interface KmlAntenna {
   readonly position: GeoPoint;
-  readonly color: string;
+  readonly height: AntennaHeight;
 }
 
-interface KmlLink {
-  readonly name: string;
-  readonly start: GeoPoint;
-  readonly end: GeoPoint;
-  readonly color: string;
-}
+/** Import reads only a `site` and a `route` back. */
+type KmlShape =
+  | { readonly type: 'site' | 'mobile'; readonly antenna: KmlAntenna }
+  | { readonly type: 'link'; readonly ends: readonly [KmlAntenna, KmlAntenna] }
+  | {
+      readonly type: 'route';
+      readonly segments: readonly (readonly GeoPoint[])[];
+    }
+  | {
+      readonly type: 'area' | 'ring' | 'heatBand';
+      readonly geometry: Polygon | MultiPolygon;
+    };
 
-interface KmlOutline {
-  readonly name: string;
-  readonly geometry: Polygon | MultiPolygon;
-  readonly color: string;
-  readonly isFilled: boolean;
-}
-
-interface KmlHeatBand {
-  readonly name: string;
-  readonly geometry: MultiPolygon;
-  readonly color: string;
-}
-
-const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 const KML_NAMESPACE = 'http://www.opengis.net/kml/2.2';
+const ALTITUDE_MODES = { AGL: 'relativeToGround', AMSL: 'absolute' };
 const HEAT_OPACITY = 0.6;
-const OUTLINE_FILL_OPACITY = 0.12;
+const AREA_OPACITY = 0.12;
 const OUTLINE_WIDTH = 2;
-const LINK_WIDTH = 4;
-/** Six decimals resolve 11 cm, and no such number prints with an exponent. */
-const COORDINATE_FACTOR = 1e6;
+const LINE_WIDTH = 3;
+const COORDINATE_FACTOR = 10 ** COORDINATE_DECIMAL_COUNT;
 
-/** A KML 2.2 document. All geometry has KML's default altitude mode, which clamps it to the ground. */
-export function buildKml(plan: KmlPlan): string {
-  const heatPlacemarks = plan.heatBands.map(buildHeatPlacemark);
+/** A KML 2.2 document, without the folders that are empty. */
+export function buildKml(name: string, folders: readonly KmlFolder[]): string {
   const document = x('Document', [
-    buildName(plan.name),
-    ...plan.pins.map(buildPinPlacemark),
-    plan.link && buildLinkPlacemark(plan.link),
-    ...plan.outlines.map(buildOutlinePlacemark),
-    heatPlacemarks.length > 0
-      ? x('Folder', [buildName(plan.heatFolderName), ...heatPlacemarks])
-      : null,
+    buildName(name),
+    ...folders
+      .filter(({ placemarks }) => placemarks.length > 0)
+      .map((folder) =>
+        x('Folder', [
+          buildName(folder.name),
+          ...folder.placemarks.map(buildPlacemark),
+        ])
+      ),
   ]);
-  const xml = toXml(x('kml', { xmlns: KML_NAMESPACE }, document));
-  // The serialiser leaves ">" unescaped, and XML forbids "]]>" in text.
-  return `${XML_DECLARATION}\n${xml.replace(/]]>/g, ']]&gt;')}\n`;
+  return serializeXml(x('kml', { xmlns: KML_NAMESPACE }, document));
 }
 
-function buildPinPlacemark({ name, position, color }: KmlPin) {
+/** KML's schema fixes the order of the children. */
+function buildPlacemark(placemark: KmlPlacemark) {
   return x('Placemark', [
-    buildName(name),
-    x('Style', [x('LabelStyle', [buildColor(color)])]),
-    x('Point', [buildCoordinates([convertToPosition(position)])]),
-  ]);
-}
-
-function buildLinkPlacemark({ name, start, end, color }: KmlLink) {
-  return x('Placemark', [
-    buildName(name),
-    x('Style', [buildLineStyle(color, LINK_WIDTH)]),
-    x('LineString', [
-      // A tessellated line follows the terrain along the great circle.
-      x('tessellate', 1),
-      buildCoordinates([start, end].map(convertToPosition)),
-    ]),
+    buildName(placemark.name),
+    placemark.isHidden ? x('visibility', 0) : null,
+    placemark.details && x('description', placemark.details.join('<br>')),
+    x('Style', buildStyles(placemark)),
+    buildExtendedData(placemark),
+    buildGeometry(placemark),
   ]);
 }
 
-function buildOutlinePlacemark(outline: KmlOutline) {
-  const { name, geometry, color, isFilled } = outline;
-  return x('Placemark', [
-    buildName(name),
-    x('Style', [
-      buildLineStyle(color, OUTLINE_WIDTH),
-      x('PolyStyle', [
-        buildColor(color, OUTLINE_FILL_OPACITY),
-        x('fill', Number(isFilled)),
-      ]),
-    ]),
-    buildMultiGeometry(geometry),
+function buildStyles({ type, color }: KmlPlacemark): XmlElement[] {
+  switch (type) {
+    case 'site':
+    case 'mobile':
+      return [x('LabelStyle', [buildColor(color)])];
+    case 'link':
+    case 'route':
+      return [buildLineStyle(color, LINE_WIDTH)];
+    case 'area':
+    case 'ring':
+      return [
+        buildLineStyle(color, OUTLINE_WIDTH),
+        x('PolyStyle', [
+          buildColor(color, AREA_OPACITY),
+          x('fill', Number(type === 'area')),
+        ]),
+      ];
+    case 'heatBand':
+      return [
+        x('PolyStyle', [buildColor(color, HEAT_OPACITY), x('outline', 0)]),
+      ];
+  }
+}
+
+function buildExtendedData(shape: KmlShape) {
+  if (shape.type === 'route') return null;
+  const { name, value } =
+    shape.type === 'site'
+      ? createHeightField(shape.antenna.height)
+      : { name: DERIVED_DATA_NAME, value: shape.type };
+  return x('ExtendedData', [x('Data', { name }, [x('value', value)])]);
+}
+
+function buildGeometry(shape: KmlShape): XmlElement {
+  switch (shape.type) {
+    case 'site':
+    case 'mobile':
+      return x('Point', [
+        x('extrude', 1),
+        x('altitudeMode', ALTITUDE_MODES[shape.antenna.height.heightRef]),
+        buildCoordinates([convertToAntennaPosition(shape.antenna)]),
+      ]);
+    case 'link':
+      // The ground track stays visible where the terrain hides the ray.
+      return x('MultiGeometry', [
+        buildGroundLine(shape.ends.map(({ position }) => position)),
+        buildRay(...shape.ends),
+      ]);
+    case 'route':
+      return x('MultiGeometry', shape.segments.map(buildGroundLine));
+    case 'area':
+    case 'ring':
+    case 'heatBand':
+      return buildMultiGeometry(shape.geometry);
+  }
+}
+
+/** A tessellated line follows the terrain along the great circle. */
+function buildGroundLine(points: readonly GeoPoint[]) {
+  return x('LineString', [
+    x('tessellate', 1),
+    buildCoordinates(points.map(convertToPosition)),
   ]);
 }
 
-function buildHeatPlacemark({ name, geometry, color }: KmlHeatBand) {
-  return x('Placemark', [
-    buildName(name),
-    x('Style', [
-      x('PolyStyle', [buildColor(color, HEAT_OPACITY), x('outline', 0)]),
-    ]),
-    buildMultiGeometry(geometry),
+/** Null for heights of different references, since a line has one altitude mode. */
+function buildRay(start: KmlAntenna, end: KmlAntenna) {
+  if (start.height.heightRef !== end.height.heightRef) return null;
+  return x('LineString', [
+    x('altitudeMode', ALTITUDE_MODES[start.height.heightRef]),
+    buildCoordinates([start, end].map(convertToAntennaPosition)),
   ]);
 }
 
@@ -136,10 +179,6 @@ function buildPolygon(rings: readonly Position[][]) {
   );
 }
 
-function buildName(name: string) {
-  return x('name', removeNonTextCharacters(name));
-}
-
 function buildLineStyle(hexColor: string, width: number) {
   return x('LineStyle', [buildColor(hexColor), x('width', width)]);
 }
@@ -154,16 +193,21 @@ function buildColor(hexColor: string, opacity = 1) {
 }
 
 function buildCoordinates(positions: readonly Position[]) {
-  const tuples = positions.map(
-    (position) => `${roundDegrees(position[0]!)},${roundDegrees(position[1]!)}`
+  const tuples = positions.map((position) =>
+    position.map(roundCoordinate).join(',')
   );
   return x('coordinates', tuples.join(' '));
 }
 
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * COORDINATE_FACTOR) / COORDINATE_FACTOR;
+/** No result prints with an exponent. */
+function roundCoordinate(value: number): number {
+  return Math.round(value * COORDINATE_FACTOR) / COORDINATE_FACTOR;
 }
 
 function convertToPosition({ lat, lon }: GeoPoint): Position {
   return [wrapLongitude(lon), lat];
+}
+
+function convertToAntennaPosition({ position, height }: KmlAntenna): Position {
+  return [...convertToPosition(position), height.heightM];
 }

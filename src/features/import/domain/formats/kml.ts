@@ -2,6 +2,7 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 import type { TextKey } from '@/core/i18n/translate';
 import { UNITS } from '@/core/units/unit-tables';
+import { DERIVED_DATA_NAME } from '@/features/sharing/domain/derived-data';
 
 import type { SourceHeight } from '../height-column';
 import {
@@ -13,9 +14,6 @@ import {
 import type { TimeSlicer } from '../time-slicer';
 import { findHeightProperty, findNameProperty } from './properties';
 import type { XmlReader } from './xml-reader';
-
-/** A placemark with `Data` of this name shows a result, such as a link or coverage, and is not imported. */
-export const DERIVED_DATA_NAME = 'ridgelink_derived';
 
 const FEATURE_NAMES = ['placemark', 'networklink', 'groundoverlay'];
 /** `lon,lat,altitude`, where some writers put spaces around the commas. */

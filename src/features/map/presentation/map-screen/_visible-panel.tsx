@@ -9,8 +9,11 @@ import {
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
 import { ParametersSheet } from '@/features/parameters/presentation/parameters-sheet';
+import { ProjectFileSection } from '@/features/project-file/presentation/project-file-section';
 import { DrawRouteSheet } from '@/features/routes/presentation/draw-route-sheet';
 import { RouteSheet } from '@/features/routes/presentation/route-sheet';
+import { LinkReportSheet } from '@/features/sharing/presentation/link-report-sheet';
+import { ProjectShareSheet } from '@/features/sharing/presentation/project-share-sheet';
 import { HighPointSheet } from '@/features/site-search/presentation/high-point/high-point-sheet';
 import { PlacePickerSheet } from '@/features/site-search/presentation/place-picker-sheet';
 import { SearchOptionsSheet } from '@/features/site-search/presentation/search-options-sheet';
@@ -39,6 +42,14 @@ export function VisiblePanel() {
       return <ProjectSheet onClose={onClose} />;
     case 'projectMenu':
       return <ProjectMenu onClose={onClose} />;
+    case 'share':
+      return (
+        <ProjectShareSheet onClose={onClose}>
+          <ProjectFileSection />
+        </ProjectShareSheet>
+      );
+    case 'linkReport':
+      return <LinkReportSheet onClose={onClose} />;
     case 'site':
       return <SiteCallout onClose={onClose} />;
     case 'addSites':

@@ -17,10 +17,7 @@ import {
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
 import { StorageProblemDialog } from '@/features/project/presentation/storage-problem-dialog';
-import {
-  ShareKmlButton,
-  ShareReportButton,
-} from '@/features/sharing/presentation/share-buttons';
+import { ShareReportButton } from '@/features/sharing/presentation/share-buttons';
 import { FindRelayButton } from '@/features/site-search/presentation/find-relay';
 import { ReceiverHighPointButton } from '@/features/site-search/presentation/high-point/receiver-high-point-button';
 
@@ -113,7 +110,6 @@ export function MapScreen() {
               <>
                 <FindRelayButton />
                 <ShareReportButton />
-                <ShareKmlButton />
                 <ReceiverHighPointButton />
               </>
             }

@@ -13,7 +13,6 @@ import {
 } from '@/features/project/domain/workspace-actions';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
-import { ProjectFileSection } from '@/features/project-file/presentation/project-file-section';
 
 import { type NamingCommand, ProjectNameDialog } from './_project-name-dialog';
 import { ProjectRow } from './_project-row';
@@ -77,7 +76,6 @@ export function ProjectMenu({ onClose }: { readonly onClose: () => void }) {
               />
             ))}
           </Section>
-          <ProjectFileSection />
         </SheetScrollView>
       </PanelSheet>
       {command && (

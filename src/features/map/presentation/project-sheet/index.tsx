@@ -17,6 +17,7 @@ import {
 import { useProject } from '@/features/project/presentation/project-store';
 import { formatSiteCount } from '@/features/project/presentation/project-texts';
 import { RoutesTab } from '@/features/routes/presentation/routes-tab';
+import { ShareProjectButton } from '@/features/sharing/presentation/share-buttons';
 import {
   FindNextSiteButton,
   FindSiteButton,
@@ -55,7 +56,11 @@ export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {
   useEffect(() => showSubject({ type: 'project' }), [showSubject]);
 
   return (
-    <PanelSheet title={<ProjectTitle subtitle={subtitle} />} onClose={onClose}>
+    <PanelSheet
+      title={<ProjectTitle subtitle={subtitle} />}
+      headerActions={<ShareProjectButton />}
+      onClose={onClose}
+    >
       <View style={styles.tabs}>
         <SegmentedControl
           isStretched

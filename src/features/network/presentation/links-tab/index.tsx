@@ -14,7 +14,7 @@ import { Findings } from './_findings';
 import { LinkList } from './_link-list';
 import { computeNameWidth, LinkMatrix } from './_link-matrix';
 import { NetworkNotes } from './_network-notes';
-import { NetworkStatus } from './_network-status';
+import { NetworkStatus } from './network-status';
 
 interface LinksTabProps {
   /** A button under the sites that are cut off, for joining them. */

@@ -1,0 +1,82 @@
+import { t } from '@/core/i18n/translate';
+import { formatNumber } from '@/core/units/format-number';
+import type { AppSettings } from '@/features/app-settings/domain/app-settings';
+import type { CoverageResult } from '@/features/coverage/domain/coverage-result';
+import { createHeatColors } from '@/features/coverage/domain/heat-colors';
+import { createHeatScale } from '@/features/coverage/domain/heat-scale';
+import { buildHeatShapes } from '@/features/coverage/domain/heat-shapes';
+import { findOutline } from '@/features/coverage/domain/outline';
+import { buildRangeRing } from '@/features/coverage/domain/range-ring';
+import {
+  type BandLevels,
+  describeHeatScale,
+  listBandLevels,
+} from '@/features/coverage/presentation/heat-scale-texts';
+import type { Project } from '@/features/project/domain/project';
+import { getSiteLabel } from '@/features/project/presentation/site-texts';
+
+import type { KmlFolder, KmlPlacemark } from '../domain/kml';
+
+/** Current results, by site ID. */
+export type SiteSweeps = ReadonlyMap<string, CoverageResult>;
+
+function formatBandName({ levels, unit }: BandLevels, band: number): string {
+  const level = formatNumber(levels[band]!, 0);
+  const nextLevel = levels[band + 1];
+  return nextLevel === undefined
+    ? t('legendTopBand', { level, unit })
+    : t('kmlBand', { from: level, to: formatNumber(nextLevel, 0), unit });
+}
+
+function createHeatFolder(
+  coverage: CoverageResult,
+  { heatMode, heatLowColor, heatHighColor }: AppSettings
+): KmlFolder {
+  const { sensitivityDbm } = coverage.plan.receiver;
+  const bandLevels = listBandLevels(heatMode, sensitivityDbm);
+  const colors = createHeatColors(heatLowColor, heatHighColor);
+  return {
+    name: describeHeatScale(heatMode, sensitivityDbm),
+    placemarks: buildHeatShapes(
+      coverage.grid,
+      createHeatScale(heatMode, sensitivityDbm)
+    ).features.map(({ geometry, properties: { band } }) => ({
+      type: 'heatBand',
+      name: formatBandName(bandLevels, band),
+      geometry,
+      color: colors[band]!,
+    })),
+  };
+}
+
+/** The area of each swept site, and the transmitter's range and heat map. */
+export function listCoverageFolders(
+  { sites, activeSiteId }: Project,
+  sweeps: SiteSweeps,
+  settings: AppSettings
+): KmlFolder[] {
+  const color = settings.outlineColor;
+  const areas = sites.flatMap((site): KmlPlacemark[] => {
+    const coverage = sweeps.get(site.id);
+    if (!coverage) return [];
+    const name = t('kmlCoverage', { name: getSiteLabel(site) });
+    return [{ type: 'area', name, geometry: findOutline(coverage), color }];
+  });
+  const name = t('kmlCoverageFolder');
+  const active = activeSiteId === null ? undefined : sweeps.get(activeSiteId);
+  if (!active) return [{ name, placemarks: areas }];
+
+  const ring: KmlPlacemark = {
+    type: 'ring',
+    name: t('kmlRangeRing'),
+    geometry: buildRangeRing(
+      active.plan.transmitterPosition,
+      active.rangeRingM
+    ),
+    color,
+  };
+  return [
+    { name, placemarks: [...areas, ring] },
+    createHeatFolder(active, settings),
+  ];
+}

@@ -1,0 +1,59 @@
+import { type PrintTextVariant,printTypography } from '@/core/theme/print';
+
+// SVG does not wrap text, and the printer's fonts cannot be measured here, so widths are estimated.
+
+/** In em, and no less than in Helvetica, Roboto or San Francisco. The first match applies. */
+const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
+  [/[ \u00A0ijlI.,:;'|!·]/, 0.3],
+  [/[ftr()-]/, 0.4],
+  [/[mwMW@%]/, 1],
+  [/[a-z\d]/, 0.6],
+  [/[\u0020-\u024F−]/, 0.78],
+  [/[\u0250-\u1FFF]/, 0.9],
+];
+/** CJK, emoji and other symbols. */
+const WIDE_CHARACTER_WIDTH = 1.3;
+const BOLD_FACTOR = 1.07;
+
+export function estimateTextWidth(
+  text: string,
+  variant: PrintTextVariant
+): number {
+  const { size, isBold } = printTypography[variant];
+  let widthEm = 0;
+  for (const character of text)
+    widthEm +=
+      CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
+      WIDE_CHARACTER_WIDTH;
+  return widthEm * size * (isBold ? BOLD_FACTOR : 1);
+}
+
+/** Breaks at spaces, and within a word that is wider than `maxWidth`. It gives at least one line. */
+export function wrapText(
+  text: string,
+  variant: PrintTextVariant,
+  maxWidth: number
+): string[] {
+  const lines: string[] = [];
+  let line = '';
+  let lineWidth = 0;
+
+  function append(piece: string, width: number) {
+    if (line !== '' && lineWidth + width > maxWidth) {
+      lines.push(line.trimEnd());
+      line = '';
+      lineWidth = 0;
+    }
+    line += piece;
+    lineWidth += width;
+  }
+
+  for (const word of text.match(/[^ ]+ */g) ?? []) {
+    const width = estimateTextWidth(word, variant);
+    if (width <= maxWidth) append(word, width);
+    else
+      for (const character of word)
+        append(character, estimateTextWidth(character, variant));
+  }
+  return [...lines, line.trimEnd()];
+}

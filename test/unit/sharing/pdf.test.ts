@@ -1,0 +1,169 @@
+import * as fc from 'fast-check';
+
+import { buildLinkPdf } from '@/features/sharing/presentation/pdf/link-pdf';
+import { buildProjectPdf } from '@/features/sharing/presentation/pdf/project-pdf';
+import {
+  estimateTextWidth,
+  wrapText,
+} from '@/features/sharing/presentation/pdf/text-layout';
+
+import {
+  createNamedSite,
+  SUMMIT,
+  VALLEY,
+} from '../../support/project-fixtures';
+import { createReport, createSource, parseXml } from './export-fixtures';
+
+/** Each page's height, and its texts with their baselines. */
+function readPages({ html }) {
+  const body = parseXml(html.match(/<body>.*<\/body>/s)[0]);
+  return Array.from(body.getElementsByTagName('svg'), (svg) => ({
+    height: Number(svg.getAttribute('viewBox').split(' ')[3]),
+    texts: Array.from(svg.getElementsByTagName('text'), (element) => ({
+      text: element.textContent.replace(/\s/g, ' '),
+      top: Number(element.getAttribute('y')) + sumOffsets(element),
+    })),
+  }));
+}
+
+function sumOffsets(element) {
+  if (element.tagName === 'svg') return 0;
+  const offset = element.getAttribute('transform')?.match(/ (.+)\)/)[1] ?? 0;
+  return Number(offset) + sumOffsets(element.parentNode);
+}
+
+function listTexts(document) {
+  return readPages(document).flatMap(({ texts }) =>
+    texts.map(({ text }) => text)
+  );
+}
+
+function listTextsBelowPage(document) {
+  return readPages(document).flatMap(({ height, texts }) =>
+    texts.filter(({ top }) => !(top < height))
+  );
+}
+
+describe('a link’s PDF', () => {
+  it('has the verdict, the chance, talk-back and the availability', () => {
+    const report = createReport({
+      receiver: { powerDbm: 20 },
+      talkBack: { rxDbm: -105 },
+      response: {
+        successProbability: 0.9,
+        availability: { percent: 99.95, multipathOutageS: 1, rainOutageS: 1 },
+      },
+    });
+
+    expect(listTexts(buildLinkPdf(report, null))).toEqual(
+      expect.arrayContaining([
+        'LINK CLOSES',
+        'about 90 %',
+        '+5.0 dB',
+        '99.95 %',
+      ])
+    );
+  });
+
+  it('stays on one page with long names, many warnings and many losses', () => {
+    const numbers = Array.from({ length: 40 }, (_, index) => index);
+    const report = createReport({
+      transmitterName: 'W'.repeat(60),
+      response: {
+        warnings: numbers.map((number) => `Warning ${number}. `.repeat(20)),
+        losses: numbers.map((number) => ({ name: `Loss ${number}`, db: 3 })),
+      },
+    });
+
+    const document = buildLinkPdf(report, 'M'.repeat(60));
+
+    expect(readPages(document)).toHaveLength(1);
+    expect(listTexts(document)).toContain('Loss 39');
+    expect(listTextsBelowPage(document)).toEqual([]);
+  });
+
+  it.each([
+    ['imperial', 612, 792],
+    ['metric', 595, 842],
+  ])('has the usual paper for %s units', (lengthSystem, widthPt, heightPt) => {
+    const report = createReport({ settings: { lengthSystem } });
+
+    expect(buildLinkPdf(report, null)).toMatchObject({ widthPt, heightPt });
+  });
+
+  it('keeps a name that is markup as text', () => {
+    const name = '</title><img src=x>&amp;';
+
+    const document = buildLinkPdf(
+      createReport({ transmitterName: name }),
+      name
+    );
+
+    expect(document.html).not.toContain('<img');
+    expect(listTexts(document)).toContain(name);
+  });
+
+  it('refers to no host or file', () => {
+    expect(buildLinkPdf(createReport(), null).html).not.toMatch(
+      /:\/\/|href|src=|url\((?!#)|@import/
+    );
+  });
+});
+
+describe('a project’s PDF', () => {
+  const pair = [
+    createNamedSite('Summit', SUMMIT),
+    createNamedSite('Valley', VALLEY),
+  ];
+  const buildPdf = (changes) =>
+    buildProjectPdf(createSource(changes), '11 Jan 2027');
+
+  it('lists the sites and their link', () => {
+    expect(listTexts(buildPdf({ sites: pair }))).toEqual(
+      expect.arrayContaining([
+        '2 sites · 1 of 1 link works',
+        '37.6, −105.2',
+        '6.9 mi',
+        '+30.0 dB',
+      ])
+    );
+  });
+
+  it('says how many links have no budget', () => {
+    expect(
+      listTexts(buildPdf({ sites: pair, getResult: () => undefined }))
+    ).toContain('Left out: 1 link without a current budget.');
+  });
+
+  it('draws a single site at a finite position', () => {
+    expect(buildPdf({ sites: [pair[0]] }).html).not.toMatch(/NaN|Infinity/);
+  });
+
+  it('continues a large project on further pages', () => {
+    const sites = Array.from({ length: 60 }, (_, index) =>
+      createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
+    );
+
+    const document = buildPdf({ sites });
+
+    expect(listTexts(document)).toContain('37.59, −105');
+    expect(listTextsBelowPage(document)).toEqual([]);
+  });
+});
+
+it('wraps text within the width, and loses no character', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...'iW a東📡'), maxLength: 80 }),
+      fc.integer({ min: 20, max: 200 }),
+      (text, width) => {
+        const lines = wrapText(text, 'body', width);
+
+        expect(lines.join('').replace(/ /g, '')).toBe(text.replace(/ /g, ''));
+        for (const line of lines)
+          expect(estimateTextWidth(line, 'body')).toBeLessThan(width + 1e-9);
+      }
+    ),
+    { seed: 16 }
+  );
+});
