@@ -149,6 +149,21 @@ describe('an unreachable server is tried again', () => {
   });
 });
 
+it('asks again for the capabilities after a probe that timed out', async () => {
+  const app = await startStores();
+  const otherServer = await startServer();
+  app.transport.holdResponses();
+  await app.updateSettings({ serverUrl: otherServer.url });
+  await app.advanceTime(10_000);
+  app.transport.stopHolding();
+
+  await app.advanceTime(2000);
+
+  expect(app.stores.connection.getState().server.capabilities).toContain(
+    'surroundings'
+  );
+});
+
 describe('the server stays available', () => {
   it('after a probe times out', async () => {
     const app = await startStores();

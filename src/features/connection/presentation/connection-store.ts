@@ -2,7 +2,11 @@ import type { VersionResponse } from '@ridgelink/protocol';
 import { err, type Result } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
-import { type Failure, UNREACHABLE_FAILURE } from '@/core/errors/failure';
+import {
+  type Failure,
+  isRetryable,
+  UNREACHABLE_FAILURE,
+} from '@/core/errors/failure';
 import { createRequestSlot } from '@/core/http/request-slot';
 import { createStoreContext } from '@/core/stores/create-store-context';
 import { createFailureToast, type Toasts } from '@/core/toasts/toast';
@@ -76,10 +80,11 @@ export function createConnectionStore({
     return isReachable ? 'available' : 'unreachable';
   }
 
-  function setReachable(value: boolean) {
+  /** With `needsProbe`, it probes again after the next back-off delay. */
+  function setReachable(value: boolean, needsProbe = !value) {
     isReachable = value;
     clearTimeout(probeTimer);
-    if (isReachable) {
+    if (!needsProbe) {
       probeDelayMs = FIRST_PROBE_DELAY_MS;
     } else if (isOnline) {
       probeTimer = setTimeout(probeServer, probeDelayMs);
@@ -112,9 +117,14 @@ export function createConnectionStore({
     }
     store.setState({ isProbing: false });
     // Any response shows that the server is reachable. A timeout shows nothing either way.
-    setReachable(
-      failureCode === 'timeout' ? isReachable : failureCode !== 'unreachable'
-    );
+    const isNowReachable =
+      failureCode === 'timeout' ? isReachable : failureCode !== 'unreachable';
+    // Until the capabilities are known, every result leaves out the surroundings.
+    const lacksCapabilities =
+      result.isErr() &&
+      isRetryable(result.error) &&
+      !store.getState().areCapabilitiesKnown;
+    setReachable(isNowReachable, !isNowReachable || lacksCapabilities);
     return result;
   }
 
