@@ -150,7 +150,8 @@ export const parametersTexts = {
     'Frequent downpours, as in the south-eastern US.',
   'rainRegionHelp.tropical': 'A wet season, as in the Caribbean.',
   'rainRegionHelp.equatorial': 'Heavy rain all year, as in Indonesia.',
-  rainRateNote: 'The rain rate is the one exceeded for {0.01} % of the year.',
+  rainRateNote:
+    'The rain rate is the one exceeded for {0.01}\u00A0% of the year.',
   radio: 'Radio',
   radioName: 'Radio name',
   radioNameTaken: 'Another radio has this name.',

@@ -193,17 +193,19 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
   useEffect(() => moveToSubject(), [subject]);
 
-  // A result with warnings, or large text, makes the link sheet taller after the link was framed.
-  const previousBottomRef = useRef(panelHeights.bottom);
+  // The panels take their heights only after the link was framed.
+  const coveredHeight = panelHeights.top + panelHeights.bottom;
+  const previousHeightRef = useRef(coveredHeight);
   const reframeLink = useEffectEvent(() => {
-    const hasGrown =
-      panelHeights.bottom > previousBottomRef.current + sizes.receiverPin / 2;
-    previousBottomRef.current = panelHeights.bottom;
+    const growth = coveredHeight - previousHeightRef.current;
+    previousHeightRef.current = coveredHeight;
+    // A tapped link keeps its zoom, so only a loss of space affects it.
+    const change = subject?.type === 'link' ? Math.abs(growth) : growth;
     const isLinkSubject =
       subject?.type === 'link' || subject?.type === 'tappedLink';
-    if (hasGrown && isLinkSubject) moveToSubject();
+    if (isLinkSubject && change > sizes.receiverPin / 2) moveToSubject();
   });
-  useEffect(() => reframeLink(), [panelHeights.bottom]);
+  useEffect(() => reframeLink(), [coveredHeight]);
 
   // The sites follow the free space as sheets open and close, until the user moves the map.
   const sheetHeight = usePanels((state) => state.sheetHeight);
