@@ -1,5 +1,4 @@
 import {
-  DEMO_RECEIVER,
   DEMO_TRANSMITTER,
   getButton,
   pressButton,
@@ -9,6 +8,7 @@ import {
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import {
   addSiteAt,
+  BEHIND_RIDGE,
   getCandidates,
   LA_VETA,
   openSiteSearch,
@@ -109,7 +109,7 @@ test('find a site: options and outages', async ({ page, capture }) => {
 
 test('find a relay and the next site', async ({ page, capture }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
-  await tapReceiver(page, DEMO_RECEIVER);
+  await tapReceiver(page, BEHIND_RIDGE);
   await pressButton(page, 'Show link details');
   await capture('relay-01-link');
   await pressButton(page, /^Profile/);

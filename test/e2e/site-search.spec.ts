@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 
 import {
-  DEMO_RECEIVER,
   DEMO_TRANSMITTER,
   fillParameter,
   getButton,
@@ -16,6 +15,7 @@ import {
 } from './support/preview-page';
 import {
   addSiteAt,
+  BEHIND_RIDGE,
   CUCHARA,
   getCandidates,
   LA_VETA,
@@ -84,7 +84,7 @@ test('find a site: a talk-back margin equals the link, with cable losses', async
   await setParameters(page, {
     'Transmitter: Cable loss': '2.3',
     'Receiver: Cable loss': '1.4',
-    'Receiver: Power': '1 W',
+    'Receiver: Talk-back power': '1 W',
   });
   await searchThreeTowns(page);
 
@@ -96,7 +96,7 @@ test('find a site: a talk-back margin equals the link, with cable losses', async
 test('find a relay: the profile of a failed link leads to two hops that work', async ({
   page,
 }) => {
-  await tapReceiver(page, DEMO_RECEIVER);
+  await tapReceiver(page, BEHIND_RIDGE);
   await expect(page.getByText('LINK FAILS')).toBeVisible();
   await pressSheetButton(page, /^Profile/);
   await expect(page.getByText('A relay is the likelier fix')).toBeAttached();

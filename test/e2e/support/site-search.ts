@@ -5,6 +5,8 @@ import { fillSearchField, getButton, pressButton } from './planner';
 export const WALSENBURG = { lat: 37.6242, lon: -104.7803 };
 export const LA_VETA = { lat: 37.505, lon: -105.0078 };
 export const CUCHARA = { lat: 37.3792, lon: -105.1003 };
+/** The link from the demonstration site fails, and no ordinary mast clears its ridge. */
+export const BEHIND_RIDGE = { lat: 37.4544, lon: -105.3672 };
 
 /** Waits for the sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
 export async function pressSheetButton(page: Page, name: string | RegExp) {

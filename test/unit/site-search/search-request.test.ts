@@ -1,4 +1,5 @@
 import {
+  CAPABILITIES,
   computeDistanceM,
   createTalkOutLink,
   reverseLink as reverseLinkRequest,
@@ -11,6 +12,8 @@ import {
   createLinkInput,
   resolveLink,
 } from '@/features/link/domain/link-selection';
+import { ANTENNA_PARAMETERS } from '@/features/project/domain/antenna';
+import { createDefaultValues } from '@/features/project/domain/parameter-declaration';
 import { createSite } from '@/features/project/domain/project';
 import { listNextSiteTargets } from '@/features/site-search/domain/next-site-targets';
 import { createSearchPlan } from '@/features/site-search/domain/search-plan';
@@ -22,13 +25,18 @@ import {
   createTestProject,
   FOOT_M,
   MESA,
-  SERVER,
   SUMMIT,
   VALLEY,
 } from '../../support/project-fixtures';
 
 const MESA_SITE = { type: 'site', id: 'Mesa' };
 const VALLEY_POINT = { type: 'point', id: 'v', name: 'V', position: VALLEY };
+const SECTOR = {
+  ...createDefaultValues(ANTENNA_PARAMETERS),
+  kind: 'sector',
+  azimuthDeg: 135,
+};
+const SERVER = { url: 'https://radio.example.org', capabilities: CAPABILITIES };
 const CANDIDATE_POSITION = { lat: 37.45, lon: -105.15 };
 
 function createInput(project, queryChanges) {
@@ -46,6 +54,7 @@ describe('the links that a search stands for', () => {
     gainDbi: createQuarters(-3, 20),
     cableLossDb: createQuarters(0, 10),
     sensitivityDbm: createQuarters(-140, -80),
+    antenna: fc.constantFrom(null, SECTOR),
     surroundings: fc.constantFrom('open', 'mixed', 'dense'),
   });
 
@@ -117,6 +126,15 @@ describe('the request', () => {
       heightM: expect.closeTo(50 * FOOT_M),
       heightRef: 'AGL',
     });
+  });
+
+  it('does not carry an azimuth to the new site', () => {
+    const transmitter = { antenna: SECTOR };
+
+    const { request } = createInput(createTestProject({ transmitter }));
+
+    expect(request.transmitter.antenna.kind).toBe('sector');
+    expect(request.transmitter.antenna.azimuthDeg).toBeUndefined();
   });
 
   it('leaves out a site that was deleted', () => {

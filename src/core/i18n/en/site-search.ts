@@ -3,7 +3,7 @@ export const siteSearchTexts = {
   'findTitle.relay': 'Find a relay',
   'findTitle.nextSite': 'Find the next site',
   findTapHint: 'Tap each place that it must reach',
-  findTapMoreHint: 'Tap more places, or search now',
+  findTapMoreHint: 'Tap the map to add places',
   findGoal: 'Ground that reaches {goal}',
   'findBoth.site': 'both places',
   'findBoth.relay': 'both ends',
@@ -14,7 +14,8 @@ export const siteSearchTexts = {
   findResultShaded: 'Shaded ground reaches {goal} with a {mast} mast',
   findResultSummits: 'Only a few spots reach {goal} with a {mast} mast',
   findResultPartial: 'Nothing here reaches {goal} with a {mast} mast',
-  findResultByArea: 'Ranked by area with a {mast} mast. Shaded: what 1 covers',
+  findResultByArea:
+    'Ranked by area with a {mast} mast. The first one’s is shaded',
   findPlacePrefix: 'Place',
   findAddPlace: 'Add a town or site',
   findRemovePlace: 'Remove {name}',
@@ -60,6 +61,10 @@ export const siteSearchTexts = {
   findOtherFrequency: 'Left out, on another frequency: {names}',
   findOtherModel:
     'Talk-back is not counted from sites with their own propagation settings: {names}',
+  findAimedAntenna:
+    'The new antenna is taken as aimed along each link, so the site may need several.',
+  findFixedAzimuth:
+    'These keep their antenna’s azimuth. Clear it to search in every direction: {names}',
   findSiteAdded: 'Added',
   findRelayName: 'Relay',
   findTransmitterPlaced: 'Transmitter placed',

@@ -107,6 +107,8 @@ function createSetup(
       ...station,
       heightM: mastHeightM ?? defaultHeightM,
       heightRef: 'AGL',
+      // An azimuth also belongs to one position. Without it, the antenna is aimed along each link.
+      antenna: station.antenna && { ...station.antenna, azimuthDeg: null },
     },
   };
 }

@@ -1,7 +1,8 @@
-import { t } from '@/core/i18n/translate';
+import { t, type TextKey } from '@/core/i18n/translate';
 import { floorToTenth, formatSigned } from '@/core/units/format-number';
 import { formatAntennaHeight, type LengthSystem } from '@/core/units/length';
 import { joinNames } from '@/features/network/presentation/network-texts';
+import { getFixedAzimuthDeg } from '@/features/project/domain/antenna';
 import { shortenName } from '@/features/project/domain/names';
 import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
@@ -111,19 +112,31 @@ export function describeOtherFrequency({
 }
 
 export function listSearchWarnings(result: SearchResult): string[] {
-  const otherModelPlaces = result.places.filter((place) =>
-    hasOtherTalkBackModel(result.plan, place)
-  );
+  const { places, plan, setup } = result;
+  const { antenna } = setup.station;
+  const isDirectional = antenna !== null && antenna.kind !== 'omni';
+
+  function describePlaces(key: TextKey, isAffected: (place: Place) => boolean) {
+    const affectedPlaces = places.filter(isAffected);
+    return affectedPlaces.length > 0
+      ? [t(key, { names: joinPlaces(affectedPlaces, places) })]
+      : [];
+  }
   // The server knows a place only by its number in the request, which is not the one in "Place 2".
   const nameTarget = (warning: string) =>
     warning.replace(/^Place (\d+)\b/, (text, number: string) => {
-      const place = result.places[Number(number) - 1];
+      const place = places[Number(number) - 1];
       return place ? getPlaceLabel(place) : text;
     });
   return [
     ...listResultWarnings(result).map(nameTarget),
-    ...(otherModelPlaces.length > 0
-      ? [t('findOtherModel', { names: joinPlaces(otherModelPlaces) })]
-      : []),
+    ...describePlaces('findOtherModel', (place) =>
+      hasOtherTalkBackModel(plan, place)
+    ),
+    ...describePlaces(
+      'findFixedAzimuth',
+      ({ station }) => getFixedAzimuthDeg(station.antenna) !== null
+    ),
+    ...(isDirectional && places.length !== 1 ? [t('findAimedAntenna')] : []),
   ];
 }

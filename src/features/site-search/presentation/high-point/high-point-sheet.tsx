@@ -5,7 +5,13 @@ import { Button } from '@/core/components/button';
 import { InlineMessage } from '@/core/components/inline-message';
 import { type Message, t } from '@/core/i18n/translate';
 import { useServices } from '@/core/services/services-context';
-import { formatHeight, type LengthSystem } from '@/core/units/length';
+import { formatTrimmed } from '@/core/units/format-number';
+import {
+  describeHeight,
+  formatHeight,
+  type LengthSystem,
+} from '@/core/units/length';
+import { formatQuantity } from '@/core/units/quantity';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { FittedPanelSheet } from '@/features/panels/presentation/fitted-panel-sheet';
 import { usePanels } from '@/features/panels/presentation/panel-store';
@@ -120,6 +126,10 @@ function describeMove(
   const elevation = formatHeight(groundElevationM, system);
   if (startElevationM === null)
     return { key: 'highPointMoved', values: { elevation } };
-  const gain = formatHeight(groundElevationM - startElevationM, system);
+  const gain = formatQuantity(
+    describeHeight(groundElevationM - startElevationM, system, (figure) =>
+      formatTrimmed(figure, figure < 10 ? 1 : 0)
+    )
+  );
   return { key: 'highPointGained', values: { gain, elevation } };
 }

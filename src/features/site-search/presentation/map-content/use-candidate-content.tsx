@@ -125,8 +125,8 @@ function CandidateMarker({ index, isSelected, opacity }: CandidateMarkerProps) {
         onFill={isSelected ? 'pinBorder' : 'pin'}
         style={{
           opacity,
-          borderWidth: strokes.thick,
-          borderColor: palette.pinBorder,
+          borderWidth: isSelected ? strokes.thick : strokes.regular,
+          borderColor: isSelected ? palette.pinBorder : palette.pin,
           boxShadow: shadows.pin,
         }}
       />

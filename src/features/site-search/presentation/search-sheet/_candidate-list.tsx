@@ -21,6 +21,7 @@ interface CandidateListProps {
 export function CandidateList({ result, isStale }: CandidateListProps) {
   const { selectedIndex, selectCandidate } = useSiteSearch((state) => state);
   const selected = result.candidates[selectedIndex];
+  if (!selected && isStale) return null;
 
   return (
     <View style={[styles.column, isStale && styles.stale]}>

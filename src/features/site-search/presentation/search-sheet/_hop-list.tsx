@@ -4,7 +4,7 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 
 import type { Hop } from '../../domain/search-result';
-import { getPlaceLabel } from '../search-texts';
+import { getShortPlaceLabel } from '../search-texts';
 import { HopMargin } from './_hop-margin';
 
 interface HopListProps {
@@ -14,12 +14,13 @@ interface HopListProps {
 
 /** The margin of each place from the selected candidate. */
 export function HopList({ rank, hops }: HopListProps) {
+  const places = hops.map(({ place }) => place);
   return (
     <Section title={t('findHopsTitle', { rank })}>
       {hops.map((hop) => (
         <Row
           key={hop.place.id}
-          label={getPlaceLabel(hop.place)}
+          label={getShortPlaceLabel(hop.place, places)}
           labelVariant="detail"
         >
           {hop.direction && (
