@@ -17,12 +17,6 @@ export interface WorkerPoolOptions {
   readonly onError: (error: Error) => void;
 }
 
-/**
- * Terrain is outside the heap, and a task's own data stays far below these. With its defaults, V8 lets each
- * worker hold about 40 MB more garbage.
- */
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 };
-
 export const WORKER_ENTRY_URL = new URL('entry.js', import.meta.url);
 
 /**
@@ -45,7 +39,6 @@ export class WorkerPool {
       maxThreads: workerCount,
       stricterFIFO: true,
       recordTiming: false,
-      resourceLimits: HEAP_LIMITS,
       // geotiff imports `web-worker`, which throws in a thread that has no workerData.
       workerData: {},
     });
