@@ -14,8 +14,8 @@ import { computeCellSizeM } from './grid';
 import type { Sector } from './plan-sectors';
 import { snapToSample } from './snap-to-sample';
 
-/** Cells this close along a radial may share a statistic of their paths. It moves 9 cells in 10 by at most 0.2 dB. */
-const STATISTICS_TOLERANCE_CELL_COUNT = 8;
+/** Cells this close along a radial may share a statistic of their paths. It moves 9 cells in 10 by under 0.5 dB. */
+const STATISTICS_TOLERANCE_CELL_COUNT = 12;
 
 export interface SectorTask {
   readonly request: CoverageRequest;

@@ -8,7 +8,7 @@ import { InterdecileRangeMeter } from './interdecile-range';
 const DECILE_SIZE = { min: 4, max: 25 };
 
 /** Paths share Δh only if their ends differ by less than this fraction of their length. */
-const MAX_SHARED_SHIFT = 0.03;
+const MAX_SHARED_SHIFT = 0.05;
 
 /** The fraction of Δh that appears over a path of length `distanceM` (ERL equation 3). */
 export function computeIrregularityFraction(distanceM: number): number {
