@@ -14,6 +14,7 @@ import {
   getButton,
   getToast,
   pressButton,
+  pressElement,
 } from '../support/user-actions';
 
 async function launchWithResults(siteName, changes) {
@@ -198,7 +199,7 @@ describe('the KML', () => {
   it('is shared from the legend', async () => {
     const { services } = await launchApp();
     await pressButton('Compute coverage');
-    await pressButton('Coverage options');
+    await pressElement(screen.getByTestId('legend-scale'));
 
     await pressExport('Share KML');
 
