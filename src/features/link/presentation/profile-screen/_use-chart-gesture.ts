@@ -1,6 +1,7 @@
 import { clampToRange } from '@ridgelink/protocol';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 
 import { spacing } from '@/core/theme/tokens';
 
@@ -35,7 +36,9 @@ export function useChartGesture({
 }: Options) {
   const setCursorIndex = useLink((state) => state.setCursorIndex);
   const { frame, window } = geometry;
-  const start = useSharedValue({ window, anchorM: 0, cursorFraction: 0 });
+  const [start] = useState(() =>
+    createStore(() => ({ window, anchorM: 0, cursorFraction: 0 }))
+  );
   const isZoomed = window.spanM < analysis.distanceM;
 
   const getFraction = (x: number) => (x - frame.left) / frame.width;
@@ -47,7 +50,7 @@ export function useChartGesture({
 
   function grabPath(x: number) {
     const cursorM = analysis.profile[cursor.getState().index]!.dM;
-    start.set({
+    start.setState({
       window,
       anchorM: getDistanceM(window, getFraction(x)),
       cursorFraction: clampToRange((cursorM - window.startM) / window.spanM, {
@@ -58,7 +61,7 @@ export function useChartGesture({
   }
 
   function movePath(x: number, scale: number): ChartWindow {
-    const { window: startWindow, anchorM } = start.get();
+    const { window: startWindow, anchorM } = start.getState();
     const newWindow = placeWindow(
       analysis.distanceM,
       startWindow.spanM / scale,
@@ -72,7 +75,7 @@ export function useChartGesture({
   function followDrag({ x }: { readonly x: number }) {
     placeCursor(
       isZoomed
-        ? getDistanceM(movePath(x, 1), start.get().cursorFraction)
+        ? getDistanceM(movePath(x, 1), start.getState().cursorFraction)
         : getDistanceM(window, getFraction(x))
     );
   }

@@ -2,6 +2,7 @@ import type { GeoPoint } from '@ridgelink/protocol';
 import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 
 import type { ScreenPoint } from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
@@ -24,14 +25,17 @@ export function usePinDrag(
 ): PinDrag {
   const { haptics } = useServices();
   const [isDragging, setIsDragging] = useState(false);
-  const startCenter = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  // Not a shared value, whose `get` returns the old value until the UI thread has run its `set`.
+  const [startCenter] = useState(() =>
+    createStore<ScreenPoint>(() => ({ x: 0, y: 0 }))
+  );
   const center = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
 
   function getDraggedCenter(
     translationX: number,
     translationY: number
   ): ScreenPoint {
-    const { x, y } = startCenter.get();
+    const { x, y } = startCenter.getState();
     return { x: x + translationX, y: y + translationY };
   }
 
@@ -51,7 +55,7 @@ export function usePinDrag(
         x: absoluteX - x + sizes.touchTarget / 2,
         y: absoluteY - y + sizes.touchTarget / 2,
       };
-      startCenter.set(pinCenter);
+      startCenter.setState(pinCenter);
       center.set(pinCenter);
       setIsDragging(true);
       haptics.playImpact();
