@@ -1,3 +1,5 @@
+import { roundToDecimals } from '@ridgelink/protocol';
+
 import { t, translateMessage } from '@/core/i18n/translate';
 import {
   formatNumber,
@@ -95,8 +97,9 @@ export function describeBudgetTotals(
 }
 
 function formatTilt(tiltDeg: number): string {
-  const degrees = formatNumber(Math.abs(tiltDeg), 1);
-  if (Number(degrees) === 0) return t('tiltLevel');
+  const roundedDeg = roundToDecimals(Math.abs(tiltDeg), 1);
+  if (roundedDeg === 0) return t('tiltLevel');
+  const degrees = formatNumber(roundedDeg, 1);
   return t(tiltDeg > 0 ? 'tiltUp' : 'tiltDown', { degrees });
 }
 
