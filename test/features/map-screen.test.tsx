@@ -7,7 +7,12 @@ import {
   runUntilIdle,
   tapMap,
 } from '../support/app-harness';
-import { MESA, SUMMIT, VALLEY } from '../support/project-fixtures';
+import {
+  createNamedSite,
+  MESA,
+  SUMMIT,
+  VALLEY,
+} from '../support/project-fixtures';
 import {
   dragTransmitter,
   getButton,
@@ -217,6 +222,19 @@ describe('Clear', () => {
     expect(map.getFeatures('heat')).not.toEqual([]);
     expect(screen.getByText('LINK CLOSES')).toBeOnTheScreen();
     expect(services.fetch).not.toHaveBeenCalled();
+  });
+
+  it('removes the coverage of sites while there is no transmitter', async () => {
+    const { map } = await launchApp({
+      transmitterPosition: null,
+      sites: [createNamedSite('Mesa', MESA), createNamedSite('Valley', VALLEY)],
+    });
+    await pressRadioOption('All sites');
+    expect(map.getFeatures('heat')).not.toEqual([]);
+
+    await pressButton('Clear');
+
+    expect(map.getFeatures('heat')).toEqual([]);
   });
 
   it('is disabled on an empty map', async () => {

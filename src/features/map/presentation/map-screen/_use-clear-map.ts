@@ -1,15 +1,18 @@
-import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
-import { useLinkApi } from '@/features/link/presentation/link-store';
+import {
+  useCoverage,
+  useCoverageApi,
+} from '@/features/coverage/presentation/coverage-store';
+import { useLink, useLinkApi } from '@/features/link/presentation/link-store';
 import {
   useNetwork,
   useNetworkApi,
 } from '@/features/network/presentation/network-store';
 import { clearTransmitter } from '@/features/project/domain/project-actions';
+import { useProject } from '@/features/project/presentation/project-store';
 import {
-  useHasTransmitter,
-  useProject,
-} from '@/features/project/presentation/project-store';
-import { useRouteApi } from '@/features/routes/presentation/route-store';
+  useRouteApi,
+  useRoutes,
+} from '@/features/routes/presentation/route-store';
 
 /** Returns the Clear action, or null with nothing to clear. It removes the pins and the results, and no named site. */
 export function useClearMap(): (() => void) | null {
@@ -21,7 +24,16 @@ export function useClearMap(): (() => void) | null {
   const hasLines = useNetwork(
     (state) => (state.network?.summary.workingLinks.length ?? 0) > 0
   );
-  const hasTransmitter = useHasTransmitter();
+  const hasPin = useProject(
+    ({ project }) =>
+      project.activeSiteId !== null ||
+      project.sites.some(({ name }) => name === null)
+  );
+  const hasSweeps = useCoverage(
+    ({ results }) => Object.keys(results).length > 0
+  );
+  const hasRouteViews = useRoutes(({ views }) => Object.keys(views).length > 0);
+  const isLinkOpen = useLink((state) => state.selection !== null);
 
   function clearMap() {
     const linkSnapshot = link.getState();
@@ -40,5 +52,6 @@ export function useClearMap(): (() => void) | null {
     });
   }
 
-  return hasTransmitter || hasLines ? clearMap : null;
+  const hasResults = hasSweeps || hasLines || hasRouteViews || isLinkOpen;
+  return hasPin || hasResults ? clearMap : null;
 }
