@@ -53,6 +53,18 @@ describe('on the map, an obstacle', () => {
     ]);
   });
 
+  it('is added with a long press, which adds no site', async () => {
+    const { map, readStoredProject } = await startAdding();
+
+    await runUntilIdle(() => map.getProps().onLongPress(MESA));
+    await pressButton('Apply');
+
+    expect(readStoredProject()).toMatchObject({
+      obstacles: [{ position: MESA }],
+      sites: [{ name: null }],
+    });
+  });
+
   it('is refused beyond the limit', async () => {
     await startAdding({
       obstacles: Array.from({ length: 100 }, (_, index) => ({

@@ -11,6 +11,7 @@ import {
 import { usePlaceObstacle } from '@/features/obstacles/presentation/use-obstacle-commands';
 import { OBSTACLE_LAYER_ID } from '@/features/obstacles/presentation/use-obstacle-map-content';
 import {
+  type Panel,
   usePanels,
   useVisiblePanel,
 } from '@/features/panels/presentation/panel-store';
@@ -26,6 +27,17 @@ import { useSearchTaps } from '@/features/site-search/presentation/use-search-ta
 import { useAddSite } from '@/features/sites/presentation/use-add-site';
 import { useSiteCommands } from '@/features/sites/presentation/use-site-commands';
 import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
+
+/** The panels that take every tap on the map, however long. */
+const TAP_MODES: readonly Panel['type'][] = [
+  'siteSearch',
+  'siteSearchPlaces',
+  'siteSearchOptions',
+  'import',
+  'drawRoute',
+  'placeObstacle',
+  'addSites',
+];
 
 /** Routes a tap: first by the open panel, then by the feature under it, and otherwise as a tap on the ground. */
 export function useMapTaps() {
@@ -94,9 +106,9 @@ export function useMapTaps() {
   }
 
   function handleLongPress(position: GeoPoint, hit: MapHit | null) {
-    if (hit?.layerId === SITE_LAYER_ID || panel?.type === 'drawRoute')
-      handlePress(position, hit);
-    else addSite(position, { isSilent: panel?.type === 'addSites' });
+    const isTapMode = panel !== undefined && TAP_MODES.includes(panel.type);
+    if (isTapMode || hit?.layerId === SITE_LAYER_ID) handlePress(position, hit);
+    else addSite(position);
   }
 
   return { handlePress, handleLongPress };
