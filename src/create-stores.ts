@@ -14,10 +14,16 @@ import { createCoverageStore } from '@/features/coverage/presentation/coverage-s
 import { createImportStore } from '@/features/import/presentation/import-store';
 import { createLinkStore } from '@/features/link/presentation/link-store';
 import { createNetworkStore } from '@/features/network/presentation/network-store';
-import { createPanelStore } from '@/features/panels/presentation/panel-store';
+import {
+  createPanelStore,
+  type Panel,
+} from '@/features/panels/presentation/panel-store';
 import { createSearchStore } from '@/features/places/presentation/search-store';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
-import { createProjectStore } from '@/features/project/presentation/project-store';
+import {
+  createProjectStore,
+  UNDO_TOAST_CAUSE,
+} from '@/features/project/presentation/project-store';
 import { createRouteStore } from '@/features/routes/presentation/route-store';
 import { createHighPointStore } from '@/features/site-search/presentation/high-point/high-point-store';
 import { createSiteSearchStore } from '@/features/site-search/presentation/site-search-store';
@@ -32,6 +38,13 @@ type StoreServices = Pick<
   | 'builtInServerUrl'
   | 'numberFormat'
 >;
+
+/** These read the project when they open, so after an Undo they would edit the wrong sites or values. */
+const EDITING_PANELS: readonly Panel['type'][] = [
+  'parameters',
+  'obstacleForm',
+  'addSites',
+];
 
 /** Builds the app's one dependency graph. */
 export function createStores(services: StoreServices, toasts: Toasts) {
@@ -98,6 +111,12 @@ export function createStores(services: StoreServices, toasts: Toasts) {
   panels.subscribe((state) => {
     if (!state.panels.some(({ type }) => type === 'import'))
       imports.getState().resetImport();
+  });
+  panels.subscribe((state, previous) => {
+    const panel = state.panels.at(-1);
+    if (!panel || panel === previous.panels.at(-1)) return;
+    if (EDITING_PANELS.includes(panel.type))
+      toasts.withdrawToast(UNDO_TOAST_CAUSE);
   });
 
   return {

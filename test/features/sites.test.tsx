@@ -283,6 +283,18 @@ describe('the site callout', () => {
     expect(readStoredProject().sites).toEqual(sites);
   });
 
+  it.each([[['Parameters']], [['Project', 'Add sites']]])(
+    'loses the Undo of a deletion on opening %j, which would not follow it',
+    async (buttonNames) => {
+      await openMesa({ transmitterPosition: null });
+      await pressButton('Delete');
+
+      for (const name of buttonNames) await pressButton(name);
+
+      expect(screen.queryByText(/Deleted “Mesa”/)).toBeNull();
+    }
+  );
+
   it('loses the Undo of a deletion with the next edit', async () => {
     await openMesa();
     await pressButton('Delete');

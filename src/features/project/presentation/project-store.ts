@@ -51,7 +51,7 @@ interface Dependencies extends Toasts {
   readonly document: StoredDocument<Workspace>;
 }
 
-const UNDO_TOAST_CAUSE = 'projectEdit';
+export const UNDO_TOAST_CAUSE = 'projectEdit';
 
 export function createProjectStore({
   document,
