@@ -20,7 +20,13 @@ export function describeTerrainGap({
   if (!file) {
     return `This server's terrain has a void, where no ground was measured, at ${point.lat.toFixed(3)}, ${point.lon.toFixed(3)} in tile ${tileName}.`;
   }
-  return file.conflictingPath
-    ? `This server's terrain files ${basename(file.path)} and ${basename(file.conflictingPath)} disagree in tile ${tileName}. Its operator must remove one.`
-    : `This server cannot read its terrain file ${basename(file.path)} for tile ${tileName}.`;
+  const fileName = basename(file.path);
+  switch (file.kind) {
+    case 'conflicting':
+      return `This server's terrain files ${fileName} and ${basename(file.conflictingPath)} disagree in tile ${tileName}. Its operator must remove one.`;
+    case 'implausible':
+      return `This server's terrain file ${fileName} does not fit the ground in tile ${tileName}. Its operator must remove it or declare its units.`;
+    case 'unreadable':
+      return `This server cannot read its terrain file ${fileName} for tile ${tileName}.`;
+  }
 }

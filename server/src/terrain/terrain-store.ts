@@ -137,8 +137,8 @@ export class TerrainStore {
     const discardedFiles = tiles
       .flatMap(({ excludedFiles }) => excludedFiles)
       .filter(
-        ({ path, conflictingPath }) =>
-          !conflictingPath && this.#parts.downloader?.discardFile(path)
+        ({ kind, path }) =>
+          kind === 'unreadable' && this.#parts.downloader?.discardFile(path)
       );
     return discardedFiles.length > 0;
   }

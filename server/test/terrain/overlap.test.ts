@@ -9,6 +9,8 @@ import { assertWithin, openTerrain } from '../support/terrain';
 const COLORADO = { lat: 37.52, lon: -105.06 };
 /** The ground here is at about 30 m. */
 const FLORIDA = { lat: 28.5, lon: -81.5 };
+/** The ground here is at about 290 m. */
+const OHIO = { lat: 40.5, lon: -83.3 };
 
 /** 101 × 101 cells, centered on `point`. */
 function encodeCrop({ lat, lon }, getValue, cellSize = 0.001) {
@@ -111,4 +113,68 @@ describe('files that overlap', () => {
     const files = { 'a.tif': encodeCrop(COLORADO, () => 2400), 'dem.tif': dem };
     assert.equal(await readElevationM(files, COLORADO), NaN);
   });
+});
+
+describe('a file that declares no unit', () => {
+  const getRipple = (column, row) => Math.sin(column) * Math.cos(2 * row);
+  const getAspect = (column, row) => (37 * column + 101 * row) % 360;
+  const getSlope = (column, row) => 3 + 2 * getRipple(column, row);
+  const wrongFiles = {
+    'slopes in the mountains': [COLORADO, getSlope],
+    'classes in the mountains': [COLORADO, (column) => 40 + (column % 3)],
+    'aspects in the lowlands': [FLORIDA, getAspect],
+    'feet in the mountains': [COLORADO, (column) => 7200 + column],
+    'feet over wide hills': [OHIO, (column) => 900 + column, 0.003],
+  };
+  for (const [name, [point, ...crop]] of Object.entries(wrongFiles)) {
+    it(`is not ground if it holds ${name}`, async () => {
+      const files = { 'out.tif': encodeCrop(point, ...crop) };
+      assert.equal(await readElevationM(files, point), NaN);
+    });
+  }
+
+  const extremePoints = {
+    'the summit of Teide': [{ lat: 28.2724, lon: -16.6425 }, 3700],
+    'the summit of Taranaki': [{ lat: -39.2963, lon: 174.0634 }, 2500],
+    'the floor of Hells Canyon': [{ lat: 45.74, lon: -116.55 }, 300],
+  };
+  for (const [name, [point, elevationM]] of Object.entries(extremePoints)) {
+    it(`is ground if it holds only ${name}`, async () => {
+      const files = {
+        'dem.tif': encodeCrop(
+          point,
+          (column) => elevationM + Math.sin(column - 50),
+          0.0001
+        ),
+      };
+      assertWithin(await readElevationM(files, point), elevationM, 0.2);
+    });
+  }
+
+  it('is ground once its band declares metres', async () => {
+    const files = {
+      'out.tif': encodeCrop(COLORADO, getSlope),
+      'out.tif.aux.xml':
+        '<PAMDataset><PAMRasterBand band="1"><UnitType>m</UnitType></PAMRasterBand></PAMDataset>',
+    };
+    assertWithin(await readElevationM(files, COLORADO), getSlope(50, 50), 0.2);
+  });
+
+  const lowlandValues = {
+    slopes: getSlope,
+    classes: (column, row) => (getRipple(column, row) > 0 ? 71 : 82),
+  };
+  for (const [name, getValue] of Object.entries(lowlandValues)) {
+    it(`yields to low ground beneath it if it holds ${name}`, async () => {
+      const files = {
+        'a.tif': encodeCrop(FLORIDA, getValue, 0.0005),
+        'dem.tif': encodeCrop(
+          FLORIDA,
+          (column, row) => 25 + (column + row) / 10,
+          0.0005
+        ),
+      };
+      assertWithin(await readElevationM(files, FLORIDA), 35, 0.1);
+    });
+  }
 });

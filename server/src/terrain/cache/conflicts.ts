@@ -1,14 +1,20 @@
-import type { GeoPoint } from '@ridgelink/protocol';
-
-import { type Bounds, intersectBounds } from '../bounds';
+import { intersectBounds } from '../bounds';
 import { isElevationPlausible } from '../world/relief';
-import { type CoastZones, INLAND } from './coast-zones';
-import { type FileLayer, getNearestElevationM } from './file-layer';
+import type { CoastZones } from './coast-zones';
+import type { FileLayer } from './file-layer';
 import type { ExcludedFile } from './layer';
 import { computeMedian } from './median';
-
-const PROBES_PER_SIDE = 24;
-const MIN_PROBE_COUNT = 12;
+import {
+  computeMean,
+  computeShare,
+  hasElevationAt,
+  listProbePoints,
+  MAX_DERIVED_VALUE,
+  mayHoldClasses,
+  MIN_PROBE_COUNT,
+  type Probe,
+  readProbe,
+} from './probes';
 
 /** Two surveys of the same ground differ by up to the height of a forest, plus a share of the cell size on slopes. */
 const NOISE_M = 15;
@@ -21,18 +27,17 @@ const MIN_CORRELATION = 0.5;
 /** The share of probes by which a file must fit the world's relief better than the other to be kept. */
 const MIN_PLAUSIBILITY_LEAD = 0.5;
 
-/** Slopes, aspects, shades and classes stay below this. */
-const MAX_DERIVED_VALUE = 360;
+/** What is derived from the ground changes at least this many times faster than the ground from cell to cell. */
+const MIN_ROUGHNESS_RATIO = 2;
 
 interface Fit {
   readonly medianM: number;
+  readonly maxM: number;
   readonly plausibleShare: number;
-}
-
-interface Probe {
-  readonly point: GeoPoint;
-  readonly firstM: number;
-  readonly secondM: number;
+  /** The mean step between adjacent cells, over the mean deviation from the median. */
+  readonly roughness: number;
+  /** Patches of classes can be smoother than any ground. */
+  readonly mayHoldClasses: boolean;
 }
 
 interface Conflict {
@@ -76,98 +81,110 @@ function findConflict(
   second: FileLayer,
   coast: CoastZones
 ): Conflict | undefined {
-  // Sea is left out, since one file may hold its floor and the other its surface.
-  const probes = listProbePoints(
-    intersectBounds(first.layer.bounds, second.layer.bounds)
-  )
-    .filter((point) => coast.getZoneAt(point) === INLAND)
-    .map((point) => ({
-      point,
-      firstM: getNearestElevationM(first, point),
-      secondM: getNearestElevationM(second, point),
-    }))
-    .filter(({ firstM, secondM }) => !Number.isNaN(firstM + secondM));
-  if (probes.length < MIN_PROBE_COUNT) return undefined;
+  const points = listProbePoints(
+    intersectBounds(first.layer.bounds, second.layer.bounds),
+    coast
+  ).filter(
+    (point) => hasElevationAt(first, point) && hasElevationAt(second, point)
+  );
+  if (points.length < MIN_PROBE_COUNT) return undefined;
+  const firstProbes = points.map((point) => readProbe(first, point));
+  const secondProbes = points.map((point) => readProbe(second, point));
 
   const differenceM = computeMedian(
-    probes.map(({ firstM, secondM }) => Math.abs(firstM - secondM))
+    firstProbes.map(({ elevationM }, index) =>
+      Math.abs(elevationM - secondProbes[index]!.elevationM)
+    )
   );
   const cellSizeM = Math.max(first.layer.resolutionM, second.layer.resolutionM);
+  const correlation = computeCorrelation(firstProbes, secondProbes);
   const toleranceM =
     NOISE_M +
     NOISE_PER_CELL_SIZE * cellSizeM +
-    (computeCorrelation(probes) < MIN_CORRELATION ? 0 : MAX_BIAS_M);
+    (correlation < MIN_CORRELATION ? 0 : MAX_BIAS_M);
   if (differenceM <= toleranceM) return undefined;
+  const pair = [first, second] as const;
   return {
-    pair: [first, second],
+    pair,
     differenceM,
-    wrongFile: findWrongFile(first, second, probes),
+    wrongFile: findWrongFile(
+      pair,
+      measureFit(firstProbes),
+      measureFit(secondProbes)
+    ),
   };
 }
 
 function findWrongFile(
-  first: FileLayer,
-  second: FileLayer,
-  probes: readonly Probe[]
+  pair: Conflict['pair'],
+  firstFit: Fit,
+  secondFit: Fit
 ): FileLayer | undefined {
   // The `.hgt` format holds nothing but elevations in metres.
-  const geoTiffs = [first, second].filter(
-    ({ plan }) => plan.source.format === 'geotiff'
-  );
+  const geoTiffs = pair.filter(({ plan }) => plan.source.format === 'geotiff');
   if (geoTiffs.length === 1) return geoTiffs[0];
 
-  const firstFit = measureFit(probes, 'firstM');
-  const secondFit = measureFit(probes, 'secondM');
-  if (isOnlyGround(firstFit, secondFit)) return second;
-  return isOnlyGround(secondFit, firstFit) ? first : undefined;
+  for (const isOnlyGround of [fitsReliefBetter, isSourceOfDerivedRaster]) {
+    if (isOnlyGround(firstFit, secondFit)) return pair[1];
+    if (isOnlyGround(secondFit, firstFit)) return pair[0];
+  }
+  return undefined;
 }
 
-function measureFit(probes: readonly Probe[], key: 'firstM' | 'secondM'): Fit {
-  const plausibleProbes = probes.filter((probe) =>
-    isElevationPlausible(probe.point, probe[key])
-  );
+function measureFit(probes: readonly Probe[]): Fit {
+  const elevationsM = probes.map(({ elevationM }) => elevationM);
+  const medianM = computeMedian(elevationsM);
   return {
-    medianM: computeMedian(probes.map((probe) => probe[key])),
-    plausibleShare: plausibleProbes.length / probes.length,
+    medianM,
+    maxM: Math.max(...elevationsM),
+    plausibleShare: computeShare(probes, ({ point, elevationM }) =>
+      isElevationPlausible(point, elevationM)
+    ),
+    roughness:
+      computeMean(probes.map(({ stepM }) => Math.abs(stepM))) /
+      computeMean(elevationsM.map((valueM) => Math.abs(valueM - medianM))),
+    mayHoldClasses: mayHoldClasses(probes),
   };
 }
 
 /** The relief misses steep coasts and islands, where it would favor angles or classes over the true ground. */
-function isOnlyGround(fit: Fit, otherFit: Fit): boolean {
+function fitsReliefBetter(fit: Fit, otherFit: Fit): boolean {
   return (
     fit.plausibleShare - otherFit.plausibleShare >= MIN_PLAUSIBILITY_LEAD &&
     fit.medianM > Math.min(otherFit.medianM, MAX_DERIVED_VALUE)
   );
 }
 
-function listProbePoints({ south, north, west, east }: Bounds): GeoPoint[] {
-  if (south >= north || west >= east) return [];
-  return Array.from({ length: PROBES_PER_SIDE ** 2 }, (_, index) => ({
-    lat:
-      south +
-      ((north - south) * (Math.floor(index / PROBES_PER_SIDE) + 0.5)) /
-        PROBES_PER_SIDE,
-    lon:
-      west +
-      ((east - west) * ((index % PROBES_PER_SIDE) + 0.5)) / PROBES_PER_SIDE,
-  }));
+/** Decides in the lowlands, where slopes and classes fit the relief as well as the ground does. */
+function isSourceOfDerivedRaster(fit: Fit, otherFit: Fit): boolean {
+  return (
+    fit.plausibleShare > 0.5 &&
+    !fit.mayHoldClasses &&
+    otherFit.maxM <= MAX_DERIVED_VALUE &&
+    otherFit.roughness >= MIN_ROUGHNESS_RATIO * fit.roughness
+  );
 }
 
 /** Pearson's coefficient. NaN if either file is level. */
-function computeCorrelation(probes: readonly Probe[]): number {
-  const computeMean = (getValue: (probe: Probe) => number) =>
-    probes.reduce((sum, probe) => sum + getValue(probe), 0) / probes.length;
-  const firstMeanM = computeMean(({ firstM }) => firstM);
-  const secondMeanM = computeMean(({ secondM }) => secondM);
+function computeCorrelation(
+  firstProbes: readonly Probe[],
+  secondProbes: readonly Probe[]
+): number {
+  const first = listDeviationsM(firstProbes);
+  const second = listDeviationsM(secondProbes);
+  const computeMeanProduct = (left: number[], right: number[]) =>
+    computeMean(left.map((value, index) => value * right[index]!));
   return (
-    computeMean(
-      ({ firstM, secondM }) => (firstM - firstMeanM) * (secondM - secondMeanM)
-    ) /
+    computeMeanProduct(first, second) /
     Math.sqrt(
-      computeMean(({ firstM }) => (firstM - firstMeanM) ** 2) *
-        computeMean(({ secondM }) => (secondM - secondMeanM) ** 2)
+      computeMeanProduct(first, first) * computeMeanProduct(second, second)
     )
   );
+}
+
+function listDeviationsM(probes: readonly Probe[]): number[] {
+  const meanM = computeMean(probes.map(({ elevationM }) => elevationM));
+  return probes.map(({ elevationM }) => elevationM - meanM);
 }
 
 function describeExclusion(
@@ -180,6 +197,7 @@ function describeExclusion(
     ? 'which is taken as the elevations'
     : 'and either could be the elevations; remove one';
   return {
+    kind: 'conflicting',
     path: file.plan.source.path,
     bounds: file.layer.bounds,
     conflictingPath,

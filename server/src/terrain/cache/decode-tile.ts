@@ -14,6 +14,7 @@ import { CoastZones } from './coast-zones';
 import { findConflictingFiles } from './conflicts';
 import type { FileLayer } from './file-layer';
 import { fillSmallVoids } from './fill-voids';
+import { findImplausibleFiles } from './implausible-files';
 import {
   type ExcludedFile,
   getLayerSamples,
@@ -42,8 +43,10 @@ export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
   const { plan, buffer } = task;
   const coast = new CoastZones(plan.id);
   const { files, failures, endByteOffset } = await readFiles(task, coast);
-  const conflicts = findConflictingFiles(files, coast);
-  const usableFiles = files.filter((file) => !conflicts.has(file));
+  const implausible = findImplausibleFiles(files, coast);
+  const plausibleFiles = files.filter((file) => !implausible.has(file));
+  const conflicts = findConflictingFiles(plausibleFiles, coast);
+  const usableFiles = plausibleFiles.filter((file) => !conflicts.has(file));
   resolveSeaAndVoids(usableFiles, plan, coast);
 
   const completeIndex = usableFiles.findIndex((file) => coversTile(file, plan));
@@ -60,7 +63,11 @@ export async function decodeTile(task: DecodeTask): Promise<DecodeResult> {
       id: plan.id,
       layers,
       isSea: usesMask && plan.surface === 'sea',
-      excludedFiles: [...failures, ...conflicts.values()],
+      excludedFiles: [
+        ...failures,
+        ...implausible.values(),
+        ...conflicts.values(),
+      ],
     },
     failures,
   };
@@ -81,7 +88,11 @@ async function readFiles(task: DecodeTask, coast: CoastZones) {
       files.push(file);
       byteOffset += file.samples.byteLength;
     } catch (error) {
-      failures.push({ ...createFileFailure(source.path, error), bounds });
+      failures.push({
+        ...createFileFailure(source.path, error),
+        kind: 'unreadable',
+        bounds,
+      });
     }
   }
   return { files, failures, endByteOffset: byteOffset };

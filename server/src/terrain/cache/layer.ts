@@ -36,13 +36,14 @@ export interface TerrainLayer {
 }
 
 /** A file that overlaps a tile and is not used in it. */
-export interface ExcludedFile {
+export type ExcludedFile = {
   readonly path: string;
   readonly cause: string;
   readonly bounds: Bounds;
-  /** The file that it disagrees with. Absent if it is unreadable. */
-  readonly conflictingPath?: string;
-}
+} & (
+  | { readonly kind: 'unreadable' | 'implausible' }
+  | { readonly kind: 'conflicting'; readonly conflictingPath: string }
+);
 
 export interface TerrainTile {
   readonly id: TileId;

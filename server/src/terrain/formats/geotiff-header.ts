@@ -22,7 +22,7 @@ const RASTER_TYPE_PIXEL_IS_POINT = 2;
 /** Quality and error masks that Copernicus, ASTER and ALOS ship on the same grid as the elevations. */
 const AUXILIARY_FILE_PATTERN = /_(HEM|EDM|FLM|WBM|NUM|MSK|STK)\.tiff?$/i;
 
-/** The usual names of what GIS tools derive from elevations. Others are caught where they overlap elevations. */
+/** The usual names of what GIS tools derive from elevations. Others are caught by their values. */
 const DERIVED_FILE_PATTERN =
   /(?:^|[^a-z])(slope|aspect|hillshade|roughness|curvature|tri|tpi|land[ _-]?(?:cover|use))\.tiff?$/i;
 
@@ -46,6 +46,7 @@ export function readGeoTiffHeader(
     );
     const projection = resolveProjection(crs, computeCenter(geometry));
     const band = await readBandTags(image, crs);
+    const bandUnitName = sidecar.unitName ?? band.unitName;
     const source: RasterSource = {
       path,
       format: 'geotiff',
@@ -58,10 +59,11 @@ export function readGeoTiffHeader(
         scale: sidecar.scale ?? band.scale,
         offset: sidecar.offset ?? band.offset,
         unitM: 1,
+        hasBandUnit: bandUnitName !== '',
       },
     };
     const unitM = await resolveVerticalUnitM(source, {
-      bandUnitName: sidecar.unitName ?? band.unitName,
+      bandUnitName,
       verticalCrsUnitM: crs.verticalUnitM,
       horizontalUnitM: getHorizontalUnitM(crs),
     });

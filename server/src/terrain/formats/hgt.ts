@@ -128,7 +128,13 @@ function describeTile(fileName: string, byteCount: number) {
     geometry,
     crsName: 'EPSG:4326',
     ...measureCellSize(geometry),
-    encoding: { noData: -32768, scale: 1, offset: 0, unitM: 1 },
+    encoding: {
+      noData: -32768,
+      scale: 1,
+      offset: 0,
+      unitM: 1,
+      hasBandUnit: true,
+    },
   };
 }
 

@@ -43,6 +43,8 @@ export interface ValueEncoding {
   readonly scale: number;
   readonly offset: number;
   readonly unitM: number;
+  /** Whether the band or the format names the unit, which shows that the values are elevations. */
+  readonly hasBandUnit: boolean;
 }
 
 /** Every `stride`-th cell of a rectangle. The counts are those after decimation. */

@@ -5,8 +5,8 @@ import type { GeoPoint } from '@ridgelink/protocol';
 
 /**
  * NOAA's ETOPO5, written by `scripts/generate-relief.ts`: one byte for every 5 arc-minutes, in rows from
- * 90° N and columns from 0° E. It is far too coarse to be terrain, and serves only to choose between two
- * readings of an operator's files.
+ * 90° N and columns from 0° E. It is far too coarse to be terrain, and serves only to check the
+ * values in an operator's files.
  */
 export const RELIEF_URL = new URL('relief.bin.br', import.meta.url);
 
@@ -18,6 +18,9 @@ const LAST_ROW = 180 * CELLS_PER_DEGREE;
 const MARGIN_RATIO = 1.3;
 const MARGIN_M = 30;
 
+/** Reaches about 30 km, which takes in the low ground of a canyon or a fjord. */
+const REGION_RADIUS_CELLS = 3;
+
 let levels: Uint8Array | undefined;
 
 /** A square-root scale, which keeps the lowlands precise. Sea and depressions are 0. */
@@ -27,24 +30,35 @@ export function encodeReliefLevel(elevationM: number): number {
 
 /** Whether the ground around `point` can be at `elevationM`. */
 export function isElevationPlausible(
-  { lat, lon }: GeoPoint,
+  point: GeoPoint,
   elevationM: number
 ): boolean {
+  const { min, max } = getRangeM(point, 1);
+  const landElevationM = Math.max(elevationM, 0);
+  return (
+    landElevationM >= min / MARGIN_RATIO - MARGIN_M &&
+    landElevationM <= max * MARGIN_RATIO + MARGIN_M
+  );
+}
+
+/** The lowest and the highest cell of the region around `point`. */
+export function getRegionalRangeM(point: GeoPoint) {
+  return getRangeM(point, REGION_RADIUS_CELLS);
+}
+
+function getRangeM({ lat, lon }: GeoPoint, radiusCells: number) {
   levels ??= brotliDecompressSync(readFileSync(RELIEF_URL));
   const nearestRow = Math.round((90 - lat) * CELLS_PER_DEGREE);
   const nearestColumn = Math.round((lon + 720) * CELLS_PER_DEGREE);
-  const elevationsM: number[] = [];
-  for (const row of [nearestRow - 1, nearestRow, nearestRow + 1]) {
-    if (row < 0 || row > LAST_ROW) continue;
-    for (const column of [-1, 0, 1].map((step) => nearestColumn + step)) {
-      elevationsM.push(
-        levels[row * COLUMN_COUNT + (column % COLUMN_COUNT)]! ** 2
-      );
+  const lastRow = Math.min(nearestRow + radiusCells, LAST_ROW);
+  let [min, max] = [Infinity, -Infinity];
+  for (let row = Math.max(nearestRow - radiusCells, 0); row <= lastRow; row++) {
+    for (let step = -radiusCells; step <= radiusCells; step++) {
+      const column = (nearestColumn + step) % COLUMN_COUNT;
+      const elevationM = levels[row * COLUMN_COUNT + column]! ** 2;
+      min = Math.min(min, elevationM);
+      max = Math.max(max, elevationM);
     }
   }
-  const landElevationM = Math.max(elevationM, 0);
-  return (
-    landElevationM >= Math.min(...elevationsM) / MARGIN_RATIO - MARGIN_M &&
-    landElevationM <= Math.max(...elevationsM) * MARGIN_RATIO + MARGIN_M
-  );
+  return { min, max };
 }
