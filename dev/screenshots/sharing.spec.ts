@@ -23,7 +23,8 @@ const SERVER_ERROR = {
 async function openShareSheet(page: Page) {
   await openProjectTab(page, 'Sites');
   await pressButton(page, 'Share project');
-  await waitForSheet(page, 'Project file');
+  await getButton(page, 'Project file').waitFor();
+  await waitForSheet(page, 'Close');
 }
 
 async function openReportSheet(page: Page) {

@@ -20,7 +20,7 @@ export const print = {
   dashPattern: '4 3',
   dotRadius: 3.5,
   profile: {
-    height: 124,
+    height: 150,
     insets: { top: 8, right: 6, bottom: 14, left: 44 },
     terrainOpacity: 0.3,
     altitudeIntervalCount: 5,

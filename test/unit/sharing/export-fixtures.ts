@@ -17,12 +17,20 @@ import { createLinkReport } from '@/features/sharing/presentation/link-report';
 
 import { createLinkResponse } from '../../support/link-fixtures';
 import {
+  createNamedSite,
   createTestProject,
   SERVER,
   VALLEY,
 } from '../../support/project-fixtures';
 
 const REPORT_TIME = new Date('2027-01-11T12:00:00Z');
+
+/** Along a meridian, 0.01° apart. */
+export function createSites(siteCount) {
+  return Array.from({ length: siteCount }, (_, index) =>
+    createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
+  );
+}
 
 /** A project of `sites` alone. `getResult(from, to)` gives each direction's result, or undefined for none. */
 export function createSource({

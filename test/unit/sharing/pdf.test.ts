@@ -12,7 +12,12 @@ import {
   SUMMIT,
   VALLEY,
 } from '../../support/project-fixtures';
-import { createReport, createSource, parseXml } from './export-fixtures';
+import {
+  createReport,
+  createSites,
+  createSource,
+  parseXml,
+} from './export-fixtures';
 
 /** Each page's height, and its texts with their baselines. */
 function readPages({ html }) {
@@ -139,12 +144,12 @@ describe('a project’s PDF', () => {
     expect(buildPdf({ sites: [pair[0]] }).html).not.toMatch(/NaN|Infinity/);
   });
 
-  it('continues a large project on further pages', () => {
-    const sites = Array.from({ length: 60 }, (_, index) =>
-      createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
-    );
+  it('keeps seven sites and their 21 links on one page', () => {
+    expect(readPages(buildPdf({ sites: createSites(7) }))).toHaveLength(1);
+  });
 
-    const document = buildPdf({ sites });
+  it('continues a large project on further pages', () => {
+    const document = buildPdf({ sites: createSites(60) });
 
     expect(listTexts(document)).toContain('37.59, −105');
     expect(listTextsBelowPage(document)).toEqual([]);

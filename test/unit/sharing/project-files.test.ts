@@ -17,7 +17,7 @@ import {
   SUMMIT,
   VALLEY,
 } from '../../support/project-fixtures';
-import { createSource, parseXml } from './export-fixtures';
+import { createSites, createSource, parseXml } from './export-fixtures';
 
 const PAIR = [
   createNamedSite('Summit', SUMMIT),
@@ -166,9 +166,7 @@ describe('the KML', () => {
   });
 
   it('says when it holds only the strongest links', () => {
-    const sites = Array.from({ length: 64 }, (_, index) =>
-      createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
-    );
+    const sites = createSites(64);
 
     const text = buildProjectKml(createSource({ sites }), new Map(), null);
 

@@ -53,7 +53,7 @@ export const sharingTexts = {
   reportMagneticSource:
     'Bearing and tilt point at the other end. The declination, in brackets, is from the World Magnetic Model 2025 (NOAA and BGS), which holds through 2029 away from the magnetic poles.',
   reportProfileKey:
-    'Blue: the first Fresnel zone. Red: ground above the ray. The ground includes the earth’s bulge.',
+    'Shaded blue: the first Fresnel zone. Shaded red: ground above the ray. The ground includes the earth’s bulge.',
   reportNetworkKey: 'Solid: closes. Dashed: marginal. North is up.',
   reportSite: 'Site',
   reportSites: 'Sites',

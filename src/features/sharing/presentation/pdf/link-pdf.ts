@@ -23,9 +23,11 @@ import {
 } from './blocks';
 import { createDocument, fitPage } from './pages';
 import { createProfileDrawing } from './profile-drawing';
+import { estimateTextWidth } from './text-layout';
 
 /** The shares of a row that its label and its value take. */
 const VALUE_WEIGHTS = [2, 3];
+const PATH_WEIGHTS = [3, 4];
 const BUDGET_WEIGHTS = [3, 1];
 
 /** Always one page. `projectName` is null for a project that the user has not named. */
@@ -87,6 +89,12 @@ function createSummary(report: LinkReport, width: number): Block {
           createParagraph(value, columnWidth, { variant: 'figure', color }),
         ])
   );
+  const weights = figures.map(({ label, value }) =>
+    Math.max(
+      estimateTextWidth(label, 'caption'),
+      estimateTextWidth(value, 'figure')
+    )
+  );
   const verdict = createParagraph(t(`verdict.${result.verdict}`), width, {
     variant: 'figure',
     color: verdictColor,
@@ -94,7 +102,7 @@ function createSummary(report: LinkReport, width: number): Block {
   return stackBlocks(
     [
       stackBlocks([verdict, createParagraph(report.pathText, width)]),
-      joinColumns(columns, width, 0),
+      joinColumns(columns, width, print.cellGap, weights),
     ],
     print.cellGap
   );
@@ -169,6 +177,6 @@ function createPath(report: LinkReport, width: number): Block {
   const values = [...report.pathValues, ...report.availabilityValues];
   return stackBlocks([
     createHeading(t('reportPath'), width),
-    ...values.map((value) => createValueRow(value, width, [1, 1.3])),
+    ...values.map((value) => createValueRow(value, width, PATH_WEIGHTS)),
   ]);
 }

@@ -28,6 +28,8 @@ const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 /** The scale of a drawing of one site. */
 const MIN_METRES_PER_POINT = 1;
 const MAX_LABEL_LENGTH = 24;
+/** More lines than this merge unless they are thin. */
+const MAX_BOLD_LINK_COUNT = 50;
 
 interface Point {
   readonly left: number;
@@ -51,10 +53,13 @@ export function createNetworkDrawing(
   );
   const points = project.sites.map(({ position }) => projectPosition(position));
   const nodes = network?.nodes ?? [];
-  const lines = selectDrawnLinks(
+  const links = selectDrawnLinks(
     nodes.length,
     network?.summary.workingLinks.filter(({ isStale }) => !isStale) ?? []
-  ).map(({ indices, marginDb }) => {
+  );
+  const lineWidth =
+    links.length > MAX_BOLD_LINK_COUNT ? print.ruleWidth : print.lineWidth;
+  const lines = links.map(({ indices, marginDb }) => {
     const ends = indices.map((index) =>
       projectPosition(nodes[index]!.position)
     );
@@ -62,7 +67,7 @@ export function createNetworkDrawing(
     return x('path', {
       d: `M${ends.map(({ left, top }) => `${left} ${top}`).join('L')}`,
       stroke: lightPalette[verdict],
-      'stroke-width': print.lineWidth,
+      'stroke-width': lineWidth,
       'stroke-dasharray': verdict === 'closes' ? undefined : print.dashPattern,
     });
   });

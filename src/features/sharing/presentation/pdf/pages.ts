@@ -20,6 +20,8 @@ import {
 /** Keeps a printer's rounding from starting an empty page. */
 const PAGE_HEIGHT_FRACTION = 0.99;
 const SCALE_STEP = 1.03;
+/** Keeps body text at about 7 pt. */
+const MAX_OPTIONAL_SCALE = 1.25;
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 export interface Page {
@@ -34,7 +36,7 @@ export interface Table {
   readonly rows: readonly Block[];
 }
 
-export function getContentWidth({ widthPt }: PaperSize): number {
+function getContentWidth({ widthPt }: PaperSize): number {
   return widthPt - 2 * print.margin;
 }
 
@@ -54,8 +56,28 @@ export function fitPage(
   }
 }
 
+/** One page if the sections need to shrink only a little for it, and otherwise as many as they take. */
+export function layOutSections(
+  listSections: (width: number) => readonly (Block | Table)[],
+  paper: PaperSize
+): Page[] {
+  const pages = paginateSections(listSections(getContentWidth(paper)), paper);
+  if (pages.length !== 2) return pages;
+  const stackSections = (width: number) =>
+    stackBlocks(
+      listSections(width).map((section) =>
+        'rows' in section
+          ? stackBlocks([section.header, ...section.rows])
+          : section
+      ),
+      print.sectionGap
+    );
+  const singlePage = fitPage(stackSections, paper);
+  return singlePage.scale <= MAX_OPTIONAL_SCALE ? [singlePage] : pages;
+}
+
 /** A section that is a `Block` stays on one page. */
-export function paginateSections(
+function paginateSections(
   sections: readonly (Block | Table)[],
   paper: PaperSize
 ): Page[] {

@@ -47,12 +47,7 @@ import {
   stackBlocks,
 } from './blocks';
 import { createNetworkDrawing } from './network-drawing';
-import {
-  createDocument,
-  getContentWidth,
-  paginateSections,
-  type Table,
-} from './pages';
+import { createDocument, layOutSections, type Table } from './pages';
 
 /** Every link of 25 sites, on six pages. */
 export const MAX_PDF_LINK_COUNT = 300;
@@ -72,7 +67,6 @@ export function buildProjectPdf(
 ): PrintDocument {
   const { project, network, settings } = source;
   const paper = print.paperSizes[settings.lengthSystem];
-  const width = getContentWidth(paper);
   const title = getProjectLabel(project);
   const links = listExportedLinks(source);
   const subtitle = [
@@ -83,7 +77,7 @@ export function buildProjectPdf(
     ...(links.length > 0 ? [t('reportLinksNote')] : []),
     t('estimatesNote'),
   ];
-  const sections = [
+  const listSections = (width: number) => [
     stackBlocks([
       createTitle(t('reportProjectKind'), date, title, width),
       createParagraph(subtitle.filter(Boolean).join(' · '), width, {
@@ -102,7 +96,7 @@ export function buildProjectPdf(
       : []),
     createParagraph(notes.join(' '), width, CAPTION),
   ];
-  return createDocument(title, paginateSections(sections, paper), paper);
+  return createDocument(title, layOutSections(listSections, paper), paper);
 }
 
 function listWarnings({ network }: ProjectExport, linkCount: number): string[] {
