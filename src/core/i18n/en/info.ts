@@ -21,6 +21,6 @@ export const infoTexts = {
   creditInter: 'Inter typeface, SIL OFL',
   creditLucide: 'Lucide icons, ISC',
   creditsFooter:
-    'Terrain and propagation come from the server in Settings. Longley-Rice is by NTIA; P.1812 and P.530 are by the ITU-R.',
+    'Terrain and propagation come from the server in Settings. Longley-Rice is by NTIA; P.1812 and P.530 are by the ITU-R. The World Magnetic Model is by NOAA and the British Geological Survey.',
   linkOpenFailed: 'No browser could open {url}',
 } as const;
