@@ -3,12 +3,14 @@ import {
   computeCoverage,
   DEMO_TRANSMITTER,
   fillParameter,
+  getButton,
   openAntennaEditor,
   openParameters,
   pickOption,
   placeReceiver,
   pressButton,
   selectOption,
+  waitForForm,
   waitForLink,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
@@ -61,12 +63,15 @@ test('a backhaul with an obstacle', async ({ page, capture }) => {
   await placeReceiver(page, '37.52, -105.0');
   await capture('backhaul-02-link');
   await pressButton(page, 'Show link details');
+  await getButton(page, 'Hide link details').hover();
   await scrollToText(page, /^Needed for 99.999/);
   await capture('backhaul-03-availability');
 
   await pressButton(page, 'Profile');
+  await page.getByLabel('Path profile chart').click();
   await pressButton(page, 'Add an obstacle at the cursor');
-  await fillParameter(page, 'Obstacle: Height', '400');
+  await waitForForm(page);
+  await fillParameter(page, 'Obstacle: Height', '900');
   await fillParameter(page, 'Obstacle: Width', '600');
   await capture('obstacle-01-form');
   await waitForLink(page, () => applyForm(page, 'obstacle-form'));

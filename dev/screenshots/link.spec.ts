@@ -43,6 +43,14 @@ test('link and profile', async ({ page, capture }) => {
     .getByLabel('Path profile chart')
     .click({ position: { x: 130, y: 150 } });
   await capture('profile-01-blocked');
+  const mast = await page.getByTestId('receiver-mast').boundingBox();
+  const mastX = mast.x + mast.width / 2;
+  await page.mouse.move(mastX, mast.y + mast.height / 2);
+  await page.mouse.down();
+  await page.mouse.move(mastX, mast.y + 10, { steps: 5 });
+  await capture('profile-06-mast-drag');
+  await waitForLink(page, () => page.mouse.up());
+  await waitForLink(page, () => pressButton(page, 'Undo'));
   await scrollToText(page, /^Try/);
   await capture('profile-02-advice');
   await waitForLink(page, () =>

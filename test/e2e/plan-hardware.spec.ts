@@ -11,6 +11,7 @@ import {
   pickOption,
   placeReceiver,
   pressButton,
+  waitForForm,
   waitForLink,
 } from './support/planner';
 import {
@@ -77,7 +78,9 @@ test('a backhaul is blocked by an obstacle, and clears it at the advised height'
   await expect(getButton(page, 'Profile')).toBeInViewport({ ratio: 1 });
   await pressButton(page, 'Profile');
 
+  await page.getByLabel('Path profile chart').click();
   await pressButton(page, 'Add an obstacle at the cursor');
+  await waitForForm(page);
   await fillParameter(page, 'Obstacle: Height', '900');
   await waitForLink(page, () => applyForm(page, 'obstacle-form'));
   await expect(page.getByText(/^Obstacle at /)).toBeVisible();

@@ -108,6 +108,7 @@ export function MastHandle({ result, end, geometry, cursor }: MastHandleProps) {
       </Svg>
       <GestureDetector gesture={drag}>
         <Animated.View
+          testID={`${end}-mast`}
           style={[
             styles.target,
             {

@@ -12,7 +12,7 @@ import { MapPin } from '@/core/components/map-pin';
 import { createFeatureCollection } from '@/core/helpers/geojson';
 import { t } from '@/core/i18n/translate';
 import type { MapContent } from '@/core/services/map-content';
-import { mapOverlays, sizes } from '@/core/theme/tokens';
+import { sizes, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatNumber } from '@/core/units/format-number';
 import { getFixedAzimuthDeg } from '@/features/project/domain/antenna';
@@ -97,11 +97,13 @@ export function useAzimuthHandle({
     sources: [{ id: 'beam', shape }],
     layers: [
       {
-        type: 'fill',
+        // A fill would tint the heat map under it.
+        type: 'line',
         id: 'beam',
         sourceId: 'beam',
-        color: palette.accent,
-        opacity: mapOverlays.footprintOpacity,
+        color: palette.text,
+        opacity: 1,
+        width: strokes.regular,
       },
     ],
     markers: beam

@@ -46,7 +46,6 @@ export function ParametersSheet({ end, onClose }: ParametersSheetProps) {
   const [antennaEnd, setAntennaEnd] = useState<'station' | 'mobile' | null>(
     null
   );
-  const siteLabel = site?.name ?? t('transmitter');
 
   function applyValues() {
     const setParameters = setSiteParameters(site?.id ?? null, values);
@@ -62,9 +61,14 @@ export function ParametersSheet({ end, onClose }: ParametersSheetProps) {
     showSubject(end ? { type: 'place', position } : { type: 'range' });
   }
 
+  function getAntennaTitle() {
+    const name = antennaEnd === 'mobile' ? t('receiver') : site?.name;
+    return name ? t('antennaTitle', { name }) : t('antenna');
+  }
+
   function getTitle() {
     if (!end) return t('parametersTitle');
-    return end.isMobile ? t('receiver') : siteLabel;
+    return end.isMobile ? t('receiver') : (site?.name ?? t('transmitter'));
   }
 
   return (
@@ -102,9 +106,7 @@ export function ParametersSheet({ end, onClose }: ParametersSheetProps) {
       </View>
       {antennaEnd && (
         <AntennaSheet
-          title={t('antennaTitle', {
-            name: antennaEnd === 'mobile' ? t('receiver') : siteLabel,
-          })}
+          title={getAntennaTitle()}
           station={values[antennaEnd]}
           freqMHz={values.propagation.freqMHz}
           site={antennaEnd === 'mobile' ? null : { id: site?.id, position }}
