@@ -19,7 +19,7 @@ export const siteSearchTexts = {
   findPlacePrefix: 'Place',
   findAddPlace: 'Add a town or site',
   findRemovePlace: 'Remove {name}',
-  findGroupChip: '{name} +{count}',
+  findGroupChip: '{name} and {count} more',
   findTargetLimit: 'A search takes up to {limit} places. Remove one first.',
   findPickerTitle: 'Places to reach',
   findReachPlace: 'Add this place',
