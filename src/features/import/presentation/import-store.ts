@@ -133,10 +133,9 @@ export function createImportStore({
     // The system refuses a second picker while the first is still opening.
     if (isPicking) return;
     isPicking = true;
-    const picked = await fromPromise(
-      files.pickFile(),
-      (): Message => ({ key: 'importPickerFailed' })
-    );
+    const picked = await fromPromise(files.pickFile(), (): Message => ({
+      key: 'importPickerFailed',
+    }));
     isPicking = false;
     if (picked.isErr()) showFailure(null, picked.error);
     else if (picked.value) await readFile(picked.value);
@@ -153,7 +152,12 @@ export function createImportStore({
     readPastedText: () => {
       const origin = { label: t('importPastedText'), fileName: null };
       const signal = startReading(origin);
-      return readSource(origin, get().pastedText, createDefaultAnswers(), signal);
+      return readSource(
+        origin,
+        get().pastedText,
+        createDefaultAnswers(),
+        signal
+      );
     },
     answerQuestion: async (answer) => {
       const { step } = get();

@@ -77,6 +77,18 @@ function createSavedServer({ capabilities }: SavedOrigin): PropagationServer {
   return { url: '', capabilities };
 }
 
+/** A plain loop, since a full project has two million cells. */
+function roundCells(cellsDbm: Float64Array): (number | null)[] {
+  const rounded = new Array<number | null>(cellsDbm.length);
+  for (let index = 0, count = cellsDbm.length; index < count; index++) {
+    const cellDbm = cellsDbm[index]!;
+    rounded[index] = Number.isNaN(cellDbm)
+      ? null
+      : Math.round(cellDbm * STEPS_PER_DB) / STEPS_PER_DB;
+  }
+  return rounded;
+}
+
 function encodeRaster(source: Raster): WireRaster {
   // A disc of cells within the protocol's limit can span a larger square.
   const grid =
@@ -89,11 +101,7 @@ function encodeRaster(source: Raster): WireRaster {
     cellSizeDeg: grid.cellSizeDeg,
     rowCount: grid.rowCount,
     columnCount: grid.columnCount,
-    rxDbm: Array.from(grid.rxDbm, (cellDbm) =>
-      Number.isNaN(cellDbm)
-        ? null
-        : Math.round(cellDbm * STEPS_PER_DB) / STEPS_PER_DB
-    ),
+    rxDbm: roundCells(grid.rxDbm),
   };
 }
 

@@ -23,14 +23,12 @@ export function listItemRows(
   system: LengthSystem
 ): ItemRow[] {
   const rows: DetailRowProps[] = [
-    ...skipped.map(
-      ({ label, cause }): DetailRowProps => ({
-        icon: 'warning',
-        iconColor: 'marginalText',
-        label: translateMessage(label),
-        detail: translateMessage(cause),
-      })
-    ),
+    ...skipped.map(({ label, cause }): DetailRowProps => ({
+      icon: 'warning',
+      iconColor: 'marginalText',
+      label: translateMessage(label),
+      detail: translateMessage(cause),
+    })),
     ...sites.map((site): DetailRowProps => {
       const { heightM, reference: heightRef } = resolveHeight(site, project);
       const height = formatAntennaHeight({ heightM, heightRef }, system);
@@ -40,13 +38,11 @@ export function listItemRows(
         detail: `${formatPosition(site.position)} · ${height}`,
       };
     }),
-    ...routes.map(
-      ({ name, segments }): DetailRowProps => ({
-        icon: 'route',
-        label: name,
-        detail: formatDistance(computeRouteLengthM(segments), system),
-      })
-    ),
+    ...routes.map(({ name, segments }): DetailRowProps => ({
+      icon: 'route',
+      label: name,
+      detail: formatDistance(computeRouteLengthM(segments), system),
+    })),
   ];
   return rows.map((row, index) => ({ ...row, id: String(index) }));
 }

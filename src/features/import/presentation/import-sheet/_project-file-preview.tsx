@@ -1,3 +1,4 @@
+import { Button } from '@/core/components/button';
 import { DetailRow } from '@/core/components/detail-row';
 import { Section } from '@/core/components/section';
 import {
@@ -6,14 +7,16 @@ import {
   SheetFooterSpace,
 } from '@/core/components/sheet-footer';
 import { SheetScrollView } from '@/core/components/sheet-scroll-view';
-import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
 import { formatDate } from '@/core/units/format-date';
 import { describeFrequency } from '@/core/units/frequency';
 import { formatQuantity } from '@/core/units/quantity';
 import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
 import type { Project } from '@/features/project/domain/project';
-import { formatSiteCount, getProjectLabel } from '@/features/project/presentation/project-texts';
+import {
+  formatSiteCount,
+  getProjectLabel,
+} from '@/features/project/presentation/project-texts';
 import type { ProjectFile } from '@/features/project-file/domain/project-file';
 import type { SavedResults } from '@/features/project-file/domain/saved-results';
 import { useOpenProjectFile } from '@/features/project-file/presentation/use-open-project-file';
@@ -38,7 +41,9 @@ export function ProjectFilePreview({ file, onClose }: ProjectFilePreviewProps) {
       onClose={onClose}
     >
       <SheetScrollView>
-        <Section footer={t(results ? 'importResultsNote' : 'importSettingsNote')}>
+        <Section
+          footer={t(results ? 'importResultsNote' : 'importSettingsNote')}
+        >
           {projects.map((project) => (
             <DetailRow
               key={project.id}
@@ -78,7 +83,9 @@ function ProjectFileFooter(footerProps: SheetFooterProps) {
     <SheetFooter {...footerProps}>
       <Button
         appearance="filled"
-        label={t(count > 1 ? 'importOpenProjects' : 'importOpenProject', { count })}
+        label={t(count > 1 ? 'importOpenProjects' : 'importOpenProject', {
+          count,
+        })}
         onPress={() => openProjectFile(step.file)}
       />
     </SheetFooter>
