@@ -74,7 +74,8 @@ test('project file', async ({ page, capture }) => {
   const fileText = await downloadFile(page, 'Project file');
   await scrollToText(page, /^One file/);
   await capture('project-file-01-share');
-  await pressSheetButton(page, 'Close');
+  await getButton(page, 'Close').dispatchEvent('click');
+  await getButton(page, 'Project file').waitFor({ state: 'detached' });
 
   await page.context().setOffline(true);
   await dismissToast(page);
@@ -86,7 +87,7 @@ test('project file', async ({ page, capture }) => {
   await pressSheetButton(page, 'Open as a new project');
   await dismissToast(page);
   await capture('project-file-04-offline');
-  await tapMapAt(page, { lat: 37.66, lon: -105.02 });
+  await tapMapAt(page, { lat: 37.7, lon: -105.07 });
   await capture('project-file-05-cell');
   await pressSheetButton(page, 'Close');
 

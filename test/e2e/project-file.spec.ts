@@ -12,12 +12,14 @@ import {
 import { computeCoverage, pressButton } from './support/planner';
 import { openPreview, tapMapAt } from './support/preview-page';
 
-const IN_SIGHT_OF_MESTAS = { lat: 37.66, lon: -105.02 };
+const IN_SIGHT_OF_MESTAS = { lat: 37.7, lon: -105.07 };
 
 test('a project moves with its results to a fresh, offline app', async ({
   page,
   browser,
 }) => {
+  // It starts the app twice.
+  test.slow();
   await openPreview(page);
   await openImportSheet(page);
   await chooseFile(page, 'nodes.csv', NODES_CSV);

@@ -44,11 +44,14 @@ export async function chooseFile(page: Page, name: string, text: string) {
 /** From the project sheet, shows the rows that share a project file. */
 export async function showFileRows(page: Page) {
   await pressSheetButton(page, 'Share project');
+  await getButton(page, 'Project file').waitFor();
+  await waitForSheet(page);
 }
 
 /** Presses a row of `showFileRows`, and returns the text of the file that it shares. */
 export async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
-  await pressSheetButton(page, buttonName);
+  // A real click on a row below the window would scroll the sheet's header out of it.
+  await getButton(page, buttonName).dispatchEvent('click');
   return readFile(await (await download).path(), 'utf8');
 }
