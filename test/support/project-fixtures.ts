@@ -4,8 +4,11 @@ import {
   DEFAULT_PROPAGATION,
   DEFAULT_SITE_STATION,
 } from '@/features/project/domain/parameters';
-import { createActivePlan } from '@/features/project/domain/plan';
-import { DEFAULT_SITE_SETUP } from '@/features/project/domain/project';
+import { createSitePlan } from '@/features/project/domain/plan';
+import {
+  DEFAULT_SITE_SETUP,
+  findActiveSite,
+} from '@/features/project/domain/project';
 
 export const FOOT_M = 0.3048;
 export const MILE_M = 1609.344;
@@ -104,5 +107,6 @@ export function createStoredTexts({
 }
 
 export function createPlan(projectChanges, server = SERVER) {
-  return createActivePlan(createTestProject(projectChanges), server);
+  const project = createTestProject(projectChanges);
+  return createSitePlan(project, findActiveSite(project), server);
 }

@@ -26,7 +26,6 @@ import GlobeIcon from 'lucide-react-native/icons/globe';
 import ImportIcon from 'lucide-react-native/icons/import';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayersIcon from 'lucide-react-native/icons/layers';
-import CompareIcon from 'lucide-react-native/icons/layers-2';
 import LinkIcon from 'lucide-react-native/icons/link';
 import FlatMapIcon from 'lucide-react-native/icons/map';
 import PlaceIcon from 'lucide-react-native/icons/map-pin';
@@ -77,7 +76,6 @@ const GLYPHS = {
   chevronRight: ChevronRightIcon,
   chevronUp: ChevronUpIcon,
   close: CloseIcon,
-  compare: CompareIcon,
   crosshair: CrosshairIcon,
   delete: DeleteIcon,
   dragVertical: DragVerticalIcon,

@@ -46,7 +46,6 @@ export const sizes = {
   sheetHandleWidth: 38,
   transmitterPin: 40,
   receiverPin: 32,
-  pinLabelMaxWidth: 140,
   scaleBarMaxWidth: 96,
   profilePreviewHeight: 84,
   /** The link summary at the default text size; its measured height replaces this. */

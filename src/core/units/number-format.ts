@@ -6,7 +6,7 @@ export interface NumberFormat {
   readonly groupSeparator: string;
 }
 
-export const DEFAULT_NUMBER_FORMAT: NumberFormat = {
+const DEFAULT_NUMBER_FORMAT: NumberFormat = {
   decimalSeparator: '.',
   groupSeparator: ',',
 };

@@ -4,10 +4,7 @@ import { openDocument } from '@/core/storage/stored-document';
 import { convertPower } from '@/core/units/power';
 import { SETTINGS_FORMAT } from '@/features/app-settings/data/settings-format';
 import { WORKSPACE_FORMAT } from '@/features/project/data/workspace-format';
-import {
-  createActivePlan,
-  createSitePlan,
-} from '@/features/project/domain/plan';
+import { createSitePlan } from '@/features/project/domain/plan';
 import { buildCoverageRequest } from '@/features/project/domain/plan-request';
 import {
   findActiveSite,
@@ -141,7 +138,8 @@ describe.each(VERSION_2.sites)(
 
 describe('version 2', () => {
   it('sends the same request for the transmitter', () => {
-    const plan = createActivePlan(openProject(VERSION_2), PLAIN_SERVER);
+    const project = openProject(VERSION_2);
+    const plan = createSitePlan(project, findActiveSite(project), PLAIN_SERVER);
 
     expect(buildCoverageRequest(plan)).toEqual(VERSION_2_REQUESTS.transmitter);
   });

@@ -42,11 +42,8 @@ export function selectServerUrl(state: SettingsState): string | null {
   return state.settings.serverUrl ?? state.builtInServerUrl;
 }
 
-export const {
-  Provider: SettingsProvider,
-  useApi: useSettingsApi,
-  useSelector: useSettings,
-} = createStoreContext<SettingsState>('settings');
+export const { Provider: SettingsProvider, useSelector: useSettings } =
+  createStoreContext<SettingsState>('settings');
 
 export function useLengthSystem(): LengthSystem {
   return useSettings((state) => state.settings.lengthSystem);

@@ -52,7 +52,7 @@ export function createCoverageResult(
 }
 
 /** Whether the site's current `plan` would give this result again. */
-export function isResultCurrent(
+function isResultCurrent(
   result: CoverageResult | undefined,
   plan: Plan | null
 ): boolean {

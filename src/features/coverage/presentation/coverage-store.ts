@@ -2,15 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createStoreContext } from '@/core/stores/create-store-context';
 import type { PropagationClient } from '@/features/connection/data/propagation-client';
-import {
-  type ConnectionStore,
-  useConnection,
-} from '@/features/connection/presentation/connection-store';
+import { type ConnectionStore } from '@/features/connection/presentation/connection-store';
 import { createSitePlan } from '@/features/project/domain/plan';
 import { findSite } from '@/features/project/domain/project';
 import {
   type ProjectStore,
-  useActiveSite,
   useProject,
 } from '@/features/project/presentation/project-store';
 
@@ -220,15 +216,5 @@ export function useActiveCoverage(): CoverageResult | null {
   const siteId = useProject((state) => state.project.activeSiteId);
   return useCoverage((state) =>
     siteId === null ? null : (state.results[siteId] ?? null)
-  );
-}
-
-export function useIsCoverageStale(): boolean {
-  const result = useActiveCoverage();
-  const project = useProject((state) => state.project);
-  const site = useActiveSite();
-  const server = useConnection((state) => state.server);
-  return (
-    !!result && !!site && !isSiteResultCurrent(result, project, site, server)
   );
 }

@@ -7,13 +7,7 @@ import {
   type Station,
   type TransmittingStation,
 } from './parameters';
-import {
-  findActiveSite,
-  getMobile,
-  getPropagation,
-  type Project,
-  type Site,
-} from './project';
+import { getMobile, getPropagation, type Project, type Site } from './project';
 
 export interface PropagationServer {
   /** Has no trailing slash. */
@@ -56,15 +50,6 @@ export function createSitePlan(
     rangeM: site.rangeM,
     obstacles: project.obstacles,
   };
-}
-
-/** Null without a transmitter or a server. */
-export function createActivePlan(
-  project: Project,
-  server: PropagationServer | null
-): Plan | null {
-  const site = findActiveSite(project);
-  return site ? createSitePlan(project, site, server) : null;
 }
 
 export function isSamePosition(

@@ -44,7 +44,7 @@ export function countFreeRouteSlots(project: Project): number {
   return MAX_ROUTE_COUNT - project.routes.length;
 }
 
-export function computeSegmentLengthM(segment: readonly GeoPoint[]): number {
+function computeSegmentLengthM(segment: readonly GeoPoint[]): number {
   let lengthM = 0;
   for (let index = 1; index < segment.length; index++)
     lengthM += computeDistanceM(segment[index - 1]!, segment[index]!);
