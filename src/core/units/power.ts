@@ -1,7 +1,7 @@
 import { clampToRange, roundToDecimals } from '@ridgelink/protocol';
 
 import { formatTrimmed } from './format-number';
-import type { Quantity } from './quantity';
+import { formatQuantity, type Quantity } from './quantity';
 
 export const POWER_UNITS = ['dBm', 'dBW', 'W'] as const;
 export type PowerUnit = (typeof POWER_UNITS)[number];
@@ -41,7 +41,7 @@ export function convertPower(
 }
 
 /** Two decimals, or more where watts need them for three significant digits. */
-export function countPowerDecimals(value: number, unit: PowerUnit): number {
+function countPowerDecimals(value: number, unit: PowerUnit): number {
   if (unit !== 'W') return 2;
   return clampToRange(2 - Math.floor(Math.log10(value)), { min: 2, max: 20 });
 }
@@ -51,4 +51,10 @@ export function describePower(value: number, unit: PowerUnit): Quantity {
     figure: formatTrimmed(value, countPowerDecimals(value, unit)),
     unit,
   };
+}
+
+export function formatPowerDbm(powerDbm: number, unit: PowerUnit): string {
+  return formatQuantity(
+    describePower(convertPower(powerDbm, 'dBm', unit), unit)
+  );
 }

@@ -10,8 +10,6 @@ export const coverageTexts = {
   legendBestPower: 'Power from the best of {sites}',
   legendStrongest: 'Strongest of {sites}',
   legendOverlap: 'Overlap of {sites}',
-  legendOneSite: '1 site',
-  legendSites: '{count} sites',
   textWithDirection: '{text}, {direction}',
   'legendDirection.talk-out': 'talk-out',
   'legendDirection.talk-back': 'talk-back',

@@ -11,6 +11,7 @@ import { t, translateMessage } from '@/core/i18n/translate';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
+import { UNAVAILABLE_TEXT_KEYS } from './connection-banner';
 import { useConnection } from './connection-store';
 
 /** The state of a request for many links. */
@@ -18,12 +19,6 @@ export type BatchRequest =
   | { readonly status: 'idle' | 'cancelled' }
   | { readonly status: 'computing'; readonly percent: number }
   | { readonly status: 'failed'; readonly failure: Failure };
-
-const UNAVAILABLE_KEYS = {
-  offline: 'bannerOffline',
-  unreachable: 'bannerUnreachable',
-  unconfigured: 'bannerUnconfigured',
-} as const;
 
 interface BatchStatusProps {
   readonly request: BatchRequest;
@@ -65,7 +60,7 @@ export function BatchStatus({
       <StatusRow>
         <InlineMessage
           tone="warning"
-          text={t(UNAVAILABLE_KEYS[availability])}
+          text={t(UNAVAILABLE_TEXT_KEYS[availability])}
           style={styles.message}
         />
         {isStale && <StaleTag />}

@@ -11,7 +11,7 @@ import { createThemedStyles, usePalette } from '@/core/theme/use-theme';
 
 import { useConnection } from './connection-store';
 
-const BANNER_TEXT_KEYS = {
+export const UNAVAILABLE_TEXT_KEYS = {
   offline: 'bannerOffline',
   unreachable: 'bannerUnreachable',
   unconfigured: 'bannerUnconfigured',
@@ -44,7 +44,7 @@ export function ConnectionBanner() {
         maxFontSizeMultiplier={compactFontScale}
         style={styles.text}
       >
-        {t(BANNER_TEXT_KEYS[availability])}
+        {t(UNAVAILABLE_TEXT_KEYS[availability])}
       </AppText>
       <Touchable
         aria-label={t(isUnconfigured ? 'settingsTitle' : 'retry')}

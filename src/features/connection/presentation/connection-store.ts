@@ -201,3 +201,7 @@ export const {
   useApi: useConnectionApi,
   useSelector: useConnection,
 } = createStoreContext<ConnectionState>('connection');
+
+export function useIsServerAvailable(): boolean {
+  return useConnection((state) => state.availability === 'available');
+}

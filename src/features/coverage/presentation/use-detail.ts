@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Failure } from '@/core/errors/failure';
 import type { GeoBounds } from '@/core/services/map-view';
 import { durationsMs } from '@/core/theme/tokens';
-import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useIsServerAvailable } from '@/features/connection/presentation/connection-store';
 
 import {
   requestWindowGrids,
@@ -49,9 +49,7 @@ export function useDetail(
 ): DetailState {
   const requestSweep = useCoverage((state) => state.requestSweep);
   const isComputing = useIsComputing();
-  const isAvailable = useConnection(
-    (state) => state.availability === 'available'
-  );
+  const isAvailable = useIsServerAvailable();
   // A result from a project file has no server that could refine it.
   const hasSavedResult = sweeps.some(({ result }) => result.savedAt);
   const canRequest = isAvailable && !isStale && !isComputing && !hasSavedResult;

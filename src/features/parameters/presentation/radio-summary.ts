@@ -1,7 +1,7 @@
 import { t } from '@/core/i18n/translate';
 import { describeFrequency } from '@/core/units/frequency';
 import { formatAntennaHeight } from '@/core/units/length';
-import { convertPower, describePower } from '@/core/units/power';
+import { formatPowerDbm } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 import type {
@@ -18,14 +18,10 @@ export function summarizeRadio(
   const power =
     station.powerDbm === null
       ? []
-      : [
-          describePower(
-            convertPower(station.powerDbm, 'dBm', powerUnit),
-            powerUnit
-          ),
-        ];
+      : [formatPowerDbm(station.powerDbm, powerUnit)];
   return [
-    ...[describeFrequency(freqMHz), ...power].map(formatQuantity),
+    formatQuantity(describeFrequency(freqMHz)),
+    ...power,
     formatAntennaHeight(station, lengthSystem),
     t(`modelShort.${model}`),
   ];

@@ -1,6 +1,6 @@
 import { t } from '@/core/i18n/translate';
 import { formatTrimmed } from '@/core/units/format-number';
-import { convertPower, describePower } from '@/core/units/power';
+import { formatPowerDbm } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { copyRadio, type Radio } from '@/features/project/domain/radio';
@@ -29,9 +29,7 @@ export function useRadioOptions(): RadioOption[] {
     const power =
       powerDbm === null
         ? t('radioReceiveOnly')
-        : formatQuantity(
-            describePower(convertPower(powerDbm, 'dBm', powerUnit), powerUnit)
-          );
+        : formatPowerDbm(powerDbm, powerUnit);
     const detail = [
       power,
       formatQuantity({ figure: formatTrimmed(gainDbi, 2), unit: 'dBi' }),

@@ -1,13 +1,13 @@
 import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
-import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useIsServerAvailable } from '@/features/connection/presentation/connection-store';
 import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import { useProject } from '@/features/project/presentation/project-store';
 
 /** Sweeps each visible site that has no current coverage. */
 export function ComputeAreasButton() {
   const sites = useProject((state) => state.project.sites);
-  const availability = useConnection((state) => state.availability);
+  const isAvailable = useIsServerAvailable();
   const isComputing = useCoverage((state) => state.progress !== null);
   const computeSites = useCoverage((state) => state.computeSites);
   const cancelCoverage = useCoverage((state) => state.cancelCoverage);
@@ -24,7 +24,7 @@ export function ComputeAreasButton() {
       appearance="neutral"
       icon="radar"
       label={t('computeAreas')}
-      isDisabled={availability !== 'available' || siteIds.length === 0}
+      isDisabled={!isAvailable || siteIds.length === 0}
       onPress={() => void computeSites(siteIds)}
     />
   );

@@ -2,6 +2,7 @@ import { t } from '@/core/i18n/translate';
 import { formatNumber, formatTrimmed } from '@/core/units/format-number';
 import { DEFAULT_PROPAGATION } from '@/features/project/domain/parameters';
 import { buildCoverageRequest } from '@/features/project/domain/plan-request';
+import { formatSiteCount } from '@/features/project/presentation/project-texts';
 
 import { MAX_OVERLAP_COUNT } from '../../domain/coverage-areas';
 import type { Direction } from '../../domain/direction';
@@ -11,10 +12,6 @@ import type { CoverageScene } from '../coverage-scene';
 import { appendDirection } from '../direction-texts';
 
 const MEDIAN_RELIABILITY_PERCENT = DEFAULT_PROPAGATION.reliabilityPercent;
-
-function formatSiteCount(count: number): string {
-  return count === 1 ? t('legendOneSite') : t('legendSites', { count });
-}
 
 /** `direction` is null where there is only talk-out. The scene has at least one sweep. */
 export function describeScene(

@@ -4,7 +4,7 @@ import { AppText } from '@/core/components/app-text';
 import { t } from '@/core/i18n/translate';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useIsServerAvailable } from '@/features/connection/presentation/connection-store';
 
 import { useCoverageScene } from '../coverage-scene';
 import { useCoverage } from '../coverage-store';
@@ -55,9 +55,7 @@ function ProgressBar({ finishedCount, totalCount }: SweepProgress) {
 function EmptyMessage({ isComputing }: { readonly isComputing: boolean }) {
   const { view, sites } = useCoverageScene();
   const warnings = useLegendWarnings();
-  const isAvailable = useConnection(
-    (state) => state.availability === 'available'
-  );
+  const isAvailable = useIsServerAvailable();
 
   function describeNextStep(): string {
     if (isComputing) return t('legendSweeping');

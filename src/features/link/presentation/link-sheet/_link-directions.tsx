@@ -8,7 +8,7 @@ import { Touchable } from '@/core/components/touchable';
 import { t, translateMessage } from '@/core/i18n/translate';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
-import { convertPower, describePower } from '@/core/units/power';
+import { formatPowerDbm } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
 import { shortenName } from '@/features/project/domain/names';
@@ -49,14 +49,7 @@ export function LinkDirections({
     shortenName(name, names, MAX_NAME_LENGTH)
   );
   const formatPower = ({ station }: ResolvedEnd) =>
-    canTransmit(station)
-      ? formatQuantity(
-          describePower(
-            convertPower(station.powerDbm, 'dBm', powerUnit),
-            powerUnit
-          )
-        )
-      : '';
+    canTransmit(station) ? formatPowerDbm(station.powerDbm, powerUnit) : '';
   const failure =
     talkBackRequest.status === 'failed' && talkBackRequest.failure;
 

@@ -5,7 +5,7 @@ import { FloatingPanel } from '@/core/components/floating-panel';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
-import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useIsServerAvailable } from '@/features/connection/presentation/connection-store';
 import { useCoverageScene } from '@/features/coverage/presentation/coverage-scene';
 import {
   useCoverage,
@@ -64,9 +64,7 @@ function HeatModeButton() {
 
 function ComputeButton() {
   const { sites, staleCount } = useCoverageScene();
-  const isAvailable = useConnection(
-    (state) => state.availability === 'available'
-  );
+  const isAvailable = useIsServerAvailable();
   const isComputing = useIsComputing();
   const computeCoverage = useCoverage((state) => state.computeCoverage);
   const cancelCoverage = useCoverage((state) => state.cancelCoverage);

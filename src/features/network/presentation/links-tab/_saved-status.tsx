@@ -3,7 +3,7 @@ import { DetailRow } from '@/core/components/detail-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { formatDate } from '@/core/units/format-date';
-import { useConnection } from '@/features/connection/presentation/connection-store';
+import { useIsServerAvailable } from '@/features/connection/presentation/connection-store';
 
 import { useNetwork } from '../network-store';
 
@@ -11,9 +11,7 @@ import { useNetwork } from '../network-store';
 export function SavedStatus() {
   const savedAt = useNetwork((state) => state.savedOrigin?.savedAt);
   const computeLinks = useNetwork((state) => state.computeLinks);
-  const isAvailable = useConnection(
-    (state) => state.availability === 'available'
-  );
+  const isAvailable = useIsServerAvailable();
   if (!savedAt) return null;
   return (
     <Section>

@@ -2,7 +2,7 @@ import { AppText } from '@/core/components/app-text';
 import { Row } from '@/core/components/row';
 import { t } from '@/core/i18n/translate';
 import { formatNumber } from '@/core/units/format-number';
-import { convertPower, describePower } from '@/core/units/power';
+import { formatPowerDbm } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 import {
   canTransmit,
@@ -19,11 +19,9 @@ function formatEirp({
 }: TransmittingStation): string {
   const eirpDbm = powerDbm - cableLossDb + gainDbi;
   return [
-    { figure: formatNumber(eirpDbm, 1), unit: 'dBm' },
-    describePower(convertPower(eirpDbm, 'dBm', 'W'), 'W'),
-  ]
-    .map(formatQuantity)
-    .join(' · ');
+    formatQuantity({ figure: formatNumber(eirpDbm, 1), unit: 'dBm' }),
+    formatPowerDbm(eirpDbm, 'W'),
+  ].join(' · ');
 }
 
 export function EirpRow({ station }: { readonly station: Station }) {
