@@ -90,9 +90,27 @@ function describeIssue(issue: z.core.$ZodIssue): string {
       return issue.expected === 'int'
         ? `${field} must be a whole number.`
         : `${field} must be a JSON ${issue.expected}.`;
+    case 'invalid_union':
+      return describeUnionIssue(issue);
     default:
       return `${field} is not valid.`;
   }
+}
+
+/** Lists the discriminator's values, or describes the alternative that matched furthest into the input. */
+function describeUnionIssue(issue: z.core.$ZodIssueInvalidUnion): string {
+  if ('options' in issue && issue.options) {
+    return `${issue.path.join('.')} must be one of ${issue.options.join(', ')}.`;
+  }
+  const [deepestIssue] = issue.errors
+    .flat()
+    .sort((left, right) => right.path.length - left.path.length);
+  return deepestIssue
+    ? describeIssue({
+        ...deepestIssue,
+        path: [...issue.path, ...deepestIssue.path],
+      })
+    : `${issue.path.join('.')} is not valid.`;
 }
 
 /** `formatNumber` would round a small limit, such as 1e-8, to 0. */

@@ -98,6 +98,18 @@ describe('a malformed request answers 400', () => {
       { model: { polarization: 'X' } },
       'model.polarization must be one of V, H.',
     ],
+    [
+      { transmitter: { antenna: { kind: 'yagi' } } },
+      'transmitter.antenna.kind must be one of omni, sector, dish, table.',
+    ],
+    [
+      { model: { model: 'p530', climate: 'arctic' } },
+      'model.climate must be one of mountain, temperate, warm-coast, humid-coast, desert-coast.',
+    ],
+    [
+      { model: { model: 'p530', climate: { geoclimaticFactor: 1e-5 } } },
+      'model.climate.refractivityIncreaseN is missing.',
+    ],
   ];
   for (const [overrides, message] of cases) {
     it(message, async () => {
