@@ -23,10 +23,10 @@ for (const file of files) {
     const terrain = createTerrainReader(sources);
 
     it("gives GDAL's elevations", async () => {
-      for (const spot of file.spots) {
+      for (const point of file.spots) {
         assertWithin(
-          await terrain.getElevationM(spot),
-          spot.elevationM,
+          await terrain.getElevationM(point),
+          point.elevationM,
           ELEVATION_TOLERANCE_M
         );
       }

@@ -66,7 +66,7 @@ export function createKnifeEdgeLosses(
 ): PathLossFunction {
   const wave = { freqMHz, polarization, ground: GROUND_CONSTANTS[groundType] };
   const computeEdgeLossDb = createEdgeLoss(computeWavelengthM(freqMHz));
-  const grounds = [
+  const groundShares = [
     { impedanceMagnitude: computeImpedanceMagnitude(wave), fraction: 1 },
   ];
   const recordGasLoss = createGasLoss(freqMHz);
@@ -80,7 +80,11 @@ export function createKnifeEdgeLosses(
       EFFECTIVE_EARTH_RADIUS_M
     );
     const edgeDb = computeEdgeLossDb(raised);
-    const sphericalDb = computeSphericalEarthLossDb(smooth, freqMHz, grounds);
+    const sphericalDb = computeSphericalEarthLossDb(
+      smooth,
+      freqMHz,
+      groundShares
+    );
 
     // The reflected ray fades out as an edge rises to the direct ray.
     const reflectionWeight = 1 - edgeDb / GRAZING_LOSS_DB;

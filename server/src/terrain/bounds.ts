@@ -13,21 +13,21 @@ export interface Bounds {
   readonly east: number;
 }
 
-export function intersectBounds(a: Bounds, b: Bounds): Bounds {
+export function intersectBounds(first: Bounds, second: Bounds): Bounds {
   return {
-    south: Math.max(a.south, b.south),
-    north: Math.min(a.north, b.north),
-    west: Math.max(a.west, b.west),
-    east: Math.min(a.east, b.east),
+    south: Math.max(first.south, second.south),
+    north: Math.min(first.north, second.north),
+    west: Math.max(first.west, second.west),
+    east: Math.min(first.east, second.east),
   };
 }
 
-export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
+export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
   return (
-    a.south <= b.north &&
-    b.south <= a.north &&
-    a.west <= b.east &&
-    b.west <= a.east
+    first.south <= second.north &&
+    second.south <= first.north &&
+    first.west <= second.east &&
+    second.west <= first.east
   );
 }
 

@@ -64,11 +64,11 @@ export function listTilesInBounds(bounds: Bounds): TileId[] {
 
 /** The tiles that a disc overlaps, nearest first. */
 export function listTilesInDisc(
-  centre: GeoPoint,
+  center: GeoPoint,
   radiusM: number
 ): TileAtDistance[] {
-  return listTilesInBounds(computeDiscBounds(centre, radiusM))
-    .map((id) => ({ id, distanceM: computeTileDistanceM(centre, id) }))
+  return listTilesInBounds(computeDiscBounds(center, radiusM))
+    .map((id) => ({ id, distanceM: computeTileDistanceM(center, id) }))
     .filter((tile) => tile.distanceM < radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
 }

@@ -37,13 +37,13 @@ describe('tiles', () => {
         }),
         fc.integer({ min: 0, max: 359 }),
         fc.integer({ min: 1, max: 321_000 }),
-        (centre, bearingDeg, distanceM) => {
+        (center, bearingDeg, distanceM) => {
           const { lat, lon } = computeDestination(
-            centre,
+            center,
             bearingDeg,
             distanceM
           );
-          const tile = listTilesInDisc(centre, distanceM + 1).find(
+          const tile = listTilesInDisc(center, distanceM + 1).find(
             ({ id }) => id === getTileId(lat, lon)
           );
           return tile.distanceM <= distanceM + 0.001;

@@ -61,9 +61,14 @@ function computeBlendWeight(
   return (1 - Math.tanh((3 * steepness * (value - midpoint)) / midpoint)) / 2;
 }
 
-/** `scale · ln(exp(a/scale) + exp(b/scale))`, in a form that does not overflow. */
-function computeSoftMaximum(a: number, b: number, scale: number): number {
+/** `scale · ln(exp(first/scale) + exp(second/scale))`, in a form that does not overflow. */
+function computeSoftMaximum(
+  first: number,
+  second: number,
+  scale: number
+): number {
   return (
-    Math.max(a, b) + scale * Math.log1p(Math.exp(-Math.abs(a - b) / scale))
+    Math.max(first, second) +
+    scale * Math.log1p(Math.exp(-Math.abs(first - second) / scale))
   );
 }

@@ -22,7 +22,7 @@ export interface DiffractionPath {
   /** The profile with its clutter. */
   readonly cluttered: RadioPath;
   readonly surface: SmoothSurface;
-  readonly grounds: readonly GroundShare[];
+  readonly groundShares: readonly GroundShare[];
   readonly freqMHz: number;
 }
 
@@ -31,7 +31,7 @@ export interface DiffractionPath {
  * misses of the spherical-earth loss over the equivalent smooth one.
  */
 export function computeDeltaBullingtonDb(
-  { cluttered, surface, grounds, freqMHz }: DiffractionPath,
+  { cluttered, surface, groundShares, freqMHz }: DiffractionPath,
   earthRadiusM: number
 ): number {
   const wavelengthM = computeWavelengthM(freqMHz);
@@ -40,7 +40,11 @@ export function computeDeltaBullingtonDb(
     cluttered.distanceM
   );
   const smooth = buildSmoothPath(cluttered, surface, earthRadiusM);
-  const sphericalDb = computeSphericalEarthLossDb(smooth, freqMHz, grounds);
+  const sphericalDb = computeSphericalEarthLossDb(
+    smooth,
+    freqMHz,
+    groundShares
+  );
   if (sphericalDb <= 0) return actualDb;
 
   const flatRay = createFlatGroundRay(

@@ -119,7 +119,7 @@ function createDiffractionPathBuilder({
   ): DiffractionPath => ({
     cluttered: replaceProfile(terrain, clutteredProfile),
     surface: profile.diffractionSurface,
-    grounds: [
+    groundShares: [
       { impedanceMagnitude: landImpedance, fraction: 1 - seaFraction },
       { impedanceMagnitude: seaImpedance, fraction: seaFraction },
     ],

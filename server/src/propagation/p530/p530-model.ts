@@ -39,7 +39,7 @@ export const createP530Model: PropagationModel = (parameters) => {
   const { freqMHz, polarization } = parameters;
   const wavelengthM = computeWavelengthM(freqMHz);
   const wave = { freqMHz, polarization, ground: GROUND_CONSTANTS.average };
-  const grounds = [
+  const groundShares = [
     { impedanceMagnitude: computeImpedanceMagnitude(wave), fraction: 1 },
   ];
   const recordGasLoss = createGasLoss(freqMHz);
@@ -57,7 +57,7 @@ export const createP530Model: PropagationModel = (parameters) => {
     const { nu } = findMainEdge(raised, EFFECTIVE_EARTH_RADIUS_M, wavelengthM);
     const diffractionDb = Math.max(
       computeAverageTerrainLossDb(nu),
-      computeSphericalEarthLossDb(smooth, freqMHz, grounds)
+      computeSphericalEarthLossDb(smooth, freqMHz, groundShares)
     );
     const rainDb = computePathRainDb(path);
 

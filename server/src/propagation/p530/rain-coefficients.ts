@@ -4,6 +4,7 @@ import { RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 
 /** Gaussian terms plus a linear term, all in log10 of the frequency in GHz. */
 interface Regression {
+  /** The amplitude, center and width of each term, named as in tables 1 to 4. */
   readonly terms: readonly {
     readonly a: number;
     readonly b: number;
@@ -78,9 +79,10 @@ export function createRainCoefficients(
   const tiltCosine = Math.cos(2 * tiltDeg * RADIANS_PER_DEGREE);
 
   return (elevationRad) => {
-    const balance = Math.cos(elevationRad) ** 2 * tiltCosine;
-    const k = (kH + kV + (kH - kV) * balance) / 2;
-    const product = (productH + productV + (productH - productV) * balance) / 2;
+    const polarizationWeight = Math.cos(elevationRad) ** 2 * tiltCosine;
+    const k = (kH + kV + (kH - kV) * polarizationWeight) / 2;
+    const product =
+      (productH + productV + (productH - productV) * polarizationWeight) / 2;
     return { k, alpha: product / k };
   };
 }
@@ -92,7 +94,8 @@ function evaluateRegression(
 ): number {
   const logFrequency = Math.log10(freqGHz);
   return terms.reduce(
-    (sum, { a, b, c }) => sum + a * Math.exp(-(((logFrequency - b) / c) ** 2)),
+    (sum, { a: amplitude, b: center, c: width }) =>
+      sum + amplitude * Math.exp(-(((logFrequency - center) / width) ** 2)),
     slope * logFrequency + intercept
   );
 }

@@ -22,10 +22,10 @@ export function computeRaySlopes(
   earthRadiusM: number
 ): RaySlopes {
   const directSlope = (path.rxAltitudeM - path.txAltitudeM) / path.distanceM;
-  const dip = path.distanceM / (2 * earthRadiusM);
+  const curvatureSlope = path.distanceM / (2 * earthRadiusM);
   return {
-    txSlope: obstruction.txSlope + directSlope - dip,
-    rxSlope: obstruction.rxSlope - directSlope - dip,
+    txSlope: obstruction.txSlope + directSlope - curvatureSlope,
+    rxSlope: obstruction.rxSlope - directSlope - curvatureSlope,
   };
 }
 

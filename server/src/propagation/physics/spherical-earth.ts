@@ -42,12 +42,13 @@ export function findReflectionPoint(path: SmoothPath): ReflectionPoint | null {
   if (computeGrazingRadiusM(path) >= earthRadiusM) return null;
 
   const heightSumM = txHeightM + rxHeightM;
-  const c = (txHeightM - rxHeightM) / heightSumM;
-  const m = lengthM ** 2 / (4 * earthRadiusM * heightSumM);
-  const root = Math.sqrt((3 * m) / (m + 1));
-  const angleRad = Math.acos((1.5 * c * root) / (m + 1));
-  const b = (2 / root) * Math.cos((Math.PI + angleRad) / 3);
-  const txDistanceM = (lengthM * (1 + b)) / 2;
+  // The Recommendation's c, m and b.
+  const heightAsymmetry = (txHeightM - rxHeightM) / heightSumM;
+  const bulgeRatio = lengthM ** 2 / (4 * earthRadiusM * heightSumM);
+  const root = Math.sqrt((3 * bulgeRatio) / (bulgeRatio + 1));
+  const angleRad = Math.acos((1.5 * heightAsymmetry * root) / (bulgeRatio + 1));
+  const midpointOffset = (2 / root) * Math.cos((Math.PI + angleRad) / 3);
+  const txDistanceM = (lengthM * (1 + midpointOffset)) / 2;
   const rxDistanceM = lengthM - txDistanceM;
   return {
     txDistanceM,
@@ -61,11 +62,16 @@ export function findReflectionPoint(path: SmoothPath): ReflectionPoint | null {
 export function computeSphericalEarthLossDb(
   path: SmoothPath,
   freqMHz: number,
-  grounds: readonly GroundShare[]
+  groundShares: readonly GroundShare[]
 ): number {
   const point = findReflectionPoint(path);
   if (point === null) {
-    return computeMixedFirstTermDb(path, path.earthRadiusM, freqMHz, grounds);
+    return computeMixedFirstTermDb(
+      path,
+      path.earthRadiusM,
+      freqMHz,
+      groundShares
+    );
   }
   const { txDistanceM, rxDistanceM } = point;
   const clearanceM =
@@ -85,7 +91,7 @@ export function computeSphericalEarthLossDb(
     path,
     grazingRadiusM,
     freqMHz,
-    grounds
+    groundShares
   );
   return (1 - clearanceM / requiredM) * Math.max(grazingDb, 0);
 }
@@ -101,10 +107,10 @@ function computeMixedFirstTermDb(
   path: SmoothPath,
   radiusM: number,
   freqMHz: number,
-  grounds: readonly GroundShare[]
+  groundShares: readonly GroundShare[]
 ): number {
   let lossDb = 0;
-  for (const { impedanceMagnitude, fraction } of grounds) {
+  for (const { impedanceMagnitude, fraction } of groundShares) {
     if (fraction === 0) continue;
     lossDb +=
       fraction * computeFirstTermDb(path, radiusM, freqMHz, impedanceMagnitude);
@@ -140,15 +146,21 @@ function computeFirstTermDb(
 }
 
 /** F(X) (equation 33). */
-function computeDistanceTermDb(x: number): number {
-  return x >= 1.6
-    ? 11 + 10 * Math.log10(x) - 17.6 * x
-    : -20 * Math.log10(x) - 5.6488 * x ** 1.425;
+function computeDistanceTermDb(normalizedDistance: number): number {
+  return normalizedDistance >= 1.6
+    ? 11 + 10 * Math.log10(normalizedDistance) - 17.6 * normalizedDistance
+    : -20 * Math.log10(normalizedDistance) -
+        5.6488 * normalizedDistance ** 1.425;
 }
 
-/** G(Y) (equation 34), where `b` is β·Y. */
-function computeHeightGainDb(b: number): number {
-  return b > 2
-    ? 17.6 * Math.sqrt(b - 1.1) - 5 * Math.log10(b - 1.1) - 8
-    : 20 * Math.log10(b + 0.1 * b * b * b);
+/** G(Y) (equation 34), where `scaledHeight` is β·Y. */
+function computeHeightGainDb(scaledHeight: number): number {
+  return scaledHeight > 2
+    ? 17.6 * Math.sqrt(scaledHeight - 1.1) -
+        5 * Math.log10(scaledHeight - 1.1) -
+        8
+    : 20 *
+        Math.log10(
+          scaledHeight + 0.1 * scaledHeight * scaledHeight * scaledHeight
+        );
 }

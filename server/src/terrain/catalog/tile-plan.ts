@@ -131,10 +131,10 @@ function planLayer(
 ): LayerPlan {
   const { geometry, projection } = source;
   const sourceBounds = computeSourceBounds(source, 1);
-  const sourceCentreLon = (sourceBounds.west + sourceBounds.east) / 2;
-  const tileCentreLon = tileBounds.west + 0.5;
+  const sourceCenterLon = (sourceBounds.west + sourceBounds.east) / 2;
+  const tileCenterLon = tileBounds.west + 0.5;
   const lonShift =
-    tileCentreLon - unwrapLongitude(tileCentreLon, sourceCentreLon);
+    tileCenterLon - unwrapLongitude(tileCenterLon, sourceCenterLon);
   const bounds = intersectBounds(
     shiftBounds(sourceBounds, lonShift),
     tileBounds

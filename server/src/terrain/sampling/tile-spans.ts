@@ -3,7 +3,7 @@ import { getTileId, type TileId } from '../tile';
 import { countStepsInRange, sliceSpan, type Span } from './great-circle';
 
 /** The fraction of a step by which a sample on a tile's edge is moved to the side that the path continues on. */
-const EDGE_NUDGE = 1e-6;
+const EDGE_OFFSET_STEPS = 1e-6;
 
 /** Cuts `spans` at tile edges. Each piece has the longitudes of its tile, within ±180. */
 export function forEachTileSpan(
@@ -19,8 +19,8 @@ export function forEachTileSpan(
     for (let index = span.startIndex; index < span.endIndex;) {
       const lat = span.lat + (index - span.startIndex) * latStep;
       const lon = span.lon + (index - span.startIndex) * lonStep;
-      const south = Math.floor(lat + EDGE_NUDGE * latStep);
-      const west = Math.floor(lon + EDGE_NUDGE * lonStep);
+      const south = Math.floor(lat + EDGE_OFFSET_STEPS * latStep);
+      const west = Math.floor(lon + EDGE_OFFSET_STEPS * lonStep);
       const count = Math.min(
         span.endIndex - index,
         countStepsInDegree(lat, latStep, south),
