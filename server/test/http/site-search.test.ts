@@ -18,27 +18,21 @@ import {
   DEMONSTRATION_SITE,
 } from '../../fixtures/requests';
 import { scatterPoints } from '../../fixtures/scattered-points';
-import { assertError, postJson, startTestServer } from '../support/server';
+import { postJson, startTestServer } from '../support/server';
+import {
+  CENTER,
+  createSearch,
+  FORT_GARLAND,
+  LA_VETA,
+  OFF_TERRAIN,
+} from '../support/site-search';
 import { assertWithin } from '../support/terrain';
-
-const CENTER = { lat: 37.53, lon: -105.2 };
-const LA_VETA = { lat: 37.505, lon: -105.008 };
-const FORT_GARLAND = { lat: 37.429, lon: -105.434 };
-const OFF_TERRAIN = { lat: 38.3, lon: -105.2 };
 
 const server = await startTestServer({
   WORKER_COUNT: '2',
   COVERAGE_GRID_SIZE: '64',
 });
 after(server.close);
-
-function createSearch(targets, transmitter = {}, model = 'p1812') {
-  const overrides = {
-    transmitter: { ...CENTER, rangeM: 12_000, ...transmitter },
-    model: { model },
-  };
-  return { ...createCoverageRequest(overrides), targets };
-}
 
 const postSearch = (request) => postJson(`${server.url}/site-search`, request);
 const getBody = async (route, request) =>
@@ -289,57 +283,4 @@ describe('a search without targets', async () => {
       assert.ok(candidates[0].coveredAreaM2 > (await measureAreaM2(guess)));
     }
   });
-});
-
-describe('a search is refused', () => {
-  const cases = [
-    [
-      'with 51 targets',
-      createSearch(Array(51).fill(LA_VETA)),
-      400,
-      /length of targets must be at most 50/,
-    ],
-    [
-      'where no target has terrain',
-      createSearch([OFF_TERRAIN]),
-      422,
-      /Place 1 .*no terrain/,
-    ],
-    [
-      'where every target is too far',
-      createSearch([{ lat: -37, lon: 75 }]),
-      422,
-      /Place 1 .*too far/,
-    ],
-    [
-      'where the disc has no terrain',
-      createSearch([LA_VETA], OFF_TERRAIN),
-      422,
-      /Search somewhere else.*N38W106/,
-    ],
-    ['around a pole', createSearch([LA_VETA], { lat: 89.99 }), 422, /pole/],
-    [
-      "outside the model's band",
-      createSearch([LA_VETA], { freqMHz: 10_000 }),
-      422,
-      /6,000 MHz/,
-    ],
-    [
-      'for a mast below all ground',
-      createSearch([LA_VETA], { heightRef: 'AMSL' }),
-      422,
-      /below the ground/,
-    ],
-    [
-      'by area, for a mast below all ground',
-      createSearch([], { heightRef: 'AMSL' }),
-      422,
-      /below the ground/,
-    ],
-  ];
-  for (const [name, request, status, messagePattern] of cases) {
-    it(name, async () =>
-      assertError(await postSearch(request), status, messagePattern)
-    );
-  }
 });
