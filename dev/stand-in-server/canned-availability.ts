@@ -6,7 +6,7 @@ import {
   SECONDS_PER_YEAR,
 } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { hasCapability } from './capabilities';
 
 /** The outage falls tenfold for each 10 dB, so a margin of 30 dB gives 99.95 %. */
@@ -16,12 +16,12 @@ const RAIN_SHARE = 0.25;
 export function createCannedAvailability(
   { receiver, model }: LinkRequest,
   rxDbm: number,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): Pick<LinkResponse, 'availability' | 'availabilityCause' | 'fadeMargin'> {
   const isRequested = model.model === 'p530' && Boolean(model.climate);
-  if (!isRequested || !hasCapability(behaviour, 'availability')) return {};
-  if (behaviour.availabilityCause) {
-    return { availabilityCause: behaviour.availabilityCause };
+  if (!isRequested || !hasCapability(behavior, 'availability')) return {};
+  if (behavior.availabilityCause) {
+    return { availabilityCause: behavior.availabilityCause };
   }
 
   const marginDb = computeMarginDb(rxDbm, receiver.sensitivityDbm);

@@ -14,7 +14,7 @@ import {
 } from '@ridgelink/protocol';
 import type { MultiPolygon, Position } from 'geojson';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 
 const CELLS_PER_RADIUS = 10;
 const DEFAULT_GRID_SIZE = 2 * CELLS_PER_RADIUS + 1;
@@ -27,9 +27,9 @@ const MISSING_TERRAIN_WARNING =
 /** A `/coverage` response in the format that `request` asks for. */
 export function createCannedCoverage(
   request: SweepRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): CoverageResponse | RasterResponse {
-  const { raster, ...summary } = createCannedSweep(request, behaviour);
+  const { raster, ...summary } = createCannedSweep(request, behavior);
   if (request.format === 'raster') {
     const rxDbm = raster.rxDbm.map((value) =>
       value === null ? null : Math.floor(value * 10) / 10
@@ -45,11 +45,11 @@ export function createCannedCoverage(
 /** A sweep whose power falls linearly from the transmitter, so that it covers a disc. */
 export function createCannedSweep(
   { transmitter, receiver, bounds, gridSize }: SweepRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): RasterResponse {
   const { rangeM } = transmitter;
   const peakDbm =
-    behaviour.rxDbm ?? receiver.sensitivityDbm + DEFAULT_PEAK_MARGIN_DB;
+    behavior.rxDbm ?? receiver.sensitivityDbm + DEFAULT_PEAK_MARGIN_DB;
   const fallOffDbPerM = FALL_OFF_OVER_RANGE_DB / rangeM;
   const discBounds = computeDiscBounds(
     transmitter,
@@ -59,7 +59,7 @@ export function createCannedSweep(
     bounds ?? discBounds,
     gridSize ?? DEFAULT_GRID_SIZE
   );
-  const terrainEastLon = behaviour.hasMissingTerrain
+  const terrainEastLon = behavior.hasMissingTerrain
     ? computeDiscBounds(transmitter, rangeM / 2).east
     : Infinity;
 
@@ -91,13 +91,13 @@ export function createCannedSweep(
       type: 'MultiPolygon',
       coordinates: coveredRadiusM > 0 ? [[coveredRing]] : [],
     },
-    warnings: behaviour.warnings,
+    warnings: behavior.warnings,
   };
-  if (!behaviour.hasMissingTerrain) return sweep;
+  if (!behavior.hasMissingTerrain) return sweep;
   return {
     ...sweep,
     missingTerrain: createEasternSegment(transmitter, rangeM, terrainEastLon),
-    warnings: [...(behaviour.warnings ?? []), MISSING_TERRAIN_WARNING],
+    warnings: [...(behavior.warnings ?? []), MISSING_TERRAIN_WARNING],
   };
 }
 

@@ -8,7 +8,7 @@ import {
   type Surroundings,
 } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { hasCapability } from './capabilities';
 
 const SURROUNDINGS_LOSS_DB: Record<Surroundings, number> = {
@@ -25,7 +25,7 @@ const LOGISTIC_SCALE_DB = 7;
 /** The rows that the request's optional fields ask for. They are part of the canned `rxDbm`, and do not change it. */
 export function createExtensionRows(
   request: LinkRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): LossRow[] {
   const { transmitter, receiver, reliabilityPercent } = request;
   const rows: LossRow[] = [
@@ -34,7 +34,7 @@ export function createExtensionRows(
       db: getClutterHeightM(request.model) * CLUTTER_DB_PER_METER,
     },
   ];
-  if (hasCapability(behaviour, 'surroundings')) {
+  if (hasCapability(behavior, 'surroundings')) {
     rows.push({
       name: LOSS_NAMES.surroundings,
       db:
@@ -42,14 +42,14 @@ export function createExtensionRows(
         SURROUNDINGS_LOSS_DB[receiver.surroundings ?? 'open'],
     });
   }
-  if (hasCapability(behaviour, 'antenna')) {
+  if (hasCapability(behavior, 'antenna')) {
     const antennas = [transmitter.antenna, receiver.antenna].filter(Boolean);
     rows.push({
       name: LOSS_NAMES.antennaPattern,
       db: antennas.length * PATTERN_LOSS_DB,
     });
   }
-  if (hasCapability(behaviour, 'reliability')) {
+  if (hasCapability(behavior, 'reliability')) {
     rows.push({
       name: LOSS_NAMES.reliability,
       db: ((reliabilityPercent ?? 50) - 50) * ALLOWANCE_DB_PER_PERCENT,
@@ -75,20 +75,20 @@ export function createObstacleRows(
   return [{ name: LOSS_NAMES.obstacles, db }];
 }
 
-/** Rises with the margin, unless `behaviour.successProbability` fixes it. */
+/** Rises with the margin, unless `behavior.successProbability` fixes it. */
 export function createSuccessProbability(
   { transmitter, receiver }: LinkRequest,
   rxDbm: number,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): number | null | undefined {
   const isRequested = Boolean(
     transmitter.surroundings ?? receiver.surroundings
   );
-  if (!isRequested || !hasCapability(behaviour, 'surroundings')) {
+  if (!isRequested || !hasCapability(behavior, 'surroundings')) {
     return undefined;
   }
-  if (behaviour.successProbability !== undefined) {
-    return behaviour.successProbability;
+  if (behavior.successProbability !== undefined) {
+    return behavior.successProbability;
   }
   const marginDb = computeMarginDb(rxDbm, receiver.sensitivityDbm);
   return 1 / (1 + Math.exp(-marginDb / LOGISTIC_SCALE_DB));

@@ -11,7 +11,7 @@ import {
   type ProfileSample,
 } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { createCannedAvailability } from './canned-availability';
 import {
   createExtensionRows,
@@ -34,10 +34,10 @@ const RIDGE_WIDTH_FRACTION = 0.05;
 /** A `/link` response whose loss rows sum to `rxDbm` and whose profile has `pathClass`, unless an obstacle blocks it. */
 export function createCannedLink(
   request: LinkRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): LinkResponse {
   const { transmitter, receiver } = request;
-  const { rxDbm = DEFAULT_RX_DBM, pathClass = 'los' } = behaviour;
+  const { rxDbm = DEFAULT_RX_DBM, pathClass = 'los' } = behavior;
   const distanceM = Math.max(
     1,
     computeDistanceM(transmitter, { lat: request.rxLat, lon: request.rxLon })
@@ -55,16 +55,16 @@ export function createCannedLink(
       clutterM > 0 && sample.dM > 0 && sample.dM < distanceM
         ? clutterM
         : undefined,
-    fresnelM: behaviour.omitFresnel
+    fresnelM: behavior.omitFresnel
       ? undefined
       : computeFresnelRadiusM(wavelengthM, sample.dM, distanceM - sample.dM),
   }));
-  const profile = hasCapability(behaviour, 'obstacles')
+  const profile = hasCapability(behavior, 'obstacles')
     ? addObstaclesToProfile(groundProfile, request)
     : groundProfile;
   const extensionRows = [
     ...createObstacleRows(profile),
-    ...createExtensionRows(request, behaviour),
+    ...createExtensionRows(request, behavior),
   ];
   const extensionLossDb = extensionRows.reduce((sum, { db }) => sum + db, 0);
 
@@ -79,10 +79,10 @@ export function createCannedLink(
       },
       ...extensionRows,
     ],
-    successProbability: createSuccessProbability(request, rxDbm, behaviour),
-    ...createCannedAvailability(request, rxDbm, behaviour),
+    successProbability: createSuccessProbability(request, rxDbm, behavior),
+    ...createCannedAvailability(request, rxDbm, behavior),
     profile,
-    warnings: behaviour.warnings,
+    warnings: behavior.warnings,
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type PairFailure,
 } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { createCannedLink } from './canned-link';
 
 const MISSING_TERRAIN: PairFailure = {
@@ -17,26 +17,26 @@ const MISSING_TERRAIN: PairFailure = {
   message: 'This server lacks terrain on this path.',
 };
 
-/** A canned link with the power that `behaviour.computeRxDbm` gives it, if set. */
+/** A canned link with the power that `behavior.computeRxDbm` gives it, if set. */
 export function createCannedResult(
   request: LinkRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): LinkResponse | PairFailure {
-  const rxDbm = behaviour.computeRxDbm
-    ? behaviour.computeRxDbm(request)
-    : behaviour.rxDbm;
+  const rxDbm = behavior.computeRxDbm
+    ? behavior.computeRxDbm(request)
+    : behavior.rxDbm;
   return rxDbm === null
     ? MISSING_TERRAIN
-    : createCannedLink(request, { ...behaviour, rxDbm });
+    : createCannedLink(request, { ...behavior, rxDbm });
 }
 
 /** A `/links` response, each of whose budgets equals the stand-in's `/link`. */
 export function createCannedLinks(
   request: LinksRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): LinksResponse {
   const results = listLinkPairs(request).map((pair) => {
-    const result = createCannedResult(createPairLink(request, pair), behaviour);
+    const result = createCannedResult(createPairLink(request, pair), behavior);
     if (!isPairBudget(result)) return result;
     const { rxDbm, losses, successProbability, warnings } = result;
     return { rxDbm, losses, successProbability, warnings };

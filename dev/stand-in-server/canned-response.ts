@@ -8,7 +8,7 @@ import {
 } from '@ridgelink/protocol';
 import * as z from 'zod';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { createCannedCoverage } from './canned-coverage';
 import { createCannedLinks, createCannedResult } from './canned-links';
 import {
@@ -28,21 +28,21 @@ interface CannedResponse {
 export function createCannedResponse(
   route: string,
   requestBody: unknown,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): CannedResponse {
-  if (behaviour.error) {
-    const { status, message } = behaviour.error;
+  if (behavior.error) {
+    const { status, message } = behavior.error;
     return { status, body: { message } };
   }
 
   function createValidatedResponse<Request>(
     schema: z.ZodType<Request>,
-    createBody: (request: Request, behaviour: StandInBehaviour) => object
+    createBody: (request: Request, behavior: StandInBehavior) => object
   ): CannedResponse {
     const { data, error } = schema.safeParse(requestBody);
     if (error)
       return { status: 400, body: { message: z.prettifyError(error) } };
-    const body = createBody(data, behaviour);
+    const body = createBody(data, behavior);
     return { status: 'cause' in body ? 422 : 200, body };
   }
 
@@ -53,31 +53,31 @@ export function createCannedResponse(
         status: 200,
         body: {
           version: STAND_IN_VERSION,
-          capabilities: listCapabilities(behaviour),
+          capabilities: listCapabilities(behavior),
         },
       };
     case 'POST /link':
       return createValidatedResponse(linkRequestSchema, createCannedResult);
     case 'POST /coverage':
       return createValidatedResponse(
-        hasCapability(behaviour, 'raster')
+        hasCapability(behavior, 'raster')
           ? sweepRequestSchema
           : coverageRequestSchema,
         createCannedCoverage
       );
     case 'POST /links':
-      return hasCapability(behaviour, 'links')
+      return hasCapability(behavior, 'links')
         ? createValidatedResponse(linksRequestSchema, createCannedLinks)
         : notFound;
     case 'POST /site-search':
-      return hasCapability(behaviour, 'site-search')
+      return hasCapability(behavior, 'site-search')
         ? createValidatedResponse(
             siteSearchRequestSchema,
             createCannedSiteSearch
           )
         : notFound;
     case 'POST /high-point':
-      return hasCapability(behaviour, 'site-search')
+      return hasCapability(behavior, 'site-search')
         ? createValidatedResponse(highPointRequestSchema, createCannedHighPoint)
         : notFound;
     default:

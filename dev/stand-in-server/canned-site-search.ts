@@ -13,7 +13,7 @@ import {
   wrapLongitude,
 } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { createCannedSweep } from './canned-coverage';
 import { createCannedResult } from './canned-links';
 
@@ -25,14 +25,14 @@ const CANDIDATE_ELEVATION_STEP_M = 25;
 /** Candidates on a circle of half the range, whose margins equal the stand-in's `/link`. */
 export function createCannedSiteSearch(
   request: SiteSearchRequest,
-  behaviour: StandInBehaviour
+  behavior: StandInBehavior
 ): SiteSearchResponse {
   const { transmitter, targets, coverageRangeM } = request;
-  const { candidateCount = DEFAULT_CANDIDATE_COUNT } = behaviour;
+  const { candidateCount = DEFAULT_CANDIDATE_COUNT } = behavior;
   const discAreaM2 = Math.PI * (coverageRangeM ?? transmitter.rangeM) ** 2;
 
   function computeLinkMarginDb(link: LinkRequest): number | null {
-    const result = createCannedResult(link, behaviour);
+    const result = createCannedResult(link, behavior);
     return isPairBudget(result)
       ? computeMarginDb(result.rxDbm, link.receiver.sensitivityDbm)
       : null;
@@ -52,14 +52,14 @@ export function createCannedSiteSearch(
     };
   }).sort(compareMarginSummaries);
 
-  const { raster, outline, warnings } = createCannedSweep(request, behaviour);
+  const { raster, outline, warnings } = createCannedSweep(request, behavior);
   return { candidates, raster, outline, warnings };
 }
 
 /** A point half the radius to the north-east. */
 export function createCannedHighPoint(
   request: HighPointRequest,
-  { heightGainM = DEFAULT_HEIGHT_GAIN_M }: StandInBehaviour
+  { heightGainM = DEFAULT_HEIGHT_GAIN_M }: StandInBehavior
 ): HighPointResponse {
   const { lat, lon } =
     heightGainM === 0

@@ -1,6 +1,6 @@
 import type { Capability } from '@ridgelink/protocol';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 
 /** The capabilities that the stand-in has canned responses for. */
 const IMPLEMENTED_CAPABILITIES: readonly Capability[] = [
@@ -17,14 +17,14 @@ const IMPLEMENTED_CAPABILITIES: readonly Capability[] = [
 export function listCapabilities({
   capabilities = IMPLEMENTED_CAPABILITIES,
   omittedCapabilities = [],
-}: StandInBehaviour): Capability[] {
+}: StandInBehavior): Capability[] {
   return capabilities.filter((name) => !omittedCapabilities.includes(name));
 }
 
 /** Without a capability, the stand-in ignores its fields, as a server that predates it does. */
 export function hasCapability(
-  behaviour: StandInBehaviour,
+  behavior: StandInBehavior,
   capability: Capability
 ): boolean {
-  return listCapabilities(behaviour).includes(capability);
+  return listCapabilities(behavior).includes(capability);
 }

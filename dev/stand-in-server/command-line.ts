@@ -68,7 +68,7 @@ export function parseCommandLine(args: string[]): StandInOptions {
   return {
     host,
     port,
-    behaviour: {
+    behavior: {
       rxDbm: flags['rx-dbm'],
       pathClass: flags['path-class'],
       warnings: flags.warning,

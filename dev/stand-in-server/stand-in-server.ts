@@ -8,7 +8,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { StandInBehaviour } from './behaviour';
+import type { StandInBehavior } from './behavior';
 import { createCannedResponse } from './canned-response';
 
 const CORS_HEADERS = {
@@ -38,7 +38,7 @@ export interface StandInOptions {
   readonly host?: string;
   /** Defaults to an ephemeral port. */
   readonly port?: number;
-  readonly behaviour?: StandInBehaviour;
+  readonly behavior?: StandInBehavior;
 }
 
 interface StandInServer {
@@ -49,7 +49,7 @@ interface StandInServer {
    * Replaces the behaviour of `path`, or of every route when `path` is omitted.
    * A request keeps the behaviour that was set when it arrived.
    */
-  readonly configure: (behaviour: StandInBehaviour, path?: StandInPath) => void;
+  readonly setBehavior: (behavior: StandInBehavior, path?: StandInPath) => void;
   /** Drops open connections. Calling it again does nothing. */
   readonly close: () => Promise<void>;
 }
@@ -58,11 +58,11 @@ interface StandInServer {
 export async function startStandInServer({
   host = '127.0.0.1',
   port = 0,
-  behaviour: initialBehaviour = {},
+  behavior: initialBehavior = {},
 }: StandInOptions = {}): Promise<StandInServer> {
   const requests: RecordedRequest[] = [];
-  const behaviourByPath = new Map<string, StandInBehaviour>();
-  let defaultBehaviour = initialBehaviour;
+  const behaviorByPath = new Map<string, StandInBehavior>();
+  let defaultBehavior = initialBehavior;
 
   async function handleRequest(
     request: IncomingMessage,
@@ -73,7 +73,7 @@ export async function startStandInServer({
       response.writeHead(204, CORS_HEADERS).end();
       return;
     }
-    const behaviour = behaviourByPath.get(path) ?? defaultBehaviour;
+    const behavior = behaviorByPath.get(path) ?? defaultBehavior;
     const body = await json(request).catch(() => undefined);
     const record: RecordedRequest = { method, path, body, isAborted: false };
     requests.push(record);
@@ -82,14 +82,14 @@ export async function startStandInServer({
     });
 
     // `ref: false` lets the process exit while a delayed response is pending.
-    await sleep(behaviour.delayMs ?? 0, undefined, { ref: false });
-    const canned = createCannedResponse(`${method} ${path}`, body, behaviour);
+    await sleep(behavior.delayMs ?? 0, undefined, { ref: false });
+    const canned = createCannedResponse(`${method} ${path}`, body, behavior);
     response
       .writeHead(canned.status, {
         ...CORS_HEADERS,
         'Content-Type': 'application/json',
       })
-      .end(behaviour.rawBody ?? JSON.stringify(canned.body));
+      .end(behavior.rawBody ?? JSON.stringify(canned.body));
   }
 
   const server = createServer(handleRequest).listen(port, host);
@@ -98,12 +98,12 @@ export async function startStandInServer({
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     requests,
-    configure(behaviour, path) {
+    setBehavior(behavior, path) {
       if (path) {
-        behaviourByPath.set(path, behaviour);
+        behaviorByPath.set(path, behavior);
       } else {
-        behaviourByPath.clear();
-        defaultBehaviour = behaviour;
+        behaviorByPath.clear();
+        defaultBehavior = behavior;
       }
     },
     async close() {

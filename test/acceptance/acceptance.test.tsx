@@ -69,7 +69,7 @@ test('3. a sweep draws the outline, heat map and ring in the chosen colours', as
 
 test('4. −80 dBm against −95 dBm closes with 15 dB and a green line', async () => {
   const { server, map } = await launchApp({ receiver: RECEIVER });
-  server.configure({ rxDbm: -80 });
+  server.setBehavior({ rxDbm: -80 });
 
   await tapMap(VALLEY);
 
@@ -81,7 +81,7 @@ test('4. −80 dBm against −95 dBm closes with 15 dB and a green line', async 
 
 test('5. −90 dBm against −95 dBm is marginal with an amber line', async () => {
   const { server, map } = await launchApp({ receiver: RECEIVER });
-  server.configure({ rxDbm: -90 });
+  server.setBehavior({ rxDbm: -90 });
 
   await tapMap(VALLEY);
 
@@ -91,7 +91,7 @@ test('5. −90 dBm against −95 dBm is marginal with an amber line', async () =
 
 test('6. −100 dBm fails despite a clear line of sight', async () => {
   const { server } = await launchApp({ receiver: RECEIVER });
-  server.configure({ rxDbm: -100, pathClass: 'los' });
+  server.setBehavior({ rxDbm: -100, pathClass: 'los' });
 
   await tapMap(VALLEY);
 

@@ -97,7 +97,7 @@ describe('the antenna editor', () => {
     const { server } = await openEditor('Dish', {
       sites: [createNamedSite('Valley', VALLEY)],
     });
-    server.configure({ error: { status: 500 } });
+    server.setBehavior({ error: { status: 500 } });
 
     await selectPickerOption('Aim at', 'Valley');
 
@@ -148,7 +148,7 @@ it('turns the azimuth to where its handle is dropped on the map', async () => {
 
 it('says that a server without antennas left the pattern out', async () => {
   const { server } = await launchApp({ transmitter: { antenna: SECTOR } });
-  server.configure({ omittedCapabilities: ['antenna'] });
+  server.setBehavior({ omittedCapabilities: ['antenna'] });
   await relaunchApp();
 
   await tapMap(VALLEY);

@@ -177,7 +177,7 @@ describe('the server stays available', () => {
 
   it('after a probe gets a 5xx', async () => {
     const app = await startStores();
-    app.server.configure({ error: { status: 500, message: 'Failed' } });
+    app.server.setBehavior({ error: { status: 500, message: 'Failed' } });
 
     await app.changeAppState('active');
 

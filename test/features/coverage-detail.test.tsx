@@ -102,7 +102,7 @@ describe('a camera that rests on a part of the sweep', () => {
 
   it('reports a failure in the legend, without a toast', async () => {
     const { map, server } = await launchWithCoverage();
-    server.configure({ error: { status: 500 } });
+    server.setBehavior({ error: { status: 500 } });
 
     await restCamera(map, 0.1);
 
@@ -150,7 +150,7 @@ describe('no window is sent', () => {
 
   it('to a server without the raster capability', async () => {
     const { map, server, services } = await launchApp();
-    server.configure({ omittedCapabilities: ['raster'] });
+    server.setBehavior({ omittedCapabilities: ['raster'] });
     await runUntilIdle(() => services.network.setOnline(false));
     await runUntilIdle(() => services.network.setOnline(true));
     await pressButton('Compute coverage');

@@ -44,7 +44,7 @@ async function startWithAllSites(options) {
 }
 
 async function removeCapabilities(app) {
-  app.server.configure({ capabilities: [] });
+  app.server.setBehavior({ capabilities: [] });
   await app.stores.connection.getState().probeServer();
 }
 

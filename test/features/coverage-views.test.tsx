@@ -31,9 +31,9 @@ const listEntryNames = () =>
     .getAllByTestId('legend-entry')
     .map((entry) => within(entry).getAllByText(/./)[0].props.children);
 
-async function launchWithCoverage({ behaviour = {}, ...options } = {}) {
+async function launchWithCoverage({ behavior = {}, ...options } = {}) {
   const app = await launchApp(options);
-  app.server.configure(behaviour);
+  app.server.setBehavior(behavior);
   await pressButton('Compute coverage');
   return app;
 }
@@ -102,7 +102,7 @@ describe('the views of the legend', () => {
 
   it('name the site that the server refused', async () => {
     const { server } = await launchWithCoverage({ sites: SITES.slice(0, 1) });
-    server.configure({ error: { status: 422, message: 'No terrain here.' } });
+    server.setBehavior({ error: { status: 422, message: 'No terrain here.' } });
 
     await pressRadioOption('All sites');
 
@@ -174,7 +174,7 @@ describe('the direction', () => {
     launchWithCoverage({
       transmitter: { powerDbm: 40, sensitivityDbm: -110, ...changes },
       receiver: { powerDbm: 30 },
-      behaviour: { rxDbm: -88 },
+      behavior: { rxDbm: -88 },
     });
 
   it('is not offered for a mobile station that only receives', async () => {
@@ -222,7 +222,7 @@ describe('the legend’s notes', () => {
 
   it('explain the hatch over missing terrain', async () => {
     const { map } = await launchWithCoverage({
-      behaviour: { hasMissingTerrain: true },
+      behavior: { hasMissingTerrain: true },
     });
 
     expect(map.getFeatures('missing-terrain')).toHaveLength(1);
@@ -242,7 +242,7 @@ describe('the legend’s notes', () => {
 
     await launchWithCoverage({
       receiver: { heightRef: 'AMSL' },
-      behaviour: {
+      behavior: {
         rawBody: JSON.stringify({
           id: 'sweep',
           rangeRingM: 24_140,

@@ -24,9 +24,9 @@ const advanceTime = (durationMs) =>
   runUntilIdle(() => jest.advanceTimersByTime(durationMs));
 const getLegend = () => screen.getByTestId('legend');
 
-async function launchWithCoverage({ behaviour = {}, ...options } = {}) {
+async function launchWithCoverage({ behavior = {}, ...options } = {}) {
   const app = await launchApp(options);
-  app.server.configure(behaviour);
+  app.server.setBehavior(behavior);
   await pressButton('Compute coverage');
   return app;
 }
@@ -83,10 +83,10 @@ describe('Compute', () => {
 
   it('succeeds on the toast’s Retry after a server error', async () => {
     const { server, map } = await launchWithCoverage({
-      behaviour: { error: { status: 500 } },
+      behavior: { error: { status: 500 } },
     });
     expect(getToast()).toHaveTextContent(/Server error, try again/);
-    server.configure({});
+    server.setBehavior({});
 
     await pressToastAction('Retry');
 
@@ -132,13 +132,13 @@ describe('the legend', () => {
   });
 
   it('says when nothing is covered', async () => {
-    await launchWithCoverage({ behaviour: { rxDbm: -150 } });
+    await launchWithCoverage({ behavior: { rxDbm: -150 } });
 
     expect(getLegend()).toHaveTextContent(/Nothing covered/);
   });
 
   it('accompanies only the ring when nothing is covered', async () => {
-    const { map } = await launchWithCoverage({ behaviour: { rxDbm: -150 } });
+    const { map } = await launchWithCoverage({ behavior: { rxDbm: -150 } });
 
     expect(map.getFeatures('heat')).toEqual([]);
     expect(map.getFeatures('ring')).toHaveLength(1);
@@ -146,7 +146,7 @@ describe('the legend', () => {
 
   it('shows the server’s warnings', async () => {
     await launchWithCoverage({
-      behaviour: { warnings: ['The mast is too low.'] },
+      behavior: { warnings: ['The mast is too low.'] },
     });
 
     expect(getLegend()).toHaveTextContent(/The mast is too low\./);
@@ -164,7 +164,7 @@ describe('the legend', () => {
 
 describe('the heat map', () => {
   it('shows power below the sensitivity only in absolute mode', async () => {
-    const { map } = await launchWithCoverage({ behaviour: { rxDbm: -115 } });
+    const { map } = await launchWithCoverage({ behavior: { rxDbm: -115 } });
     expect(map.getFeatures('heat')).toEqual([]);
 
     await pressButton('Heat-map mode: Margin');

@@ -96,9 +96,9 @@ describe.each([
       ],
     ];
 
-    it.each(FAILURES)('explains %s', async (_, behaviour, expectedText) => {
+    it.each(FAILURES)('explains %s', async (_, behavior, expectedText) => {
       const app = await startStores();
-      app.server.configure(behaviour);
+      app.server.setBehavior(behavior);
 
       await sendRequest(app);
 
@@ -107,11 +107,11 @@ describe.each([
 
     it.each(FAILURES)(
       'keeps the existing result after %s',
-      async (_, behaviour) => {
+      async (_, behavior) => {
         const app = await startStores();
         await sendFirstRequest(app);
         const result = getResult(app);
-        app.server.configure(behaviour);
+        app.server.setBehavior(behavior);
 
         await sendRequest(app);
 
@@ -126,7 +126,7 @@ describe.each([
       [500, true],
     ])('after status %d, Retry is offered: %s', async (status, canRetry) => {
       const app = await startStores();
-      app.server.configure({ error: { status, message: 'Refused' } });
+      app.server.setBehavior({ error: { status, message: 'Refused' } });
 
       await sendRequest(app);
 
@@ -199,9 +199,9 @@ describe.each([
 describe('an unusual sweep', () => {
   async function computeWithBody(changes) {
     const app = await startStores();
-    app.server.configure({ omittedCapabilities: ['raster'] });
+    app.server.setBehavior({ omittedCapabilities: ['raster'] });
     await app.stores.connection.getState().probeServer();
-    app.server.configure({ rawBody: createCoverageBody(changes) });
+    app.server.setBehavior({ rawBody: createCoverageBody(changes) });
     await app.computeCoverage();
     return app;
   }

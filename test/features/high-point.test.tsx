@@ -73,7 +73,7 @@ describe('Move to the high point', () => {
 
   it('says when nothing is higher', async () => {
     const { server } = await openForTransmitter();
-    server.configure({ heightGainM: 0 });
+    server.setBehavior({ heightGainM: 0 });
 
     await pressButton('Move there');
 
@@ -93,7 +93,7 @@ describe('Move to the high point', () => {
 
   it('shows the reason for a refusal', async () => {
     const { server } = await openForTransmitter();
-    server.configure({ error: { status: 422, message: 'No terrain here.' } });
+    server.setBehavior({ error: { status: 422, message: 'No terrain here.' } });
 
     await pressButton('Move there');
 
@@ -102,7 +102,7 @@ describe('Move to the high point', () => {
 
   it('says when the server lacks the capability', async () => {
     const { server, services } = await openForTransmitter();
-    server.configure({ omittedCapabilities: ['site-search'] });
+    server.setBehavior({ omittedCapabilities: ['site-search'] });
 
     await runUntilIdle(() => services.network.setOnline(false));
     await runUntilIdle(() => services.network.setOnline(true));

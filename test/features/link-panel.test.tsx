@@ -7,7 +7,7 @@ import {
   runUntilIdle,
   tapMap,
 } from '../support/app-harness';
-import { createTerrainBehaviour } from '../support/link-fixtures';
+import { createTerrainBehavior } from '../support/link-fixtures';
 import { MESA, SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
   applyParameters,
@@ -22,12 +22,12 @@ import {
 const getPanel = () => screen.getByTestId('link-panel');
 
 async function openLink({
-  behaviour = {},
+  behavior = {},
   receiverPosition = VALLEY,
   ...options
 } = {}) {
   const app = await launchApp(options);
-  app.server.configure(behaviour);
+  app.server.setBehavior(behavior);
   await tapMap(receiverPosition);
   return app;
 }
@@ -43,7 +43,7 @@ describe('the link panel', () => {
   });
 
   it('shows the received power, margin and distance', async () => {
-    await openLink({ behaviour: { successProbability: null } });
+    await openLink({ behavior: { successProbability: null } });
 
     expect(['Received', 'Margin', 'Distance'].map(readFigure)).toEqual([
       -80, 30, 6.9,
@@ -54,13 +54,13 @@ describe('the link panel', () => {
     ['horizon', /Diffracted over the earth’s bulge, beyond the radio horizon/],
     ['terrain', /Diffracted over terrain · 6\.9 mi · blocked at 5\.0 mi/],
   ])('describes a %s path', async (pathClass, expectedText) => {
-    await openLink({ behaviour: { pathClass } });
+    await openLink({ behavior: { pathClass } });
 
     expect(getPanel()).toHaveTextContent(expectedText);
   });
 
   it('says when a clear ray has a blocked Fresnel zone', async () => {
-    await openLink({ behaviour: createTerrainBehaviour([0, 0, 0], 'los') });
+    await openLink({ behavior: createTerrainBehavior([0, 0, 0], 'los') });
 
     expect(getPanel()).toHaveTextContent(
       /Clear line of sight · Fresnel zone blocked/
@@ -68,7 +68,7 @@ describe('the link panel', () => {
   });
 
   it('shows the server’s warnings', async () => {
-    await openLink({ behaviour: { warnings: ['The mast is too low.'] } });
+    await openLink({ behavior: { warnings: ['The mast is too low.'] } });
 
     expect(getPanel()).toHaveTextContent(/The mast is too low\./);
   });
@@ -120,10 +120,10 @@ describe('the link panel', () => {
 
   it('shows a failure, and the result after its Retry', async () => {
     const { server } = await openLink({
-      behaviour: { error: { status: 500 } },
+      behavior: { error: { status: 500 } },
     });
     expect(getPanel()).toHaveTextContent(/Server error, try again/);
-    server.configure({});
+    server.setBehavior({});
 
     await pressElement(
       within(getPanel()).getByRole('button', { name: 'Retry' })
@@ -159,7 +159,7 @@ describe('the link panel', () => {
   });
 
   it('says the chance that the link works, and where that comes from', async () => {
-    await openLink({ behaviour: { successProbability: 0.68 } });
+    await openLink({ behavior: { successProbability: 0.68 } });
 
     expect(getPanel()).toHaveTextContent(
       /6\.9 mi.*Chance it worksabout 70%.*NTIA/
@@ -177,7 +177,7 @@ describe('the link panel', () => {
   it('gives the cause in place of an availability outside the method’s range', async () => {
     await openLink({
       propagation: { model: 'p530' },
-      behaviour: { availabilityCause: 'The path is blocked.' },
+      behavior: { availabilityCause: 'The path is blocked.' },
     });
 
     expect(getPanel()).toHaveTextContent(/The path is blocked\./);
@@ -185,7 +185,7 @@ describe('the link panel', () => {
   });
 
   it('shows a server error once, without a toast', async () => {
-    await openLink({ behaviour: { error: { status: 500 } } });
+    await openLink({ behavior: { error: { status: 500 } } });
 
     expect(screen.getAllByText('Server error, try again')).toHaveLength(1);
   });
@@ -202,13 +202,13 @@ describe('the link on the map', () => {
   });
 
   it('is red when it fails', async () => {
-    const { map } = await openLink({ behaviour: { rxDbm: -120 } });
+    const { map } = await openLink({ behavior: { rxDbm: -120 } });
 
     expect(map.getLayer('link-line').color).toBe('#D92D20');
   });
 
   it('marks the worst obstruction', async () => {
-    const { map } = await openLink({ behaviour: { pathClass: 'terrain' } });
+    const { map } = await openLink({ behavior: { pathClass: 'terrain' } });
 
     // The stand-in's ridge stands at three quarters of the path.
     expect(map.getMarkerPosition('worst-obstruction').lat).toBeCloseTo(
@@ -229,7 +229,7 @@ describe('the link on the map', () => {
 
   it('labels the result of an earlier receiver after a refusal', async () => {
     const { server } = await openLink();
-    server.configure({ error: { status: 422, message: 'No terrain.' } });
+    server.setBehavior({ error: { status: 422, message: 'No terrain.' } });
 
     await tapMap({ lat: 38.2, lon: -105.2 });
 

@@ -36,7 +36,7 @@ async function launchMesh(options) {
     sites: SITES,
     ...options,
   });
-  app.server.configure({ computeRxDbm });
+  app.server.setBehavior({ computeRxDbm });
   return app;
 }
 
@@ -186,7 +186,7 @@ describe('links on the map', () => {
 
   it('report a failure while no tab is open to show it', async () => {
     const { server } = await launchMesh({ sites: [] });
-    server.configure({ error: { status: 500 } });
+    server.setBehavior({ error: { status: 500 } });
     await pressButton('Project');
     await pressButton('Add sites');
 

@@ -31,12 +31,12 @@ function createGrid(siteCount) {
   );
 }
 
-/** Every path loses 140 dB, unless `behaviour` says otherwise. */
-async function startApp({ sites = SITES, ...behaviour } = {}) {
+/** Every path loses 140 dB, unless `behavior` says otherwise. */
+async function startApp({ sites = SITES, ...behavior } = {}) {
   const app = await startStores({ sites, transmitterPosition: null });
-  app.server.configure({
+  app.server.setBehavior({
     computeRxDbm: ({ transmitter }) => transmitter.powerDbm - 140,
-    ...behaviour,
+    ...behavior,
   });
   await app.stores.connection.getState().probeServer();
   const getState = app.stores.network.getState;
@@ -61,9 +61,9 @@ async function startApp({ sites = SITES, ...behaviour } = {}) {
 describe.each([
   ['/links', {}],
   ['/link', { capabilities: [] }],
-])('links through %s', (route, behaviour) => {
+])('links through %s', (route, behavior) => {
   async function startNetwork(changes) {
-    const app = await startApp({ ...behaviour, ...changes });
+    const app = await startApp({ ...behavior, ...changes });
     await app.startNetwork();
     return app;
   }
@@ -101,7 +101,7 @@ describe.each([
   });
 
   it('report a failing server, and recover on a retry', async () => {
-    const app = await startApp(behaviour);
+    const app = await startApp(behavior);
     app.transport.setReachable(false);
     await app.startNetwork();
     expect(app.getState().request.status).toBe('failed');

@@ -9,7 +9,7 @@ import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
 import {
   createLinkResponse,
   createProfile,
-  createTerrainBehaviour,
+  createTerrainBehavior,
 } from '../support/link-fixtures';
 import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
@@ -22,11 +22,11 @@ import {
 } from '../support/user-actions';
 
 async function openLinkProfile({
-  behaviour = {},
+  behavior = {},
   receiverPosition = VALLEY,
 } = {}) {
   const app = await launchApp();
-  app.server.configure(behaviour);
+  app.server.setBehavior(behavior);
   await tapMap(receiverPosition);
   await openProfile();
   return app;
@@ -39,7 +39,7 @@ describe('the profile screen', () => {
     );
 
   it('draws the terrain, ray, Fresnel zone, 60 % line and first obstruction', async () => {
-    await openLinkProfile({ behaviour: { pathClass: 'terrain' } });
+    await openLinkProfile({ behavior: { pathClass: 'terrain' } });
 
     for (const testId of [
       'terrain-line',
@@ -67,7 +67,7 @@ describe('the profile screen', () => {
     ];
 
     await openLinkProfile({
-      behaviour: {
+      behavior: {
         rawBody: JSON.stringify(
           createLinkResponse({ rxDbm: -121, profile, losses })
         ),
@@ -141,7 +141,7 @@ describe('the profile screen', () => {
   });
 
   it('computes the Fresnel radius when the server omits it', async () => {
-    await openLinkProfile({ behaviour: { omitFresnel: true } });
+    await openLinkProfile({ behavior: { omitFresnel: true } });
 
     await dragProfileCursor(0.25);
 
@@ -167,12 +167,12 @@ describe('the profile screen', () => {
 
   describe('with a ridge', () => {
     // At mid-path the ray is at 8.53 m less a bulge of 1.47 m, so the ridge is 22.94 m, or 75.3 ft, above it.
-    const behaviour = createTerrainBehaviour([0, 30, 0], 'terrain');
+    const behavior = createTerrainBehavior([0, 30, 0], 'terrain');
     const ADVICE_LABEL =
       'Height to clear the line of sight: try Transmitter at 201 ft';
 
     it('gives its distance and its height above the ray', async () => {
-      await openLinkProfile({ behaviour });
+      await openLinkProfile({ behavior });
 
       expect(screen.getByText('Ridge at 3.1 mi')).toBeOnTheScreen();
       expect(
@@ -181,14 +181,14 @@ describe('the profile screen', () => {
     });
 
     it('gives the least Fresnel clearance in percent', async () => {
-      await openLinkProfile({ behaviour });
+      await openLinkProfile({ behavior });
 
       // −22.94 m of a radius of 40.81 m, rounded down.
       expect(screen.getByText('−57 % at 3.1 mi')).toBeOnTheScreen();
     });
 
     it('budgets the link at the suggested height on one tap', async () => {
-      const { server } = await openLinkProfile({ behaviour });
+      const { server } = await openLinkProfile({ behavior });
 
       await pressButton(ADVICE_LABEL);
 
@@ -199,7 +199,7 @@ describe('the profile screen', () => {
     });
 
     it('shows a spinner while the new height is budgeted', async () => {
-      const { transport } = await openLinkProfile({ behaviour });
+      const { transport } = await openLinkProfile({ behavior });
       transport.holdResponses();
 
       await pressButton(ADVICE_LABEL);
@@ -209,7 +209,7 @@ describe('the profile screen', () => {
 
     describe('when the request after Try gets no response', () => {
       async function failTry() {
-        const app = await openLinkProfile({ behaviour });
+        const app = await openLinkProfile({ behavior });
         app.transport.setReachable(false);
         await pressButton(ADVICE_LABEL);
         return app;
@@ -231,7 +231,7 @@ describe('the profile screen', () => {
     });
 
     it('restores the height on Undo', async () => {
-      const { readStoredTransmitter } = await openLinkProfile({ behaviour });
+      const { readStoredTransmitter } = await openLinkProfile({ behavior });
       await pressButton(ADVICE_LABEL);
 
       await pressToastAction('Undo');

@@ -100,7 +100,7 @@ describe('a link request', () => {
     [-120, 'error'],
   ])('marks the verdict for %d dBm with the %s haptic', async (rxDbm, type) => {
     const app = await startStores();
-    app.server.configure({ rxDbm });
+    app.server.setBehavior({ rxDbm });
 
     await app.placeReceiver(VALLEY);
 

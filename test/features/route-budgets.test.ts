@@ -5,9 +5,9 @@ import { createNamedSite, MESA, VALLEY } from '../support/project-fixtures';
 import { computeRoadRxDbm, ROAD } from '../support/route-fixtures';
 import { startStores } from '../support/store-harness';
 
-async function startRoutes(options, behaviour) {
+async function startRoutes(options, behavior) {
   const app = await startStores({ routes: [ROAD], ...options });
-  app.server.configure({ computeRxDbm: computeRoadRxDbm, ...behaviour });
+  app.server.setBehavior({ computeRxDbm: computeRoadRxDbm, ...behavior });
   await app.stores.connection.getState().probeServer();
   const getRoutes = app.stores.routes.getState;
   return {
@@ -94,7 +94,7 @@ describe('budgeting a route', () => {
 
   it('does not repeat a failed request by itself', async () => {
     const app = await startRoutes();
-    app.server.configure({ error: { status: 500, message: 'Broken.' } });
+    app.server.setBehavior({ error: { status: 500, message: 'Broken.' } });
 
     await app.openRoad();
 

@@ -30,7 +30,7 @@ async function launchWithRoad(options) {
     routes: [ROAD],
     ...options,
   });
-  app.server.configure({ computeRxDbm: computeRoadRxDbm });
+  app.server.setBehavior({ computeRxDbm: computeRoadRxDbm });
   return app;
 }
 
@@ -179,7 +179,7 @@ describe('the route sheet', () => {
 
   it('shows points without terrain as unknown', async () => {
     const app = await launchWithRoad();
-    app.server.configure({
+    app.server.setBehavior({
       computeRxDbm: ({ rxLat }) => (rxLat < 37.53 ? -90 : null),
     });
 
@@ -191,9 +191,12 @@ describe('the route sheet', () => {
 
   it('retries after a failure', async () => {
     const app = await launchWithRoad();
-    app.server.configure({ error: { status: 500, message: 'Broken.' } });
+    app.server.setBehavior({ error: { status: 500, message: 'Broken.' } });
     await openRoad();
-    app.server.configure({ error: undefined, computeRxDbm: computeRoadRxDbm });
+    app.server.setBehavior({
+      error: undefined,
+      computeRxDbm: computeRoadRxDbm,
+    });
 
     await pressButton('Retry');
 

@@ -74,9 +74,9 @@ describe('Test connection', () => {
   it.each([
     ['a 5xx', { error: { status: 500 } }, 'Server error, try again'],
     ['a web page', { rawBody: '<html></html>' }, /not a propagation server/],
-  ])('reports %s', async (_, behaviour, expectedText) => {
+  ])('reports %s', async (_, behavior, expectedText) => {
     const { server } = await openSettings();
-    server.configure(behaviour);
+    server.setBehavior(behavior);
 
     await pressButton('Test connection');
 

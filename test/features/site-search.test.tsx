@@ -31,7 +31,7 @@ function computeRxDbm({ rxLat }) {
 
 async function openSearch(options) {
   const app = await launchApp(options);
-  app.server.configure({ computeRxDbm });
+  app.server.setBehavior({ computeRxDbm });
   await pressButton('Project');
   await pressButton('Find a site');
   return app;
@@ -196,7 +196,7 @@ describe('the result', () => {
 
   it('names talk-back where that is the weaker direction', async () => {
     const { server } = await markTwoPlaces({ receiver: { powerDbm: 20 } });
-    server.configure({
+    server.setBehavior({
       computeRxDbm: ({ transmitter }) =>
         transmitter.lat === VALLEY.lat ? -104 : -80,
     });
@@ -245,7 +245,7 @@ describe('the result', () => {
 
   it('names who is left out of a partial answer', async () => {
     const { server } = await markTwoPlaces();
-    server.configure({
+    server.setBehavior({
       computeRxDbm: ({ rxLat }) => (rxLat === VALLEY.lat ? -85 : -130),
     });
 
@@ -258,7 +258,7 @@ describe('the result', () => {
   it('uses the name of a place in a warning that numbers it', async () => {
     const { server } = await markTwoPlaces();
     await pressButton('Remove Place 1');
-    server.configure({ warnings: ['Place 1 cannot be reached.'] });
+    server.setBehavior({ warnings: ['Place 1 cannot be reached.'] });
 
     await pressButton('Search');
 
@@ -276,7 +276,7 @@ describe('the result', () => {
 
   it('says when there is no candidate', async () => {
     const { server } = await markTwoPlaces();
-    server.configure({ candidateCount: 0 });
+    server.setBehavior({ candidateCount: 0 });
 
     await pressButton('Search');
 
@@ -382,9 +382,9 @@ describe('a request', () => {
 
   it('can be retried after a server error', async () => {
     const { server } = await markTwoPlaces();
-    server.configure({ error: { status: 500, message: 'Failed' } });
+    server.setBehavior({ error: { status: 500, message: 'Failed' } });
     await pressButton('Search');
-    server.configure({ error: undefined });
+    server.setBehavior({ error: undefined });
 
     await pressButton('Retry');
 
@@ -402,7 +402,7 @@ describe('a request', () => {
 
   it('is not offered by a server without the capability', async () => {
     const { server, services } = await markTwoPlaces();
-    server.configure({ omittedCapabilities: ['site-search'] });
+    server.setBehavior({ omittedCapabilities: ['site-search'] });
 
     await runUntilIdle(() => services.network.setOnline(false));
     await runUntilIdle(() => services.network.setOnline(true));
@@ -415,12 +415,12 @@ describe('a request', () => {
 
 describe('Find a relay', () => {
   /** The direct link has `directDbm`, and every other one +20 dB. */
-  async function openLink(directDbm, behaviour) {
+  async function openLink(directDbm, behavior) {
     const app = await launchApp();
-    app.server.configure({
+    app.server.setBehavior({
       computeRxDbm: ({ transmitter, rxLat }) =>
         transmitter.lat === SUMMIT.lat && rxLat === MESA.lat ? directDbm : -90,
-      ...behaviour,
+      ...behavior,
     });
     await tapMap(MESA);
     return app;
@@ -497,7 +497,7 @@ describe('Find the next site', () => {
     const app = await launchApp({
       sites: [createNamedSite('Valley', VALLEY), createNamedSite('Mesa', MESA)],
     });
-    app.server.configure({
+    app.server.setBehavior({
       computeRxDbm: ({ transmitter, rxLat }) =>
         [transmitter.lat, rxLat].includes(MESA.lat) ? -130 : -90,
     });

@@ -36,7 +36,7 @@ describe('surroundings and reliability', () => {
 
   it('are not offered by a server that lacks them', async () => {
     const { server } = await launchApp();
-    server.configure({ capabilities: [] });
+    server.setBehavior({ capabilities: [] });
     await relaunchApp();
 
     await pressButton('Parameters');

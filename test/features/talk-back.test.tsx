@@ -24,7 +24,7 @@ async function openTalkBackLink() {
     transmitter: { sensitivityDbm: -95 },
     receiver: { powerDbm: 30 },
   });
-  app.server.configure({ rxDbm: -80 });
+  app.server.setBehavior({ rxDbm: -80 });
   await tapMap(VALLEY);
   return app;
 }
@@ -67,9 +67,9 @@ describe('talk-back', () => {
 
   it('is retried from its row after a failure', async () => {
     const { server } = await openTalkBackLink();
-    server.configure({ error: { status: 500 } });
+    server.setBehavior({ error: { status: 500 } });
     await tapMap(MESA);
-    server.configure({ rxDbm: -90 });
+    server.setBehavior({ rxDbm: -90 });
 
     await pressElement(screen.getByTestId('talk-back'));
 

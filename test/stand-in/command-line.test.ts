@@ -1,13 +1,13 @@
 import { parseCommandLine } from '../../dev/stand-in-server/command-line';
 
 it('maps flags to a behaviour', () => {
-  const { behaviour } = parseCommandLine(
+  const { behavior } = parseCommandLine(
     '--rx-dbm=-90 --path-class terrain --delay-ms 500 --status 503 --message Busy'.split(
       ' '
     )
   );
 
-  expect(behaviour).toEqual({
+  expect(behavior).toEqual({
     rxDbm: -90,
     pathClass: 'terrain',
     delayMs: 500,

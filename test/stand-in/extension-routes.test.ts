@@ -57,7 +57,7 @@ it('fills the requested bounds with a raster', async () => {
 });
 
 it('ignores the format without the raster capability', async () => {
-  server.configure({ omittedCapabilities: ['raster'] });
+  server.setBehavior({ omittedCapabilities: ['raster'] });
   const body = { ...REQUEST, format: 'raster' };
 
   const response = await fetchParsed('/coverage', body, coverageResponseSchema);
@@ -66,7 +66,7 @@ it('ignores the format without the raster capability', async () => {
 });
 
 it('leaves out the cells that it reports as missing terrain', async () => {
-  server.configure({ hasMissingTerrain: true });
+  server.setBehavior({ hasMissingTerrain: true });
 
   const { gridCells, missingTerrain } = await fetchParsed(
     '/coverage',
@@ -81,7 +81,7 @@ it('leaves out the cells that it reports as missing terrain', async () => {
 });
 
 it('gives each pair a budget or a cause', async () => {
-  server.configure({
+  server.setBehavior({
     computeRxDbm: ({ rxLat }) => (rxLat === NORTH.lat ? -95 : null),
   });
   const body = {
@@ -96,7 +96,7 @@ it('gives each pair a budget or a cause', async () => {
 });
 
 it('finds five candidates with the margin of its link', async () => {
-  server.configure({ rxDbm: -95 });
+  server.setBehavior({ rxDbm: -95 });
 
   const { candidates } = await fetchParsed(
     '/site-search',
@@ -109,7 +109,7 @@ it('finds five candidates with the margin of its link', async () => {
 });
 
 it('finds a high point with the configured gain', async () => {
-  server.configure({ heightGainM: 12 });
+  server.setBehavior({ heightGainM: 12 });
 
   const { groundElevationM, startElevationM } = await fetchParsed(
     '/high-point',
@@ -123,7 +123,7 @@ it('finds a high point with the configured gain', async () => {
 it.each(['/links', '/site-search', '/high-point'])(
   'has no %s without its capability',
   async (path) => {
-    server.configure({ capabilities: [] });
+    server.setBehavior({ capabilities: [] });
 
     expect((await postJson(path, {})).status).toBe(404);
   }
@@ -145,7 +145,7 @@ describe('a link through a tall obstacle', () => {
   });
 
   it('is clear without the obstacles capability', async () => {
-    server.configure({ omittedCapabilities: ['obstacles'] });
+    server.setBehavior({ omittedCapabilities: ['obstacles'] });
 
     const link = await fetchParsed('/link', body, linkResponseSchema);
 

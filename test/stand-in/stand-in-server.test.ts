@@ -61,7 +61,7 @@ describe('/version', () => {
   });
 
   it('lists its capabilities without the omitted ones', async () => {
-    server.configure({ omittedCapabilities: ['reliability'] });
+    server.setBehavior({ omittedCapabilities: ['reliability'] });
 
     const response = await nodeFetch(`${server.url}/version`);
     const { capabilities } = await response.json();
@@ -73,14 +73,14 @@ describe('/version', () => {
 
 describe('/link', () => {
   it('returns the configured rxDbm, pathClass and warnings', async () => {
-    const behaviour = { rxDbm: -90, pathClass: 'terrain', warnings: ['Low'] };
-    server.configure(behaviour);
+    const behavior = { rxDbm: -90, pathClass: 'terrain', warnings: ['Low'] };
+    server.setBehavior(behavior);
 
-    expect(await fetchLink()).toMatchObject(behaviour);
+    expect(await fetchLink()).toMatchObject(behavior);
   });
 
   it('ignores the fields of a capability that it omits', async () => {
-    server.configure({ omittedCapabilities: ['reliability'] });
+    server.setBehavior({ omittedCapabilities: ['reliability'] });
 
     const response = await postJson('/link', {
       ...LINK_REQUEST,
@@ -104,7 +104,7 @@ describe('/link', () => {
   });
 
   it('returns loss rows that sum to rxDbm', async () => {
-    server.configure({ rxDbm: -90 });
+    server.setBehavior({ rxDbm: -90 });
 
     const { losses } = await fetchLink();
 
@@ -117,7 +117,7 @@ describe('/link', () => {
     ['horizon', true],
     ['terrain', true],
   ])('obstructs the profile of a %s path: %s', async (pathClass, expected) => {
-    server.configure({ pathClass });
+    server.setBehavior({ pathClass });
 
     const { profile } = await fetchLink();
 
@@ -127,7 +127,7 @@ describe('/link', () => {
   });
 
   it('omits fresnelM on request', async () => {
-    server.configure({ omitFresnel: true });
+    server.setBehavior({ omitFresnel: true });
 
     const { profile } = await fetchLink();
 
@@ -153,7 +153,7 @@ describe('/coverage', () => {
   });
 
   it('returns an empty outline when rxDbm is below the sensitivity', async () => {
-    server.configure({ rxDbm: -120 });
+    server.setBehavior({ rxDbm: -120 });
 
     expect((await fetchCoverage()).outline.coordinates).toEqual([]);
   });
@@ -168,9 +168,9 @@ describe('/coverage', () => {
   });
 });
 
-describe('configure', () => {
+describe('setBehavior', () => {
   it('answers with an error status and message', async () => {
-    server.configure({ error: { status: 422, message: 'No terrain' } });
+    server.setBehavior({ error: { status: 422, message: 'No terrain' } });
 
     const response = await postJson('/link', LINK_REQUEST);
 
@@ -179,7 +179,7 @@ describe('configure', () => {
   });
 
   it('answers with a raw body', async () => {
-    server.configure({ rawBody: '<html>' });
+    server.setBehavior({ rawBody: '<html>' });
 
     const response = await postJson('/link', LINK_REQUEST);
 
@@ -187,7 +187,10 @@ describe('configure', () => {
   });
 
   it('applies a behaviour to one route only', async () => {
-    server.configure({ error: { status: 500, message: 'Down' } }, '/coverage');
+    server.setBehavior(
+      { error: { status: 500, message: 'Down' } },
+      '/coverage'
+    );
 
     const linkResponse = await postJson('/link', LINK_REQUEST);
     const coverageResponse = await postJson('/coverage', COVERAGE_REQUEST);
@@ -206,7 +209,7 @@ describe('requests', () => {
   });
 
   it('records that the client aborted a delayed request', async () => {
-    server.configure({ delayMs: 60_000 });
+    server.setBehavior({ delayMs: 60_000 });
     const controller = new AbortController();
     postJson('/link', LINK_REQUEST, controller.signal).catch(() => undefined);
     await waitFor(() => expect(server.requests).toHaveLength(1));

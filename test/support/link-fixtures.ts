@@ -44,7 +44,7 @@ export function createLink({ parameters, ...responseChanges } = {}) {
 }
 
 /** Makes the stand-in answer with 10 km of `elevationsM` between the first-launch antennas. */
-export function createTerrainBehaviour(elevationsM, pathClass) {
+export function createTerrainBehavior(elevationsM, pathClass) {
   const profile = createProfile({
     elevationsM,
     txHeightM: 15.24,

@@ -31,13 +31,13 @@ function waitUntil(condition) {
 
 describe('requestJson', () => {
   it('ignores unknown fields', async () => {
-    server.configure({ rawBody: '{"version":"2","build":7}' });
+    server.setBehavior({ rawBody: '{"version":"2","build":7}' });
 
     expect((await requestVersion()).value).toEqual({ version: '2' });
   });
 
   it('names an oversized value that is not a list of cells', async () => {
-    server.configure({ rawBody: '{"successProbability":1.2}' });
+    server.setBehavior({ rawBody: '{"successProbability":1.2}' });
     const responseSchema = linkResponseSchema.pick({
       successProbability: true,
     });
@@ -64,7 +64,7 @@ describe('requestJson', () => {
   );
 
   it('closes the connection when its signal aborts', async () => {
-    server.configure({ delayMs: HOUR_MS });
+    server.setBehavior({ delayMs: HOUR_MS });
     const controller = new AbortController();
     const result = requestVersion({ signal: controller.signal });
     await waitUntil(() => server.requests.length === 1);
@@ -76,7 +76,7 @@ describe('requestJson', () => {
   });
 
   it('reports a timeout when no response arrives', async () => {
-    server.configure({ delayMs: HOUR_MS });
+    server.setBehavior({ delayMs: HOUR_MS });
 
     expect((await requestVersion({ timeoutMs: 10 })).error.code).toBe(
       'timeout'
@@ -96,7 +96,7 @@ describe('requestJson', () => {
   });
 
   it('reports a dropped connection as unreachable', async () => {
-    server.configure({ delayMs: HOUR_MS });
+    server.setBehavior({ delayMs: HOUR_MS });
     const result = requestVersion();
     await waitUntil(() => server.requests.length === 1);
 

@@ -16,7 +16,9 @@ export function selectDrawnLinks(
   let treeIds = Array.from({ length: nodeCount }, (_, index) => index);
   const forestLinks: WorkingLink[] = [];
   const otherLinks: WorkingLink[] = [];
-  for (const link of [...links].sort((a, b) => b.marginDb - a.marginDb)) {
+  for (const link of [...links].sort(
+    (link, other) => other.marginDb - link.marginDb
+  )) {
     const treeId = treeIds[link.indices[0]]!;
     const otherTreeId = treeIds[link.indices[1]]!;
     if (treeId === otherTreeId) {

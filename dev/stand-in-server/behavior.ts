@@ -1,7 +1,7 @@
 import type { Capability, LinkRequest, PathClass } from '@ridgelink/protocol';
 
 /** How the stand-in responds. With no field set, it responds immediately with a clear, closing link. */
-export interface StandInBehaviour {
+export interface StandInBehavior {
   /** The received power of a link, and of a sweep's centre cell. */
   readonly rxDbm?: number;
   /** Gives each link of `/link`, `/links` and `/site-search` its own `rxDbm`. Null stands for missing terrain. */
