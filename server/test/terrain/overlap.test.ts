@@ -177,4 +177,12 @@ describe('a file that declares no unit', () => {
       assertWithin(await readElevationM(files, FLORIDA), 35, 0.1);
     });
   }
+
+  it('yields to hills that the relief lacks if it holds slopes', async () => {
+    const files = {
+      'a.tif': encodeCrop(FLORIDA, getSlope, 0.0005),
+      'dem.tif': encodeCrop(FLORIDA, (column) => 150 + column, 0.0005),
+    };
+    assertWithin(await readElevationM(files, FLORIDA), 200, 0.1);
+  });
 });

@@ -155,10 +155,9 @@ function fitsReliefBetter(fit: Fit, otherFit: Fit): boolean {
   );
 }
 
-/** Decides in the lowlands, where slopes and classes fit the relief as well as the ground does. */
+/** Decides in the lowlands and on steep coasts, where slopes and classes fit the relief no worse than the ground does. */
 function isSourceOfDerivedRaster(fit: Fit, otherFit: Fit): boolean {
   return (
-    fit.plausibleShare > 0.5 &&
     !fit.mayHoldClasses &&
     otherFit.maxM <= MAX_DERIVED_VALUE &&
     otherFit.roughness >= MIN_ROUGHNESS_RATIO * fit.roughness
