@@ -105,6 +105,18 @@ describe('adding a site', () => {
     expect(readStoredProject().sites[1].station).toMatchObject(transmitter);
   });
 
+  it('does not copy a height above sea level', async () => {
+    const transmitter = { heightM: 3500, heightRef: 'AMSL' };
+    const { readStoredProject } = await startAddingSites({ transmitter });
+
+    await tapMap(MESA);
+
+    expect(readStoredProject().sites[1].station).toMatchObject({
+      heightM: 50 * FOOT_M,
+      heightRef: 'AGL',
+    });
+  });
+
   it('adds one site for a double tap', async () => {
     const { map } = await startAddingSites({ transmitterPosition: null });
 

@@ -141,6 +141,14 @@ export function getActiveSetup(project: Project): SiteSetup {
   return findActiveSite(project) ?? project.pendingSetup;
 }
 
+/** The transmitter's values, apart from a height above sea level, which fits no other position. */
+export function createNewSiteSetup(project: Project): SiteSetup {
+  const setup = copySetup(getActiveSetup(project));
+  if (setup.station.heightRef === 'AGL') return setup;
+  const { heightM, heightRef } = DEFAULT_SITE_STATION;
+  return { ...setup, station: { ...setup.station, heightM, heightRef } };
+}
+
 export function getPropagation(
   project: Project,
   setup: SiteSetup

@@ -10,8 +10,8 @@ import {
 import { normalizePosition } from '@/features/project/domain/normalize-position';
 import {
   countFreeSiteSlots,
+  createNewSiteSetup,
   createSite,
-  getActiveSetup,
   listSiteNames,
   MAX_SITE_COUNT,
   type Project,
@@ -60,7 +60,7 @@ export function useAddSite() {
     const site = createSite(
       name,
       normalizePosition(position),
-      getActiveSetup(project)
+      createNewSiteSetup(project)
     );
     const message: Message = { key: 'siteAdded', values: { name } };
     editProject(addSite(site), isSilent ? undefined : { message });
