@@ -3,12 +3,16 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { openProjectTab, waitForSheet } from '../../test/e2e/support/mesh';
-import { openMeshProject } from '../../test/e2e/support/mesh-project';
+import {
+  MESH_POSITIONS,
+  openMeshProject,
+} from '../../test/e2e/support/mesh-project';
 import {
   getButton,
   placeReceiver,
   pressButton,
 } from '../../test/e2e/support/planner';
+import { dragPin } from '../../test/e2e/support/preview-page';
 import { openPrintedDocument } from '../../test/e2e/support/printed-pdf';
 import { REPOSITORY_DIRECTORY } from '../project-paths';
 import { dismissToast, scrollToText, test } from './capture';
@@ -17,6 +21,7 @@ const LINK_ROUTES = /\/links?$/;
 const RECEIVER_COORDINATES = '37.44, -105.32';
 const SERVER_ERROR = {
   status: 500,
+  json: {},
   headers: { 'Access-Control-Allow-Origin': '*' },
 };
 
@@ -101,7 +106,7 @@ test('a link', async ({ page, capture }) => {
   await capture('report-04-busy');
 });
 
-test('a link without its talk-back', async ({ page, capture }) => {
+test('a link without a current budget', async ({ page, capture }) => {
   await openMeshProject(page);
   await page.route(/\/link$/, (route) =>
     route.request().postDataJSON()?.transmitter.lat === 37.44
@@ -112,4 +117,9 @@ test('a link without its talk-back', async ({ page, capture }) => {
   await dismissToast(page);
   await openReportSheet(page);
   await capture('report-05-no-talk-back');
+  await page.context().setOffline(true);
+  await dismissToast(page);
+  await dragPin(page, MESH_POSITIONS.Mestas, { lat: 37.56, lon: -105.2 });
+  await page.getByText(/needs a new budget/).waitFor();
+  await capture('report-06-stale');
 });

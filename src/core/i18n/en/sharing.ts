@@ -28,8 +28,7 @@ export const sharingTexts = {
   sharePdfFailed: 'The PDF could not be made or shared. Try again.',
   shareStale: 'Stale results are left out of the file.',
   shareLinkStale: 'This link has changed, and needs a new budget first.',
-  shareTalkBackMissing:
-    'Talk-back has no budget yet, and the report will say so.',
+  shareTalkBackMissing: 'Talk-back has no budget yet.',
 
   reportTextTitle: 'Ridgelink link report: {name}',
   reportLinkKind: 'Ridgelink link report',
