@@ -46,9 +46,11 @@ function emulateFontScale(fontScale: number) {
   }).observe(document, { childList: true, subtree: true });
 }
 
-/** Opens the preview, and provides `capture(name)`, which writes `screenshots/<project>/<name>.png`. */
-export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
-  capture: async ({ page }, provide, { project }) => {
+/** Opens the preview, and provides `saveScreenshot(name)`, which writes `screenshots/<project>/<name>.png`. */
+export const test = base.extend<{
+  saveScreenshot: (name: string) => Promise<void>;
+}>({
+  saveScreenshot: async ({ page }, provide, { project }) => {
     const { insets, fontScale } = project.metadata;
     await emulateSafeArea(page, insets);
     if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);

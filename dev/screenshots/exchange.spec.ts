@@ -27,7 +27,7 @@ const MANY_SITES_CSV = Array.from(
     `Node ${index + 1},${37.2 + (index % 30) / 50},${-105.8 + Math.floor(index / 30) / 20}`
 ).join('\n');
 
-test('import', async ({ page, capture }) => {
+test('import', async ({ page, saveScreenshot }) => {
   async function previewFile(name: string, text: string) {
     await pressSheetButton(page, 'Close');
     await pressSheetButton(page, 'Import');
@@ -36,20 +36,20 @@ test('import', async ({ page, capture }) => {
   }
 
   await openImportSheet(page);
-  await capture('import-01-sources');
+  await saveScreenshot('import-01-sources');
   await chooseFile(page, 'survey.gpx', '<gpx><wpt');
-  await capture('import-02-failed');
+  await saveScreenshot('import-02-failed');
   await previewFile('Huerfano county repeaters and tracks.gpx', TRACKS_GPX);
-  await capture('import-03-routes');
+  await saveScreenshot('import-03-routes');
   await previewFile('mesh.csv', MANY_SITES_CSV);
-  await capture('import-04-over-limit');
+  await saveScreenshot('import-04-over-limit');
   await previewFile('nodes.csv', NODES_CSV);
-  await capture('import-05-preview');
+  await saveScreenshot('import-05-preview');
   await pressSheetButton(page, /^Radio/);
   await scrollToText(page, /^Its power/);
-  await capture('import-06-radio');
+  await saveScreenshot('import-06-radio');
   await pressButton(page, 'Add 5 sites');
-  await capture('import-07-added');
+  await saveScreenshot('import-07-added');
 
   await page.evaluate(() => {
     File.prototype.arrayBuffer = () => new Promise(() => {});
@@ -57,10 +57,10 @@ test('import', async ({ page, capture }) => {
   await dismissToast(page);
   await openImportSheet(page);
   await chooseFile(page, 'long-track.gpx', TRACKS_GPX);
-  await capture('import-08-reading');
+  await saveScreenshot('import-08-reading');
 });
 
-test('project file', async ({ page, capture }) => {
+test('project file', async ({ page, saveScreenshot }) => {
   await openImportSheet(page);
   await chooseFile(page, 'Huerfano mesh.csv', NODES_CSV);
   await pressSheetButton(page, 'New project');
@@ -73,7 +73,7 @@ test('project file', async ({ page, capture }) => {
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');
   await scrollToText(page, /^One file/);
-  await capture('project-file-01-share');
+  await saveScreenshot('project-file-01-share');
   await getButton(page, 'Close').dispatchEvent('click');
   await getButton(page, 'Project file').waitFor({ state: 'detached' });
 
@@ -81,14 +81,14 @@ test('project file', async ({ page, capture }) => {
   await dismissToast(page);
   await pressSheetButton(page, 'Import');
   await chooseFile(page, 'mesh.json', fileText.replace(':1,', ':2,'));
-  await capture('project-file-02-newer');
+  await saveScreenshot('project-file-02-newer');
   await chooseFile(page, 'mesh.json', fileText);
-  await capture('project-file-03-preview');
+  await saveScreenshot('project-file-03-preview');
   await pressSheetButton(page, 'Open as a new project');
   await dismissToast(page);
-  await capture('project-file-04-offline');
+  await saveScreenshot('project-file-04-offline');
   await tapMapAt(page, { lat: 37.7, lon: -105.07 });
-  await capture('project-file-05-cell');
+  await saveScreenshot('project-file-05-cell');
   await pressSheetButton(page, 'Close');
 
   await pressButton(page, 'Project');
@@ -97,8 +97,8 @@ test('project file', async ({ page, capture }) => {
   await pressSheetButton(page, 'Close');
   await pressSheetButton(page, 'Import');
   await chooseFile(page, 'backup.json', backupText);
-  await capture('project-file-06-backup');
+  await saveScreenshot('project-file-06-backup');
   await pressSheetButton(page, 'Close');
   await selectTab(page, 'Links');
-  await capture('project-file-07-links');
+  await saveScreenshot('project-file-07-links');
 });

@@ -16,15 +16,15 @@ import {
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
 
-test('antennas', async ({ page, capture }) => {
+test('antennas', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await openParameters(page);
   await openAntennaEditor(page, 'Omni');
   await fillParameter(page, 'Antenna: Gain', '9');
-  await capture('antenna-01-omni');
+  await saveScreenshot('antenna-01-omni');
   await selectOption(page, 'Dish');
   await fillParameter(page, 'Antenna: Gain', '23');
-  await capture('antenna-02-dish');
+  await saveScreenshot('antenna-02-dish');
 
   await selectOption(page, 'File');
   const fileChooser = page.waitForEvent('filechooser');
@@ -37,35 +37,35 @@ test('antennas', async ({ page, capture }) => {
     buffer: Buffer.from('Notes'),
   });
   await scrollToText(page, /^This is not an MSI/);
-  await capture('antenna-03-file-refused');
+  await saveScreenshot('antenna-03-file-refused');
 
   await selectOption(page, 'Sector');
   await fillParameter(page, 'Antenna: Gain', '16');
   await fillParameter(page, 'Antenna: Azimuth, true', '135');
   await fillParameter(page, 'Antenna: Downtilt', '4');
   await scrollToText(page, 'Uniform');
-  await capture('antenna-04-sector');
+  await saveScreenshot('antenna-04-sector');
   await applyForm(page, 'antenna-form');
   await applyForm(page);
   await computeCoverage(page);
-  await capture('antenna-05-map');
+  await saveScreenshot('antenna-05-map');
 });
 
-test('a backhaul with an obstacle', async ({ page, capture }) => {
+test('a backhaul with an obstacle', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await openParameters(page);
   await pickOption(page, /^Radio preset/, '5.8 GHz');
   await fillParameter(page, 'Receiver: Altitude', '150');
   await pickOption(page, /^Model/, 'ITU-R P.530');
   await scrollToText(page, /^The rain rate is/);
-  await capture('backhaul-01-weather');
+  await saveScreenshot('backhaul-01-weather');
   await applyForm(page);
   await placeReceiver(page, '37.52, -105.0');
-  await capture('backhaul-02-link');
+  await saveScreenshot('backhaul-02-link');
   await pressButton(page, 'Show link details');
   await getButton(page, 'Hide link details').hover();
   await scrollToText(page, /^Needed for 99.999/);
-  await capture('backhaul-03-availability');
+  await saveScreenshot('backhaul-03-availability');
 
   await pressButton(page, 'Profile');
   await page.getByLabel('Path profile chart').click();
@@ -73,12 +73,12 @@ test('a backhaul with an obstacle', async ({ page, capture }) => {
   await waitForForm(page);
   await fillParameter(page, 'Obstacle: Height', '900');
   await fillParameter(page, 'Obstacle: Width', '600');
-  await capture('obstacle-01-form');
+  await saveScreenshot('obstacle-01-form');
   await waitForLink(page, () => applyForm(page, 'obstacle-form'));
   await dismissToast(page);
   await scrollToText(page, 'Path profile');
   await pressButton(page, 'Zoom in');
-  await capture('obstacle-02-profile');
+  await saveScreenshot('obstacle-02-profile');
   await pressButton(page, 'Back');
   await pressButton(page, 'Close link');
   await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
@@ -88,5 +88,5 @@ test('a backhaul with an obstacle', async ({ page, capture }) => {
       () => JSON.parse(localStorage.projects).projects[0].obstacles[0].position
     )
   );
-  await capture('obstacle-03-callout');
+  await saveScreenshot('obstacle-03-callout');
 });

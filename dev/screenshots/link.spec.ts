@@ -13,66 +13,66 @@ import {
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
 
-test('link and profile', async ({ page, capture }) => {
+test('link and profile', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await computeCoverage(page);
 
   await page.route('**/link', () => {});
   await tapMapAt(page, DEMO_RECEIVER);
-  await capture('link-01-loading');
+  await saveScreenshot('link-01-loading');
   await pressButton(page, 'Close link');
   await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
   await page.unrouteAll();
   await tapReceiver(page, { lat: 36.9, lon: -105.2 });
-  await capture('link-02-failed');
+  await saveScreenshot('link-02-failed');
   await dismissToast(page);
   await pressButton(page, 'Close link');
   await page.getByTestId('link-panel').waitFor({ state: 'hidden' });
 
   await computeCoverage(page);
   await tapReceiver(page);
-  await capture('link-03-marginal');
+  await saveScreenshot('link-03-marginal');
   await pressButton(page, 'Show link details');
-  await capture('link-04-budget');
+  await saveScreenshot('link-04-budget');
   await scrollToText(page, 'Tilt');
-  await capture('link-05-aiming');
+  await saveScreenshot('link-05-aiming');
   await pressButton(page, 'Hide link details');
 
   await pressButton(page, 'Profile');
   await page
     .getByLabel('Path profile chart')
     .click({ position: { x: 130, y: 150 } });
-  await capture('profile-01-blocked');
+  await saveScreenshot('profile-01-blocked');
   const mast = await page.getByTestId('receiver-mast').boundingBox();
   const mastX = mast.x + mast.width / 2;
   await page.mouse.move(mastX, mast.y + mast.height / 2);
   await page.mouse.down();
   await page.mouse.move(mastX, mast.y + 10, { steps: 5 });
-  await capture('profile-06-mast-drag');
+  await saveScreenshot('profile-06-mast-drag');
   await waitForLink(page, () => page.mouse.up());
   await waitForLink(page, () => pressButton(page, 'Undo'));
   await scrollToText(page, /^Try/);
-  await capture('profile-02-advice');
+  await saveScreenshot('profile-02-advice');
   await waitForLink(page, () =>
     pressButton(page, /line of sight: try Transmitter/)
   );
   await dismissToast(page);
-  await capture('profile-03-fresnel-blocked');
+  await saveScreenshot('profile-03-fresnel-blocked');
   await pressButton(page, 'Back');
 
   await placeReceiver(page, '37.5865, -105.2247');
-  await capture('link-06-closes');
+  await saveScreenshot('link-06-closes');
   await pressButton(page, 'Profile');
-  await capture('profile-04-short-path');
+  await saveScreenshot('profile-04-short-path');
   await pressButton(page, 'Back');
 
   await openParameters(page);
   await pickOption(page, /^Receiver: Radio/, 'Handheld');
   await applyForm(page);
   await placeReceiver(page, '37.44, -105.32');
-  await capture('link-09-talk-back');
+  await saveScreenshot('link-09-talk-back');
   await placeReceiver(page, '37.7, -105.9');
-  await capture('link-07-fails');
+  await saveScreenshot('link-07-fails');
   await page.route('**/link', (route) =>
     route.fulfill({
       status: 500,
@@ -81,9 +81,9 @@ test('link and profile', async ({ page, capture }) => {
   );
   await placeReceiver(page, '37.6, -105.8').catch(() => {});
   await dismissToast(page);
-  await capture('link-08-stale');
+  await saveScreenshot('link-08-stale');
 
   await page.goto('/profile');
   await page.getByText('No link yet').waitFor();
-  await capture('profile-05-empty');
+  await saveScreenshot('profile-05-empty');
 });

@@ -9,28 +9,28 @@ import {
 import { jumpMapTo, tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, test } from './capture';
 
-test('coverage', async ({ page, context, capture }) => {
-  await capture('map-01-empty');
+test('coverage', async ({ page, context, saveScreenshot }) => {
+  await saveScreenshot('map-01-empty');
   await tapMapAt(page, DEMO_TRANSMITTER);
-  await capture('map-02-transmitter');
+  await saveScreenshot('map-02-transmitter');
 
   await page.route('**/coverage', () => {});
   await pressButton(page, 'Compute coverage');
-  await capture('map-03-computing');
+  await saveScreenshot('map-03-computing');
   await pressButton(page, 'Cancel computing');
   await page.unroute('**/coverage');
 
   await computeCoverage(page);
-  await capture('map-04-coverage');
+  await saveScreenshot('map-04-coverage');
   await pressButton(page, /Heat-map mode/);
-  await capture('map-05-absolute');
+  await saveScreenshot('map-05-absolute');
   await pressButton(page, /Heat-map mode/);
 
   await applyParameter(page, 'Transmitter: Frequency', '915');
   await context.setOffline(true);
-  await capture('map-06-offline-toast');
+  await saveScreenshot('map-06-offline-toast');
   await dismissToast(page);
-  await capture('map-07-stale-offline');
+  await saveScreenshot('map-07-stale-offline');
   await context.setOffline(false);
 
   await page.route(/\/(coverage|version)$/, (route) => route.abort());
@@ -39,61 +39,61 @@ test('coverage', async ({ page, context, capture }) => {
   );
   await page.getByText('The server cannot be reached.').waitFor();
   await dismissToast(page);
-  await capture('map-08-unreachable');
+  await saveScreenshot('map-08-unreachable');
   await page.unrouteAll();
 
   await applyParameter(page, 'Transmitter: Sweep range', '100');
   await computeCoverage(page);
-  await capture('map-09-missing-terrain');
+  await saveScreenshot('map-09-missing-terrain');
   await dismissToast(page);
 
   await applyParameter(page, 'Transmitter: Sweep range', '15');
   await applyParameter(page, 'Receiver: Sensitivity', '0');
   await applyParameter(page, 'Receiver: Altitude', '0');
   await computeCoverage(page);
-  await capture('map-10-nothing-covered');
+  await saveScreenshot('map-10-nothing-covered');
 
   await pressButton(page, 'Map options');
   await page.getByRole('radio', { name: 'Globe' }).click();
   await pressButton(page, 'Close');
 
-  await capture('map-11-globe');
+  await saveScreenshot('map-11-globe');
   await pressButton(page, 'Clear');
-  await capture('map-12-cleared');
+  await saveScreenshot('map-12-cleared');
 });
 
-test('sites and search', async ({ page, capture }) => {
+test('sites and search', async ({ page, saveScreenshot }) => {
   await fillSearchField(page, '');
-  await capture('search-01-blank');
+  await saveScreenshot('search-01-blank');
   await fillSearchField(page, 'spring');
-  await capture('search-02-places');
+  await saveScreenshot('search-02-places');
   await fillSearchField(page, 'qqqzz');
-  await capture('search-03-no-results');
+  await saveScreenshot('search-03-no-results');
   await fillSearchField(page, '137.5, -105.2');
-  await capture('search-04-invalid');
+  await saveScreenshot('search-04-invalid');
   await fillSearchField(page, '37.5842, -105.2217');
   await pressButton(page, 'Place transmitter');
 
   await computeCoverage(page);
   await page.getByTestId('legend-scale').click();
-  await capture('sites-01-legend-actions');
+  await saveScreenshot('sites-01-legend-actions');
   await pressButton(page, 'Name site');
-  await capture('sites-02-name');
+  await saveScreenshot('sites-02-name');
   await pressButton(page, 'Cancel');
   await saveSite(page, 'La Veta Pass summit');
   await dismissToast(page);
 
   await fillSearchField(page, `37°30'30"N 105°00'30"W`);
-  await capture('search-05-coordinates');
+  await saveScreenshot('search-05-coordinates');
   await pressButton(page, 'Place transmitter');
   await computeCoverage(page);
   await saveSite(page, 'Town water tower, north side of the county road');
   await dismissToast(page);
   await page.getByTestId('legend-scale').click();
   await jumpMapTo(page, { lat: 37.53, lon: -105.12 }, 8.2);
-  await capture('sites-03-second-site');
+  await saveScreenshot('sites-03-second-site');
 
   await fillSearchField(page, '');
   await pressButton(page, 'Actions for La Veta Pass summit');
-  await capture('sites-04-search-results');
+  await saveScreenshot('sites-04-search-results');
 });

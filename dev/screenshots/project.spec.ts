@@ -51,46 +51,46 @@ async function closeSheet(page: Page) {
   await button!.waitForElementState('hidden');
 }
 
-test('an empty project', async ({ page, capture }) => {
+test('an empty project', async ({ page, saveScreenshot }) => {
   await openProjectTab(page, 'Sites');
-  await capture('project-01-no-sites');
+  await saveScreenshot('project-01-no-sites');
   await selectProjectTab(page, 'Links');
-  await capture('project-02-no-links');
+  await saveScreenshot('project-02-no-links');
   await pressButton(page, 'Add sites');
-  await capture('project-03-adding');
+  await saveScreenshot('project-03-adding');
 });
 
-test('sites', async ({ page, capture }) => {
+test('sites', async ({ page, saveScreenshot }) => {
   await loadSites(page, MESH);
   await openProjectTab(page, 'Sites');
   await pressButton(page, 'Show the coverage outline of Mestas');
   await page.getByText(/ within /).waitFor();
-  await capture('project-04-sites');
+  await saveScreenshot('project-04-sites');
   await pressButton(page, /^Project menu/);
-  await capture('project-05-menu');
+  await saveScreenshot('project-05-menu');
   await pressButton(page, 'Duplicate');
-  await capture('project-06-name');
+  await saveScreenshot('project-06-name');
   await pressButton(page, 'Save');
   await waitForSheet(page, /^Project menu/);
   await pressButton(page, 'Add sites');
   await waitForSheet(page, 'Done');
   await tapMapAt(page, { lat: 37.45, lon: -104.85 });
-  await capture('project-07-added');
+  await saveScreenshot('project-07-added');
   await pressButton(page, 'Done');
   await waitForSheet(page, /^Project menu/);
   await closeSheet(page);
-  await capture('project-08-map');
+  await saveScreenshot('project-08-map');
   await tapMapAt(page, MESH_SITES.Walsenburg);
-  await capture('project-09-callout');
+  await saveScreenshot('project-09-callout');
 });
 
-test('links', async ({ page, capture }) => {
+test('links', async ({ page, saveScreenshot }) => {
   await loadSites(page, MESH);
   await page.route(LINK_ROUTES, () => {});
   await openProjectTab(page, 'Links');
-  await capture('links-01-loading');
+  await saveScreenshot('links-01-loading');
   await pressButton(page, 'Cancel');
-  await capture('links-02-cancelled');
+  await saveScreenshot('links-02-cancelled');
   await page.unrouteAll();
   await page.route(LINK_ROUTES, (route) =>
     route.fulfill({
@@ -100,13 +100,13 @@ test('links', async ({ page, capture }) => {
   );
   await pressButton(page, 'Compute');
   await getButton(page, 'Retry').first().waitFor();
-  await capture('links-03-failed');
+  await saveScreenshot('links-03-failed');
   await dismissToast(page);
   await expect(getButton(page, 'Retry')).toHaveCount(1);
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await page.getByText(/links work/).waitFor();
-  await capture('links-04-result');
+  await saveScreenshot('links-04-result');
 
   await tapMapAt(page, MESH_SITES.Walsenburg);
   await waitForSheet(page, 'Use as transmitter');
@@ -115,10 +115,10 @@ test('links', async ({ page, capture }) => {
   await page.getByText('Moved “Walsenburg”').waitFor();
   await dismissToast(page);
   await closeSheet(page);
-  await capture('links-05-offline-stale');
+  await saveScreenshot('links-05-offline-stale');
 });
 
-test('long names and mixed sites', async ({ page, capture }) => {
+test('long names and mixed sites', async ({ page, saveScreenshot }) => {
   await loadSites(
     page,
     [
@@ -134,22 +134,22 @@ test('long names and mixed sites', async ({ page, capture }) => {
     ],
     'Spanish Peaks emergency communications, phase two'
   );
-  await capture('mixed-01-map');
+  await saveScreenshot('mixed-01-map');
   await fillSearchField(page, 'water');
-  await capture('mixed-02-search');
+  await saveScreenshot('mixed-02-search');
   await pressButton(page, `Open ${LONG_NAME}, south`);
-  await capture('mixed-03-callout');
+  await saveScreenshot('mixed-03-callout');
   await closeSheet(page);
   await openProjectTab(page, 'Sites');
-  await capture('mixed-04-sites');
+  await saveScreenshot('mixed-04-sites');
   await selectProjectTab(page, 'Links');
   await page.getByText(/links work/).waitFor();
-  await capture('mixed-05-links');
+  await saveScreenshot('mixed-05-links');
   await scrollToText(page, /A link works when/);
-  await capture('mixed-06-notes');
+  await saveScreenshot('mixed-06-notes');
 });
 
-test('a full project', async ({ page, capture }) => {
+test('a full project', async ({ page, saveScreenshot }) => {
   const sites = Array.from({ length: 200 }, (_, index) =>
     createNamedSite(
       `Node ${index + 1}`,
@@ -159,15 +159,15 @@ test('a full project', async ({ page, capture }) => {
   );
   await loadSites(page, sites);
   await openProjectTab(page, 'Sites');
-  await capture('full-01-limit');
+  await saveScreenshot('full-01-limit');
   await selectProjectTab(page, 'Links');
-  await capture('full-02-not-computed');
+  await saveScreenshot('full-02-not-computed');
   await pressButton(page, 'Compute');
   await page.getByText(/links work/).waitFor({ timeout: 240_000 });
-  await capture('full-03-links');
+  await saveScreenshot('full-03-links');
   await pressButton(page, 'Links of Node 1');
   await page
     .getByText('From', { exact: true })
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await capture('full-04-site-links');
+  await saveScreenshot('full-04-site-links');
 });

@@ -67,86 +67,86 @@ async function closeRoute(page: Page) {
   await waitForSheet(page, /^Project menu/);
 }
 
-test('drawing a route', async ({ page, capture }) => {
+test('drawing a route', async ({ page, saveScreenshot }) => {
   await loadProject(page, { sites: SITES.slice(0, 1) });
-  await capture('routes-01-empty');
+  await saveScreenshot('routes-01-empty');
   await drawRoute(page, []);
-  await capture('routes-02-draw-start');
+  await saveScreenshot('routes-02-draw-start');
   for (const point of HIGHWAY_POINTS) await tapMapAt(page, point);
-  await capture('routes-03-drawn');
+  await saveScreenshot('routes-03-drawn');
 
   await page.route(LINK_ROUTES, () => {});
   await pressButton(page, 'Done');
   await waitForSheet(page, 'Cancel');
-  await capture('routes-04-computing');
+  await saveScreenshot('routes-04-computing');
   await pressButton(page, 'Cancel');
-  await capture('routes-05-cancelled');
+  await saveScreenshot('routes-05-cancelled');
   await page.unrouteAll();
   await page.route(LINK_ROUTES, (route) => route.fulfill({ status: 500 }));
   await pressButton(page, 'Compute');
   await page.getByText('Retry').waitFor();
-  await capture('routes-06-failed');
+  await saveScreenshot('routes-06-failed');
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await waitForAnalysis(page);
   await dragRouteCursor(page, 0.5);
-  await capture('routes-07-cursor');
+  await saveScreenshot('routes-07-cursor');
   await pressButton(page, /^Show the longest gap/);
-  await capture('routes-08-gap');
+  await saveScreenshot('routes-08-gap');
 });
 
-test('routes of a network', async ({ page, context, capture }) => {
+test('routes of a network', async ({ page, context, saveScreenshot }) => {
   await loadProject(page, { routes: ROUTES, receiver: { powerDbm: 30 } });
   await pressButton(page, 'Open Highway 12');
   await waitForAnalysis(page);
   await expandSheet(page);
-  await capture('routes-09-expanded');
+  await saveScreenshot('routes-09-expanded');
   await pressButton(page, /^From/);
-  await capture('routes-10-sources');
+  await saveScreenshot('routes-10-sources');
   await selectOption(page, 'Best of all 6 sites');
   await selectOption(page, 'Talk-back');
   await waitForAnalysis(page);
   await scrollToText(page, /^Checked every/);
-  await capture('routes-11-gaps');
+  await saveScreenshot('routes-11-gaps');
   await pressButton(page, 'Rename');
-  await capture('routes-12-rename');
+  await saveScreenshot('routes-12-rename');
   await pressButton(page, 'Cancel');
   await page
     .getByRole('button', { name: /^Mile / })
     .first()
     .click();
-  await capture('routes-13-gap-selected');
+  await saveScreenshot('routes-13-gap-selected');
   await closeRoute(page);
 
   await pressButton(page, `Open ${LONG_NAME}`);
   await waitForAnalysis(page);
   await dragRouteCursor(page, 0.55);
-  await capture('routes-14-unknown');
+  await saveScreenshot('routes-14-unknown');
   await context.setOffline(true);
   await dismissToast(page);
   await expandSheet(page);
   await pressButton(page, /^From/);
   await selectOption(page, 'Aguilar');
   await scrollToText(page, /offline/);
-  await capture('routes-15-stale-offline');
+  await saveScreenshot('routes-15-stale-offline');
   await closeRoute(page);
-  await capture('routes-16-list');
+  await saveScreenshot('routes-16-list');
   await context.setOffline(false);
 
   await pressButton(page, 'Open Summit trail');
   await waitForAnalysis(page);
-  await capture('routes-17-no-gaps');
+  await saveScreenshot('routes-17-no-gaps');
 });
 
-test('routes that cannot be computed', async ({ page, capture }) => {
+test('routes that cannot be computed', async ({ page, saveScreenshot }) => {
   await loadProject(page, { routes: ROUTES, sites: [] });
   await pressButton(page, 'Open Highway 12');
   await waitForSheet(page, 'Close');
-  await capture('routes-18-no-site');
+  await saveScreenshot('routes-18-no-site');
   await closeRoute(page);
   await pressButton(page, 'Open Coast to coast');
   await waitForSheet(page, 'Close');
-  await capture('routes-19-too-long');
+  await saveScreenshot('routes-19-too-long');
   await pressButton(page, 'Delete');
-  await capture('routes-20-deleted');
+  await saveScreenshot('routes-20-deleted');
 });

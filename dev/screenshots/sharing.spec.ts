@@ -61,52 +61,52 @@ function breakPrinter(fault: 'failure' | 'stall') {
   };
 }
 
-test('an empty project', async ({ page, capture }) => {
+test('an empty project', async ({ page, saveScreenshot }) => {
   await openShareSheet(page);
-  await capture('share-01-empty');
+  await saveScreenshot('share-01-empty');
 });
 
-test('a project', async ({ page, capture }) => {
+test('a project', async ({ page, saveScreenshot }) => {
   await page.route(LINK_ROUTES, () => {});
   await openMeshProject(page);
   await openShareSheet(page);
-  await capture('share-02-computing');
+  await saveScreenshot('share-02-computing');
   await pressButton(page, 'Cancel');
   await page.unrouteAll();
   await page.route(LINK_ROUTES, (route) => route.fulfill(SERVER_ERROR));
   await pressButton(page, 'Compute');
   await getButton(page, 'Retry').first().waitFor();
   await dismissToast(page);
-  await capture('share-03-server-error');
+  await saveScreenshot('share-03-server-error');
   await page.context().setOffline(true);
   await scrollToText(page, /^Left out/);
-  await capture('share-04-offline');
+  await saveScreenshot('share-04-offline');
   await page.unrouteAll();
   await page.context().setOffline(false);
   await pressButton(page, 'Retry');
   await getButton(page, 'Links as CSV').waitFor();
-  await capture('share-05-ready');
+  await saveScreenshot('share-05-ready');
   await scrollToText(page, 'Back up all projects');
-  await capture('share-06-project-file');
+  await saveScreenshot('share-06-project-file');
   await captureDocument(page, 'share-07-pdf');
 });
 
-test('a link', async ({ page, capture }) => {
+test('a link', async ({ page, saveScreenshot }) => {
   await openMeshProject(page);
   await placeReceiver(page, RECEIVER_COORDINATES);
   await openReportSheet(page);
-  await capture('report-01-formats');
+  await saveScreenshot('report-01-formats');
   await captureDocument(page, 'report-02-pdf');
   await page.evaluate(breakPrinter, 'failure');
   await pressButton(page, 'PDF report');
-  await capture('report-03-failed');
+  await saveScreenshot('report-03-failed');
   await dismissToast(page);
   await page.evaluate(breakPrinter, 'stall');
   await getButton(page, 'PDF report').dblclick();
-  await capture('report-04-busy');
+  await saveScreenshot('report-04-busy');
 });
 
-test('a link without a current budget', async ({ page, capture }) => {
+test('a link without a current budget', async ({ page, saveScreenshot }) => {
   await openMeshProject(page);
   await page.route(/\/link$/, (route) =>
     route.request().postDataJSON()?.transmitter.lat === 37.44
@@ -116,10 +116,10 @@ test('a link without a current budget', async ({ page, capture }) => {
   await placeReceiver(page, RECEIVER_COORDINATES);
   await dismissToast(page);
   await openReportSheet(page);
-  await capture('report-05-no-talk-back');
+  await saveScreenshot('report-05-no-talk-back');
   await page.context().setOffline(true);
   await dismissToast(page);
   await dragPin(page, MESH_POSITIONS.Mestas, { lat: 37.56, lon: -105.2 });
   await page.getByText(/needs a new budget/).waitFor();
-  await capture('report-06-stale');
+  await saveScreenshot('report-06-stale');
 });

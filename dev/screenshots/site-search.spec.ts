@@ -34,7 +34,7 @@ async function removeCapabilities(page) {
   await page.getByText(/^This server cannot/).waitFor();
 }
 
-test('find a site', async ({ page, capture }) => {
+test('find a site', async ({ page, saveScreenshot }) => {
   await addSiteAt(page, '37.3792, -105.1003');
   await dismissToast(page);
   await page.getByLabel('Transmitter pin').click();
@@ -43,52 +43,52 @@ test('find a site', async ({ page, capture }) => {
   await pressButton(page, 'Save');
   await pressButton(page, 'Close');
   await openSiteSearch(page);
-  await capture('find-01-empty');
+  await saveScreenshot('find-01-empty');
   await pressButton(page, 'Find the widest coverage');
   await waitForCandidates(page);
-  await capture('find-02-by-area');
+  await saveScreenshot('find-02-by-area');
 
   await pressButton(page, 'Add a town or site');
   await page.getByRole('checkbox').click();
-  await capture('find-03-picker');
+  await saveScreenshot('find-03-picker');
   await page.getByLabel('Search a place or coordinates').fill('Walsenburg');
   await getButton(page, 'Add this place').waitFor();
-  await capture('find-04-picker-results');
+  await saveScreenshot('find-04-picker-results');
   await pressButton(page, 'Add this place');
   await tapMapAt(page, LA_VETA);
-  await capture('find-05-stale');
+  await saveScreenshot('find-05-stale');
 
   await page.route('**/site-search', () => {});
   await pressButton(page, 'Search again');
-  await capture('find-06-searching');
+  await saveScreenshot('find-06-searching');
   await pressButton(page, 'Cancel');
   await page.route('**/site-search', (route) => route.fulfill({ status: 500 }));
   await pressButton(page, 'Search again');
-  await capture('find-07-failed');
+  await saveScreenshot('find-07-failed');
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await waitForCandidates(page);
-  await capture('find-08-result');
+  await saveScreenshot('find-08-result');
   await scrollToText(page, /^Talk-(out|back)$/);
-  await capture('find-09-links');
+  await saveScreenshot('find-09-links');
 });
 
-test('find a site: options and outages', async ({ page, capture }) => {
+test('find a site: options and outages', async ({ page, saveScreenshot }) => {
   await openSiteSearch(page);
-  await capture('find-10-no-area');
+  await saveScreenshot('find-10-no-area');
   for (const place of [WALSENBURG, LA_VETA, NO_TERRAIN])
     await tapMapAt(page, place);
-  await capture('find-11-places');
+  await saveScreenshot('find-11-places');
   await pressButton(page, 'Mast and area');
   await tapMapAt(page, LA_VETA);
   await selectOption(page, '10 mi');
   await page.getByLabel('Mast and area: Mast height').first().fill('-5');
-  await capture('find-12-options');
+  await saveScreenshot('find-12-options');
   await page.getByLabel('Mast and area: Mast height').first().fill('30');
   await pressButton(page, 'Done');
   await pressButton(page, 'Search');
   await waitForCandidates(page);
-  await capture('find-13-partial');
+  await saveScreenshot('find-13-partial');
 
   await pressButton(page, 'Remove Place 3');
   await page.route('**/site-search', async (route) => {
@@ -97,29 +97,29 @@ test('find a site: options and outages', async ({ page, capture }) => {
   });
   await pressButton(page, 'Search again');
   await page.getByText('No site found here').waitFor();
-  await capture('find-14-no-candidates');
+  await saveScreenshot('find-14-no-candidates');
 
   await pressButton(page, 'Remove Place 2');
   await page.context().setOffline(true);
   await dismissToast(page);
-  await capture('find-15-offline');
+  await saveScreenshot('find-15-offline');
   await removeCapabilities(page);
-  await capture('find-16-unsupported');
+  await saveScreenshot('find-16-unsupported');
 });
 
-test('find a relay and the next site', async ({ page, capture }) => {
+test('find a relay and the next site', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await tapReceiver(page, BEHIND_RIDGE);
   await pressButton(page, 'Show link details');
-  await capture('relay-01-link');
+  await saveScreenshot('relay-01-link');
   await pressButton(page, /^Profile/);
   await scrollToText(page, 'Find a relay');
-  await capture('relay-02-advice');
+  await saveScreenshot('relay-02-advice');
   await pressButton(page, 'Find a relay');
   await waitForCandidates(page);
-  await capture('relay-03-result');
+  await saveScreenshot('relay-03-result');
   await pressButton(page, 'Add site');
-  await capture('relay-04-added');
+  await saveScreenshot('relay-04-added');
   await pressButton(page, 'Undo');
   await pressButton(page, 'Close');
   await pressButton(page, 'Close link');
@@ -131,33 +131,33 @@ test('find a relay and the next site', async ({ page, capture }) => {
   await selectOption(page, 'Links');
   await pressButton(page, 'Find the next site');
   await getCandidates(page).first().waitFor();
-  await capture('relay-05-next-site');
+  await saveScreenshot('relay-05-next-site');
 });
 
-test('high point', async ({ page, capture }) => {
+test('high point', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await page.getByLabel('Transmitter pin').click();
-  await capture('high-point-01-callout');
+  await saveScreenshot('high-point-01-callout');
   await pressButton(page, 'High point');
   await selectOption(page, '1 mi');
-  await capture('high-point-02-distance');
+  await saveScreenshot('high-point-02-distance');
   await page.route('**/high-point', (route) => route.fulfill({ status: 500 }));
   await pressButton(page, 'Move there');
-  await capture('high-point-03-failed');
+  await saveScreenshot('high-point-03-failed');
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await page.getByText(/^Moved /).waitFor();
-  await capture('high-point-04-moved');
+  await saveScreenshot('high-point-04-moved');
   await dismissToast(page);
 
   await pressButton(page, 'High point');
   await selectOption(page, '300 ft');
   await pressButton(page, 'Move there');
   await page.getByText(/already on the highest/).waitFor();
-  await capture('high-point-05-already');
+  await saveScreenshot('high-point-05-already');
   await page.context().setOffline(true);
   await dismissToast(page);
-  await capture('high-point-06-offline');
+  await saveScreenshot('high-point-06-offline');
   await removeCapabilities(page);
-  await capture('high-point-07-unsupported');
+  await saveScreenshot('high-point-07-unsupported');
 });
