@@ -1,4 +1,4 @@
-import { type PrintTextVariant,printTypography } from '@/core/theme/print';
+import { type PrintTextVariant, printTypography } from '@/core/theme/print';
 
 // SVG does not wrap text, and the printer's fonts cannot be measured here, so widths are estimated.
 
