@@ -132,7 +132,7 @@ describe('the Links tab', () => {
 
     await openLinksTab();
 
-    expect(screen.getByTestId('batch-status')).toHaveTextContent(/offline/);
+    expect(screen.getByTestId('status-row')).toHaveTextContent(/offline/);
   });
 });
 

@@ -23,7 +23,7 @@ export async function drawRoute(page: Page, points = HIGHWAY_POINTS) {
 
 export async function waitForAnalysis(page: Page) {
   await page.getByLabel('Margin along the route').waitFor();
-  await page.getByTestId('batch-status').waitFor({ state: 'hidden' });
+  await page.getByTestId('status-row').waitFor({ state: 'hidden' });
   await waitForSheet(page, 'Close');
 }
 

@@ -1,14 +1,12 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { InlineMessage } from '@/core/components/inline-message';
-import { Section } from '@/core/components/section';
 import { StaleTag } from '@/core/components/stale-tag';
+import { StatusRow } from '@/core/components/status-row';
 import type { Failure } from '@/core/errors/failure';
 import { t, translateMessage } from '@/core/i18n/translate';
-import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
 import { UNAVAILABLE_TEXT_KEYS } from './connection-banner';
@@ -93,37 +91,6 @@ export function BatchStatus({
   );
 }
 
-interface StatusRowProps {
-  readonly children: ReactNode;
-  readonly button?: ReactNode;
-}
-
-function StatusRow({ children, button }: StatusRowProps) {
-  return (
-    <Section>
-      <View testID="batch-status" style={styles.row}>
-        <View style={styles.content}>{children}</View>
-        {button}
-      </View>
-    </Section>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
   message: { flex: 1 },
 });

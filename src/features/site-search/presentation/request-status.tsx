@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Callout } from '@/core/components/callout';
 import { InlineMessage } from '@/core/components/inline-message';
 import { Section } from '@/core/components/section';
+import { StatusRow } from '@/core/components/status-row';
 import { isRetryable } from '@/core/errors/failure';
 import { t, translateMessage } from '@/core/i18n/translate';
-import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { ConnectionBanner } from '@/features/connection/presentation/connection-banner';
 import { useConnection } from '@/features/connection/presentation/connection-store';
@@ -46,14 +46,17 @@ export function RequestStatus({
 
   if (request.status === 'loading')
     return (
-      <StatusCard>
+      <StatusRow
+        button={
+          <Button appearance="neutral" label={t('cancel')} onPress={onCancel} />
+        }
+      >
         <ActivityIndicator color={palette.textSecondary} aria-hidden />
         <AppText variant="detail" aria-live="polite">
           {loadingText}
         </AppText>
         <ElapsedTime />
-        <Button appearance="neutral" label={t('cancel')} onPress={onCancel} />
-      </StatusCard>
+      </StatusRow>
     );
   if (availability !== 'available') return <ConnectionBanner />;
   if (isUnsupported)
@@ -70,26 +73,21 @@ export function RequestStatus({
     );
   if (request.status === 'failed')
     return (
-      <StatusCard>
+      <StatusRow
+        button={
+          isRetryable(request.failure) && (
+            <Button label={t('retry')} onPress={onRetry} />
+          )
+        }
+      >
         <InlineMessage
           tone="error"
           text={translateMessage(request.failure.message)}
           style={styles.message}
         />
-        {isRetryable(request.failure) && (
-          <Button label={t('retry')} onPress={onRetry} />
-        )}
-      </StatusCard>
+      </StatusRow>
     );
   return children;
-}
-
-export function StatusCard({ children }: { readonly children: ReactNode }) {
-  return (
-    <Section>
-      <View style={styles.row}>{children}</View>
-    </Section>
-  );
 }
 
 /** The protocol reports no progress, so the time shows that the request is still running. */
@@ -107,14 +105,6 @@ function ElapsedTime() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1 },
   time: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

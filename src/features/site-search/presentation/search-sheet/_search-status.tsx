@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Icon } from '@/core/components/icon';
 import { Row } from '@/core/components/row';
 import { Section } from '@/core/components/section';
 import { StaleTag } from '@/core/components/stale-tag';
+import { StatusRow } from '@/core/components/status-row';
 import { t } from '@/core/i18n/translate';
 import { formatAntennaHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -13,7 +12,7 @@ import { usePanels } from '@/features/panels/presentation/panel-store';
 
 import type { SearchPlan } from '../../domain/search-plan';
 import { formatRadius } from '../radius-control';
-import { RequestStatus, StatusCard } from '../request-status';
+import { RequestStatus } from '../request-status';
 import { useSiteSearch } from '../site-search-store';
 
 interface SearchStatusProps {
@@ -47,10 +46,9 @@ export function SearchStatus({ searchPlan }: SearchStatusProps) {
         onCancel={cancelSearch}
       >
         {result ? (
-          <StatusCard>
+          <StatusRow button={searchButton}>
             <StaleTag />
-            <View style={styles.trailing}>{searchButton}</View>
-          </StatusCard>
+          </StatusRow>
         ) : (
           searchButton
         )}
@@ -81,7 +79,3 @@ function OptionsRow({ searchPlan: { setup, area } }: SearchStatusProps) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { flex: 1, alignItems: 'flex-end' },
-});
