@@ -5,9 +5,12 @@ import {
   type RasterResponse,
 } from '@ridgelink/protocol';
 
+import {
+  computeCircleBounds,
+  computeCircleHalfWidthDeg,
+} from '@/core/map/circle';
 import type { GeoBounds } from '@/core/services/map-view';
 
-import { computeRingBounds, computeRingHalfWidthDeg } from './range-ring';
 import {
   type CellSizeDeg,
   computeCellAreaM2,
@@ -34,7 +37,7 @@ export function createCoverageGrid(
   const grid =
     'raster' in response
       ? decodeRaster(response.raster, center.lon)
-      : rasterizeCells(response, computeRingBounds(center, radiusM), center);
+      : rasterizeCells(response, computeCircleBounds(center, radiusM), center);
   clearCellsOutsideRing(grid, center, radiusM);
   return grid;
 }
@@ -82,7 +85,7 @@ function clearCellsOutsideRing(
   for (let row = 0; row < rowCount; row++) {
     const lat = southWest.lat + (row + 0.5) * cellSizeDeg.lat;
     const halfWidth =
-      computeRingHalfWidthDeg(center, radiusM, lat) / cellSizeDeg.lon;
+      computeCircleHalfWidthDeg(center, radiusM, lat) / cellSizeDeg.lon;
     const westColumn = clampToRange(
       Math.round(centerColumn - halfWidth),
       columnRange

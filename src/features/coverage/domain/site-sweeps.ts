@@ -1,3 +1,4 @@
+import { computeCircleBounds } from '@/core/map/circle';
 import type { GeoBounds } from '@/core/services/map-view';
 import type { Project, Site } from '@/features/project/domain/project';
 
@@ -5,7 +6,6 @@ import { mergeBounds, unwrapBounds } from './bounds';
 import type { Sweep } from './combine-sweeps';
 import type { CoverageResult, ResultsBySiteId } from './coverage-result';
 import { createReception, type Direction } from './direction';
-import { computeRingBounds } from './range-ring';
 
 /** A site's result, as it is read in one direction. */
 export interface SiteSweep extends Sweep {
@@ -34,7 +34,7 @@ export function computeSiteBounds(
   results: ResultsBySiteId
 ): GeoBounds | null {
   const [first, ...others] = sites.map(({ id, position, rangeM }) =>
-    computeRingBounds(
+    computeCircleBounds(
       results[id]?.plan.transmitterPosition ?? position,
       results[id]?.rangeRingM ?? rangeM
     )

@@ -2,6 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
 import { createFeatureCollection } from '@/core/helpers/geojson';
+import { buildCircle } from '@/core/map/circle';
 import { siteColors } from '@/core/theme/palettes';
 import { mapOverlays } from '@/core/theme/tokens';
 
@@ -11,7 +12,6 @@ import {
 } from '../domain/coverage-shapes';
 import { computeThresholdDbm } from '../domain/direction';
 import { findOutline } from '../domain/outline';
-import { buildRangeRing } from '../domain/range-ring';
 import { useCoverageScene } from './coverage-scene';
 
 /** The scene as GeoJSON. Only a view of one site has an area, an outline and a ring. */
@@ -45,7 +45,7 @@ export function useCoverageShapes() {
     () =>
       createFeatureCollection(
         result &&
-          buildRangeRing(result.plan.transmitterPosition, result.rangeRingM)
+          buildCircle(result.plan.transmitterPosition, result.rangeRingM)
       ),
     [result]
   );

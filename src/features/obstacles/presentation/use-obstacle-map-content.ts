@@ -1,11 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
+import { buildCircle } from '@/core/map/circle';
 import { type PinDefinition, usePinContent } from '@/core/map/use-pin-content';
 import type { MapContent } from '@/core/services/map-content';
 import { mapOverlays } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
-import { buildRangeRing } from '@/features/coverage/domain/range-ring';
 import { useProject } from '@/features/project/presentation/project-store';
 
 export const OBSTACLE_LAYER_ID = 'obstacles';
@@ -32,7 +32,7 @@ export function useObstacleMapContent(): MapContent {
       features: obstacles.map(({ position, widthM }) => ({
         type: 'Feature',
         properties: {},
-        geometry: buildRangeRing(position, widthM / 2),
+        geometry: buildCircle(position, widthM / 2),
       })),
     }),
     [obstacles]

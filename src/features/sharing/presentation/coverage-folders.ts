@@ -1,4 +1,5 @@
 import { t } from '@/core/i18n/translate';
+import { buildCircle } from '@/core/map/circle';
 import { formatNumber } from '@/core/units/format-number';
 import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 import type { CoverageResult } from '@/features/coverage/domain/coverage-result';
@@ -6,7 +7,6 @@ import { createHeatColors } from '@/features/coverage/domain/heat-colors';
 import { createHeatScale } from '@/features/coverage/domain/heat-scale';
 import { buildHeatShapes } from '@/features/coverage/domain/heat-shapes';
 import { findOutline } from '@/features/coverage/domain/outline';
-import { buildRangeRing } from '@/features/coverage/domain/range-ring';
 import {
   type BandLevels,
   describeHeatScale,
@@ -69,10 +69,7 @@ export function listCoverageFolders(
   const ring: KmlPlacemark = {
     type: 'ring',
     name: t('kmlRangeRing'),
-    geometry: buildRangeRing(
-      active.plan.transmitterPosition,
-      active.rangeRingM
-    ),
+    geometry: buildCircle(active.plan.transmitterPosition, active.rangeRingM),
     color,
   };
   return [

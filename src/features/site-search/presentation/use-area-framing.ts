@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { computeRingBounds } from '@/features/coverage/domain/range-ring';
+import { computeCircleBounds } from '@/core/map/circle';
 import { usePanels } from '@/features/panels/presentation/panel-store';
 
 import type { SearchArea } from '../domain/search-query';
@@ -13,7 +13,7 @@ export function useAreaFraming(area: SearchArea | null) {
   const frameArea = useEffectEvent(() => {
     if (!area || sheetHeight === null) return;
     const { center, radiusM } = area;
-    const { southWest, northEast } = computeRingBounds(center, radiusM);
+    const { southWest, northEast } = computeCircleBounds(center, radiusM);
     const positions = [southWest, northEast].map(({ lat }) => ({
       lat,
       lon: center.lon,

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { createFeatureCollection } from '@/core/helpers/geojson';
+import { buildCircle } from '@/core/map/circle';
 import type { MapContent } from '@/core/services/map-content';
 import { mapOverlays } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { useSettings } from '@/features/app-settings/presentation/settings-store';
-import { buildRangeRing } from '@/features/coverage/domain/range-ring';
 import {
   createBandColor,
   useHeatColors,
@@ -48,7 +48,7 @@ export function useSiteSearchMapContent(
   const ring = useMemo(
     () =>
       area
-        ? createFeatureCollection(buildRangeRing(area.center, area.radiusM))
+        ? createFeatureCollection(buildCircle(area.center, area.radiusM))
         : NO_SHAPE,
     [area]
   );

@@ -1,11 +1,8 @@
 import { computeDistanceM } from '@ridgelink/protocol';
 
-import {
-  buildRangeRing,
-  computeRingBounds,
-} from '@/features/coverage/domain/range-ring';
+import { buildCircle, computeCircleBounds } from '@/core/map/circle';
 
-import { computeSignedArea } from './sweep-fixtures';
+import { computeSignedArea } from '../coverage/sweep-fixtures';
 
 const RADIUS_M = 321_869;
 
@@ -13,8 +10,8 @@ describe.each([
   ['at 60° N', { lat: 60, lon: 10 }],
   ['south and east of zero', { lat: -33.9, lon: 151.2 }],
   ['across 180°', { lat: -17, lon: 179.9 }],
-])('a 200 mi ring %s', (_, center) => {
-  const [ring] = buildRangeRing(center, RADIUS_M).coordinates;
+])('a 200 mi circle %s', (_, center) => {
+  const [ring] = buildCircle(center, RADIUS_M).coordinates;
   const lons = ring.map(([lon]) => lon);
   const lats = ring.map(([, lat]) => lat);
 
@@ -38,7 +35,7 @@ describe.each([
 
   test('touches its bounds on all four sides', () => {
     const createCloseMatcher = (value) => expect.closeTo(value, 2);
-    expect(computeRingBounds(center, RADIUS_M)).toEqual({
+    expect(computeCircleBounds(center, RADIUS_M)).toEqual({
       southWest: {
         lat: createCloseMatcher(Math.min(...lats)),
         lon: createCloseMatcher(Math.min(...lons)),
@@ -52,7 +49,7 @@ describe.each([
 });
 
 test('the bounds of a ring around a pole span every longitude', () => {
-  const bounds = computeRingBounds({ lat: 89, lon: 0 }, RADIUS_M);
+  const bounds = computeCircleBounds({ lat: 89, lon: 0 }, RADIUS_M);
   expect([bounds.southWest.lon, bounds.northEast]).toEqual([
     -180,
     { lat: 90, lon: 180 },

@@ -14,7 +14,7 @@ import type { GeoBounds } from '@/core/services/map-view';
 const SEGMENT_COUNT = 96;
 
 /** A counterclockwise circle on the sphere. Its longitudes are continuous with `center.lon`. */
-export function buildRangeRing(center: GeoPoint, radiusM: number): Polygon {
+export function buildCircle(center: GeoPoint, radiusM: number): Polygon {
   const ring = Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const bearingDeg = (-360 * (index % SEGMENT_COUNT)) / SEGMENT_COUNT;
     const { lat, lon } = computeDestination(center, bearingDeg, radiusM);
@@ -23,8 +23,8 @@ export function buildRangeRing(center: GeoPoint, radiusM: number): Polygon {
   return { type: 'Polygon', coordinates: [ring] };
 }
 
-/** The bounds of the ring. They span every longitude when the ring contains a pole. */
-export function computeRingBounds(
+/** The bounds of the circle. They span every longitude when the circle contains a pole. */
+export function computeCircleBounds(
   center: GeoPoint,
   radiusM: number
 ): GeoBounds {
@@ -36,10 +36,10 @@ export function computeRingBounds(
 }
 
 /**
- * Half the longitude span of the ring's interior along the parallel `lat`, by the spherical law of
- * cosines. It is 0 where the parallel misses the ring.
+ * Half the longitude span of the circle's interior along the parallel `lat`, by the spherical law of
+ * cosines. It is 0 where the parallel misses the circle.
  */
-export function computeRingHalfWidthDeg(
+export function computeCircleHalfWidthDeg(
   center: GeoPoint,
   radiusM: number,
   lat: number
