@@ -37,7 +37,7 @@ export function PlanMap({
   const azimuthHandle = useAzimuthHandle({ mapRef, viewportStore });
   const siteSearch = useSiteSearchMapContent(useCoverageMapContent());
   const contents = [
-    ...siteSearch.grounds,
+    ...siteSearch.underlays,
     useNetworkMapContent(),
     useRouteMapContent(),
     useRouteDraftContent(),

@@ -30,12 +30,12 @@ const SEARCH_PANEL_TYPES: readonly (Panel['type'] | undefined)[] = [
 ];
 
 /**
- * `grounds` lie under the lines of other features, and `overlays` above them. While a search is
+ * `underlays` lie under the lines of other features, and `overlays` above them. While a search is
  * shown, its shading takes the place of `coverage`, which has the same colours.
  */
 export function useSiteSearchMapContent(
   coverage: MapContent
-): Record<'grounds' | 'overlays', readonly MapContent[]> {
+): Record<'underlays' | 'overlays', readonly MapContent[]> {
   const palette = usePalette();
   const heatColors = useHeatColors();
   const heatOpacity = useSettings((state) => state.settings.heatOpacity);
@@ -80,7 +80,7 @@ export function useSiteSearchMapContent(
   };
 
   return {
-    grounds: [isShown ? hideLayers(coverage) : coverage, ground],
+    underlays: [isShown ? hideLayers(coverage) : coverage, ground],
     overlays: [
       useCandidateContent(result, opacity),
       usePlaceContent(isShown ? searchPlan.places : null),
