@@ -2,12 +2,11 @@ import type { Message } from '@/core/i18n/translate';
 import type { LengthSystem } from '@/core/units/length';
 import { createUniqueName } from '@/features/project/domain/names';
 import { normalizePosition } from '@/features/project/domain/normalize-position';
-import { DEFAULT_SITE_STATION } from '@/features/project/domain/parameters';
 import {
   countFreeSiteSlots,
+  createNewSiteSetup,
   createProject,
   createSite,
-  getActiveSetup,
   listSiteNames,
   MAX_SITE_COUNT,
   type Project,
@@ -59,16 +58,14 @@ export function skipUnusableRoutes(
   };
 }
 
-/** The file's height, or else the transmitter's, unless that is above sea level and so fits no other position. */
+/** The file's height, or else that of a new site. */
 export function resolveHeight(
   { height }: ImportedSite,
   project: Project
 ): ImportedHeight {
   if (height) return height;
-  const { station } = getActiveSetup(project);
-  const { heightM } =
-    station.heightRef === 'AGL' ? station : DEFAULT_SITE_STATION;
-  return { heightM, reference: 'AGL' };
+  const { heightM, heightRef } = createNewSiteSetup(project).station;
+  return { heightM, reference: heightRef };
 }
 
 function createSetup(
@@ -76,7 +73,7 @@ function createSetup(
   project: Project,
   radio: Radio | null
 ): SiteSetup {
-  const setup = getActiveSetup(project);
+  const setup = createNewSiteSetup(project);
   const { heightM, reference: heightRef } = resolveHeight(site, project);
   return {
     ...setup,

@@ -175,8 +175,5 @@ export function createImportStore({
   return store;
 }
 
-export const {
-  Provider: ImportProvider,
-  useApi: useImportApi,
-  useSelector: useImport,
-} = createStoreContext<ImportState>('import');
+export const { Provider: ImportProvider, useSelector: useImport } =
+  createStoreContext<ImportState>('import');

@@ -7,11 +7,7 @@ import {
   formatTrimmed,
 } from '@/core/units/format-number';
 import { describeFrequency } from '@/core/units/frequency';
-import {
-  convertPower,
-  describePower,
-  type PowerUnit,
-} from '@/core/units/power';
+import { formatPowerDbm, type PowerUnit } from '@/core/units/power';
 import { formatQuantity } from '@/core/units/quantity';
 import type { LabelledValue } from '@/features/link/presentation/link-texts';
 import type {
@@ -45,7 +41,7 @@ export function formatLevel(levelDbm: number): string {
 export function formatPower({ powerDbm }: Station, unit: PowerUnit): string {
   return powerDbm === null
     ? t('reportReceiveOnly')
-    : formatQuantity(describePower(convertPower(powerDbm, 'dBm', unit), unit));
+    : formatPowerDbm(powerDbm, unit);
 }
 
 export function listModelValues(config: Propagation): LabelledValue[] {
