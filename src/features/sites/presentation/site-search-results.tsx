@@ -4,8 +4,8 @@ import { Button } from '@/core/components/button';
 import { ResultRow } from '@/core/components/result-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
-import { canTransmit } from '@/features/project/domain/parameters';
 import { shortenName } from '@/features/project/domain/names';
+import { canTransmit } from '@/features/project/domain/parameters';
 import { listSiteNames, type Site } from '@/features/project/domain/project';
 import {
   useActiveSite,
