@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { METRES_PER_MILE } from './units';
+import { METERS_PER_MILE } from './units';
 
 /** A closed interval. */
 export interface NumberRange {
@@ -16,7 +16,7 @@ export const LIMITS = {
   freqMHz: { min: 1, max: 100_000 },
   powerDbm: { min: -Infinity, max: 100 },
   gainDbi: { min: -20, max: 60 },
-  rangeM: { min: 0.1 * METRES_PER_MILE, max: 200 * METRES_PER_MILE },
+  rangeM: { min: 0.1 * METERS_PER_MILE, max: 200 * METERS_PER_MILE },
   sensitivityDbm: { min: -160, max: 0 },
   reliabilityPercent: { min: 50, max: 99 },
   rainRateMmH: { min: 0, max: 250 },

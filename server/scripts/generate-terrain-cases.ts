@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { type GeoPoint, METRES_PER_FOOT } from '@ridgelink/protocol';
+import { type GeoPoint, METERS_PER_FOOT } from '@ridgelink/protocol';
 
 const CASE_DIRECTORY = fileURLToPath(
   new URL('../test/terrain-cases/gdal', import.meta.url)
@@ -43,7 +43,7 @@ function runGdal(commandLine: string, extraArgs: string[] = [], input = '') {
 /** About 100 m, in the units of the CRS. */
 function getCellSize(wkt: string): number {
   if (wkt.startsWith('GEOGCS')) return 0.001;
-  return /UNIT\["[^"]*foot/.test(wkt) ? 100 / METRES_PER_FOOT : 100;
+  return /UNIT\["[^"]*foot/.test(wkt) ? 100 / METERS_PER_FOOT : 100;
 }
 
 /** An ESRI ASCII grid of a plane whose center is 2,050 m. */

@@ -1,7 +1,7 @@
 import {
-  METRES_PER_FOOT,
-  METRES_PER_KILOMETRE,
-  METRES_PER_MILE,
+  METERS_PER_FOOT,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
   roundToDecimals,
 } from '@ridgelink/protocol';
 
@@ -16,11 +16,11 @@ export function formatNumber(value: number, decimalCount = 1): string {
 
 /** For example `98.4 ft (30 m)`. */
 export function formatHeight(heightM: number): string {
-  return `${formatNumber(heightM / METRES_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
+  return `${formatNumber(heightM / METERS_PER_FOOT)} ft (${formatNumber(heightM)} m)`;
 }
 
 /** For example `12.4 mi (20 km)`. */
 export function formatDistance(distanceM: number): string {
-  const miles = formatNumber(distanceM / METRES_PER_MILE);
-  return `${miles} mi (${formatNumber(distanceM / METRES_PER_KILOMETRE, 2)} km)`;
+  const miles = formatNumber(distanceM / METERS_PER_MILE);
+  return `${miles} mi (${formatNumber(distanceM / METERS_PER_KILOMETER, 2)} km)`;
 }

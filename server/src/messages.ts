@@ -1,7 +1,7 @@
 import {
   LIMITS,
-  METRES_PER_KILOMETRE,
-  METRES_PER_MILE,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
 } from '@ridgelink/protocol';
 
 import { formatDistance, formatHeight, formatNumber } from './format-quantity';
@@ -125,10 +125,10 @@ function formatTileList(tileIds: readonly TileId[]): string {
 
 /** Rounds each unit down separately, so that either figure works when typed in. */
 function formatRangeAdvice(availableRangeM: number): string {
-  const miles = Math.floor((availableRangeM / METRES_PER_MILE) * 10) / 10;
+  const miles = Math.floor((availableRangeM / METERS_PER_MILE) * 10) / 10;
   const kilometres =
-    Math.floor((availableRangeM / METRES_PER_KILOMETRE) * 10) / 10;
-  return kilometres * METRES_PER_KILOMETRE < LIMITS.rangeM.min
+    Math.floor((availableRangeM / METERS_PER_KILOMETER) * 10) / 10;
+  return kilometres * METERS_PER_KILOMETER < LIMITS.rangeM.min
     ? 'Move the transmitter: no range works from here.'
     : `Reduce the range to ${miles} mi (${kilometres} km) or less, or move the transmitter.`;
 }

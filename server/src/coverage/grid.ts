@@ -7,7 +7,7 @@ import {
   roundToDecimals,
 } from '@ridgelink/protocol';
 
-import { METRES_PER_DEGREE } from '../terrain/bounds';
+import { METERS_PER_DEGREE } from '../terrain/bounds';
 
 export interface Disc {
   readonly center: GeoPoint;
@@ -77,5 +77,5 @@ export function computeCellSizeM(grid: RasterGrid): number {
     grid.cellSizeDeg.lat *
     grid.cellSizeDeg.lon *
     Math.cos(lat * RADIANS_PER_DEGREE);
-  return METRES_PER_DEGREE * Math.sqrt(areaDeg2);
+  return METERS_PER_DEGREE * Math.sqrt(areaDeg2);
 }

@@ -7,13 +7,13 @@ import {
 } from '@ridgelink/protocol';
 
 import { describePoleInRange } from '../messages';
-import { METRES_PER_DEGREE } from '../terrain/bounds';
+import { METERS_PER_DEGREE } from '../terrain/bounds';
 import { listTilesInDisc, type TileAtDistance } from '../terrain/tile';
 import { UncomputableError } from '../uncomputable-error';
 import type { Disc, SweepArea } from './grid';
 
 export function assertNoPoleInDisc({ center, rangeM }: Disc): void {
-  const poleDistanceM = (90 - Math.abs(center.lat)) * METRES_PER_DEGREE;
+  const poleDistanceM = (90 - Math.abs(center.lat)) * METERS_PER_DEGREE;
   if (rangeM >= poleDistanceM) {
     throw new UncomputableError(describePoleInRange(poleDistanceM));
   }

@@ -5,7 +5,7 @@ import {
   type LinkRequest,
   type LinkResponse,
   LOSS_NAMES,
-  METRES_PER_KILOMETRE,
+  METERS_PER_KILOMETER,
   type PathClass,
   RAIN_RATES_MM_H,
   roundToDecimals,
@@ -123,7 +123,7 @@ function describePath(
   const sampleCount = elevationsM.length;
   return {
     freqGHz: transmitter.freqMHz / 1000,
-    distanceKm: (spacingM * (sampleCount - 1)) / METRES_PER_KILOMETRE,
+    distanceKm: (spacingM * (sampleCount - 1)) / METERS_PER_KILOMETER,
     txAltitudeM: elevationsM[0]! + txHeightM,
     rxAltitudeM: elevationsM.at(-1)! + rxHeightM,
     meanTerrainM: elevationsM.reduce((sum, m) => sum + m) / sampleCount,
@@ -135,7 +135,7 @@ function findRangeCause(
   { freqGHz, distanceKm }: MultipathPath,
   { occurrencePercent, rain }: PathFading
 ): string | undefined {
-  const formatKm = (km: number) => formatDistance(km * METRES_PER_KILOMETRE);
+  const formatKm = (km: number) => formatDistance(km * METERS_PER_KILOMETER);
   // Multipath is negligible on a shorter path, so its frequency limits do not matter there.
   const hasMultipath = distanceKm > MIN_MULTIPATH_DISTANCE_KM;
   const minFreqGHz = Math.max(

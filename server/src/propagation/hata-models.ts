@@ -3,7 +3,7 @@ import {
   computeWavelengthM,
   EFFECTIVE_EARTH_RADIUS_M,
   isInRange,
-  METRES_PER_KILOMETRE,
+  METERS_PER_KILOMETER,
   type NumberRange,
 } from '@ridgelink/protocol';
 
@@ -113,7 +113,7 @@ function computeBaseTermsDb(distanceM: number, baseHeightM: number): number {
   const lowBaseDb =
     20 * Math.log10(hataHeightM / Math.max(baseHeightM, MIN_BASE_HEIGHT_M));
   return (
-    dbPerDecade * Math.log10(distanceM / METRES_PER_KILOMETRE) -
+    dbPerDecade * Math.log10(distanceM / METERS_PER_KILOMETER) -
     13.82 * logHeight +
     lowBaseDb
   );

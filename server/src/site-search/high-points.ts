@@ -5,7 +5,7 @@ import {
 } from '@ridgelink/protocol';
 
 import type { Disc } from '../coverage/grid';
-import { METRES_PER_DEGREE } from '../terrain/bounds';
+import { METERS_PER_DEGREE } from '../terrain/bounds';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { TerrainSampler } from '../terrain/sampling/terrain-sampler';
 import {
@@ -102,7 +102,7 @@ export function listBlockSummits({ disc, snapshot }: DiscTask): GeoPoint[] {
 }
 
 function computeDiameterDeg({ rangeM }: Disc): number {
-  return (2 * rangeM) / METRES_PER_DEGREE;
+  return (2 * rangeM) / METERS_PER_DEGREE;
 }
 
 /** Looks between `node` and its neighbours, which are `nodeStepDeg` away. */
@@ -115,7 +115,7 @@ function rescanAround(
 ): GroundPoint {
   const vicinity = {
     center: node,
-    rangeM: 1.5 * nodeStepDeg * METRES_PER_DEGREE,
+    rangeM: 1.5 * nodeStepDeg * METERS_PER_DEGREE,
   };
   return findHighestNode(terrain, vicinity, disc, rescanStepDeg, node);
 }

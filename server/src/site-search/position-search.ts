@@ -6,7 +6,7 @@ import {
 
 import { mapConcurrently, mapInBatches } from '../concurrency/map-concurrently';
 import { computeCellSizeM, type SweepArea } from '../coverage/grid';
-import { METRES_PER_DEGREE } from '../terrain/bounds';
+import { METERS_PER_DEGREE } from '../terrain/bounds';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { computeSeparationM, selectDistinctHills } from './distinct-hills';
 import { findNode, formatPosition, type Lattice } from './lattice';
@@ -87,7 +87,7 @@ export class PositionSearch {
   async climb(): Promise<void> {
     const { area, lattice } = this.#parts;
     const nodesPerCell =
-      computeCellSizeM(area.grid) / (lattice.latStepDeg * METRES_PER_DEGREE);
+      computeCellSizeM(area.grid) / (lattice.latStepDeg * METERS_PER_DEGREE);
     for (
       let stride = Math.ceil(nodesPerCell / 2);
       stride > 1;

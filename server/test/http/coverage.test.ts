@@ -4,7 +4,7 @@ import { after, describe, it } from 'node:test';
 import {
   computeDistanceM,
   coverageResponseSchema,
-  METRES_PER_MILE,
+  METERS_PER_MILE,
   MODEL_IDS,
 } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
@@ -159,7 +159,7 @@ describe('a sweep beyond the terrain', async () => {
   // The terrain ends at 38° N, 46.23 km from the site.
   const { gridCells, cellSizeDeg, missingTerrain, warnings } =
     await getCoverage({
-      transmitter: { rangeM: 35 * METRES_PER_MILE },
+      transmitter: { rangeM: 35 * METERS_PER_MILE },
     });
   const isMissing = (point) =>
     missingTerrain.coordinates.some((polygon) => isInPolygon(point, polygon));

@@ -1,8 +1,8 @@
 import {
   type HeightReference,
-  METRES_PER_FOOT,
-  METRES_PER_KILOMETRE,
-  METRES_PER_MILE,
+  METERS_PER_FOOT,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
 } from '@ridgelink/protocol';
 
 import { t } from '../i18n/translate';
@@ -14,7 +14,7 @@ export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
 
 export interface LengthUnit {
   readonly symbol: string;
-  readonly metres: number;
+  readonly meters: number;
 }
 
 export const LENGTH_UNITS: Record<
@@ -22,12 +22,12 @@ export const LENGTH_UNITS: Record<
   { readonly short: LengthUnit; readonly long: LengthUnit }
 > = {
   imperial: {
-    short: { symbol: 'ft', metres: METRES_PER_FOOT },
-    long: { symbol: 'mi', metres: METRES_PER_MILE },
+    short: { symbol: 'ft', meters: METERS_PER_FOOT },
+    long: { symbol: 'mi', meters: METERS_PER_MILE },
   },
   metric: {
-    short: { symbol: 'm', metres: 1 },
-    long: { symbol: 'km', metres: METRES_PER_KILOMETRE },
+    short: { symbol: 'm', meters: 1 },
+    long: { symbol: 'km', meters: METERS_PER_KILOMETER },
   },
 };
 
@@ -37,7 +37,7 @@ export function selectDistanceUnit(
   system: LengthSystem
 ): LengthUnit {
   const { short, long } = LENGTH_UNITS[system];
-  return distanceM < long.metres ? short : long;
+  return distanceM < long.meters ? short : long;
 }
 
 export function describeDistance(
@@ -47,7 +47,7 @@ export function describeDistance(
   const unit = selectDistanceUnit(distanceM, system);
   const decimalCount = unit === LENGTH_UNITS[system].long ? 1 : 0;
   return {
-    figure: formatNumber(distanceM / unit.metres, decimalCount),
+    figure: formatNumber(distanceM / unit.meters, decimalCount),
     unit: unit.symbol,
   };
 }
@@ -58,11 +58,11 @@ export function describeHeight(
   system: LengthSystem,
   formatFigure = formatNumber
 ): Quantity {
-  const { symbol, metres } = LENGTH_UNITS[system].short;
-  const magnitude = Math.abs(heightM / metres);
+  const { symbol, meters } = LENGTH_UNITS[system].short;
+  const magnitude = Math.abs(heightM / meters);
   const decimalCount =
     magnitude >= 100 || magnitude === 0 ? 0 : magnitude >= 10 ? 1 : 2;
-  return { figure: formatFigure(heightM / metres, decimalCount), unit: symbol };
+  return { figure: formatFigure(heightM / meters, decimalCount), unit: symbol };
 }
 
 export function formatDistance(
@@ -85,17 +85,17 @@ export function formatAntennaHeight(
   { heightM, heightRef }: AntennaHeight,
   system: LengthSystem
 ): string {
-  const { symbol, metres } = LENGTH_UNITS[system].short;
+  const { symbol, meters } = LENGTH_UNITS[system].short;
   const height = formatQuantity({
-    figure: formatTrimmed(heightM / metres, 1),
+    figure: formatTrimmed(heightM / meters, 1),
     unit: symbol,
   });
   return heightRef === 'AMSL' ? t('heightAboveSeaLevel', { height }) : height;
 }
 
 export function formatArea(areaM2: number, system: LengthSystem): string {
-  const { symbol, metres } = LENGTH_UNITS[system].long;
-  const area = areaM2 / metres ** 2;
+  const { symbol, meters } = LENGTH_UNITS[system].long;
+  const area = areaM2 / meters ** 2;
   const decimalCount = area >= 100 || area === 0 ? 0 : area >= 1 ? 1 : 3;
   return formatQuantity({
     figure: formatNumber(area, decimalCount),

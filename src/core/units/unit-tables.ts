@@ -1,7 +1,7 @@
 import {
-  METRES_PER_FOOT,
-  METRES_PER_KILOMETRE,
-  METRES_PER_MILE,
+  METERS_PER_FOOT,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
 } from '@ridgelink/protocol';
 
 import { MHZ_PER_GHZ } from './frequency';
@@ -21,9 +21,9 @@ const MICROVOLT_DBM = 10 * Math.log10(1e-9 / RECEIVER_IMPEDANCE_OHM);
 export const UNITS = {
   length: {
     m: createScaledUnit('m', 1, ['meter', 'meters', 'metre', 'metres']),
-    km: createScaledUnit('km', METRES_PER_KILOMETRE),
-    ft: createScaledUnit('ft', METRES_PER_FOOT, ['foot', 'feet', "'"]),
-    mi: createScaledUnit('mi', METRES_PER_MILE, ['mile', 'miles']),
+    km: createScaledUnit('km', METERS_PER_KILOMETER),
+    ft: createScaledUnit('ft', METERS_PER_FOOT, ['foot', 'feet', "'"]),
+    mi: createScaledUnit('mi', METERS_PER_MILE, ['mile', 'miles']),
   },
   frequency: {
     MHz: createScaledUnit('MHz', 1),

@@ -10,7 +10,7 @@ import { buildHeatShapes } from '@/features/coverage/domain/heat-shapes';
 
 export const SENSITIVITY_DBM = -110;
 export const MARGIN_SCALE = createHeatScale('margin', SENSITIVITY_DBM);
-const METRES_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = 111_195;
 
 export function createResponse(fields) {
   return {
@@ -22,7 +22,7 @@ export function createResponse(fields) {
 
 /** A regular grid of 41 cells across the ring, with the cells outside it omitted. */
 export function createRegularSweep(center, rangeRingM, computeRxDbm) {
-  const heightDeg = rangeRingM / METRES_PER_DEGREE / 20.5;
+  const heightDeg = rangeRingM / METERS_PER_DEGREE / 20.5;
   const widthDeg = heightDeg / Math.cos((center.lat * Math.PI) / 180);
   const gridCells = [];
   for (let row = -25; row <= 25; row++) {

@@ -23,7 +23,7 @@ const SEA_PROFILE = createProfile({
 function drawProfile(profile) {
   const analysis = analyzePath(profile, 299.792458);
   const geometry = buildChartGeometry(analysis, FRAME);
-  const metresPerPoint =
+  const metersPerPoint =
     (geometry.maxAltitudeM - geometry.minAltitudeM) / FRAME.height;
   return {
     analysis,
@@ -31,7 +31,7 @@ function drawProfile(profile) {
     /** The altitude of each vertex of SVG path data, to within 0.05 points. */
     readAltitudesM: (pathData) =>
       [...pathData.matchAll(/[ML]\S+ ([-\d.]+)/g)].map(
-        ([, y]) => geometry.maxAltitudeM - (y - FRAME.top) * metresPerPoint
+        ([, y]) => geometry.maxAltitudeM - (y - FRAME.top) * metersPerPoint
       ),
   };
 }

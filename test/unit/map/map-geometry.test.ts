@@ -1,5 +1,5 @@
 import {
-  computeMetresPerPoint,
+  computeMetersPerPoint,
   computeScaleBar,
   createViewport,
 } from '@/features/map/domain/map-scale';
@@ -28,14 +28,14 @@ describe('normalizePosition', () => {
 describe('map scale', () => {
   it('spreads the equator over 512 points at zoom 0', () => {
     expect(
-      computeMetresPerPoint({ center: EQUATOR, zoom: 0 }) * 512
+      computeMetersPerPoint({ center: EQUATOR, zoom: 0 }) * 512
     ).toBeCloseTo(40_030_174, -1);
   });
 
   it('halves at 60° of latitude', () => {
     const ratio =
-      computeMetresPerPoint({ center: { lat: -60, lon: 0 }, zoom: 8 }) /
-      computeMetresPerPoint({ center: EQUATOR, zoom: 8 });
+      computeMetersPerPoint({ center: { lat: -60, lon: 0 }, zoom: 8 }) /
+      computeMetersPerPoint({ center: EQUATOR, zoom: 8 });
 
     expect(ratio).toBeCloseTo(0.5, 9);
   });

@@ -1,4 +1,4 @@
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import {
   computeIrregularityFraction,
@@ -152,7 +152,7 @@ function normalizeTerminalArc(wave: ItmWave, terminal: ItmTerminal): Arc {
 function normalizeArc(wave: ItmWave, radiusM: number, lengthM: number): Arc {
   const radiusFactor = Math.cbrt(REFERENCE_RADIUS_M / radiusM);
   const admittance = wave.referenceAdmittance * radiusFactor;
-  const lengthKm = lengthM / METRES_PER_KILOMETRE;
+  const lengthKm = lengthM / METERS_PER_KILOMETER;
   return {
     normalizedLength:
       (1.607 - admittance) * radiusFactor ** 2 * wave.freqCubeRoot * lengthKm,

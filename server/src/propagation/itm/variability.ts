@@ -1,4 +1,4 @@
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import { computeNormalDeviate } from '../physics/normal-deviate';
 import { type Climate, type ClimateCurve, CLIMATES } from './climates';
@@ -104,7 +104,7 @@ function computeEffectiveDistanceKm(
     scatterOnsetM;
   return distanceM < transitionM
     ? (130 * distanceM) / transitionM
-    : 130 + (distanceM - transitionM) / METRES_PER_KILOMETRE;
+    : 130 + (distanceM - transitionM) / METERS_PER_KILOMETER;
 }
 
 function evaluateCurveDb(

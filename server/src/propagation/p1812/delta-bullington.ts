@@ -1,4 +1,4 @@
-import { computeWavelengthM, METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { computeWavelengthM, METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
 import {
@@ -78,6 +78,6 @@ function computeTerrainNu(
 /** Equations 20 and 21. */
 function computeBullingtonDb(nu: number, distanceM: number): number {
   const edgeDb = computeKnifeEdgeLossDb(nu);
-  const correctionDb = 10 + (0.02 * distanceM) / METRES_PER_KILOMETRE;
+  const correctionDb = 10 + (0.02 * distanceM) / METERS_PER_KILOMETER;
   return edgeDb + computeCorrectionWeight(edgeDb) * correctionDb;
 }

@@ -1,4 +1,4 @@
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
 import { PreparedProfile } from '../profile/prepared-profile';
@@ -41,8 +41,8 @@ export class LandCover {
       clutteredProfile:
         this.#clutterHeightM > 0 ? this.#clutteredProfile : profile,
       sections: this.#sections,
-      txCoastDistanceKm: firstSeaM / METRES_PER_KILOMETRE,
-      rxCoastDistanceKm: (terrain.distanceM - lastSeaM) / METRES_PER_KILOMETRE,
+      txCoastDistanceKm: firstSeaM / METERS_PER_KILOMETER,
+      rxCoastDistanceKm: (terrain.distanceM - lastSeaM) / METERS_PER_KILOMETER,
     };
   }
 

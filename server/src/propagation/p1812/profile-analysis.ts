@@ -1,4 +1,4 @@
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
 import { findMainEdge } from '../physics/knife-edge';
@@ -50,17 +50,17 @@ export function analyzeProfile(
   const ductingSurface = limitToGround(path, fitted);
   const ducting = buildSmoothPath(path, ductingSurface, earthRadiusM);
   return {
-    distanceKm: lengthM / METRES_PER_KILOMETRE,
-    earthRadiusKm: earthRadiusM / METRES_PER_KILOMETRE,
+    distanceKm: lengthM / METERS_PER_KILOMETER,
+    earthRadiusKm: earthRadiusM / METERS_PER_KILOMETER,
     tx: {
       horizonAngleMrad: txAngleMrad,
-      horizonDistanceKm: distancesM[txHorizonIndex]! / METRES_PER_KILOMETRE,
+      horizonDistanceKm: distancesM[txHorizonIndex]! / METERS_PER_KILOMETER,
       ductingHeightM: ducting.txHeightM,
     },
     rx: {
       horizonAngleMrad: rxAngleMrad,
       horizonDistanceKm:
-        (lengthM - distancesM[rxHorizonIndex]!) / METRES_PER_KILOMETRE,
+        (lengthM - distancesM[rxHorizonIndex]!) / METERS_PER_KILOMETER,
       ductingHeightM: ducting.rxHeightM,
     },
     angularDistanceMrad:

@@ -1,4 +1,4 @@
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { P1812Path } from './p1812-path';
 import { ZONE } from './zone-sections';
@@ -16,14 +16,14 @@ export interface RadioClimate {
 export function analyzeRadioClimate(path: P1812Path): RadioClimate {
   const { seaM, longestLandM, longestInlandM, isRxAtSea } = measureZones(path);
   const inlandFactor =
-    1 - Math.exp(-4.12e-4 * (longestInlandM / METRES_PER_KILOMETRE) ** 2.41);
+    1 - Math.exp(-4.12e-4 * (longestInlandM / METERS_PER_KILOMETER) ** 2.41);
   return {
     seaFraction: seaM / path.terrain.distanceM,
     isRxAtSea,
     inlandFactor,
     beta0Percent: computeBeta0Percent(
       Math.abs(path.terrain.centerLatDeg),
-      longestLandM / METRES_PER_KILOMETRE,
+      longestLandM / METERS_PER_KILOMETER,
       inlandFactor
     ),
   };

@@ -2,7 +2,7 @@ import {
   computeWavelengthM,
   EFFECTIVE_EARTH_RADIUS_M,
   LOSS_NAMES,
-  METRES_PER_KILOMETRE,
+  METERS_PER_KILOMETER,
 } from '@ridgelink/protocol';
 
 import { formatDistance } from '../../format-quantity';
@@ -90,7 +90,7 @@ function createRainLoss({
     const slantRangeM = computeSlantRangeM(path);
     const elevationRad = Math.acos(path.distanceM / slantRangeM);
     return computeRainLossDb(
-      { freqGHz, rainRateMmH, distanceKm: slantRangeM / METRES_PER_KILOMETRE },
+      { freqGHz, rainRateMmH, distanceKm: slantRangeM / METERS_PER_KILOMETER },
       computeCoefficients(elevationRad)
     );
   };

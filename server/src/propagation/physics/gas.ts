@@ -1,6 +1,6 @@
 // Specific attenuation by atmospheric gases: ITU-R P.676-13, Annex 1, line by line.
 
-import { METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { PathLossFunction } from '../model';
 import { OXYGEN_LINES, WATER_VAPOR_LINES } from './gas-lines';
@@ -32,7 +32,7 @@ export function createGasLoss(freqMHz: number): PathLossFunction {
     freqMHz / 1000,
     STANDARD_SEA_LEVEL_ATMOSPHERE
   );
-  const dbPerM = (dryAirDbPerKm + waterVaporDbPerKm) / METRES_PER_KILOMETRE;
+  const dbPerM = (dryAirDbPerKm + waterVaporDbPerKm) / METERS_PER_KILOMETER;
   return (path, recorder) =>
     recorder.addLoss('Gas', dbPerM * computeSlantRangeM(path));
 }

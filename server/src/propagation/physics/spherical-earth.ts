@@ -4,7 +4,7 @@
 import {
   computeFresnelRadiusM,
   computeWavelengthM,
-  METRES_PER_KILOMETRE,
+  METERS_PER_KILOMETER,
 } from '@ridgelink/protocol';
 
 import { computeMagnitude } from './complex';
@@ -126,8 +126,8 @@ function computeFirstTermDb(
   impedanceMagnitude: number
 ): number {
   const freqGHz = freqMHz / 1000;
-  const radiusKm = radiusM / METRES_PER_KILOMETRE;
-  const lengthKm = path.lengthM / METRES_PER_KILOMETRE;
+  const radiusKm = radiusM / METERS_PER_KILOMETER;
+  const lengthKm = path.lengthM / METERS_PER_KILOMETER;
   const cubeRoot = Math.cbrt(radiusKm * freqGHz);
   const admittance = 0.036 / (cubeRoot * impedanceMagnitude);
   const square = admittance ** 2;

@@ -1,4 +1,4 @@
-import { computeDistanceM, METRES_PER_FOOT } from '@ridgelink/protocol';
+import { computeDistanceM, METERS_PER_FOOT } from '@ridgelink/protocol';
 
 import { getRegionalRangeM, isElevationPlausible } from '../world/relief';
 import type { CoastZones } from './coast-zones';
@@ -116,7 +116,7 @@ function isInFeet({ layer }: FileLayer, probes: readonly Probe[]): boolean {
       elevationM > getRegionalRangeM(point).max * CEILING_RATIO + marginM
   );
   const plausibleShareAsFeet = computeShare(probes, ({ point, elevationM }) =>
-    isElevationPlausible(point, elevationM * METRES_PER_FOOT)
+    isElevationPlausible(point, elevationM * METERS_PER_FOOT)
   );
   return (
     shareAboveCeiling >= MIN_SHARE_ABOVE_CEILING && plausibleShareAsFeet > 0.5

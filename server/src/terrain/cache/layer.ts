@@ -1,6 +1,6 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
-import { type Bounds, METRES_PER_DEGREE } from '../bounds';
+import { type Bounds, METERS_PER_DEGREE } from '../bounds';
 import {
   interpolateLattice,
   type ProjectionLattice,
@@ -8,7 +8,7 @@ import {
 import type { RasterGeometry } from '../formats/raster';
 import type { TileId } from '../tile';
 
-export const ARC_SECOND_M = METRES_PER_DEGREE / 3600;
+export const ARC_SECOND_M = METERS_PER_DEGREE / 3600;
 
 export const VOID_SAMPLE = -32768;
 

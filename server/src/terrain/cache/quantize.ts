@@ -108,16 +108,16 @@ function quantizeRow(
 ): number {
   const lowestM = Math.max(offsetM - MAX_SAMPLE * scaleM, MIN_ELEVATION_M);
   const highestM = Math.min(offsetM + MAX_SAMPLE * scaleM, MAX_ELEVATION_M);
-  const samplesPerMetre = 1 / scaleM;
+  const samplesPerMeter = 1 / scaleM;
   // Makes every sum positive, so that `| 0` rounds to the nearest sample.
-  const bias = MAX_SAMPLE + 0.5 - offsetM * samplesPerMetre;
+  const bias = MAX_SAMPLE + 0.5 - offsetM * samplesPerMeter;
   const columnCount = elevationsM.length | 0;
   let voidCount = 0;
   for (let column = 0; column < columnCount; column++) {
     const elevationM = elevationsM[column]!;
     if (elevationM >= lowestM && elevationM <= highestM) {
       samples[column] =
-        ((elevationM * samplesPerMetre + bias) | 0) - MAX_SAMPLE;
+        ((elevationM * samplesPerMeter + bias) | 0) - MAX_SAMPLE;
     } else if (isGround(elevationM)) {
       return -1;
     } else {

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE } from '../bounds';
+import { METERS_PER_DEGREE } from '../bounds';
 import { getStoredGeometry } from '../catalog/tile-plan';
 import { getTileBounds, type TileId } from '../tile';
 import { getSeaLevelM, SEA_MASK_SIZE } from '../world/sea-mask';
@@ -130,7 +130,7 @@ export function writeSeaLayer(
     geometry,
     bounds: getTileBounds(id),
     lattice: undefined,
-    resolutionM: stepDeg * METRES_PER_DEGREE,
+    resolutionM: stepDeg * METERS_PER_DEGREE,
     byteOffset,
     ...quantizer.finish(),
   };

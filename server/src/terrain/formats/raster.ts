@@ -3,7 +3,7 @@ import { computeDistanceM, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 import {
   type Bounds,
   computePointBounds,
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
   padBounds,
 } from '../bounds';
 import { createUnprojector, unprojectBounds } from './projection';
@@ -93,8 +93,8 @@ export function measureCellSize(
   if (!projection) {
     return {
       cellWidthM:
-        Math.abs(stepX) * METRES_PER_DEGREE * Math.cos(y * RADIANS_PER_DEGREE),
-      cellHeightM: Math.abs(stepY) * METRES_PER_DEGREE,
+        Math.abs(stepX) * METERS_PER_DEGREE * Math.cos(y * RADIANS_PER_DEGREE),
+      cellHeightM: Math.abs(stepY) * METERS_PER_DEGREE,
     };
   }
   const unproject = createUnprojector(projection);

@@ -1,4 +1,4 @@
-import { METRES_PER_FOOT } from '@ridgelink/protocol';
+import { METERS_PER_FOOT } from '@ridgelink/protocol';
 
 import { isElevationPlausible } from '../world/relief';
 import { createUnprojector } from './projection';
@@ -14,7 +14,7 @@ export interface UnitDeclarations {
 }
 
 const UNITS_BY_NAME: readonly [namePattern: RegExp, unitM: number][] = [
-  [/ft|foot|feet/i, METRES_PER_FOOT],
+  [/ft|foot|feet/i, METERS_PER_FOOT],
   [/^(mm|millimet)/i, 0.001],
   [/^(cm|centimet)/i, 0.01],
   [/^(dm|decimet)/i, 0.1],
@@ -58,16 +58,16 @@ export async function resolveVerticalUnitM(
     !isFoot(verticalCrsUnitM ?? horizontalUnitM);
   const isContradicted = bandUnitM === 1 && isFoot(verticalCrsUnitM);
   return isUndeclared || mayBeStale || isContradicted
-    ? chooseFeetOrMetres(source, unitM ?? 1)
+    ? chooseFeetOrMeters(source, unitM ?? 1)
     : (unitM ?? 1);
 }
 
 export function isFoot(unitM: number | undefined): boolean {
-  return unitM !== undefined && Math.abs(unitM - METRES_PER_FOOT) < 1e-4;
+  return unitM !== undefined && Math.abs(unitM - METERS_PER_FOOT) < 1e-4;
 }
 
 /** The reading that fits the world's relief, or `defaultUnitM` if neither does. */
-async function chooseFeetOrMetres(
+async function chooseFeetOrMeters(
   source: RasterSource,
   defaultUnitM: number
 ): Promise<number> {
@@ -76,16 +76,16 @@ async function chooseFeetOrMetres(
     probes.filter(({ point, value }) =>
       isElevationPlausible(point, value * unitM)
     ).length / Math.max(probes.length, 1);
-  const feetShare = computePlausibleShare(METRES_PER_FOOT);
-  const metresShare = computePlausibleShare(1);
+  const feetShare = computePlausibleShare(METERS_PER_FOOT);
+  const metersShare = computePlausibleShare(1);
 
-  if (Math.max(feetShare, metresShare) < 0.5) return defaultUnitM;
-  if (Math.abs(feetShare - metresShare) < MIN_PLAUSIBILITY_LEAD) {
+  if (Math.max(feetShare, metersShare) < 0.5) return defaultUnitM;
+  if (Math.abs(feetShare - metersShare) < MIN_PLAUSIBILITY_LEAD) {
     throw new Error(
       'the values could be feet or metres; declare them with `gdal_edit.py -units ft` or `-units m`'
     );
   }
-  return feetShare > metresShare ? METRES_PER_FOOT : 1;
+  return feetShare > metersShare ? METERS_PER_FOOT : 1;
 }
 
 /** A sparse grid of the file's values, without voids and zero fill. */
@@ -113,5 +113,5 @@ async function readProbes(source: RasterSource) {
       geometry.originY +
         (first + Math.floor(index / columnCount) * stride) * geometry.stepY
     ),
-  })).filter(({ value }) => value !== 0 && isGround(value * METRES_PER_FOOT));
+  })).filter(({ value }) => value !== 0 && isGround(value * METERS_PER_FOOT));
 }

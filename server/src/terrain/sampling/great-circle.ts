@@ -6,7 +6,7 @@ import {
   unwrapLongitude,
 } from '@ridgelink/protocol';
 
-import { METRES_PER_DEGREE } from '../bounds';
+import { METERS_PER_DEGREE } from '../bounds';
 
 /**
  * The samples `startIndex` to `endIndex − 1` of a path, over which latitude and longitude are linear in
@@ -120,7 +120,7 @@ function computeMinLatCosine(
   distanceM: number
 ) {
   const highestLat =
-    (Math.abs(start.lat) + Math.abs(end.lat) + distanceM / METRES_PER_DEGREE) /
+    (Math.abs(start.lat) + Math.abs(end.lat) + distanceM / METERS_PER_DEGREE) /
     2;
   return Math.cos(Math.min(highestLat, 90) * RADIANS_PER_DEGREE);
 }

@@ -8,7 +8,7 @@ import {
   computeCellHeightM,
   createLayout,
   getLayoutBounds,
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
   type Raster,
   type RasterLayout,
 } from './raster';
@@ -106,10 +106,10 @@ function createGroupLayout(
   const { southWest, northEast } = bounds;
   const centerLatRad =
     ((southWest.lat + northEast.lat) / 2) * RADIANS_PER_DEGREE;
-  const heightM = (northEast.lat - southWest.lat) * METRES_PER_DEGREE;
+  const heightM = (northEast.lat - southWest.lat) * METERS_PER_DEGREE;
   const widthM =
     (northEast.lon - southWest.lon) *
-    METRES_PER_DEGREE *
+    METERS_PER_DEGREE *
     Math.abs(Math.cos(centerLatRad));
   const cellSizeM = Math.max(
     minCellSizeM,

@@ -17,7 +17,7 @@ import {
   computeCellHeightM,
   createLayout,
   getLayoutBounds,
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
   type RasterLayout,
 } from './raster';
 
@@ -57,7 +57,7 @@ export function planDetailWindow(
   const lon = getCenterLon(unwrappedBounds);
   const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
   const screenSizeM =
-    METRES_PER_DEGREE *
+    METERS_PER_DEGREE *
     Math.max(
       northEast.lat - southWest.lat,
       (northEast.lon - southWest.lon) * lonScale
@@ -76,7 +76,7 @@ export function planDetailWindow(
     ),
     lon: roundToDecimals(lon + offsetDeg / lonScale, BOUNDS_DECIMAL_COUNT),
   });
-  const halfSizeDeg = sizeM / METRES_PER_DEGREE / 2;
+  const halfSizeDeg = sizeM / METERS_PER_DEGREE / 2;
   const bounds = {
     southWest: createCorner(-halfSizeDeg),
     northEast: createCorner(halfSizeDeg),

@@ -8,7 +8,7 @@ import {
 
 import type { GeoBounds } from '@/core/services/map-view';
 
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export interface CellSizeDeg {
   readonly lat: number;
@@ -87,7 +87,7 @@ export function computeCellAreaM2(
   return (
     cellSizeDeg.lat *
     cellSizeDeg.lon *
-    METRES_PER_DEGREE ** 2 *
+    METERS_PER_DEGREE ** 2 *
     Math.cos(lat * RADIANS_PER_DEGREE)
   );
 }
@@ -126,5 +126,5 @@ export function resampleRaster(source: Raster, size: number): Raster {
 }
 
 export function computeCellHeightM({ cellSizeDeg }: RasterLayout): number {
-  return cellSizeDeg.lat * METRES_PER_DEGREE;
+  return cellSizeDeg.lat * METERS_PER_DEGREE;
 }

@@ -24,7 +24,7 @@ export function suggestAntennaHeight(
 ): AntennaHeight | null {
   const { heightM: currentM, heightRef } = result.plan[end];
   const requiredM = currentM + result.analysis.requiredRiseM[goal][end];
-  const stepM = LENGTH_UNITS[system].short.metres;
+  const stepM = LENGTH_UNITS[system].short.meters;
   const heightM = (Math.floor(requiredM / stepM) + 1) * stepM;
   return isInRange(heightM, LIMITS.heightM) ? { heightM, heightRef } : null;
 }
@@ -51,7 +51,7 @@ export function roundRaisedHeightM(
   riseM: number,
   system: LengthSystem
 ): number {
-  const stepM = LENGTH_UNITS[system].short.metres;
+  const stepM = LENGTH_UNITS[system].short.meters;
   const stepCount = Math.ceil(
     roundToDecimals((plan[end].heightM + riseM) / stepM, 6)
   );

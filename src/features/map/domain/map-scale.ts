@@ -17,7 +17,7 @@ const TILE_SIZE = 512;
 /** Web Mercator ends at this latitude. */
 const MAX_MERCATOR_LAT = 85.05;
 
-export function computeMetresPerPoint({ center, zoom }: MapViewport): number {
+export function computeMetersPerPoint({ center, zoom }: MapViewport): number {
   const latRad =
     Math.min(Math.abs(center.lat), MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
   return (
@@ -34,7 +34,7 @@ export function createViewport(
   return {
     center,
     zoom: Math.log2(
-      (computeMetresPerPoint({ center, zoom: 0 }) * spanPoints) / spanM
+      (computeMetersPerPoint({ center, zoom: 0 }) * spanPoints) / spanM
     ),
   };
 }
@@ -45,14 +45,14 @@ export function computeScaleBar(
   maxWidth: number,
   system: LengthSystem
 ): Quantity & { readonly width: number } {
-  const metresPerPoint = computeMetresPerPoint(viewport);
-  const maxLengthM = maxWidth * metresPerPoint;
+  const metersPerPoint = computeMetersPerPoint(viewport);
+  const maxLengthM = maxWidth * metersPerPoint;
   const unit = selectDistanceUnit(maxLengthM, system);
-  const length = floorToRoundStep(maxLengthM / unit.metres);
+  const length = floorToRoundStep(maxLengthM / unit.meters);
   return {
     figure: formatTrimmed(length, 1),
     unit: unit.symbol,
-    width: Math.round((length * unit.metres) / metresPerPoint),
+    width: Math.round((length * unit.meters) / metersPerPoint),
   };
 }
 

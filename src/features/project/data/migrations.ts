@@ -2,8 +2,8 @@ import {
   clampToRange,
   createRangeSchema,
   LIMITS,
-  METRES_PER_FOOT,
-  METRES_PER_MILE,
+  METERS_PER_FOOT,
+  METERS_PER_MILE,
   type NumberRange,
 } from '@ridgelink/protocol';
 import * as z from 'zod';
@@ -75,11 +75,11 @@ export function migrateVersion1(fields: StoredFields): StoredFields {
 
 function convertLength(
   value: unknown,
-  metresPerUnit: number,
+  metersPerUnit: number,
   range: NumberRange
 ) {
   if (typeof value !== 'number') return undefined;
-  const lengthM = value * metresPerUnit;
+  const lengthM = value * metersPerUnit;
   const clampedM = clampToRange(lengthM, range);
   return Math.abs(clampedM - lengthM) < CONVERSION_TOLERANCE
     ? clampedM
@@ -105,7 +105,7 @@ function convertRadio(
     station: {
       heightM: convertLength(
         transmitter.heightFt,
-        METRES_PER_FOOT,
+        METERS_PER_FOOT,
         LIMITS.heightM
       ),
       heightRef: transmitter.heightRef,
@@ -116,7 +116,7 @@ function convertRadio(
       // A transmitter had no sensitivity. Its receiver's is of the same radio system.
       sensitivityDbm,
     },
-    rangeM: convertLength(transmitter.rangeMi, METRES_PER_MILE, LIMITS.rangeM),
+    rangeM: convertLength(transmitter.rangeMi, METERS_PER_MILE, LIMITS.rangeM),
     propagation: {
       freqMHz: transmitter.freqMHz,
       ...model,
@@ -127,7 +127,7 @@ function convertRadio(
     mobile: {
       heightM: convertLength(
         receiver.altitudeFt,
-        METRES_PER_FOOT,
+        METERS_PER_FOOT,
         LIMITS.heightM
       ),
       heightRef: receiver.altitudeRef,

@@ -1,6 +1,6 @@
 import {
   type GeoPoint,
-  METRES_PER_FOOT,
+  METERS_PER_FOOT,
   OBSTACLE_LIMITS,
 } from '@ridgelink/protocol';
 
@@ -17,12 +17,12 @@ const { radiusM, heightM } = OBSTACLE_LIMITS;
 
 export const OBSTACLE_PARAMETERS = {
   kind: declareChoice(['building', 'trees'], 'trees'),
-  heightM: declareNumber('height', heightM, 50 * METRES_PER_FOOT),
+  heightM: declareNumber('height', heightM, 50 * METERS_PER_FOOT),
   /** The diameter of the circular footprint. */
   widthM: declareNumber(
     'width',
     { min: 2 * radiusM.min, max: 2 * radiusM.max },
-    100 * METRES_PER_FOOT
+    100 * METERS_PER_FOOT
   ),
 };
 

@@ -7,8 +7,8 @@ import {
   GROUND_TYPES,
   HEIGHT_REFERENCES,
   LIMITS,
-  METRES_PER_FOOT,
-  METRES_PER_MILE,
+  METERS_PER_FOOT,
+  METERS_PER_MILE,
   MODEL_IDS,
   POLARIZATIONS,
   RAIN_RATES_MM_H,
@@ -35,7 +35,7 @@ const POWER_RANGE_DBM = { min: -150, max: LIMITS.powerDbm.max };
 
 /** The defaults are the mobile station's. */
 export const STATION_PARAMETERS = {
-  heightM: declareNumber('height', LIMITS.heightM, 6 * METRES_PER_FOOT),
+  heightM: declareNumber('height', LIMITS.heightM, 6 * METERS_PER_FOOT),
   heightRef: declareChoice(HEIGHT_REFERENCES, 'AGL'),
   surroundings: declareChoice(SURROUNDINGS, 'mixed'),
   /** Null for a station that only receives. */
@@ -86,7 +86,7 @@ export const POSITION_PARAMETERS = {
 };
 
 export const SWEEP_PARAMETERS = {
-  rangeM: declareNumber('distance', LIMITS.rangeM, 15 * METRES_PER_MILE),
+  rangeM: declareNumber('distance', LIMITS.rangeM, 15 * METERS_PER_MILE),
 };
 
 /** One end of a link. */
@@ -100,7 +100,7 @@ export const DEFAULT_MOBILE_STATION: Station =
 
 export const DEFAULT_SITE_STATION: TransmittingStation = {
   ...DEFAULT_MOBILE_STATION,
-  heightM: 50 * METRES_PER_FOOT,
+  heightM: 50 * METERS_PER_FOOT,
   powerDbm: convertPower(5, 'W', 'dBm'),
   gainDbi: 3,
 };

@@ -1,7 +1,7 @@
 import {
   computeDistanceM,
   type GeoPoint,
-  METRES_PER_MILE,
+  METERS_PER_MILE,
 } from '@ridgelink/protocol';
 
 import type { Message } from '@/core/i18n/translate';
@@ -12,7 +12,7 @@ import { formatQuantity } from '@/core/units/quantity';
 import { normalizePosition } from './normalize-position';
 import { createId, type Project, type Route } from './project';
 
-export const MAX_ROUTE_LENGTH_M = 500 * METRES_PER_MILE;
+export const MAX_ROUTE_LENGTH_M = 500 * METERS_PER_MILE;
 /** Bounds the stored document, which every edit writes whole. */
 export const MAX_ROUTE_COUNT = 50;
 
@@ -69,14 +69,14 @@ export function findRouteProblem(
   if (lengthM <= MAX_ROUTE_LENGTH_M) return null;
 
   // Rounded apart, so that the length never reads as within the limit.
-  const { symbol, metres } = LENGTH_UNITS[system].long;
+  const { symbol, meters } = LENGTH_UNITS[system].long;
   const formatLength = (value: number) =>
     formatQuantity({ figure: formatNumber(value, 0), unit: symbol });
   return {
     key: 'routeTooLong',
     values: {
-      length: formatLength(Math.ceil(lengthM / metres)),
-      limit: formatLength(Math.floor(MAX_ROUTE_LENGTH_M / metres)),
+      length: formatLength(Math.ceil(lengthM / meters)),
+      limit: formatLength(Math.floor(MAX_ROUTE_LENGTH_M / meters)),
     },
   };
 }

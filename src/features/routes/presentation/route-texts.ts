@@ -19,7 +19,7 @@ import type { RouteResult } from '../domain/route-view';
 
 /** Both ends of a range under a tenth of a mile or kilometre could round to the same tenth. */
 function countDecimals(range: PathRange, system: LengthSystem): number {
-  return getRangeLengthM(range) < LENGTH_UNITS[system].long.metres / 10 ? 2 : 1;
+  return getRangeLengthM(range) < LENGTH_UNITS[system].long.meters / 10 ? 2 : 1;
 }
 
 /** In miles or kilometres, since the samples do not place a gap's ends to the foot. */
@@ -27,10 +27,10 @@ export function describeRangeLength(
   range: PathRange,
   system: LengthSystem
 ): Quantity {
-  const { metres, symbol } = LENGTH_UNITS[system].long;
+  const { meters, symbol } = LENGTH_UNITS[system].long;
   return {
     figure: formatNumber(
-      getRangeLengthM(range) / metres,
+      getRangeLengthM(range) / meters,
       countDecimals(range, system)
     ),
     unit: symbol,
@@ -46,9 +46,9 @@ export function formatRoutePosition(
   distanceM: number,
   system: LengthSystem
 ): string {
-  const { metres } = LENGTH_UNITS[system].long;
+  const { meters } = LENGTH_UNITS[system].long;
   return t(`routePosition.${system}`, {
-    distance: formatNumber(distanceM / metres, distanceM < metres ? 2 : 1),
+    distance: formatNumber(distanceM / meters, distanceM < meters ? 2 : 1),
   });
 }
 
@@ -57,11 +57,11 @@ export function formatRouteRange(
   range: PathRange,
   system: LengthSystem
 ): string {
-  const { metres } = LENGTH_UNITS[system].long;
+  const { meters } = LENGTH_UNITS[system].long;
   const decimalCount = countDecimals(range, system);
   return t(`routeRange.${system}`, {
-    start: formatNumber(range.startM / metres, decimalCount),
-    end: formatNumber(range.endM / metres, decimalCount),
+    start: formatNumber(range.startM / meters, decimalCount),
+    end: formatNumber(range.endM / meters, decimalCount),
   });
 }
 

@@ -1,4 +1,4 @@
-import { type GeoPoint, METRES_PER_KILOMETRE } from '@ridgelink/protocol';
+import { type GeoPoint, METERS_PER_KILOMETER } from '@ridgelink/protocol';
 import { magneticField, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
 /** The World Magnetic Model's blackout zone, in which a compass is unreliable. */
@@ -12,6 +12,6 @@ export function computeDeclinationDeg(
 ): number | null {
   const year = time.getUTCFullYear();
   if (year < MODEL_EPOCH || year >= MODEL_VALID_UNTIL) return null;
-  const field = magneticField(lat, lon, altitudeM / METRES_PER_KILOMETRE, time);
+  const field = magneticField(lat, lon, altitudeM / METERS_PER_KILOMETER, time);
   return field.h < MIN_HORIZONTAL_INTENSITY_NT ? null : field.declination;
 }

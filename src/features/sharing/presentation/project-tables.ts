@@ -46,7 +46,7 @@ export function buildSitesCsv({ project, settings }: ProjectExport): string {
       getSiteLabel(site),
       position.lat,
       position.lon,
-      roundToDecimals(station.heightM / heightUnit.metres, 2),
+      roundToDecimals(station.heightM / heightUnit.meters, 2),
       station.heightRef,
       getPropagation(project, site).freqMHz,
       station.powerDbm === null ? null : roundToDecimals(station.powerDbm, 2),
@@ -80,7 +80,7 @@ export function buildLinksCsv(source: ProjectExport): string {
   ): CsvCell[] => [
     getSiteLabel(transmitter),
     getSiteLabel(receiver),
-    roundToDecimals(distanceM / distanceUnit.metres, 3),
+    roundToDecimals(distanceM / distanceUnit.meters, 3),
     roundToDecimals(
       computeBearingDeg(transmitter.position, receiver.position),
       1

@@ -1,4 +1,4 @@
-import { METRES_PER_FOOT, METRES_PER_MILE } from '@ridgelink/protocol';
+import { METERS_PER_FOOT, METERS_PER_MILE } from '@ridgelink/protocol';
 
 import type { LengthSystem } from '@/core/units/length';
 
@@ -6,16 +6,16 @@ import type { LengthSystem } from '@/core/units/length';
 export type RadiusOptions = Record<LengthSystem, readonly number[]>;
 
 export const AREA_RADII_M: RadiusOptions = {
-  imperial: [1, 3, 10, 25, 50].map((miles) => miles * METRES_PER_MILE),
+  imperial: [1, 3, 10, 25, 50].map((miles) => miles * METERS_PER_MILE),
   metric: [2000, 5000, 15_000, 40_000, 80_000],
 };
 
 export const HIGH_POINT_RADII_M: RadiusOptions = {
   imperial: [
-    300 * METRES_PER_FOOT,
-    1000 * METRES_PER_FOOT,
-    METRES_PER_MILE,
-    3 * METRES_PER_MILE,
+    300 * METERS_PER_FOOT,
+    1000 * METERS_PER_FOOT,
+    METERS_PER_MILE,
+    3 * METERS_PER_MILE,
   ],
   metric: [100, 300, 1000, 5000],
 };

@@ -6,8 +6,8 @@ import { useLengthSystem } from '@/features/app-settings/presentation/settings-s
 
 /** As `formatDistance`, without the decimal of a round distance. */
 export function formatRadius(radiusM: number, system: LengthSystem): string {
-  const { symbol, metres } = selectDistanceUnit(radiusM, system);
-  const figure = formatTrimmed(radiusM / metres, 1);
+  const { symbol, meters } = selectDistanceUnit(radiusM, system);
+  const figure = formatTrimmed(radiusM / meters, 1);
   return formatQuantity({ figure, unit: symbol });
 }
 

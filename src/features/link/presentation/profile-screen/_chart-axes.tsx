@@ -21,13 +21,13 @@ export function ChartAxes({ geometry, distanceM }: ChartAxesProps) {
   const altitudeUnit = LENGTH_UNITS[system].short;
   const distanceUnit = selectDistanceUnit(distanceM, system);
   const altitudeTicks = listAxisTicks(
-    geometry.minAltitudeM / altitudeUnit.metres,
-    geometry.maxAltitudeM / altitudeUnit.metres,
+    geometry.minAltitudeM / altitudeUnit.meters,
+    geometry.maxAltitudeM / altitudeUnit.meters,
     chart.altitudeIntervalCount
   );
   const distanceTicks = listAxisTicks(
-    window.startM / distanceUnit.metres,
-    (window.startM + window.spanM) / distanceUnit.metres,
+    window.startM / distanceUnit.meters,
+    (window.startM + window.spanM) / distanceUnit.meters,
     // Labels have more digits once zoomed in.
     frame.width /
       (window.spanM < distanceM ? chart.zoomedTickSpacing : chart.tickSpacing)
@@ -50,7 +50,7 @@ export function ChartAxes({ geometry, distanceM }: ChartAxesProps) {
         {altitudeUnit.symbol}
       </Text>
       {altitudeTicks.map((tick) => {
-        const y = geometry.getY(tick * altitudeUnit.metres);
+        const y = geometry.getY(tick * altitudeUnit.meters);
         return (
           <G key={tick}>
             <Line
@@ -75,7 +75,7 @@ export function ChartAxes({ geometry, distanceM }: ChartAxesProps) {
       {distanceTicks.map((tick, index) => (
         <Text
           key={tick}
-          x={geometry.getX(tick * distanceUnit.metres)}
+          x={geometry.getX(tick * distanceUnit.meters)}
           y={frame.top + frame.height + spacing.lg + spacing.xxs}
           textAnchor="middle"
           {...labelProps}

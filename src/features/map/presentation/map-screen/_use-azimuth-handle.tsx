@@ -24,7 +24,7 @@ import {
 import { useSelectedSite } from '@/features/sites/presentation/use-selected-site';
 
 import { buildBeamWedge } from '../../domain/beam-wedge';
-import { computeMetresPerPoint } from '../../domain/map-scale';
+import { computeMetersPerPoint } from '../../domain/map-scale';
 import { DraggedPin, getPinTargetStyle } from './_site-pin';
 import type { MapCamera } from './_use-map-camera';
 import { usePinDrag } from './_use-pin-drag';
@@ -55,7 +55,7 @@ export function useAzimuthHandle({
   const beam = useMemo(() => {
     if (!site || azimuthDeg === null || zoom === null) return null;
     const lengthM =
-      sizes.beamLength * computeMetresPerPoint({ center: site.position, zoom });
+      sizes.beamLength * computeMetersPerPoint({ center: site.position, zoom });
     return {
       wedge: buildBeamWedge(site.position, site.station, azimuthDeg, lengthM),
       tip: computeDestination(site.position, azimuthDeg, lengthM),

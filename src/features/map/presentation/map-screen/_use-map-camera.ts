@@ -22,7 +22,7 @@ import {
 } from '@/features/project/presentation/project-store';
 
 import {
-  computeMetresPerPoint,
+  computeMetersPerPoint,
   computeMidpoint,
   createViewport,
 } from '../../domain/map-scale';
@@ -149,7 +149,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
     const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
     const center = computeMidpoint(start, end);
     const { zoom } = viewport;
-    const spanPoints = spanM / computeMetresPerPoint(viewport);
+    const spanPoints = spanM / computeMetersPerPoint(viewport);
     const visibleSpanPoints = freeSize - sizes.receiverPin;
     // Centred on the transmitter, its coverage stays in view too.
     if (2 * spanPoints <= visibleSpanPoints) return { center: start, zoom };

@@ -102,7 +102,7 @@ function Axes({ scale }: { readonly scale: MarginScale }) {
   );
   const distanceTicks = listAxisTicks(
     0,
-    lengthM / unit.metres,
+    lengthM / unit.meters,
     frame.width / routeChart.distanceTickSpacing
   );
   const { fontFamily, fontSize } = typography.tab;
@@ -125,7 +125,7 @@ function Axes({ scale }: { readonly scale: MarginScale }) {
         <Text
           key={tick}
           {...label}
-          x={getX(tick * unit.metres)}
+          x={getX(tick * unit.meters)}
           y={frame.top + frame.height + spacing.lg}
           textAnchor="middle"
         >

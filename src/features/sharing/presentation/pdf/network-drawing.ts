@@ -24,9 +24,9 @@ import type { ProjectExport } from '../project-export';
 import { type Block, CAPTION, drawDot, drawText } from './blocks';
 import { estimateTextWidth } from './text-layout';
 
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 /** The scale of a drawing of one site. */
-const MIN_METRES_PER_POINT = 1;
+const MIN_METERS_PER_POINT = 1;
 const MAX_LABEL_LENGTH = 24;
 /** More lines than this merge unless they are thin. */
 const MAX_BOLD_LINK_COUNT = 50;
@@ -47,7 +47,7 @@ export function createNetworkDrawing(
   width: number
 ): Block {
   const { height } = print.network;
-  const { projectPosition, metresPerPoint } = createProjection(
+  const { projectPosition, metersPerPoint } = createProjection(
     project.sites.map(({ position }) => position),
     width
   );
@@ -76,7 +76,7 @@ export function createNetworkDrawing(
     ...lines,
     ...points.map(({ left, top }) => drawDot(left, top, 'cursorPin')),
     ...drawLabels(project.sites.map(getSiteLabel), points, width),
-    ...drawScaleBar(metresPerPoint, settings.lengthSystem),
+    ...drawScaleBar(metersPerPoint, settings.lengthSystem),
     drawText(
       t('reportNetworkKey'),
       width - print.cardPadding,
@@ -97,21 +97,21 @@ function createProjection(positions: readonly GeoPoint[], width: number) {
   });
   const lats = measureRange(positions.map(({ lat }) => lat));
   const lons = measureRange(positions.map(({ lon }) => unwrap(lon)));
-  const metresPerLon =
-    METRES_PER_DEGREE * Math.cos(lats.middle * RADIANS_PER_DEGREE);
-  const metresPerPoint = Math.max(
-    MIN_METRES_PER_POINT,
-    (lons.span * metresPerLon) / (width - 2 * padding),
-    (lats.span * METRES_PER_DEGREE) / (height - 2 * padding)
+  const metersPerLon =
+    METERS_PER_DEGREE * Math.cos(lats.middle * RADIANS_PER_DEGREE);
+  const metersPerPoint = Math.max(
+    MIN_METERS_PER_POINT,
+    (lons.span * metersPerLon) / (width - 2 * padding),
+    (lats.span * METERS_PER_DEGREE) / (height - 2 * padding)
   );
   const convertToPoints = (lengthM: number) =>
-    roundToDecimals(lengthM / metresPerPoint, 1);
+    roundToDecimals(lengthM / metersPerPoint, 1);
   const projectPosition = ({ lat, lon }: GeoPoint): Point => ({
     left:
-      width / 2 + convertToPoints((unwrap(lon) - lons.middle) * metresPerLon),
-    top: height / 2 - convertToPoints((lat - lats.middle) * METRES_PER_DEGREE),
+      width / 2 + convertToPoints((unwrap(lon) - lons.middle) * metersPerLon),
+    top: height / 2 - convertToPoints((lat - lats.middle) * METERS_PER_DEGREE),
   });
-  return { projectPosition, metresPerPoint };
+  return { projectPosition, metersPerPoint };
 }
 
 function isOverlapping(box: Box, other: Box): boolean {
@@ -170,11 +170,11 @@ function drawLabels(
   });
 }
 
-function drawScaleBar(metresPerPoint: number, system: LengthSystem) {
-  const maxLengthM = print.network.maxScaleWidth * metresPerPoint;
+function drawScaleBar(metersPerPoint: number, system: LengthSystem) {
+  const maxLengthM = print.network.maxScaleWidth * metersPerPoint;
   const unit = selectDistanceUnit(maxLengthM, system);
-  const length = floorToRoundStep(maxLengthM / unit.metres);
-  const width = (length * unit.metres) / metresPerPoint;
+  const length = floorToRoundStep(maxLengthM / unit.meters);
+  const width = (length * unit.meters) / metersPerPoint;
   const left = print.cardPadding;
   const top = print.network.height - print.cellGap;
   const tick = print.dotRadius;

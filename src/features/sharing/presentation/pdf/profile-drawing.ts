@@ -102,11 +102,11 @@ function drawAxes(
     formatQuantity({ figure: formatTrimmed(tick, 3), unit });
 
   const altitudeMarks = listAxisTicks(
-    minAltitudeM / altitudeUnit.metres,
-    maxAltitudeM / altitudeUnit.metres,
+    minAltitudeM / altitudeUnit.meters,
+    maxAltitudeM / altitudeUnit.meters,
     print.profile.altitudeIntervalCount
   ).flatMap((tick) => {
-    const top = getY(tick * altitudeUnit.metres);
+    const top = getY(tick * altitudeUnit.meters);
     return [
       drawRule(frame.left, top, frame.width),
       drawText(
@@ -119,12 +119,12 @@ function drawAxes(
   });
   const distanceMarks = listAxisTicks(
     0,
-    distanceM / distanceUnit.metres,
+    distanceM / distanceUnit.meters,
     print.profile.distanceIntervalCount
   ).map((tick) =>
     drawText(
       formatTick(tick, distanceUnit.symbol),
-      getX(tick * distanceUnit.metres),
+      getX(tick * distanceUnit.meters),
       frame.top + frame.height + size * print.lineHeight,
       { ...CAPTION, anchor: 'middle' }
     )
