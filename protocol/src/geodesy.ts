@@ -2,6 +2,9 @@ import { RADIANS_PER_DEGREE } from './units';
 
 export const EARTH_RADIUS_M = 6_371_000;
 
+/** The length of one degree of a great circle. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
 /** A position on the sphere of radius {@link EARTH_RADIUS_M}, in degrees. */
 export interface GeoPoint {
   readonly lat: number;

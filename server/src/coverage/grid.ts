@@ -2,12 +2,11 @@ import {
   computeDiscBounds,
   type GeoPoint,
   getCellCenter,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   type RasterGrid,
   roundToDecimals,
 } from '@ridgelink/protocol';
-
-import { METERS_PER_DEGREE } from '../terrain/bounds';
 
 export interface Disc {
   readonly center: GeoPoint;

@@ -3,11 +3,11 @@ import {
   computeDestination,
   computeDistanceM,
   type GeoPoint,
+  METERS_PER_DEGREE,
   type RasterGrid,
 } from '@ridgelink/protocol';
 
 import { describePoleInRange } from '../messages';
-import { METERS_PER_DEGREE } from '../terrain/bounds';
 import { listTilesInDisc, type TileAtDistance } from '../terrain/tile';
 import { UncomputableError } from '../uncomputable-error';
 import type { Disc, SweepArea } from './grid';

@@ -2,10 +2,10 @@ import {
   computeDiscBounds,
   computeDistanceM,
   type GeoPoint,
+  METERS_PER_DEGREE,
 } from '@ridgelink/protocol';
 
 import type { Disc } from '../coverage/grid';
-import { METERS_PER_DEGREE } from '../terrain/bounds';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { TerrainSampler } from '../terrain/sampling/terrain-sampler';
 import {

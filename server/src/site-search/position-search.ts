@@ -1,12 +1,12 @@
 import {
   computeDistanceM,
   type GeoPoint,
+  METERS_PER_DEGREE,
   type SiteSearchRequest,
 } from '@ridgelink/protocol';
 
 import { mapConcurrently, mapInBatches } from '../concurrency/map-concurrently';
 import { computeCellSizeM, type SweepArea } from '../coverage/grid';
-import { METERS_PER_DEGREE } from '../terrain/bounds';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { computeSeparationM, selectDistinctHills } from './distinct-hills';
 import { findNode, formatPosition, type Lattice } from './lattice';

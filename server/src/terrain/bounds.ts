@@ -1,7 +1,3 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
-
-export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
-
 /** About 1 cm. Absorbs the rounding of coordinates in file headers. */
 export const BOUNDS_TOLERANCE_DEG = 1e-7;
 

@@ -1,6 +1,6 @@
-import type { GeoPoint } from '@ridgelink/protocol';
+import { type GeoPoint, METERS_PER_DEGREE } from '@ridgelink/protocol';
 
-import { type Bounds, METERS_PER_DEGREE } from '../bounds';
+import { type Bounds } from '../bounds';
 import {
   interpolateLattice,
   type ProjectionLattice,

@@ -1,4 +1,5 @@
-import { METERS_PER_DEGREE } from '../bounds';
+import { METERS_PER_DEGREE } from '@ridgelink/protocol';
+
 import { getStoredGeometry } from '../catalog/tile-plan';
 import { getTileBounds, type TileId } from '../tile';
 import { getSeaLevelM, SEA_MASK_SIZE } from '../world/sea-mask';

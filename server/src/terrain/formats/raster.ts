@@ -1,11 +1,10 @@
-import { computeDistanceM, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
-
 import {
-  type Bounds,
-  computePointBounds,
+  computeDistanceM,
   METERS_PER_DEGREE,
-  padBounds,
-} from '../bounds';
+  RADIANS_PER_DEGREE,
+} from '@ridgelink/protocol';
+
+import { type Bounds, computePointBounds, padBounds } from '../bounds';
 import { createUnprojector, unprojectBounds } from './projection';
 
 /** Cell centres at `originX + column·stepX`, `originY + row·stepY`: degrees, or the coordinates of the file's projection. */

@@ -2,11 +2,10 @@ import {
   computeBearingDeg,
   computeDestination,
   type GeoPoint,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   unwrapLongitude,
 } from '@ridgelink/protocol';
-
-import { METERS_PER_DEGREE } from '../bounds';
 
 /**
  * The samples `startIndex` to `endIndex − 1` of a path, over which latitude and longitude are linear in

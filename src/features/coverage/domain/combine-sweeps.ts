@@ -1,4 +1,8 @@
-import { clampToRange, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
+import {
+  clampToRange,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@ridgelink/protocol';
 
 import type { GeoBounds } from '@/core/services/map-view';
 
@@ -8,7 +12,6 @@ import {
   computeCellHeightM,
   createLayout,
   getLayoutBounds,
-  METERS_PER_DEGREE,
   type Raster,
   type RasterLayout,
 } from './raster';

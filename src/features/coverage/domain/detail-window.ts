@@ -1,6 +1,7 @@
 import {
   clampToRange,
   LIMITS,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   roundToDecimals,
 } from '@ridgelink/protocol';
@@ -17,7 +18,6 @@ import {
   computeCellHeightM,
   createLayout,
   getLayoutBounds,
-  METERS_PER_DEGREE,
   type RasterLayout,
 } from './raster';
 

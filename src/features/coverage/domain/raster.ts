@@ -1,14 +1,12 @@
 import {
-  EARTH_RADIUS_M,
   type GeoPoint,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   type Raster as WireRaster,
   unwrapLongitude,
 } from '@ridgelink/protocol';
 
 import type { GeoBounds } from '@/core/services/map-view';
-
-export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export interface CellSizeDeg {
   readonly lat: number;

@@ -1,6 +1,6 @@
 import {
-  EARTH_RADIUS_M,
   type GeoPoint,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   unwrapLongitude,
 } from '@ridgelink/protocol';
@@ -13,7 +13,6 @@ export const MAX_ROUTE_POINT_COUNT = 1000;
 const INITIAL_TOLERANCE_M = 5;
 /** Douglas–Peucker takes quadratic time at worst, so it runs on windows of this many points. */
 const WINDOW_POINT_COUNT = 250;
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 type Segment = readonly GeoPoint[];
 

@@ -1,7 +1,7 @@
 import {
   classifyMargin,
-  EARTH_RADIUS_M,
   type GeoPoint,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   roundToDecimals,
   unwrapLongitude,
@@ -24,7 +24,6 @@ import type { ProjectExport } from '../project-export';
 import { type Block, CAPTION, drawDot, drawText } from './blocks';
 import { estimateTextWidth } from './text-layout';
 
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 /** The scale of a drawing of one site. */
 const MIN_METERS_PER_POINT = 1;
 const MAX_LABEL_LENGTH = 24;
