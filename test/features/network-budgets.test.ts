@@ -123,6 +123,15 @@ describe('the links of a project', () => {
     expect(countPairs()).toBe(0);
   });
 
+  it('still start after a retry that came when they were cleared', async () => {
+    const app = await startApp();
+    await app.computeLinks();
+
+    await app.startNetwork();
+
+    expect(app.getSummary().missingCount).toBe(0);
+  });
+
   it('send what the link sheet sends for the same pair', async () => {
     const app = await startApp({
       sites: SITES.slice(0, 2),

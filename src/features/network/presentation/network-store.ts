@@ -174,6 +174,8 @@ export function createNetworkStore({
   }
 
   function computeLinks() {
+    // A toast's Retry can outlive the network.
+    if (!store.getState().network) return;
     if (isAvailable()) void requestBudgets(() => Infinity);
     else connection.getState().reportUnavailable(computeLinks);
   }
