@@ -1,4 +1,5 @@
 import type { MultiPolygon, Polygon } from 'geojson';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   createSitePlan,
@@ -56,7 +57,9 @@ function isResultCurrent(
   result: CoverageResult | undefined,
   plan: Plan | null
 ): boolean {
-  return !!result && plan !== null && result.planKey === createPlanKey(plan);
+  if (!result || !plan) return false;
+  // A key holds every obstacle and pattern, so an edit builds it only for the sites that it changed.
+  return shallow(result.plan, plan) || result.planKey === createPlanKey(plan);
 }
 
 /** A result from a project file stays current with any server, or none, until the site's values change. */
