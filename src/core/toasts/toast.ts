@@ -27,3 +27,16 @@ export function createFailureToast(failure: Failure, retry: () => void): Toast {
       : undefined,
   };
 }
+
+export function createUndoToast(
+  message: Message,
+  undo: () => void,
+  cause?: string
+): Toast {
+  return {
+    tone: 'confirmation',
+    message,
+    cause,
+    action: { labelKey: 'undo', run: undo },
+  };
+}

@@ -7,7 +7,7 @@ import type {
   StoredDocument,
 } from '@/core/storage/stored-document';
 import { createStoreContext } from '@/core/stores/create-store-context';
-import { type Toasts } from '@/core/toasts/toast';
+import { createUndoToast, type Toasts } from '@/core/toasts/toast';
 
 import {
   findActiveSite,
@@ -66,12 +66,9 @@ export function createProjectStore({
     withdrawToast(UNDO_TOAST_CAUSE);
     // The offer comes first, so that the error of a failed write replaces it.
     if (lastEdit)
-      showToast({
-        tone: 'confirmation',
-        message: lastEdit.message,
-        cause: UNDO_TOAST_CAUSE,
-        action: { labelKey: 'undo', run: lastEdit.undo },
-      });
+      showToast(
+        createUndoToast(lastEdit.message, lastEdit.undo, UNDO_TOAST_CAUSE)
+      );
     store.setState({ workspace, project: getOpenProject(workspace), lastEdit });
     saveDocument(document, () => store.getState().workspace, showToast);
   }

@@ -3,6 +3,7 @@ import { Button } from '@/core/components/button';
 import { ButtonGroup } from '@/core/components/button-group';
 import { InlineMessage } from '@/core/components/inline-message';
 import { t, translateMessage } from '@/core/i18n/translate';
+import { createUndoToast } from '@/core/toasts/toast';
 import { showToast, withdrawToast } from '@/core/toasts/toast-host';
 import { formatDistance } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -72,12 +73,13 @@ export function DrawRouteSheet({ onClose }: { readonly onClose: () => void }) {
   function discardRoute() {
     onClose();
     if (!hasLine) return;
-    showToast({
-      tone: 'confirmation',
-      message: { key: 'routeDiscarded' },
-      cause: DISCARD_TOAST_CAUSE,
-      action: { labelKey: 'undo', run: () => openPanel({ type: 'drawRoute' }) },
-    });
+    showToast(
+      createUndoToast(
+        { key: 'routeDiscarded' },
+        () => openPanel({ type: 'drawRoute' }),
+        DISCARD_TOAST_CAUSE
+      )
+    );
   }
 
   return (

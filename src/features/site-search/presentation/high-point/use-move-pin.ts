@@ -1,6 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
 import type { Message } from '@/core/i18n/translate';
+import { createUndoToast } from '@/core/toasts/toast';
 import { showToast } from '@/core/toasts/toast-host';
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
@@ -31,10 +32,6 @@ export function useMovePin() {
       return editProject(moveSite(pin.siteId, position), { message, onUndo });
     }
     moveReceiver(position);
-    showToast({
-      tone: 'confirmation',
-      message,
-      action: { labelKey: 'undo', run: () => moveReceiver(pin.position) },
-    });
+    showToast(createUndoToast(message, () => moveReceiver(pin.position)));
   };
 }
