@@ -124,6 +124,19 @@ describe('the profile screen', () => {
     expect(heightFt).toBeCloseTo(Math.round(heightFt), 4);
   });
 
+  it('keeps the earth’s bulge while a mast is dragged', async () => {
+    await openLinkProfile();
+    const bulgeFt = readFigure('Earth’s bulge');
+
+    await runUntilIdle(() =>
+      getByGestureTestId('receiver-mast-drag').handlers.onUpdate({
+        translationY: -20,
+      })
+    );
+
+    expect(readFigure('Earth’s bulge')).toBe(bulgeFt);
+  });
+
   it('has no obstruction marker or height advice on a clear path', async () => {
     await openLinkProfile();
 

@@ -9,7 +9,6 @@ import { describeDistance, describeHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import {
-  computeCurvatureLiftM,
   FRESNEL_CLEARANCE_RATIO,
   type PathAnalysis,
   type PathPoint,
@@ -33,7 +32,7 @@ function selectClearanceColor({
 
 export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
   const system = useLengthSystem();
-  const point = useCursorPoint(cursor, analysis);
+  const { point, curvatureLiftM } = useCursorPoint(cursor, analysis);
   const { width, fontScale } = useWindowDimensions();
   // The column count depends only on the window, so that it holds during a drag.
   const cell =
@@ -72,10 +71,7 @@ export function CursorReadout({ analysis, cursor }: CursorReadoutProps) {
         <Stat
           style={cell}
           label={t('earthBulge')}
-          quantity={describeHeight(
-            computeCurvatureLiftM(analysis, point),
-            system
-          )}
+          quantity={describeHeight(curvatureLiftM, system)}
           color="textSecondary"
         />
       </View>

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import {
+  computeCurvatureLiftM,
   findNearestIndex,
   getPathPoint,
   type LinkEnd,
@@ -38,10 +39,13 @@ export function createCursorStore(
 export function useCursorPoint(
   cursor: CursorStore,
   analysis: PathAnalysis
-): PathPoint {
+): { point: PathPoint; curvatureLiftM: number } {
   const { index, mastDrag } = useStore(cursor);
-  const point = getPathPoint(analysis, index);
-  return mastDrag
-    ? raisePoint(analysis, point, mastDrag.end, mastDrag.riseM)
-    : point;
+  const budgetedPoint = getPathPoint(analysis, index);
+  return {
+    point: mastDrag
+      ? raisePoint(analysis, budgetedPoint, mastDrag.end, mastDrag.riseM)
+      : budgetedPoint,
+    curvatureLiftM: computeCurvatureLiftM(analysis, budgetedPoint),
+  };
 }
