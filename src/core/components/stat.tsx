@@ -9,11 +9,13 @@ interface StatProps {
   readonly label: string;
   readonly quantity: Quantity;
   readonly color?: ColorName;
+  /** A smaller figure, so that three fit across a narrow window. */
+  readonly isCompact?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A large figure under its label. */
-export function Stat({ label, quantity, color, style }: StatProps) {
+export function Stat({ label, quantity, color, isCompact, style }: StatProps) {
   return (
     <View
       accessible
@@ -24,7 +26,7 @@ export function Stat({ label, quantity, color, style }: StatProps) {
         {label}
       </AppText>
       <View style={styles.quantity}>
-        <AppText variant="figure" color={color}>
+        <AppText variant={isCompact ? 'compactFigure' : 'figure'} color={color}>
           {quantity.figure}
         </AppText>
         <AppText variant="label" color="textSecondary">

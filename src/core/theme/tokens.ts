@@ -111,6 +111,13 @@ export const typography = {
     letterSpacing: -0.3,
     fontVariant: ['tabular-nums'],
   },
+  compactFigure: {
+    fontFamily: fonts.semibold,
+    fontSize: 19,
+    lineHeight: 24,
+    letterSpacing: -0.3,
+    fontVariant: ['tabular-nums'],
+  },
   heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },

@@ -48,9 +48,14 @@ export function LinkStats({ result }: { readonly result: LinkResult }) {
         label={t('margin')}
         quantity={describeMargin(result)}
         color={VERDICT_STYLES[result.verdict].text}
+        isCompact={isNarrow}
       />
-      <Stat label={t('received')} quantity={describeReceived(result)} />
-      <Stat {...getThirdStat()} />
+      <Stat
+        label={t('received')}
+        quantity={describeReceived(result)}
+        isCompact={isNarrow}
+      />
+      <Stat {...getThirdStat()} isCompact={isNarrow} />
     </View>
   );
 }
