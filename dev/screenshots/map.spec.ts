@@ -31,12 +31,9 @@ test('coverage', async ({ page, context, saveScreenshot }) => {
   await saveScreenshot('map-06-offline-toast');
   await dismissToast(page);
   await saveScreenshot('map-07-stale-offline');
-  await context.setOffline(false);
 
   await page.route(/\/(coverage|version)$/, (route) => route.abort());
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange'))
-  );
+  await context.setOffline(false);
   await page.getByText('The server cannot be reached.').waitFor();
   await dismissToast(page);
   await saveScreenshot('map-08-unreachable');
@@ -87,6 +84,7 @@ test('sites and search', async ({ page, saveScreenshot }) => {
   await saveScreenshot('search-05-coordinates');
   await pressButton(page, 'Place transmitter');
   await computeCoverage(page);
+  await page.getByTestId('legend-scale').click();
   await saveSite(page, 'Town water tower, north side of the county road');
   await dismissToast(page);
   await page.getByTestId('legend-scale').click();
