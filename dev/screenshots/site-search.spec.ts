@@ -1,3 +1,4 @@
+import { waitForSheet } from '../../test/e2e/support/mesh';
 import {
   DEMO_TRANSMITTER,
   getButton,
@@ -86,6 +87,7 @@ test('find a site: options and outages', async ({ page, saveScreenshot }) => {
   await saveScreenshot('find-12-options');
   await page.getByLabel('Mast and area: Mast height').first().fill('30');
   await pressButton(page, 'Done');
+  await waitForSheet(page, 'Search');
   await pressButton(page, 'Search');
   await waitForCandidates(page);
   await saveScreenshot('find-13-partial');
@@ -110,6 +112,7 @@ test('find a site: options and outages', async ({ page, saveScreenshot }) => {
 test('find a relay and the next site', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await tapReceiver(page, BEHIND_RIDGE);
+  await waitForSheet(page, 'Show link details');
   await pressButton(page, 'Show link details');
   await saveScreenshot('relay-01-link');
   await pressButton(page, /^Profile/);
@@ -139,6 +142,7 @@ test('high point', async ({ page, saveScreenshot }) => {
   await page.getByLabel('Transmitter pin').click();
   await saveScreenshot('high-point-01-callout');
   await pressButton(page, 'High point');
+  await waitForSheet(page, 'Move there');
   await selectOption(page, '1 mi');
   await saveScreenshot('high-point-02-distance');
   await page.route('**/high-point', (route) => route.fulfill({ status: 500 }));
@@ -151,6 +155,7 @@ test('high point', async ({ page, saveScreenshot }) => {
   await dismissToast(page);
 
   await pressButton(page, 'High point');
+  await waitForSheet(page, 'Move there');
   await selectOption(page, '300 ft');
   await pressButton(page, 'Move there');
   await page.getByText(/already on the highest/).waitFor();

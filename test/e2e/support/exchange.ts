@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { waitForSheet } from './mesh';
 import { getButton, pressButton, selectOption } from './planner';
 
 export const NODES_CSV = `name,lat,lon,antenna
@@ -12,19 +13,13 @@ Barn,375.2,-105.1,30
 Cuchara,37.379,-105.1,25
 Gardner,37.783,-105.165,20`;
 
-/** Waits for a sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
-async function waitForSheet(page: Page) {
-  await expect(getButton(page, 'Close')).toBeInViewport({ ratio: 0.9 });
-  await getButton(page, 'Close').hover();
-}
-
 export async function pressSheetButton(page: Page, name: string | RegExp) {
-  await waitForSheet(page);
+  await waitForSheet(page, 'Close');
   await pressButton(page, name);
 }
 
 export async function selectTab(page: Page, name: string) {
-  await waitForSheet(page);
+  await waitForSheet(page, 'Close');
   await selectOption(page, name);
 }
 
@@ -45,7 +40,7 @@ export async function chooseFile(page: Page, name: string, text: string) {
 export async function showFileRows(page: Page) {
   await pressSheetButton(page, 'Share project');
   await getButton(page, 'Project file').waitFor();
-  await waitForSheet(page);
+  await waitForSheet(page, 'Close');
 }
 
 /** Presses a row of `showFileRows`, and returns the text of the file that it shares. */
