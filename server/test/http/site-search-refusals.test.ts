@@ -1,7 +1,7 @@
 import { after, describe, it } from 'node:test';
 
 import { assertError, postJson, startTestServer } from '../support/server';
-import { createSearch,LA_VETA, OFF_TERRAIN } from '../support/site-search';
+import { createSearch, LA_VETA, OFF_TERRAIN } from '../support/site-search';
 
 const server = await startTestServer();
 after(server.close);

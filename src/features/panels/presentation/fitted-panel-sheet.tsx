@@ -31,7 +31,10 @@ export function FittedPanelSheet({
       <BottomSheetScrollView>
         <View
           onLayout={handleLayout}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
         >
           {children}
         </View>
