@@ -57,7 +57,7 @@ export function computeSector(
     STATISTICS_TOLERANCE_CELL_COUNT * computeCellSizeM(grid);
   let lowestElevationM = Infinity;
 
-  function groupBySpacing(bearingCellIndices: Uint32Array) {
+  function groupBySpacing(bearingCellIndices: readonly number[]) {
     const cellsBySpacingM = new Map<number, CellOnRadial[]>();
     for (const cellIndex of bearingCellIndices) {
       const { spacingM, sampleIndex } = snapToSample(
@@ -111,8 +111,8 @@ export function computeSector(
     }
   }
   return {
-    cellIndices: new Uint32Array(cellIndices),
-    rxDbms: new Float64Array(rxDbms),
+    cellIndices: Uint32Array.from(cellIndices),
+    rxDbms: Float64Array.from(rxDbms),
     lowestElevationM,
     missingCellIndices,
     missingTileIds,

@@ -21,8 +21,7 @@ export interface SectorPlanTask {
 /** The cells that are computed along one bearing. */
 export interface BearingCells {
   readonly bearingDeg: number;
-  /** A typed array, which is copied between threads as one block. */
-  readonly cellIndices: Uint32Array;
+  readonly cellIndices: readonly number[];
 }
 
 /** Adjacent bearings, whose terrain therefore stays in the processor's cache. */
@@ -49,22 +48,18 @@ export function planSectors({
   const bearingCount = Math.ceil((2 * Math.PI * maxDistanceM) / resolutionM);
   const bearingStepDeg = 360 / bearingCount;
 
-  const cellIndicesByBearing = Array.from(
-    { length: bearingCount },
-    () => new Array<number>()
-  );
+  const bearings = Array.from({ length: bearingCount }, (_, index) => ({
+    bearingDeg: index * bearingStepDeg,
+    cellIndices: new Array<number>(),
+  }));
   for (const cellIndex of cellIndices) {
     const stepCount = Math.round(
       locator.computeBearingDeg(cellIndex) / bearingStepDeg
     );
-    cellIndicesByBearing[(stepCount + bearingCount) % bearingCount]!.push(
+    bearings[(stepCount + bearingCount) % bearingCount]!.cellIndices.push(
       cellIndex
     );
   }
-  const bearings = cellIndicesByBearing.map((indices, index) => ({
-    bearingDeg: index * bearingStepDeg,
-    cellIndices: new Uint32Array(indices),
-  }));
 
   const cellsPerSector = Math.min(
     MAX_CELLS_PER_SECTOR,
