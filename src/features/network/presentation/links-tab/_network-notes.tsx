@@ -1,9 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '@/core/components/app-text';
-import { InlineMessage } from '@/core/components/inline-message';
+import { ResultNotes } from '@/core/components/result-notes';
 import { t } from '@/core/i18n/translate';
-import { spacing } from '@/core/theme/tokens';
 import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
 import { MAX_DRAWN_LINK_COUNT } from '../../domain/drawn-links';
@@ -55,18 +51,5 @@ export function NetworkNotes({ network, legend }: NetworkNotesProps) {
     summary.workingLinks.length > MAX_DRAWN_LINK_COUNT &&
       t('linksDrawnNote', { count: MAX_DRAWN_LINK_COUNT }),
   ];
-  return (
-    <View style={styles.notes}>
-      {listWarnings(network).map((warning) => (
-        <InlineMessage key={warning} tone="warning" text={warning} />
-      ))}
-      <AppText variant="label" color="textSecondary">
-        {sentences.filter(Boolean).join(' ')}
-      </AppText>
-    </View>
-  );
+  return <ResultNotes warnings={listWarnings(network)} sentences={sentences} />;
 }
-
-const styles = StyleSheet.create({
-  notes: { gap: spacing.sm, paddingHorizontal: spacing.md },
-});

@@ -1,8 +1,8 @@
 import type { PairFailure } from '@ridgelink/protocol';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { InlineMessage } from '@/core/components/inline-message';
+import { ResultNotes } from '@/core/components/result-notes';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { formatAntennaHeight, formatDistance } from '@/core/units/length';
@@ -42,7 +42,7 @@ export function UnknownNote({ view }: { readonly view: RouteView }) {
         percent,
         message: describeRefusal(refusal),
       })}
-      style={styles.notes}
+      style={styles.unknownNote}
     />
   ) : null;
 }
@@ -63,18 +63,9 @@ export function RouteNotes({ view }: { readonly view: RouteView }) {
     path.segments.length > 1 &&
       t('routeSegmentsNote', { count: path.segments.length }),
   ];
-  return (
-    <View style={styles.notes}>
-      {listWarnings(result).map((warning) => (
-        <InlineMessage key={warning} tone="warning" text={warning} />
-      ))}
-      <AppText variant="label" color="textSecondary">
-        {sentences.filter(Boolean).join(' ')}
-      </AppText>
-    </View>
-  );
+  return <ResultNotes warnings={listWarnings(result)} sentences={sentences} />;
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  unknownNote: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });
