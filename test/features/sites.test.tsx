@@ -5,6 +5,9 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { ANTENNA_PARAMETERS } from '@/features/project/domain/antenna';
+import { createDefaultValues } from '@/features/project/domain/parameter-declaration';
+
 import {
   launchApp,
   relaunchApp,
@@ -115,6 +118,23 @@ describe('adding a site', () => {
       heightM: 50 * FOOT_M,
       heightRef: 'AGL',
     });
+  });
+
+  it('does not copy the azimuth of an antenna', async () => {
+    const antenna = {
+      ...createDefaultValues(ANTENNA_PARAMETERS),
+      kind: 'dish',
+      azimuthDeg: 70,
+    };
+    const { readStoredProject } = await startAddingSites({
+      transmitter: { antenna },
+    });
+
+    await tapMap(MESA);
+
+    expect(
+      readStoredProject().sites.map(({ station }) => station.antenna)
+    ).toEqual([antenna, { ...antenna, azimuthDeg: null }]);
   });
 
   it('adds one site for a double tap', async () => {

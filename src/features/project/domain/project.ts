@@ -141,12 +141,23 @@ export function getActiveSetup(project: Project): SiteSetup {
   return findActiveSite(project) ?? project.pendingSetup;
 }
 
-/** The transmitter's values, apart from a height above sea level, which fits no other position. */
+/**
+ * `station` without the values that fit only its own position. An AMSL height becomes the default
+ * AGL one, and an antenna without `azimuthDeg` is aimed along each link.
+ */
+export function relocateStation<Source extends Station>(
+  station: Source
+): Source {
+  const { heightM, heightRef } =
+    station.heightRef === 'AGL' ? station : DEFAULT_SITE_STATION;
+  const antenna = station.antenna && { ...station.antenna, azimuthDeg: null };
+  return { ...station, heightM, heightRef, antenna };
+}
+
+/** The transmitter's values, for a site at another position. */
 export function createNewSiteSetup(project: Project): SiteSetup {
   const setup = copySetup(getActiveSetup(project));
-  if (setup.station.heightRef === 'AGL') return setup;
-  const { heightM, heightRef } = DEFAULT_SITE_STATION;
-  return { ...setup, station: { ...setup.station, heightM, heightRef } };
+  return { ...setup, station: relocateStation(setup.station) };
 }
 
 export function getPropagation(

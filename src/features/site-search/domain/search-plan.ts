@@ -13,9 +13,11 @@ import {
   copySetup,
   findActiveSite,
   findSite,
+  getActiveSetup,
   getMobile,
   getPropagation,
   type Project,
+  relocateStation,
   type SiteSetup,
 } from '@/features/project/domain/project';
 
@@ -92,24 +94,13 @@ function createSetup(
   const source =
     radioSite && canTransmit(radioSite.station)
       ? radioSite
-      : (findActiveSite(project) ?? project.pendingSetup);
-  const station = canTransmit(source.station)
-    ? source.station
-    : DEFAULT_SITE_STATION;
-  // A height above sea level belongs to one position, and is no mast at any other.
-  const defaultHeightM =
-    station.heightRef === 'AGL'
-      ? station.heightM
-      : DEFAULT_SITE_STATION.heightM;
+      : getActiveSetup(project);
+  const station = relocateStation(
+    canTransmit(source.station) ? source.station : DEFAULT_SITE_STATION
+  );
   return {
     ...copySetup(source),
-    station: {
-      ...station,
-      heightM: mastHeightM ?? defaultHeightM,
-      heightRef: 'AGL',
-      // An azimuth also belongs to one position. Without it, the antenna is aimed along each link.
-      antenna: station.antenna && { ...station.antenna, azimuthDeg: null },
-    },
+    station: { ...station, heightM: mastHeightM ?? station.heightM },
   };
 }
 
