@@ -19,3 +19,8 @@ input {
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* On a phone, a sheet's container only clips. A browser also scrolls it, to reveal a focused or clicked element. */
+div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
