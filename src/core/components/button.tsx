@@ -11,9 +11,9 @@ import { Touchable } from './touchable';
 
 const APPEARANCES = {
   filled: { foreground: 'onAccent', background: 'accent' },
-  tinted: { foreground: 'accent', background: 'accentTint' },
+  tinted: { foreground: 'onAccentContainer', background: 'accentContainer' },
   neutral: { foreground: 'text', background: 'control' },
-  destructive: { foreground: 'failsText', background: 'failsTint' },
+  destructive: { foreground: 'onFailsContainer', background: 'failsContainer' },
   disabled: { foreground: 'textSecondary', background: 'control' },
 } satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

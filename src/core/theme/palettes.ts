@@ -18,6 +18,8 @@ export const lightPalette = {
   accent: '#1565F0',
   accentTint: '#EDF3FE',
   onAccent: '#FFFFFF',
+  accentContainer: '#DAE6FC',
+  onAccentContainer: '#0F55CC',
 
   closes: '#14803C',
   closesText: '#137A39',
@@ -31,6 +33,8 @@ export const lightPalette = {
   failsText: '#CC2A1E',
   failsTint: '#FDEFEE',
   onFails: '#FFFFFF',
+  failsContainer: '#FADFDC',
+  onFailsContainer: '#B42318',
 
   terrain: '#8A7355',
   clutter: '#5F8F6B',
@@ -66,6 +70,8 @@ export const darkPalette: Palette = {
   accent: '#5C9BFF',
   accentTint: '#1D2B44',
   onAccent: '#07142B',
+  accentContainer: '#203352',
+  onAccentContainer: '#8DB8FF',
 
   closes: '#3DCB74',
   closesText: '#3DCB74',
@@ -79,6 +85,8 @@ export const darkPalette: Palette = {
   failsText: '#FF7468',
   failsTint: '#3A1D1C',
   onFails: '#2B0603',
+  failsContainer: '#47211F',
+  onFailsContainer: '#FF9188',
 
   terrain: '#B39B7A',
   clutter: '#7FB08C',

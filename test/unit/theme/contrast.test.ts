@@ -19,10 +19,12 @@ const TEXT_COLORS_BY_BACKGROUND = {
   inverse: ['onInverse', 'inverseAccent'],
   accent: ['onAccent'],
   accentTint: ['accent', 'textSecondary'],
+  accentContainer: ['onAccentContainer'],
   closes: ['onCloses'],
   marginal: ['onMarginal'],
   marginalTint: ['marginalText'],
   fails: ['onFails'],
+  failsContainer: ['onFailsContainer'],
   failsTint: ['failsText', 'text', 'textSecondary'],
 };
 
