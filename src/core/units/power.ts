@@ -1,12 +1,15 @@
 import { clampToRange, roundToDecimals } from '@ridgelink/protocol';
 
 import { formatTrimmed } from './format-number';
-import { formatQuantity, type Quantity } from './quantity';
+import { formatQuantity } from './quantity';
 
 export const POWER_UNITS = ['dBm', 'dBW', 'W'] as const;
 export type PowerUnit = (typeof POWER_UNITS)[number];
 
 const DBM_PER_WATT = 30;
+const MILLIWATTS_PER_WATT = 1000;
+/** 0.04 dB. */
+const NOMINAL_TOLERANCE = 0.01;
 /** Bounds a conversion's floating-point error: absolute in decibels, relative in watts. */
 const MAX_CONVERSION_ERROR = 1e-12;
 
@@ -40,21 +43,27 @@ export function convertPower(
   return removeConversionError(converted, toUnit);
 }
 
-/** Two decimals, or more where watts need them for three significant digits. */
-function countPowerDecimals(value: number, unit: PowerUnit): number {
-  if (unit !== 'W') return 2;
-  return clampToRange(2 - Math.floor(Math.log10(value)), { min: 2, max: 20 });
-}
-
-export function describePower(value: number, unit: PowerUnit): Quantity {
-  return {
-    figure: formatTrimmed(value, countPowerDecimals(value, unit)),
-    unit,
-  };
-}
-
+/** Two decimals in decibels. Watts have three significant digits or more, and are milliwatts below 1 W. */
 export function formatPowerDbm(powerDbm: number, unit: PowerUnit): string {
-  return formatQuantity(
-    describePower(convertPower(powerDbm, 'dBm', unit), unit)
-  );
+  const value = convertPower(powerDbm, 'dBm', unit);
+  if (unit !== 'W')
+    return formatQuantity({ figure: formatTrimmed(value, 2), unit });
+
+  const watts = Number.isInteger(powerDbm) ? roundToNominal(value) : value;
+  const isMilliwatts = roundToDecimals(watts, 3) < 1;
+  const figure = isMilliwatts ? watts * MILLIWATTS_PER_WATT : watts;
+  const decimalCount = clampToRange(2 - Math.floor(Math.log10(figure)), {
+    min: 0,
+    max: 20,
+  });
+  return formatQuantity({
+    figure: formatTrimmed(figure, decimalCount),
+    unit: isMilliwatts ? 'mW' : 'W',
+  });
+}
+
+/** Data sheets give 27 dBm as 500 mW, not 501 mW. */
+function roundToNominal(watts: number): number {
+  const nominal = Number(watts.toPrecision(2));
+  return Math.abs(nominal / watts - 1) <= NOMINAL_TOLERANCE ? nominal : watts;
 }

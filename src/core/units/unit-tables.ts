@@ -21,19 +21,24 @@ const MICROVOLT_DBM = 10 * Math.log10(1e-9 / RECEIVER_IMPEDANCE_OHM);
 export const UNITS = {
   length: {
     m: createScaledUnit('m', 1, ['meter', 'meters', 'metre', 'metres']),
-    km: createScaledUnit('km', METERS_PER_KILOMETER),
+    km: createScaledUnit('km', METERS_PER_KILOMETER, [
+      'kilometer',
+      'kilometers',
+      'kilometre',
+      'kilometres',
+    ]),
     ft: createScaledUnit('ft', METERS_PER_FOOT, ['foot', 'feet', "'"]),
     mi: createScaledUnit('mi', METERS_PER_MILE, ['mile', 'miles']),
   },
   frequency: {
-    MHz: createScaledUnit('MHz', 1),
+    MHz: createScaledUnit('MHz', 1, ['m']),
     kHz: createScaledUnit('kHz', 1 / 1000),
-    GHz: createScaledUnit('GHz', MHZ_PER_GHZ),
+    GHz: createScaledUnit('GHz', MHZ_PER_GHZ, ['g']),
   },
   power: {
-    dBm: createDecibelUnit('dBm', 0),
+    dBm: createDecibelUnit('dBm', 0, ['dbmw']),
     dBW: createDecibelUnit('dBW', 30),
-    mW: createLinearUnit('mW', 0, 10),
+    mW: createLinearUnit('mW', 0, 10, ['milliwatt', 'milliwatts']),
     W: createLinearUnit('W', 30, 10, ['watt', 'watts']),
     kW: createLinearUnit('kW', 60, 10),
   },
