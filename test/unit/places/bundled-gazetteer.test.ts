@@ -51,6 +51,9 @@ test.each([
   ['Saint Louis', 'St. Louis'],
   ['st paul', 'Saint Paul'],
   ['ft collins', 'Fort Collins'],
+  ['12 Main St, La Veta, CO 81055', 'La Veta'],
+  ['80331 München', 'Munich'],
+  ['Roma, Italia', 'Rome'],
 ])('"%s" finds %s', async (query, expected) => {
   expect(await searchNames(query)).toContain(expected);
 });

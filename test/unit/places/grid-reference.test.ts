@@ -52,6 +52,7 @@ test.each([
   ['13S XB 80425 59705', 'gridOutOfRange'],
   ['13S DM 80425 59705', 'gridOutOfRange'],
   ['13S DB 80425 5970', 'gridDigitCount'],
+  ['UTM zone 13, 480426E 4159706N', 'gridWithoutBand'],
   ['13SDB804255970', 'gridDigitCount'],
 ])('rejects %s as %s', (text, reason) => {
   expect(parseCoordinates(text)).toEqual({ kind: 'invalid', reason });

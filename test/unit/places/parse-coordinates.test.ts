@@ -18,6 +18,8 @@ test.each([
   '(37.5842, -105.2217)',
   '"37.5842, -105.2217"',
   '37.5842 / -105.2217',
+  '@37.5842,-105.2217',
+  '37.5842N 105.2217W.',
   '37.5842°, -105.2217°',
   '３７．５８４２，－１０５．２２１７',
   '37.5842° N, 105.2217° W',
@@ -230,3 +232,10 @@ describe('round trip', () => {
     );
   });
 });
+
+test.each(['48° 8′ 14″ N, 11° 34′ 32″ O', 'N 40.419 O 3.692'])(
+  'does not guess whether the O of %s is east or west',
+  (text) => {
+    expect(parseCoordinates(text).reason).toBe('ambiguousHemisphere');
+  }
+);

@@ -37,6 +37,10 @@ export const placesTexts = {
     'This can be read in more than one way. Write it like {example}.',
   'coordinates.conflictingHemispheres':
     'Give one of N or S and one of E or W, without a minus sign.',
+  'coordinates.ambiguousHemisphere':
+    'O is east in some languages and west in others. Write E or W.',
+  'coordinates.gridWithoutBand':
+    'Add the band letter after the zone, or N or S for the hemisphere.',
   'coordinates.incomplete': 'Enter both a latitude and a longitude.',
   'coordinates.gridOutOfRange':
     'The zone, its letters and the numbers do not fit together. Check each, with the easting first.',

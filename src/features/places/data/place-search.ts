@@ -29,9 +29,35 @@ interface QualifiedMatch {
   readonly regionWords: readonly string[];
 }
 
-/** Returns the best matches first: by the order of the searches below, then by population. */
 export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
+  const places = listMatches(index, query);
+  if (places.length > 0) return places;
+  const townQuery = reduceToTown(index, query);
+  return townQuery === query ? [] : listMatches(index, townQuery);
+}
+
+/**
+ * Removes what an address has besides its town and region: a street, a postcode, and a country in its
+ * own language. "12 Main St, La Veta, CO 81055" gives "La Veta co".
+ */
+function reduceToTown(index: PlaceIndex, query: string): string {
+  const isPostcode = (word: string) => word.length > 2 && /\d/.test(word);
+  const parts = query.split(',');
+  const hasStreet = parts.length > 2 && /\d/.test(parts[0]!);
+  const [town = '', ...regions] = hasStreet ? parts.slice(1) : parts;
+  const regionWords = normalizeText(regions.join(' '))
+    .split(' ')
+    .filter((word) => word !== '' && index.isRegionWordPrefix(word));
+  return [town, ...regionWords]
+    .join(' ')
+    .split(' ')
+    .filter((word) => !isPostcode(word))
+    .join(' ');
+}
+
+/** Returns the best matches first: by the order of the searches below, then by population. */
+function listMatches(index: PlaceIndex, query: string): Place[] {
   const keys = createQueryKeys(query);
   // One scan excludes a key from all the searches of main names.
   const mainKeys = keys.filter(

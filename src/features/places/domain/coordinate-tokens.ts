@@ -41,6 +41,8 @@ const SYNTAX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(\d)-(\d\d?)-(\d\d?)/g, '$1 $2 $3'],
   [/[()[\]{}]/g, ' '],
   [/[;/|]/g, ' , '],
+  // The full stop of a sentence, and the sign before the centre in Google's links.
+  [/^@|([nsew"]|\.\d+)\.$/g, '$1'],
   // Quotation marks around the whole text.
   [/^\s*"(.*)"\s*$/, '$1'],
 ];

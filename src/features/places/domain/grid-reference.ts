@@ -15,7 +15,7 @@ const BAND_TOLERANCE_DEG = 0.5;
 
 const LABEL_PATTERN =
   /\b(?:utm|mgrs|usng|zone|wgs ?84)\b|[:=;/()]|,(?!\d{1,3}\b)/g;
-const ZONE = String.raw`(\d\d?) ?(north|south|[c-hj-np-x])`;
+const ZONE = String.raw`(\d\d?) ?(north|south|[c-hj-np-x]| )`;
 const EASTING = String.raw`(?:(?:easting|e) ?)?(0?\d{6}(?:[.,]\d+)?) ?m? ?e?`;
 const NORTHING = String.raw`(?:(?:northing|n) ?)?(\d{4,8}(?:[.,]\d+)?) ?m? ?n?`;
 const UTM_PATTERN = new RegExp(`^${ZONE} ?${EASTING} ${NORTHING}$`);
@@ -36,6 +36,7 @@ function parseUtm(text: string): ParsedCoordinates | null {
   );
   if (!match) return null;
   const [, zone = '', letter = '', easting = '', northing = ''] = match;
+  if (letter === ' ') return createInvalidResult('gridWithoutBand');
   const convert = (hemisphere: 'N' | 'S') =>
     convertUtm(
       () =>

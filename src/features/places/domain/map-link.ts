@@ -7,17 +7,16 @@ import {
   createInvalidResult,
   type ParsedCoordinates,
 } from './parsed-coordinates';
+import { findStatedDegrees } from './stated-degrees';
 
 const LINK_PATTERN =
   /\bgeo: ?[^\s<>]*|\b(?:https?|maps|comgooglemaps):\/\/[^\s<>]+|\b(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,5}\/[^\s<>]+/gi;
 /** The hosts whose pairs of numbers are known to be latitude first. Some others put longitude first. */
 const KNOWN_HOST_PATTERN =
-  /^(?:geo:|maps:|comgooglemaps:|(?:https?:\/\/)?(?:[\w-]+\.)*(?:google|apple|openstreetmap|osm|bing|waze|caltopo)\.)/i;
+  /^(?:geo:|maps:|comgooglemaps:|(?:https?:\/\/)?(?:[\w-]+\.)*(?:google|apple|openstreetmap|osm|osmand|bing|waze|caltopo)\.)/i;
 const SHORT_LINK_PATTERN =
   /\b(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple(?:\.com)?\/p|bit\.ly|tinyurl\.com|t\.co|binged\.it)\//i;
 const OSM_SHORT_LINK_PATTERN = /\b(?:osm|openstreetmap)\.org\/go\/([\w~]+)/;
-const DECIMAL_PAIR_PATTERN =
-  /[-−]?\d+\.\d{3,}°? ?[NS]?, ?[-−]?\d+\.\d{3,}°?(?: ?[EW]\b)?/;
 
 const NUMBER = String.raw`(-?\d+(?:\.\d+)?)`;
 
@@ -51,9 +50,13 @@ const LINK_RULES: readonly LinkRule[] = [
   createRule('mapPin', `!3d${NUMBER}!4d${NUMBER}`),
   createRule('mapPin', `!2m2!1d${NUMBER}!2d${NUMBER}`, '$2 , $1'),
   createRule('mapPin', '/(?:place|search|dir/[^/]*)/([^/?@]+)', '$1'),
-  // OpenStreetMap's marker and Bing's.
+  // OpenStreetMap's marker, destination and queried point, OpenTopoMap's marker, OsmAnd's and Bing's.
   createRule('mapPin', `mlat=${NUMBER}&mlon=${NUMBER}`, '$1 , $2', true),
   createRule('mapPin', `mlon=${NUMBER}&mlat=${NUMBER}`, '$2 , $1', true),
+  createRule('mapPin', `[?&]route=[^;&]*;${NUMBER},${NUMBER}`),
+  createRule('mapPin', `/query\\?lat=${NUMBER}&lon=${NUMBER}`),
+  createRule('mapPin', `#marker=[\\d.]+/${NUMBER}/${NUMBER}`, '$1 , $2', true),
+  createRule('mapPin', `[?&]pin=${NUMBER},${NUMBER}`),
   createRule('mapPin', `sp=point\\.${NUMBER}_${NUMBER}`),
   // A query or destination of Google, Apple or Android, with an optional label.
   createRule(
@@ -68,6 +71,7 @@ const LINK_RULES: readonly LinkRule[] = [
   ),
   createRule('mapPin', `(?:apple\\.|^maps:).*[?&]ll=${NUMBER}, ?${NUMBER}`),
   createRule('mapView', `/@${NUMBER},${NUMBER}`),
+  createRule('mapView', `/embed\\?.*?!2d${NUMBER}!3d${NUMBER}`, '$2 , $1'),
   createRule(
     'mapView',
     `[?&#](?:ll|sll|center|viewpoint|cp)=${NUMBER}[,~] ?${NUMBER}`
@@ -75,7 +79,7 @@ const LINK_RULES: readonly LinkRule[] = [
   createRule('mapView', `#map=[\\d.]+/${NUMBER}/${NUMBER}`, '$1 , $2', true),
   createRule(
     'mapView',
-    `[?&#]lat=${NUMBER}&(?:lon|lng)=${NUMBER}`,
+    `[?&#!]lat=${NUMBER}&(?:lon|lng)=${NUMBER}`,
     '$1 , $2',
     true
   ),
@@ -88,10 +92,7 @@ export function parseMapLink(text: string): ParsedCoordinates | null {
   // Punctuation after a link belongs to the sentence.
   const readings = links.map((link) => parseLink(link.replace(/[.,;]+$/, '')));
   // A shared message often states the coordinates beside a short link.
-  const statedPair = DECIMAL_PAIR_PATTERN.exec(text.replace(LINK_PATTERN, ' '));
-  if (statedPair) {
-    readings.push(parseDegrees(normalizeCharacters(statedPair[0])));
-  }
+  readings.push(findStatedDegrees(text.replace(LINK_PATTERN, ' ')));
   return readings.find(({ kind }) => kind === 'position') ?? readings[0]!;
 }
 

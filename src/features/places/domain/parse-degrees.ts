@@ -13,13 +13,19 @@ import {
 
 type Axis = 'lat' | 'lon';
 
+/** A latitude, then a longitude that is "Ost" in German or "ouest" in French. */
+const LETTER_O_PATTERN =
+  /^(?:\d[^a-z]*[ns][^a-z]*\d[^a-z]*o|[ns][^a-z]*\d[^a-z]*o ?\d[^a-z]*)$/;
+
 /**
  * Reads a latitude and a longitude, in decimal degrees or with minutes and seconds, from normalised text.
  * Latitude comes first unless labels or hemispheres say otherwise. Input with two readings is invalid.
  */
 export function parseDegrees(text: string): ParsedCoordinates {
   // A bare integer is a postcode or begins a name, such as 100 Mile House.
-  if (!/\d/.test(text) || /^\d+$/.test(text)) return TEXT_RESULT;
+  if (!/\d/.test(text) || /^\d+$|^\d{4,}-\d+$/.test(text)) return TEXT_RESULT;
+  if (LETTER_O_PATTERN.test(text))
+    return createInvalidResult('ambiguousHemisphere');
   const mayHaveDecimalCommas = /\d,\d/.test(text) && !/\d\.\d/.test(text);
   return mayHaveDecimalCommas ? parseWithDecimalCommas(text) : parsePair(text);
 }

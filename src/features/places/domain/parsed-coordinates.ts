@@ -6,9 +6,11 @@ export type CoordinateParseError =
   | 'minutesOutOfRange'
   | 'ambiguous'
   | 'conflictingHemispheres'
+  | 'ambiguousHemisphere'
   | 'incomplete'
   | 'gridOutOfRange'
   | 'gridDigitCount'
+  | 'gridWithoutBand'
   | 'shortLink'
   | 'linkWithoutPosition';
 

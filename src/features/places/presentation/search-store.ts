@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Gazetteer } from '@/core/services/gazetteer';
 import { createStoreContext } from '@/core/stores/create-store-context';
 
-import { parseCoordinates } from '../domain/parse-coordinates';
+import { findCoordinates } from '../domain/parse-coordinates';
 import type { CoordinateParseError } from '../domain/parsed-coordinates';
 import {
   createPlaceResult,
@@ -35,7 +35,7 @@ export function createSearchStore(gazetteer: Gazetteer): StoreApi<SearchState> {
     setQuery: async (query) => {
       if (!query.trim()) return set({ query, outcome: { status: 'blank' } });
 
-      const parsed = parseCoordinates(query);
+      const parsed = findCoordinates(query);
       if (parsed.kind === 'invalid')
         return set({
           query,
