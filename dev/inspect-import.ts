@@ -7,21 +7,23 @@ import { z } from 'zod';
 
 import { translateMessage } from '@/core/i18n/translate';
 import { readContent } from '@/features/import/data/read-content';
-import type { ImportResult } from '@/features/import/domain/import-result';
+import {
+  type ImportResult,
+  QUESTION_OPTIONS,
+} from '@/features/import/domain/import-result';
 import { skipUnusableRoutes } from '@/features/import/domain/plan-import';
 import { countPoints } from '@/features/import/domain/simplify-route';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 import type { ProjectFile } from '@/features/project-file/domain/project-file';
 
-const USAGE =
-  'Usage: inspect-import FILE [--firstAxis lat|lon] [--heightUnit ft|m] [--heightMeaning antenna|ground] [--rowMeaning sites|route]';
+const QUESTIONS = Object.entries(QUESTION_OPTIONS);
+const USAGE = `Usage: inspect-import FILE ${QUESTIONS.map(([id, options]) => `[--${id} ${options.join('|')}]`).join(' ')}`;
 
-const answersSchema = z.object({
-  firstAxis: z.enum(['lat', 'lon']).optional(),
-  heightUnit: z.enum(['ft', 'm']).optional(),
-  heightMeaning: z.enum(['antenna', 'ground']).optional(),
-  rowMeaning: z.enum(['sites', 'route']).optional(),
-});
+const answersSchema = z.object(
+  Object.fromEntries(
+    QUESTIONS.map(([id, options]) => [id, z.enum(options).optional()])
+  )
+);
 
 function summarizeResult({ sites, routes, skipped, questions }: ImportResult) {
   return {
@@ -39,10 +41,10 @@ function summarizeResult({ sites, routes, skipped, questions }: ImportResult) {
       ({ label, cause }) =>
         `${translateMessage(label)}: ${translateMessage(cause)}`
     ),
-    questions: questions.map(({ id, detail, options, answer }) => ({
+    questions: questions.map(({ id, detail, answer }) => ({
       id,
       detail: translateMessage(detail),
-      options: options.map(({ value }) => value),
+      options: QUESTION_OPTIONS[id],
       answer,
     })),
   };
@@ -61,12 +63,7 @@ function convertProjectFile({ projects }: ProjectFile): ImportResult {
           reference: site.station.heightRef,
         },
       })),
-    routes: projects
-      .flatMap(({ routes }) => routes)
-      .map((route) => ({
-        ...route,
-        sourcePointCount: countPoints(route.segments),
-      })),
+    routes: projects.flatMap(({ routes }) => routes),
     skipped: [],
     questions: [],
   };
@@ -75,12 +72,9 @@ function convertProjectFile({ projects }: ProjectFile): ImportResult {
 async function inspectImport(): Promise<string> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: {
-      firstAxis: { type: 'string' },
-      heightUnit: { type: 'string' },
-      heightMeaning: { type: 'string' },
-      rowMeaning: { type: 'string' },
-    },
+    options: Object.fromEntries(
+      QUESTIONS.map(([id]) => [id, { type: 'string' }] as const)
+    ),
   });
   const answers = answersSchema.safeParse(values);
   if (positionals.length !== 1 || !answers.success) throw new Error(USAGE);

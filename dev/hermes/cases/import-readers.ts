@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { readImportFile } from '@/features/import/domain/read-import';
+import { readContent } from '@/features/import/data/read-content';
 
 import {
   createSiteTable,
@@ -25,5 +25,5 @@ export function runCases() {
     createSiteTable(1500),
     ...TRACK_FORMATS.map((format) => createTrackFile(format, 3000)),
   ];
-  return Promise.all(files.map((file) => readImportFile(file)));
+  return Promise.all(files.map((file) => readContent(file)));
 }

@@ -13,6 +13,10 @@ it.each([
   ['AGL [m]', '9,5', 9.5],
   ['Height above ground, feet', '30', 9.144],
   ['Antennenhöhe über Grund (m)', '9', 9],
+  ['Overall Height Above Ground (AGL) m', '9', 9],
+  ['Antenna centerline (ft)', '30', 9.144],
+  ['Altura de la antena (m)', '9', 9],
+  ['HAAT (m)\tRCAGL (m)', '120\t9', 9],
   ['mast', '30 ft', 9.144],
   ['height', "30'", 9.144],
   ['height_m', '30 ft', 9.144],
@@ -44,6 +48,9 @@ it.each([
   ['ele', '30'],
   ['Ground height (m)', '30'],
   ['Height ASL (m)', '30'],
+  ['Tower elevation (m)', '30'],
+  ['Tree height (m)', '30'],
+  ['Antenna diameter (m)', '1.2'],
   ['Antenna gain', '6'],
   ['Antenna', '6 dBi omni'],
   ['height_m', 'n/a'],
@@ -59,6 +66,14 @@ it('reads a separator before three digits as the coordinates use it', async () =
     'name;lat;lon;antenna (m)\nMestas;37,5842;-105,2217;12,500'
   );
   expect(sites[0].height).toEqual(createHeight(12.5));
+});
+
+it.each([
+  ['Install height (m)', '9', 'antenna'],
+  ['Tower base height ASL (m)', '3200', 'ground'],
+])('asks what "%s" with "%s" measures', async (title, cell, answer) => {
+  const { questions } = await readHeightColumn(title, cell);
+  expect(questions).toMatchObject([{ id: 'heightMeaning', answer }]);
 });
 
 describe('a height without a unit', () => {

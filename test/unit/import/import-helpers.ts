@@ -1,8 +1,5 @@
 import { translateMessage } from '@/core/i18n/translate';
-import {
-  readImportFile,
-  readImportText,
-} from '@/features/import/domain/read-import';
+import { readContent } from '@/features/import/data/read-content';
 
 export const SEED = { seed: 16 };
 
@@ -14,19 +11,13 @@ export const MESTAS = {
   },
 };
 
-function readContent(content, answers) {
-  return typeof content === 'string'
-    ? readImportText(content, answers)
-    : readImportFile(content, answers);
-}
-
 /** Reads text or bytes, with each skipped item as the user reads it. Throws on a refusal. */
 export async function readResult(content, answers) {
   const result = await readContent(content, answers);
   if (result.isErr()) throw new Error(translateMessage(result.error));
   return {
-    ...result.value,
-    skipped: result.value.skipped.map(
+    ...result.value.result,
+    skipped: result.value.result.skipped.map(
       ({ label, cause }) =>
         `${translateMessage(label)}: ${translateMessage(cause)}`
     ),

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { readImportText } from '@/features/import/domain/read-import';
+import { readContent } from '@/features/import/data/read-content';
 
 import { createHeight, MESTAS, readResult, SEED } from './import-helpers';
 
@@ -56,6 +56,28 @@ it('presumes longitude first, and asks, where latitude cannot be', async () => {
   });
 });
 
+it('presumes longitude first, and asks, where latitude is in Antarctica', async () => {
+  expect(await readResult('-75.16,39.95,"Roof"')).toMatchObject({
+    sites: [{ position: { lat: 39.95, lon: -75.16 } }],
+    questions: [{ id: 'firstAxis', answer: 'lon' }],
+  });
+});
+
+it.each([
+  ['11.575,48.137,"Roof"', [{ id: 'firstAxis', answer: 'lat' }]],
+  ['Roof, 48.137, 11.575', []],
+])(
+  'asks for the order of %s only if Garmin could have written it',
+  async (line, expected) => {
+    expect((await readResult(line)).questions).toMatchObject(expected);
+  }
+);
+
+it('keeps the decimal comma of a height in a line without other commas', async () => {
+  const { sites } = await readResult(`Mestas 37°35'03"N 105°13'18"W 12,5 m`);
+  expect(sites[0].height).toEqual(createHeight(12.5));
+});
+
 it('asks for the order of the axes under titles that it does not know', async () => {
   const text = 'Название;Долгота;Широта\nМосква;37,61;55,75';
   expect(await readResult(text, { firstAxis: 'lon' })).toMatchObject({
@@ -74,8 +96,8 @@ it('never throws, and gives no position out of range', async () => {
   );
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, maxLength: 40 }), async (text) => {
-      const { sites = [] } = (await readImportText(text)).unwrapOr({});
-      return sites.every(
+      const { result } = (await readContent(text)).unwrapOr({});
+      return (result?.sites ?? []).every(
         ({ position: { lat, lon } }) =>
           Math.abs(lat) <= 90 && Math.abs(lon) <= 180
       );

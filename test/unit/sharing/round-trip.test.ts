@@ -5,7 +5,7 @@ import {
   createNumberFormat,
   setNumberFormat,
 } from '@/core/units/number-format';
-import { readImportFile } from '@/features/import/domain/read-import';
+import { readContent } from '@/features/import/data/read-content';
 import { normalizePosition } from '@/features/project/domain/normalize-position';
 import { buildProjectKml } from '@/features/sharing/presentation/project-kml';
 import {
@@ -70,8 +70,8 @@ const buildKml = (source) =>
   buildProjectKml(source, new Map(), createOpenLink());
 
 async function readFile(content) {
-  const result = await readImportFile(new TextEncoder().encode(content));
-  return result._unsafeUnwrap();
+  const result = await readContent(new TextEncoder().encode(content));
+  return result._unsafeUnwrap().result;
 }
 
 afterEach(() => setNumberFormat(createNumberFormat('.', ',')));

@@ -8,7 +8,7 @@ export const importTexts = {
     'This file is larger than {limit} MB when unzipped. Export only the sites and routes that you need.',
   importEmpty: 'There is nothing to import: it is empty.',
   importNotUtf8:
-    'This is not a text file in UTF-8. Save it again as CSV UTF-8, GPX, KML, KMZ or GeoJSON.',
+    'This is not a text file in UTF-8. Save it again as “CSV UTF-8”, or open it and paste its text here.',
   importUnknownFormat: 'This is not a CSV, TSV, GPX, KML, KMZ or GeoJSON file.',
   importSpreadsheet:
     'This is a spreadsheet. Save it as CSV, or copy its rows and paste them.',
@@ -23,6 +23,8 @@ export const importTexts = {
     'This file uses the coordinate system {crs}. Export it in WGS 84 (EPSG:4326).',
   importUnclosedQuote:
     'A quotation mark in row {number} is out of place or not closed.',
+  importChannelList:
+    'This is a list of channels without positions. Export it with latitude and longitude, or as KML or GPX.',
   importNothingFound:
     'No sites or routes were found. Each site needs a latitude and a longitude.',
   importAllSkipped: 'Nothing could be imported. {label}: {cause}',
@@ -39,6 +41,9 @@ export const importTexts = {
   importLatitudeSwapped:
     'Latitude {value} is not between −90 and 90. Latitude and longitude may be swapped.',
   importLongitudeOutOfRange: 'Longitude {value} is not between −180 and 180.',
+  importNotDegrees:
+    'Its position is not in degrees. Export it in WGS 84 (EPSG:4326).',
+  importLinkWithoutPosition: 'Its link holds no position.',
   importNoFix: 'Its position is 0, 0, which a GPS gives when it has no fix.',
   importExtraCells:
     'It has more cells than the header. Put quotation marks around values that hold a comma.',
@@ -54,24 +59,25 @@ export const importTexts = {
     'It links to a web address, which Ridgelink does not contact. Export the data itself.',
   importFileLink: 'It links to another file. Import that file instead.',
 
-  importFirstAxisTitle: 'The first number is',
-  importFirstAxisBeyond90: 'It is beyond 90 in most rows',
-  importFirstAxisUnknownTitles: 'The column titles were not recognised',
-  importOptionLatitude: 'Latitude',
-  importOptionLongitude: 'Longitude',
-  importHeightUnitTitle: 'Heights are in',
+  'importQuestion.firstAxis': 'The first number is',
+  importFirstAxisUnlikely: 'As a latitude it is beyond 90, or in Antarctica',
+  importFirstAxisUntitled: 'No column title says which',
+  'importAnswer.lat': 'Latitude',
+  'importAnswer.lon': 'Longitude',
+  'importQuestion.heightUnit': 'Heights are in',
   importHeightUnitDetail: 'The column “{title}” has no unit',
   importHeightUnitDetailUntitled: 'The heights have no unit',
-  importOptionFeet: 'ft',
-  importOptionMeters: 'm',
-  importHeightMeaningTitle: 'Heights are of the',
-  importHeightMeaningDetail: 'The column “{title}” is high for antennas',
+  'importAnswer.ft': 'ft',
+  'importAnswer.m': 'm',
+  'importQuestion.heightMeaning': 'Heights are of the',
+  importHeightMeaningDetail: 'The column “{title}” may be either',
   importHeightMeaningDetailUntitled:
     'The number after each position has no title',
-  importOptionAntenna: 'Antenna',
-  importOptionGround: 'Ground',
-  importRowMeaningTitle: 'The rows are',
-  importRowMeaningDetail: 'They have no names of their own',
-  importOptionSites: 'Sites',
-  importOptionRoute: 'A route',
+  'importAnswer.antenna': 'Antenna',
+  'importAnswer.ground': 'Ground',
+  'importQuestion.pointMeaning': 'The points are',
+  importPointsUnnamed: 'They have no names of their own',
+  importPointsOnTrack: '{count} of them repeat the points of a track',
+  'importAnswer.sites': 'Sites',
+  'importAnswer.route': 'A route',
 } as const;

@@ -1,5 +1,6 @@
 import { err, ok, type Result } from 'neverthrow';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { type Message, t, translateMessage } from '@/core/i18n/translate';
 import { formatNumber } from '@/core/units/format-number';
 
@@ -11,12 +12,11 @@ import type {
   ImportResult,
   SkippedItem,
 } from './import-result';
-import { joinTrackRows } from './join-track-rows';
 import { orderAxes } from './order-axes';
 import { createHeightReader, type HeightReader } from './read-heights';
 import { countPoints, simplifyRoute } from './simplify-route';
 import { findPointProblem, type SourceFeature } from './source-feature';
-import type { TimeSlicer } from './time-slicer';
+import { resolveTrackPoints } from './track-points';
 
 /** Bounds the work and the preview. What lies beyond is listed as one skipped item. */
 export const MAX_FEATURE_COUNT = 2000;
@@ -28,7 +28,7 @@ export async function assembleImport(
   slicer: TimeSlicer
 ): Promise<Result<ImportResult, Message>> {
   const ordered = orderAxes(sourceFeatures, answers);
-  const joined = await joinTrackRows(ordered.features, answers, slicer);
+  const joined = await resolveTrackPoints(ordered.features, answers, slicer);
   const features = limitFeatures(joined.features);
   const heightReader = createHeightReader(
     features.flatMap(({ height, points }) =>
@@ -63,7 +63,7 @@ export async function assembleImport(
     : err(describeEmpty(skipped));
 }
 
-/** Lines are kept before points, since some programs write every point of a track as a placemark too. */
+/** Lines are kept before points, since a file has far fewer of them. */
 function limitFeatures(
   features: readonly SourceFeature[]
 ): readonly SourceFeature[] {
@@ -123,7 +123,6 @@ async function addRoute(
     name:
       cleanText(name) || t('importRouteName', { number: routes.length + 1 }),
     segments: await simplifyRoute(segments, slicer),
-    sourcePointCount: countPoints(segments),
   });
 }
 

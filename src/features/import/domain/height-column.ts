@@ -4,7 +4,7 @@ import type { DecimalSeparator } from '@/core/units/number-format';
 import { findUnit, type Unit } from '@/core/units/unit';
 import { UNITS } from '@/core/units/unit-tables';
 
-import { splitHeaderWords } from './header-words';
+import { hasWord, splitHeaderWords } from './header-words';
 
 /** What the title of a column or property says about its heights. */
 export interface HeightColumn {
@@ -12,8 +12,8 @@ export interface HeightColumn {
   readonly title: string;
   readonly unit: Unit | null;
   readonly reference: HeightReference;
-  /** False for a bare "Height", which lists of summits use for the ground. */
-  readonly isAntennaNamed: boolean;
+  /** `bare` is "Height", which lists of summits use for the ground. `unknown` is any other height, such as "Roof height". */
+  readonly meaning: 'antenna' | 'bare' | 'unknown';
 }
 
 export interface SourceHeight {
@@ -27,31 +27,45 @@ export interface SourceHeight {
 export const HEIGHT_UNITS = [UNITS.length.m, UNITS.length.ft];
 
 const ANTENNA_WORD =
-  /^(?:antenna|ant|aerial|antenne|antena|mast|tower|pole|agl|hag|(?:antenna|antennen|mast|tower)(?:height|hohe))$/;
-const HEIGHT_WORD = /^(?:height|ht|hgt|hohe|hauteur|altura)$/;
+  /^(?:antenna|ant|aerial|antenne|antena|mast|tower|pole|structure|agl|hag|rcagl|centerline|centreline|(?:antenna|antennen|mast|tower)(?:height|hohe))$/;
+const HEIGHT_WORD =
+  /^(?:height|ht|hgt|hohe|hauteur|altura|altezza|hoogte|agl|hag|rcagl|centerline|centreline|\w+(?:height|hohe))$/;
+/** Heights that are never an antenna's above the ground. */
+const OTHER_HEIGHT_WORD =
+  /^(?:elev|altitude|geoid|ellipsoid|terrain|summit|peak|tree|canopy|clutter|icon|image|accuracy|unit|ref)/;
 const SEA_LEVEL_WORD = /^(?:amsl|asl|msl|sea)$/;
 const FILLER_WORD =
-  /^(?:above|ground|level|mean|in|of|tx|site|rad|radiation|center|centre|uber|grund)$/;
+  /^(?:above|ground|level|mean|in|of|tx|site|rad|radiation|overall|center|centre|uber|grund|de|la|d)$/;
+
+const MEANING_SCORES = { antenna: 2, bare: 1, unknown: 0 };
 
 /** Returns null unless `title` may name an antenna's height. Elevations and altitudes are the ground. */
-export function parseHeightTitle(title: string): HeightColumn | null {
+function parseHeightTitle(title: string): HeightColumn | null {
   const allWords = splitHeaderWords(title);
   const unit = allWords.map(findHeightUnit).find(Boolean) ?? null;
   const words = allWords.filter((word) => !findHeightUnit(word));
-  const hasWord = (pattern: RegExp) => words.some((word) => pattern.test(word));
+  const meaning = findHeightMeaning(words);
+  const reference = hasWord(words, SEA_LEVEL_WORD) ? 'AMSL' : 'AGL';
+  return meaning && { title: title.trim(), unit, reference, meaning };
+}
+
+function findHeightMeaning(
+  words: readonly string[]
+): HeightColumn['meaning'] | null {
+  if (hasWord(words, OTHER_HEIGHT_WORD)) return null;
   const isEveryWordKnown = words.every((word) =>
     [ANTENNA_WORD, HEIGHT_WORD, SEA_LEVEL_WORD, FILLER_WORD].some((pattern) =>
       pattern.test(word)
     )
   );
-  const isAntennaNamed =
-    hasWord(ANTENNA_WORD) || words.join(' ').includes('above ground');
-  const isAboveSeaLevel = hasWord(SEA_LEVEL_WORD);
-  const isBareHeight =
-    hasWord(HEIGHT_WORD) && !isAboveSeaLevel && !words.includes('ground');
-  if (!isEveryWordKnown || !(isAntennaNamed || isBareHeight)) return null;
-  const reference = isAboveSeaLevel ? 'AMSL' : 'AGL';
-  return { title: title.trim(), unit, reference, isAntennaNamed };
+  const namesAntenna =
+    hasWord(words, ANTENNA_WORD) || words.join(' ').includes('above ground');
+  const namesGround =
+    hasWord(words, SEA_LEVEL_WORD) || words.includes('ground');
+  if (namesGround && !namesAntenna) return null;
+  if (namesAntenna && isEveryWordKnown) return 'antenna';
+  if (!hasWord(words, HEIGHT_WORD)) return null;
+  return isEveryWordKnown ? 'bare' : 'unknown';
 }
 
 export function findHeightUnit(text: string): Unit | undefined {
@@ -70,9 +84,9 @@ export function findHeightColumn(
     const column = parseHeightTitle(title);
     if (!column) return [];
     const isHeightNamed =
-      column.unit !== null || /height|ht|hgt|h[oö]he|agl|hag/i.test(title);
+      column.unit !== null || hasWord(splitHeaderWords(title), HEIGHT_WORD);
     if (!isHeightNamed && !listValues(index).some(isLengthText)) return [];
-    const score = Number(column.isAntennaNamed) + 2 * Number(isHeightNamed);
+    const score = MEANING_SCORES[column.meaning] + Number(isHeightNamed) * 3;
     // A site's antenna may be lower than its tower.
     return [{ index, column, score: score + Number(/^ant/i.test(title)) / 2 }];
   });

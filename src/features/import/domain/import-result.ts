@@ -19,8 +19,6 @@ export interface ImportedRoute {
   readonly name: string;
   /** Each has two points or more. */
   readonly segments: readonly (readonly GeoPoint[])[];
-  /** The number of points before simplification. */
-  readonly sourcePointCount: number;
 }
 
 export interface SkippedItem {
@@ -29,29 +27,29 @@ export interface SkippedItem {
   readonly cause: Message;
 }
 
-export interface ImportAnswers {
-  readonly firstAxis?: 'lat' | 'lon';
-  readonly heightUnit?: 'ft' | 'm';
-  readonly heightMeaning?: 'antenna' | 'ground';
-  readonly rowMeaning?: 'sites' | 'route';
+/** What a file may leave open, and the possible answers. */
+export const QUESTION_OPTIONS = {
+  firstAxis: ['lat', 'lon'],
+  heightUnit: ['ft', 'm'],
+  heightMeaning: ['antenna', 'ground'],
+  pointMeaning: ['sites', 'route'],
+} as const;
+
+export type QuestionId = keyof typeof QUESTION_OPTIONS;
+
+export type ImportAnswers = {
+  readonly [Id in QuestionId]?: (typeof QUESTION_OPTIONS)[Id][number];
+};
+
+export type ImportAnswer = NonNullable<ImportAnswers[QuestionId]>;
+
+export interface ImportQuestion {
+  readonly id: QuestionId;
+  /** What is ambiguous in the file. */
+  readonly detail: Message;
+  /** The option that the result follows, given or presumed. Null when there is nothing to presume. */
+  readonly answer: ImportAnswer | null;
 }
-
-export type QuestionId = keyof ImportAnswers;
-
-export type ImportQuestion = {
-  readonly [Id in QuestionId]: {
-    readonly id: Id;
-    readonly title: Message;
-    /** What is ambiguous in the file. */
-    readonly detail: Message;
-    readonly options: readonly {
-      readonly value: NonNullable<ImportAnswers[Id]>;
-      readonly label: Message;
-    }[];
-    /** The option that the result follows, given or presumed. Null when there is nothing to presume. */
-    readonly answer: NonNullable<ImportAnswers[Id]> | null;
-  };
-}[QuestionId];
 
 export interface ImportResult {
   readonly sites: readonly ImportedSite[];

@@ -14,10 +14,6 @@ import type {
   ImportedHeight,
   ImportQuestion,
 } from './import-result';
-import {
-  createHeightMeaningQuestion,
-  createHeightUnitQuestion,
-} from './questions';
 
 /** Few masts are taller, and few summits lower. */
 const MAX_USUAL_MAST_HEIGHT_M = 300;
@@ -54,29 +50,29 @@ export function createHeightReader(
   );
 
   const questions: ImportQuestion[] = [];
-  const unnamed = scannedHeights.filter(({ column }) => !column.isAntennaNamed);
+  const unnamed = scannedHeights.filter(
+    ({ column }) => column.meaning !== 'antenna'
+  );
   const isGroundLikely =
     unnamed.filter(exceedsUsualMastHeight).length > unnamed.length / 2;
   const meaning =
     answers.heightMeaning ?? (isGroundLikely ? 'ground' : 'antenna');
-  const unnamedTitle = unnamed[0]?.column.title;
-  const isMeaningOpen = isGroundLikely || unnamedTitle === '';
+  const isMeaningOpen =
+    isGroundLikely || unnamed[0]?.column.meaning === 'unknown';
   if (isMeaningOpen) {
-    questions.push(createHeightMeaningQuestion(unnamedTitle ?? '', meaning));
+    const detail = describeColumn('importHeightMeaningDetail', unnamed[0]!);
+    questions.push({ id: 'heightMeaning', detail, answer: meaning });
   }
   const isGround = ({ column }: Pick<SourceHeight, 'column'>) =>
-    isMeaningOpen && meaning === 'ground' && !column.isAntennaNamed;
+    isMeaningOpen && meaning === 'ground' && column.meaning !== 'antenna';
 
   const unitless = scannedHeights.find(
     (height) => !height.unit && !isGround(height)
   );
   if (unitless) {
-    questions.push(
-      createHeightUnitQuestion(
-        unitless.column.title,
-        answers.heightUnit ?? null
-      )
-    );
+    const detail = describeColumn('importHeightUnitDetail', unitless);
+    const answer = answers.heightUnit ?? null;
+    questions.push({ id: 'heightUnit', detail, answer });
   }
   const answeredUnit = answers.heightUnit && UNITS.length[answers.heightUnit];
 
@@ -94,6 +90,15 @@ export function createHeightReader(
       });
     },
   };
+}
+
+function describeColumn(
+  key: 'importHeightMeaningDetail' | 'importHeightUnitDetail',
+  { column: { title } }: Pick<SourceHeight, 'column'>
+): Message {
+  return title
+    ? { key, values: { title: abbreviateText(title) } }
+    : { key: `${key}Untitled` };
 }
 
 /** A value without a unit counts as feet, so that it is too tall in either unit. */

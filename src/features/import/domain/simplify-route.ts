@@ -6,7 +6,7 @@ import {
 } from '@ridgelink/protocol';
 import simplify from 'simplify-js';
 
-import type { TimeSlicer } from './time-slicer';
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 
 export const MAX_ROUTE_POINT_COUNT = 1000;
 /** About the error of a GPS fix. */

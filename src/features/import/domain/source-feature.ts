@@ -1,4 +1,5 @@
 import { type GeoPoint, isInRange, LIMITS } from '@ridgelink/protocol';
+import type { Result } from 'neverthrow';
 
 import type { Message } from '@/core/i18n/translate';
 import { formatEditable } from '@/core/units/format-number';
@@ -6,20 +7,27 @@ import { formatEditable } from '@/core/units/format-number';
 import type { SourceHeight } from './height-column';
 import type { ImportQuestion } from './import-result';
 
+/** Two coordinates beyond this are in another unit, such as the metres of a projection. */
+const MAX_MISTYPED_DEGREES = 1000;
+
 /** A row, waypoint, placemark or feature as its format's reader found it, before validation. */
 export interface SourceFeature {
   /** The number of the row in a table. Null in other formats. */
   readonly rowNumber: number | null;
   readonly name: string;
+  /** The innermost folder of a KML placemark. Empty in other formats. */
+  readonly folderName: string;
   /** An unreadable coordinate is NaN, here and in `lines`. */
   readonly points: readonly GeoPoint[];
   readonly lines: readonly (readonly GeoPoint[])[];
-  /** True when only convention says that the first coordinate is the latitude. */
-  readonly hasUntitledAxes: boolean;
+  /** Set when only convention says that the first coordinate is the latitude: where the pair stands in its line. */
+  readonly untitledAxes: 'beforeName' | 'elsewhere' | null;
   readonly height: SourceHeight | null;
   /** Why the feature, or a part of it, cannot be imported. */
   readonly problem: Message | null;
 }
+
+export type FeaturesResult = Result<readonly SourceFeature[], Message>;
 
 /** Features after one ambiguity of their file is resolved, with the question that it raised. */
 export interface InterpretedFeatures {
@@ -30,9 +38,10 @@ export interface InterpretedFeatures {
 export const EMPTY_FEATURE: SourceFeature = {
   rowNumber: null,
   name: '',
+  folderName: '',
   points: [],
   lines: [],
-  hasUntitledAxes: false,
+  untitledAxes: null,
   height: null,
   problem: null,
 };
@@ -54,6 +63,9 @@ export function createPoint(lat: unknown, lon: unknown): GeoPoint {
 export function findPointProblem({ lat, lon }: GeoPoint): Message | null {
   if (!Number.isFinite(lat) || !Number.isFinite(lon)) {
     return { key: 'importNoPosition' };
+  }
+  if (Math.min(Math.abs(lat), Math.abs(lon)) > MAX_MISTYPED_DEGREES) {
+    return { key: 'importNotDegrees' };
   }
   if (!isInRange(lat, LIMITS.lat)) {
     return {

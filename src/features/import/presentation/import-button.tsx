@@ -7,6 +7,7 @@ export function ImportButton() {
   return (
     <Button
       icon="import"
+      appearance="neutral"
       label={t('import')}
       onPress={() => openPanel({ type: 'import' })}
     />

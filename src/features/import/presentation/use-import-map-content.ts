@@ -10,6 +10,7 @@ import {
 import type { MapContent } from '@/core/services/map-content';
 import { routeLines } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
+import { shortenName } from '@/features/project/domain/names';
 import { getOpenProject } from '@/features/project/domain/project';
 import { buildRoutePath } from '@/features/routes/domain/route-path';
 import { buildPathLines } from '@/features/routes/domain/route-shapes';
@@ -17,6 +18,7 @@ import { buildPathLines } from '@/features/routes/domain/route-shapes';
 import { useImport } from './import-store';
 
 const ROUTES_ID = 'import-routes';
+const MAX_LABEL_LENGTH = 24;
 
 interface PreviewItems {
   readonly sites: readonly {
@@ -53,7 +55,8 @@ export function useImportMapContent(): MapContent {
       sites.map(({ name, position }, index): PinDefinition => ({
         id: String(index),
         position,
-        name: name ?? undefined,
+        name:
+          name === null ? undefined : shortenName(name, [], MAX_LABEL_LENGTH),
         icon: 'tower',
         color: palette.pin,
         isSmall: sites.length > MAX_FULL_SIZE_PIN_COUNT,

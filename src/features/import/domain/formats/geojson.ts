@@ -1,16 +1,17 @@
 import type { GeoPoint } from '@ridgelink/protocol';
-import { err, ok, type Result } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
 import { parseJson } from '@/core/helpers/parse-json';
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { Message } from '@/core/i18n/translate';
 
 import { abbreviateText } from '../clean-text';
 import {
   createPoint,
   EMPTY_FEATURE,
+  type FeaturesResult,
   type SourceFeature,
 } from '../source-feature';
-import type { TimeSlicer } from '../time-slicer';
 import {
   findHeightProperty,
   findNameProperty,
@@ -26,8 +27,10 @@ const GEOJSON_TYPE_PATTERN =
 export async function readGeoJson(
   text: string,
   slicer: TimeSlicer
-): Promise<Result<readonly SourceFeature[], Message>> {
-  const root = parseJson(text);
+): Promise<FeaturesResult> {
+  // GDAL's GeoJSONSeq has a feature on each line.
+  const root =
+    parseJson(text) ?? parseJson(`[${text.replace(/}\r?\n{/g, '},{')}]`);
   if (root === undefined) return err({ key: 'importDamagedJson' });
   const documents = Array.isArray(root) ? root : [root];
   if (!GEOJSON_TYPE_PATTERN.test(String(getField(documents[0], 'type')))) {

@@ -1,5 +1,6 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { TextKey } from '@/core/i18n/translate';
 import { UNITS } from '@/core/units/unit-tables';
 import { DERIVED_DATA_NAME } from '@/features/sharing/domain/derived-data';
@@ -11,7 +12,6 @@ import {
   parseDecimal,
   type SourceFeature,
 } from '../source-feature';
-import type { TimeSlicer } from '../time-slicer';
 import { findHeightProperty, findNameProperty } from './properties';
 import type { XmlReader } from './xml-reader';
 
@@ -21,9 +21,12 @@ const TUPLE_PATTERN = /[^\s,]+(?:\s{0,9},\s*[^\s,]+)*/g;
 
 interface KmlFeature {
   name: string;
+  readonly folderName: string;
   problemKey: TextKey | null;
   isRelativeToGround: boolean;
   readonly pointTexts: string[];
+  /** Where a 3-D model, such as a tower, stands. */
+  readonly modelLocation: Record<string, string>;
   readonly lineTexts: string[];
   readonly tracks: GeoPoint[][];
   readonly properties: [string, string][];
@@ -34,13 +37,15 @@ export function createKmlReader(): XmlReader {
   const features: KmlFeature[] = [];
   let feature: KmlFeature | null = null;
   let dataName = '';
+  const folderNames: string[] = [];
 
   return {
     openElement(name, attributes) {
       if (FEATURE_NAMES.includes(name)) {
-        feature = createKmlFeature(name);
+        feature = createKmlFeature(name, folderNames.at(-1) ?? '');
         features.push(feature);
       }
+      if (name === 'folder') folderNames.push('');
       if (!feature) return;
       if (name === 'track') feature.tracks.push([]);
       if (name === 'polygon') feature.problemKey = 'importArea';
@@ -51,6 +56,9 @@ export function createKmlReader(): XmlReader {
 
     closeElement(name, parentName, text) {
       if (FEATURE_NAMES.includes(name)) feature = null;
+      if (name === 'folder') folderNames.pop();
+      if (name === 'name' && parentName === 'folder')
+        folderNames[folderNames.length - 1] = text.trim();
       if (!feature) return;
       if (
         name === 'simpledata' ||
@@ -77,12 +85,14 @@ export function createKmlReader(): XmlReader {
   };
 }
 
-function createKmlFeature(elementName: string): KmlFeature {
+function createKmlFeature(elementName: string, folderName: string): KmlFeature {
   return {
     name: '',
+    folderName,
     problemKey: elementName === 'groundoverlay' ? 'importImage' : null,
     isRelativeToGround: false,
     pointTexts: [],
+    modelLocation: {},
     lineTexts: [],
     tracks: [],
     properties: [],
@@ -106,8 +116,11 @@ function addElement(
     else feature.problemKey ??= 'importArea';
   } else if (name === 'name' && FEATURE_NAMES.includes(parentName)) {
     feature.name = text;
+  } else if (parentName === 'location') {
+    feature.modelLocation[name] = text;
   } else if (name === 'altitudemode' && parentName === 'point') {
-    feature.isRelativeToGround = text.trim() === 'relativeToGround';
+    // On land, `relativeToSeaFloor` is the same as `relativeToGround`.
+    feature.isRelativeToGround = text.trim().startsWith('relativeTo');
   } else if (
     name === 'href' &&
     (parentName === 'link' || parentName === 'url')
@@ -124,15 +137,20 @@ async function convertFeature(
 ): Promise<SourceFeature> {
   const { name, problemKey, pointTexts, lineTexts, tracks, properties } =
     feature;
+  const { latitude, longitude } = feature.modelLocation;
   const lines = [...tracks];
   for (const text of lineTexts) lines.push(await parseLine(text, slicer));
   return {
     ...EMPTY_FEATURE,
     name: name.trim() || findNameProperty(properties),
-    points: pointTexts.map(parseTuple),
+    folderName: feature.folderName,
+    points: latitude
+      ? [createPoint(latitude, longitude)]
+      : pointTexts.map(parseTuple),
     lines,
     height: findHeightProperty(properties) ?? findPointHeight(feature),
-    problem: problemKey && { key: problemKey },
+    // A model links to its own shape.
+    problem: problemKey && !latitude ? { key: problemKey } : null,
   };
 }
 
@@ -149,7 +167,7 @@ function findPointHeight({
       title: 'altitude',
       unit: UNITS.length.m,
       reference: 'AGL',
-      isAntennaNamed: true,
+      meaning: 'antenna',
     },
     decimalSeparator: '.',
   };

@@ -1,13 +1,13 @@
 import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
 import { err, fromThrowable, ok, type Result } from 'neverthrow';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { Message } from '@/core/i18n/translate';
 
 import {
   MAX_IMPORT_SIZE_BYTES,
   TOO_LARGE_UNZIPPED_MESSAGE,
 } from '../size-limit';
-import type { TimeSlicer } from '../time-slicer';
 
 /** Deflate expands data at most about 1,000 times, so a chunk gives at most 2 MB. */
 const CHUNK_SIZE_BYTES = 2048;

@@ -1,10 +1,9 @@
 import { Parser } from 'htmlparser2';
-import { err, ok, type Result } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
-import type { Message } from '@/core/i18n/translate';
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 
-import type { SourceFeature } from '../source-feature';
-import type { TimeSlicer } from '../time-slicer';
+import type { FeaturesResult } from '../source-feature';
 import { createGpxReader } from './gpx';
 import { createKmlReader } from './kml';
 import type { XmlReader } from './xml-reader';
@@ -20,7 +19,7 @@ const MAX_DEPTH = 200;
 export async function readXmlFeatures(
   text: string,
   slicer: TimeSlicer
-): Promise<Result<readonly SourceFeature[], Message>> {
+): Promise<FeaturesResult> {
   const path: string[] = [];
   let reader: XmlReader | null | undefined;
   let elementText = '';

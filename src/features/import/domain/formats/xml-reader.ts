@@ -1,5 +1,6 @@
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
+
 import type { SourceFeature } from '../source-feature';
-import type { TimeSlicer } from '../time-slicer';
 
 /** Collects the features of one XML format. Names are in lower case, without their namespace prefix. */
 export interface XmlReader {

@@ -1,4 +1,8 @@
-import { listNameIndexes, splitHeaderWords } from '../header-words';
+import {
+  listEndTitlePairs,
+  listNameIndexes,
+  splitHeaderWords,
+} from '../header-words';
 import {
   findHeightColumn,
   findHeightUnit,
@@ -13,10 +17,8 @@ import { readPosition } from './read-position';
 
 type Row = readonly string[];
 
-export interface TableHeader {
-  /** The index of the first row below the header and any row of units. */
-  readonly bodyIndex: number;
-  readonly columnCount: number;
+/** The columns that describe one site. */
+export interface SiteColumns {
   readonly position: PositionColumns;
   /** Best first. A row's name is the first of these cells that is not empty. */
   readonly nameIndexes: readonly number[];
@@ -26,11 +28,20 @@ export interface TableHeader {
     /** Columns that give each row's unit and reference. */
     readonly qualifierIndexes: readonly number[];
   } | null;
+}
+
+export interface TableHeader {
+  /** The index of the first row below the header and any row of units. */
+  readonly bodyIndex: number;
+  readonly columnCount: number;
+  /** Two in a list of links, and otherwise one. */
+  readonly sites: readonly SiteColumns[];
   /** Higher for a header of which more is recognised. */
   readonly score: number;
 }
 
 const SAMPLE_ROW_COUNT = 20;
+const MIN_CHANNEL_COLUMN_COUNT = 5;
 /** Outweighs any number of recognised titles. */
 const READABLE_BODY_SCORE = 10;
 
@@ -50,7 +61,8 @@ export function selectBestHeader<Header extends TableHeader>(
   );
 }
 
-function parseHeader(
+/** Reads `rows[rowIndex]` as titles, which the rows below it confirm. */
+export function parseHeader(
   rows: readonly Row[],
   rowIndex: number
 ): TableHeader | null {
@@ -58,36 +70,84 @@ function parseHeader(
   // A row with coordinates is data, whatever its name says.
   if (titles.some((title) => /\d[.,]\d{2}|\d°/.test(title))) return null;
   const body = rows.slice(rowIndex + 1, rowIndex + 1 + SAMPLE_ROW_COUNT);
-  const candidates = listPositionColumns(titles);
-  const readable = candidates.find((columns) =>
-    body.some((row) => {
-      const { points, lines, problem } = readPosition(row, columns);
-      return points.length + lines.length > 0 || problem?.key === 'importArea';
-    })
-  );
-  // Only two named axes make a header by themselves. "Location" may begin a note above the table.
-  const position = readable ?? candidates.find(({ kind }) => kind === 'axes');
+  const position = findPosition(titles, body);
   if (!position) return null;
 
   const positionIndexes = listPositionIndexes(position);
   const unitsRow =
     body[0] && isUnitsRow(body[0], positionIndexes) ? body[0] : null;
-  const height = findHeight(titles, body, unitsRow);
-  const nameIndexes = listNameIndexes(titles).filter(
-    (index) => !positionIndexes.includes(index) && index !== height?.index
+  const findSiteColumns = (siteTitles: Row): SiteColumns => {
+    const sitePosition = findPosition(siteTitles, body)!;
+    const height = findHeight(siteTitles, body, unitsRow);
+    const takenIndexes = [...listPositionIndexes(sitePosition), height?.index];
+    const nameIndexes = listNameIndexes(siteTitles).filter(
+      (index) => !takenIndexes.includes(index)
+    );
+    return { position: sitePosition, nameIndexes, height };
+  };
+  const endTitles = listEndTitlePairs(titles).find((pair) =>
+    pair.every((siteTitles) => findPosition(siteTitles, body))
   );
+  const sites = (endTitles ?? [titles]).map(findSiteColumns);
+  const { nameIndexes, height } = sites[0]!;
   return {
     bodyIndex: rowIndex + (unitsRow ? 2 : 1),
     columnCount: titles.length,
-    position,
-    nameIndexes,
-    height,
+    sites:
+      endTitles || nameIndexes.length > 0
+        ? sites
+        : [{ position, height, nameIndexes: listLabelIndexes(body, position) }],
     score:
-      (readable ? READABLE_BODY_SCORE : 0) +
+      (isReadable(position, body) ? READABLE_BODY_SCORE : 0) +
       positionIndexes.length +
       Number(nameIndexes.length > 0) +
       Number(height !== null),
   };
+}
+
+/** Whether `row` heads a radio's channels, whose frequencies and tones resemble coordinates. */
+export function isChannelHeader(row: Row): boolean {
+  return (
+    row.length >= MIN_CHANNEL_COLUMN_COUNT &&
+    !row.some((title) => /\d/.test(title)) &&
+    row.some((title) => /freq/i.test(title))
+  );
+}
+
+function findPosition(
+  titles: Row,
+  body: readonly Row[]
+): PositionColumns | undefined {
+  const candidates = listPositionColumns(titles);
+  // Only two named axes make a header by themselves. "Location" may begin a note above the table.
+  return (
+    candidates.find((position) => isReadable(position, body)) ??
+    candidates.find(({ kind }) => kind === 'axes')
+  );
+}
+
+function isReadable(position: PositionColumns, body: readonly Row[]): boolean {
+  return body.some((row) => {
+    const { points, lines, problem } = readPosition(row, position);
+    return points.length + lines.length > 0 || problem?.key === 'importArea';
+  });
+}
+
+/** The columns of words that differ in every row, which name the sites under a title that is not known. */
+function listLabelIndexes(
+  body: readonly Row[],
+  position: PositionColumns
+): number[] {
+  const rows = body.filter((row) => row.some((cell) => cell !== ''));
+  return Array.from(rows[0] ?? [], (_, index) => index).filter((index) => {
+    const cells = rows.map((row) => row[index] ?? '');
+    return (
+      rows.length > 1 &&
+      !listPositionIndexes(position).includes(index) &&
+      new Set(cells).size === cells.length &&
+      cells.every((cell) => /^[^\d+.-]/.test(cell) && !/\d:\d/.test(cell))
+    );
+  });
 }
 
 function isUnitsRow(row: Row, positionIndexes: readonly number[]): boolean {
@@ -102,7 +162,7 @@ function findHeight(
   titles: Row,
   body: readonly Row[],
   unitsRow: Row | null
-): TableHeader['height'] {
+): SiteColumns['height'] {
   const found = findHeightColumn(
     titles.map((title, index) => `${title} ${unitsRow?.[index] ?? ''}`),
     (index) => body.map((row) => row[index] ?? '')
@@ -123,7 +183,7 @@ function findHeight(
   return {
     index,
     // Only an antenna's height has a choice of reference.
-    column: referenceIndex >= 0 ? { ...column, isAntennaNamed: true } : column,
+    column: referenceIndex >= 0 ? { ...column, meaning: 'antenna' } : column,
     qualifierIndexes: [unitIndex, referenceIndex].filter((value) => value >= 0),
   };
 }

@@ -1,4 +1,4 @@
-import { splitHeaderWords } from '../header-words';
+import { hasWord, splitHeaderWords } from '../header-words';
 
 /** One coordinate, which licence databases spread over degrees, minutes, seconds and hemisphere. */
 export interface AxisColumns {
@@ -128,8 +128,4 @@ function findAxis(
       // "Latitude (N/S)" and "Latitude (D M S)" name no hemisphere.
       !hasWord(main.words, /^(?:n|north|e|east|m|negative|neg)$/),
   };
-}
-
-function hasWord(words: Words, pattern: RegExp): boolean {
-  return words.some((word) => pattern.test(word));
 }

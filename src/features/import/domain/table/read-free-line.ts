@@ -3,6 +3,7 @@ import { parseCoordinates } from '@/features/places/domain/parse-coordinates';
 import { type HeightColumn, isLengthText } from '../height-column';
 import {
   createPoint,
+  EMPTY_FEATURE,
   findPointProblem,
   type SourceFeature,
 } from '../source-feature';
@@ -45,25 +46,33 @@ const UNTITLED_COLUMN: HeightColumn = {
   title: '',
   unit: null,
   reference: 'AGL',
-  isAntennaNamed: false,
+  meaning: 'unknown',
 };
 
 /** Reads a line that no header explains: a position in any notation, with a name before or after it, and perhaps a height after it. */
 export function readFreeLine(line: string, rowNumber: number): SourceFeature {
   const { start, end, geometry, isBarePair = false } = findPosition(line);
   const decimalSeparator = findDecimalSeparator(line.slice(start, end));
+  const isCommaDelimited =
+    decimalSeparator !== ',' && line.slice(0, end + 2).includes(',');
   const trailingCells = line
     .slice(end)
-    .split(decimalSeparator === ',' ? /[\t;|]|, / : /[\t;|]|,(?!\d{3}\b)/)
+    .split(isCommaDelimited ? /[\t;|]|,(?!\d{3}\b)/ : /[\t;|]|, /)
     .map(trimPunctuation);
   const heightText = trailingCells.find(isLengthText);
-  const name =
-    trimPunctuation(line.slice(0, start).replace(/[\t;|]+/g, ' ')) ||
-    trailingCells.find((cell) => cell !== '' && !isLengthText(cell));
+  const leadingName = trimPunctuation(
+    line.slice(0, start).replace(/[\t;|]+/g, ' ')
+  );
+  const trailingName = trailingCells.find(
+    (cell) => cell !== '' && !isLengthText(cell)
+  );
+  const pairPosition =
+    !leadingName && trailingName ? 'beforeName' : 'elsewhere';
   return {
+    ...EMPTY_FEATURE,
     rowNumber,
-    name: name ?? '',
-    hasUntitledAxes: isBarePair,
+    name: leadingName || (trailingName ?? ''),
+    untitledAxes: isBarePair ? pairPosition : null,
     height: heightText
       ? { text: heightText, column: UNTITLED_COLUMN, decimalSeparator }
       : null,

@@ -1,8 +1,12 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 
+import type { Message } from '@/core/i18n/translate';
 import type { DecimalSeparator } from '@/core/units/number-format';
 import { parseCoordinates } from '@/features/places/domain/parse-coordinates';
-import type { ParsedCoordinates } from '@/features/places/domain/parsed-coordinates';
+import type {
+  CoordinateParseError,
+  ParsedCoordinates,
+} from '@/features/places/domain/parsed-coordinates';
 
 import { abbreviateText } from '../clean-text';
 import { createPoint, type SourceFeature } from '../source-feature';
@@ -26,22 +30,22 @@ export function convertParsedCoordinates(
   text: string
 ): Geometry {
   if (parsed.kind === 'position') return createPointGeometry(parsed.position);
-  const isUnreadable =
-    parsed.kind === 'text' ||
-    parsed.reason === 'ambiguous' ||
-    parsed.reason === 'incomplete';
-  return {
-    points: [],
-    lines: [],
-    problem: isUnreadable
-      ? {
-          key: /\d/.test(text)
-            ? 'importPositionUnreadable'
-            : 'importNoPosition',
-          values: { text: abbreviateText(text) },
-        }
-      : { key: `coordinates.${parsed.reason}` },
-  };
+  const reason = parsed.kind === 'invalid' ? parsed.reason : 'incomplete';
+  return { points: [], lines: [], problem: describeProblem(reason, text) };
+}
+
+/** The search field's messages, except for those that advise on typing. */
+function describeProblem(reason: CoordinateParseError, text: string): Message {
+  if (reason === 'linkWithoutPosition')
+    return { key: 'importLinkWithoutPosition' };
+  if (reason !== 'ambiguous' && reason !== 'incomplete')
+    return { key: `coordinates.${reason}` };
+  return /\d/.test(text)
+    ? {
+        key: 'importPositionUnreadable',
+        values: { text: abbreviateText(text) },
+      }
+    : { key: 'importNoPosition' };
 }
 
 export function readPosition(
@@ -65,7 +69,7 @@ export function readPosition(
   );
 }
 
-function joinCells(
+export function joinCells(
   cells: readonly string[],
   indexes: readonly number[]
 ): string {

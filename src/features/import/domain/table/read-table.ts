@@ -1,51 +1,61 @@
-import { err, ok, type Result } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import Papa from 'papaparse';
 
-import type { Message } from '@/core/i18n/translate';
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 
-import type { SourceHeight } from '../height-column';
-import { EMPTY_FEATURE, type SourceFeature } from '../source-feature';
-import type { TimeSlicer } from '../time-slicer';
-import { findHeader, selectBestHeader, type TableHeader } from './find-header';
-import { listPositionIndexes } from './position-columns';
+import type { FeaturesResult, SourceFeature } from '../source-feature';
+import {
+  findHeader,
+  isChannelHeader,
+  selectBestHeader,
+  type TableHeader,
+} from './find-header';
 import { readFreeLine } from './read-free-line';
-import { findDecimalSeparator, readPosition } from './read-position';
+import { createRowReader } from './read-row';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** How far down a header may stand, and the rows below it that confirm it. */
 const PREVIEW_ROW_COUNT = 60;
 const PREVIEW_LENGTH = 65_536;
 const CHUNK_LENGTH = 32_768;
-/** Rows of bare separators, rules and code fences. */
-const FILLER_PATTERN = /^(?:[\s,;|:=`"-]*|```\w+)$/;
-
-type FeaturesResult = Result<readonly SourceFeature[], Message>;
 
 /** Reads delimited text by its header, or else each line by itself. */
 export async function readTable(
   input: string,
   slicer: TimeSlicer
 ): Promise<FeaturesResult> {
-  // GPS loggers pad their cells with NUL.
-  const text = input.replace(/\r\n?/g, '\n').replace(/\0/g, '');
+  // GPS loggers pad their cells with NUL, and command-line tools draw their tables with box characters.
+  const text = input
+    .replace(/\r\n?/g, '\n')
+    .replace(/\0/g, '')
+    .replace(/│/g, '|');
+  const previews = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(
+      removeSpaceBeforeQuotes(text.slice(0, PREVIEW_LENGTH), delimiter),
+      { delimiter, newline: '\n', preview: PREVIEW_ROW_COUNT }
+    );
+    return { delimiter, rows: data.map((row) => row.map(cleanCell)) };
+  });
   const header = selectBestHeader(
-    DELIMITERS.map((delimiter) => {
-      const { data } = Papa.parse<string[]>(
-        removeSpaceBeforeQuotes(text.slice(0, PREVIEW_LENGTH), delimiter),
-        { delimiter, newline: '\n', preview: PREVIEW_ROW_COUNT }
-      );
-      const found = findHeader(data.map((row) => row.map(cleanCell)));
+    previews.map(({ delimiter, rows }) => {
+      const found = findHeader(rows);
       return found && { ...found, delimiter };
     })
   );
   if (header) return readRows(text, header, header.delimiter, slicer);
+  if (previews.some(({ rows }) => rows.some(isChannelHeader)))
+    return err({ key: 'importChannelList' });
 
   const features: SourceFeature[] = [];
   await slicer.forEach(text.split('\n'), (line, index) => {
-    if (!FILLER_PATTERN.test(line))
-      features.push(readFreeLine(line, index + 1));
+    if (!isFiller(line)) features.push(readFreeLine(line, index + 1));
   });
   return ok(features);
+}
+
+/** True for a row of bare separators, a rule or a code fence. */
+function isFiller(line: string): boolean {
+  return /^(?:[\s,;|:=+`"\u2500-\u257F-]*|```\w+)$/.test(line);
 }
 
 /** Papa Parse takes a quotation mark as an opening one only directly after the delimiter. */
@@ -69,8 +79,9 @@ function readRows(
   slicer: TimeSlicer
 ): Promise<FeaturesResult> {
   const features: SourceFeature[] = [];
+  const readRow = createRowReader(header);
   let rowCount = 0;
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     Papa.parse<string[]>(removeSpaceBeforeQuotes(text, delimiter), {
       delimiter,
       newline: '\n',
@@ -85,61 +96,13 @@ function readRows(
         }
         for (const row of data) {
           rowCount++;
-          if (
-            rowCount > header.bodyIndex &&
-            !FILLER_PATTERN.test(row.join(''))
-          ) {
-            features.push(readRow(row.map(cleanCell), rowCount, header));
-          }
+          if (rowCount > header.bodyIndex && !isFiller(row.join('')))
+            features.push(...readRow(row.map(cleanCell), rowCount));
         }
         parser.pause();
-        void slicer.yieldIfDue().then(() => parser.resume());
+        slicer.yieldIfDue().then(() => parser.resume(), reject);
       },
       complete: () => resolve(ok(features)),
     });
   });
-}
-
-function readRow(
-  cells: readonly string[],
-  rowNumber: number,
-  header: TableHeader
-): SourceFeature {
-  const nameIndex = header.nameIndexes.find((index) => cells[index]);
-  const name = nameIndex === undefined ? '' : cells[nameIndex]!;
-  const height = readHeightCells(cells, header);
-  const geometry = hasShiftedCells(cells, header)
-    ? { points: [], lines: [], problem: { key: 'importExtraCells' } as const }
-    : readPosition(cells, header.position);
-  return { ...EMPTY_FEATURE, rowNumber, name, height, ...geometry };
-}
-
-/**
- * Unquoted decimal commas, or a comma in a name, push cells past the last column. So may a note,
- * which is harmless, and which leaves the coordinates with their decimal points.
- */
-function hasShiftedCells(
-  cells: readonly string[],
-  { columnCount, position }: TableHeader
-): boolean {
-  const extraCells = cells.slice(columnCount).filter((cell) => cell !== '');
-  return (
-    extraCells.length > 0 &&
-    listPositionIndexes(position).some((index) => /^-?\d+$/.test(cells[index]!))
-  );
-}
-
-function readHeightCells(
-  cells: readonly string[],
-  { height, position }: TableHeader
-): SourceHeight | null {
-  if (!height || !cells[height.index]) return null;
-  const joinCells = (indexes: readonly number[]) =>
-    indexes.map((index) => cells[index] ?? '').join(' ');
-  const positionText = joinCells(listPositionIndexes(position));
-  return {
-    text: joinCells([height.index, ...height.qualifierIndexes]).trim(),
-    column: height.column,
-    decimalSeparator: findDecimalSeparator(positionText),
-  };
 }

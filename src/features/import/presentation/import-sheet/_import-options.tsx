@@ -5,7 +5,11 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { t, translateMessage } from '@/core/i18n/translate';
 import { useRadioOptions } from '@/features/parameters/presentation/use-radio-options';
 
-import type { ImportQuestion } from '../../domain/import-result';
+import {
+  type ImportAnswer,
+  type ImportQuestion,
+  QUESTION_OPTIONS,
+} from '../../domain/import-result';
 import { type ItemsStep, useImport } from '../import-store';
 
 /** What is ambiguous in the file, and the radio of its sites. */
@@ -18,7 +22,7 @@ export function ImportOptions({ step }: { readonly step: ItemsStep }) {
         <QuestionRow
           key={question.id}
           question={question}
-          answer={step.answers[question.id] ?? question.answer}
+          answer={step.answers[question.id] ?? question.answer!}
         />
       ))}
       {sites.length > 0 && <RadioRow />}
@@ -28,22 +32,19 @@ export function ImportOptions({ step }: { readonly step: ItemsStep }) {
 
 interface QuestionRowProps {
   readonly question: ImportQuestion;
-  readonly answer: string | null;
+  readonly answer: ImportAnswer;
 }
 
 function QuestionRow({ question, answer }: QuestionRowProps) {
   const answerQuestion = useImport((state) => state.answerQuestion);
-  const title = translateMessage(question.title);
-  const labels = new Map<string, string>(
-    question.options.map(({ value, label }) => [value, translateMessage(label)])
-  );
+  const title = t(`importQuestion.${question.id}`);
   return (
     <DetailRow label={title} detail={translateMessage(question.detail)}>
-      <SegmentedControl
+      <SegmentedControl<ImportAnswer>
         label={title}
-        options={[...labels.keys()]}
-        value={answer ?? ''}
-        getOptionLabel={(option) => labels.get(option)!}
+        options={QUESTION_OPTIONS[question.id]}
+        value={answer}
+        getOptionLabel={(option) => t(`importAnswer.${option}`)}
         onChange={(value) => answerQuestion({ [question.id]: value })}
       />
     </DetailRow>

@@ -1,0 +1,78 @@
+import type { SourceHeight } from '../height-column';
+import { EMPTY_FEATURE, type SourceFeature } from '../source-feature';
+import { parseHeader, type SiteColumns, type TableHeader } from './find-header';
+import { listPositionIndexes } from './position-columns';
+import { findDecimalSeparator, joinCells, readPosition } from './read-position';
+
+type Cells = readonly string[];
+
+/** Returns a function that reads the rows below `firstHeader` in order, and follows any further header among them. */
+export function createRowReader(firstHeader: TableHeader) {
+  let header = firstHeader;
+  const endKeys = new Set<string>();
+
+  /** A site that is an end of several links is imported once. */
+  function isNewEnd({ name, points: [point] }: SourceFeature): boolean {
+    if (!point) return true;
+    const key = `${point.lat},${point.lon},${name}`;
+    if (endKeys.has(key)) return false;
+    endKeys.add(key);
+    return true;
+  }
+
+  return (cells: Cells, rowNumber: number): SourceFeature[] => {
+    const features = header.sites.map((columns) =>
+      readSite(cells, rowNumber, columns, header.columnCount)
+    );
+    // BaseCamp's files, and files that were joined, hold several tables.
+    const nextHeader = features[0]!.problem && parseHeader([cells], 0);
+    if (nextHeader) {
+      header = nextHeader;
+      return [];
+    }
+    return features.length > 1 ? features.filter(isNewEnd) : features;
+  };
+}
+
+function readSite(
+  cells: Cells,
+  rowNumber: number,
+  columns: SiteColumns,
+  columnCount: number
+): SourceFeature {
+  const nameIndex = columns.nameIndexes.find((index) => cells[index]);
+  const name = nameIndex === undefined ? '' : cells[nameIndex]!;
+  const height = readHeightCells(cells, columns);
+  const geometry = hasShiftedCells(cells, columns, columnCount)
+    ? ({ problem: { key: 'importExtraCells' } } as const)
+    : readPosition(cells, columns.position);
+  return { ...EMPTY_FEATURE, rowNumber, name, height, ...geometry };
+}
+
+/**
+ * Unquoted decimal commas, or a comma in a name, push cells past the last column. So may a note,
+ * which is harmless, and which leaves the coordinates with their decimal points.
+ */
+function hasShiftedCells(
+  cells: Cells,
+  { position }: SiteColumns,
+  columnCount: number
+): boolean {
+  return (
+    cells.slice(columnCount).some((cell) => cell !== '') &&
+    listPositionIndexes(position).some((index) => /^-?\d+$/.test(cells[index]!))
+  );
+}
+
+function readHeightCells(
+  cells: Cells,
+  { height, position }: SiteColumns
+): SourceHeight | null {
+  if (!height || !cells[height.index]) return null;
+  const positionText = joinCells(cells, listPositionIndexes(position));
+  return {
+    text: joinCells(cells, [height.index, ...height.qualifierIndexes]),
+    column: height.column,
+    decimalSeparator: findDecimalSeparator(positionText),
+  };
+}
