@@ -3,6 +3,7 @@ import {
   METERS_PER_FOOT,
   METERS_PER_KILOMETER,
   METERS_PER_MILE,
+  roundToDecimals,
 } from '@ridgelink/protocol';
 
 import { t } from '../i18n/translate';
@@ -93,12 +94,26 @@ export function formatAntennaHeight(
   return heightRef === 'AMSL' ? t('heightAboveSeaLevel', { height }) : height;
 }
 
-export function formatArea(areaM2: number, system: LengthSystem): string {
+/** The parts of an area, rounded so that they add up to their total as {@link formatArea} shows it. */
+export function formatAreaParts(
+  areasM2: readonly number[],
+  system: LengthSystem
+): string[] {
   const { symbol, meters } = LENGTH_UNITS[system].long;
-  const area = areaM2 / meters ** 2;
-  const decimalCount = area >= 100 || area === 0 ? 0 : area >= 1 ? 1 : 3;
-  return formatQuantity({
-    figure: formatNumber(area, decimalCount),
-    unit: `${symbol}²`,
-  });
+  let total = 0;
+  const runningSums = areasM2.map((areaM2) => (total += areaM2 / meters ** 2));
+  const decimalCount = total >= 100 || total === 0 ? 0 : total >= 1 ? 1 : 3;
+  const roundedSums = runningSums.map((sum) =>
+    roundToDecimals(sum, decimalCount)
+  );
+  return roundedSums.map((sum, index) =>
+    formatQuantity({
+      figure: formatNumber(sum - (roundedSums[index - 1] ?? 0), decimalCount),
+      unit: `${symbol}²`,
+    })
+  );
+}
+
+export function formatArea(areaM2: number, system: LengthSystem): string {
+  return formatAreaParts([areaM2], system)[0]!;
 }
