@@ -56,6 +56,16 @@ describe('shortenName', () => {
     expect(shortenName(NAMES[2], NAMES, 14)).toBe('Spanish Peaks…');
   });
 
+  it('keeps names distinct that differ in two words', () => {
+    const names = ['north', 'south'].flatMap((side) =>
+      ['A', 'B'].map((mast) => `Huerfano County ${side} water tower ${mast}`)
+    );
+
+    const shortNames = names.map((name) => shortenName(name, names, 20));
+
+    expect(new Set(shortNames).size).toBe(4);
+  });
+
   it('stays within maxLength', () => {
     expect(shortenName(NAMES[0], NAMES, 12).length).toBeLessThanOrEqual(12);
   });

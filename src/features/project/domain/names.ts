@@ -69,18 +69,27 @@ function truncateEnd(text: string, maxLength: number): string {
   return `${head.trimEnd()}…`;
 }
 
-/** `name` in at most `maxLength` characters, keeping the part that tells it from the most similar of `allNames`. */
+/** Whether `tail`, which may be truncated, could be the end of `name`. */
+function hasTail(name: string, tail: string): boolean {
+  return tail.endsWith('…')
+    ? name.includes(tail.slice(0, -1))
+    : name.endsWith(tail);
+}
+
+/**
+ * `name` in at most `maxLength` characters, keeping the part that tells it from the most similar of
+ * `allNames`. It stays whole when that short form would also fit another of them.
+ */
 export function shortenName(
   name: string,
   allNames: readonly string[],
   maxLength: number
 ): string {
   if (name.length <= maxLength) return name;
+  const otherNames = allNames.filter((otherName) => otherName !== name);
   const differenceIndex = Math.max(
     0,
-    ...allNames
-      .filter((otherName) => otherName !== name)
-      .map((otherName) => countCommonPrefix(name, otherName))
+    ...otherNames.map((otherName) => countCommonPrefix(name, otherName))
   );
   if (differenceIndex < maxLength - 1) return truncateEnd(name, maxLength);
 
@@ -88,5 +97,11 @@ export function shortenName(
   const tailLength = maxLength - head.length;
   const wordIndex = name.lastIndexOf(' ', differenceIndex - 1) + 1;
   const tailIndex = Math.max(wordIndex, differenceIndex - tailLength + 2);
-  return head + truncateEnd(name.slice(tailIndex), tailLength);
+  const tail = truncateEnd(name.slice(tailIndex), tailLength);
+  const isAmbiguous = otherNames.some(
+    (otherName) =>
+      otherName.startsWith(head.slice(0, -1)) &&
+      hasTail(otherName, name[tailIndex - 1] + tail)
+  );
+  return isAmbiguous ? name : head + tail;
 }
