@@ -177,6 +177,24 @@ describe('the route sheet', () => {
     expect(readShares()).toEqual([0, 40, 60]);
   });
 
+  it('opens the link in the direction that the cursor reads', async () => {
+    const { server } = await launchWithRoad({
+      transmitter: { powerDbm: 40 },
+      receiver: { powerDbm: 25 },
+    });
+    server.setBehavior({
+      computeRxDbm: ({ transmitter }) => transmitter.powerDbm - 130,
+    });
+    await openRoad();
+    await pressRadioOption('Talk-back');
+    await tapMap({ lat: 37.525, lon: -105.3 });
+    expect(screen.getByTestId('route-readout')).toHaveTextContent(/\+5.0/);
+
+    await pressButton(/^Open the link at/);
+
+    expect(readFigure('Margin')).toBe(5);
+  });
+
   it('shows points without terrain as unknown', async () => {
     const app = await launchWithRoad();
     app.server.setBehavior({

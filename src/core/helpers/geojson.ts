@@ -1,11 +1,16 @@
-import type { FeatureCollection, Geometry } from 'geojson';
+import type { Feature, FeatureCollection, Geometry } from 'geojson';
+
+export function createFeature(geometry: Geometry, properties = {}): Feature {
+  return { type: 'Feature', properties, geometry };
+}
+
+export function collectFeatures(features: Feature[]): FeatureCollection {
+  return { type: 'FeatureCollection', features };
+}
 
 /** A collection of the one geometry, or an empty collection. */
 export function createFeatureCollection(
   geometry: Geometry | null | undefined
 ): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: geometry ? [{ type: 'Feature', properties: {}, geometry }] : [],
-  };
+  return collectFeatures(geometry ? [createFeature(geometry)] : []);
 }

@@ -1,9 +1,13 @@
-import type { Feature, FeatureCollection, Geometry } from 'geojson';
+import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { MapPin } from '@/core/components/map-pin';
-import { createFeatureCollection } from '@/core/helpers/geojson';
+import {
+  collectFeatures,
+  createFeature,
+  createFeatureCollection,
+} from '@/core/helpers/geojson';
 import { t } from '@/core/i18n/translate';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapMarker } from '@/core/services/map-view';
@@ -28,14 +32,6 @@ export const ROUTE_LAYER_ID = 'route-casing';
 
 /** Later verdicts draw on top, so that a short gap shows at any zoom. */
 const KNOWN_VERDICTS = ['closes', 'marginal', 'fails'] as const;
-
-function createFeature(geometry: Geometry, properties: object): Feature {
-  return { type: 'Feature', properties, geometry };
-}
-
-function collectFeatures(features: Feature[]): FeatureCollection {
-  return { type: 'FeatureCollection', features };
-}
 
 function listVerdictFeatures(
   view: RouteView | undefined,

@@ -8,11 +8,17 @@ import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
 import { usePanelApi } from '@/features/panels/presentation/panel-store';
+import { shortenName } from '@/features/project/domain/names';
+import { listSiteNames } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
 import { getMiddleM } from '../../domain/route-samples';
-import type { RouteResult } from '../../domain/route-view';
+import {
+  isViewCurrent,
+  type RouteResult,
+  type RouteView,
+} from '../../domain/route-view';
 import {
   formatMargin,
   formatRoutePosition,
@@ -20,6 +26,9 @@ import {
 } from '../route-texts';
 import { ROUTE_VERDICT_STYLES } from '../route-verdict-style';
 import { useCursorReading } from '../use-cursor-reading';
+
+/** What a narrow window holds between the position and the margin. */
+const MAX_SITE_NAME_LENGTH = 12;
 
 /** The position and the margin under the cursor, as the texts at the two ends of one line. */
 export function useCursorTexts(result: RouteResult | null) {
@@ -35,42 +44,48 @@ export function useCursorTexts(result: RouteResult | null) {
   if (verdict === 'unknown') return { position, margin: verdictText, color };
 
   const sites = listResultSites(result, project);
+  const siteName = shortenName(
+    getSiteLabel(sites[siteIndex]!),
+    listSiteNames(project),
+    MAX_SITE_NAME_LENGTH
+  );
   return {
-    position:
-      sites.length > 1
-        ? `${position} · ${getSiteLabel(sites[siteIndex]!)}`
-        : position,
+    position: sites.length > 1 ? `${position} · ${siteName}` : position,
     margin: `${verdictText} ${formatMargin(marginDb)}`,
     color,
   };
 }
 
-/** Opens the link to the cursor's position. Null unless the transmitter serves it, since a link to a point starts there. */
-function useOpenCursorLink(result: RouteResult | null): (() => void) | null {
+/**
+ * Opens the link whose margin the cursor shows. Null for a stale margin, and unless the transmitter
+ * serves the position, since a link to a point starts there.
+ */
+function useOpenCursorLink(view: RouteView): (() => void) | null {
   const link = useLinkApi();
   const panels = usePanelApi();
   const activeSiteId = useProject(({ project }) => project.activeSiteId);
   const reading = useCursorReading();
-  if (!reading || reading.verdict === 'unknown') return null;
-  if (result?.request.sites[reading.siteIndex]?.site.id !== activeSiteId)
+  if (!reading || reading.verdict === 'unknown' || !isViewCurrent(view))
     return null;
+  const source = view.result?.request.sites[reading.siteIndex];
+  if (source?.site.id !== activeSiteId) return null;
+  const isTalkOut =
+    view.thresholdsDbm[reading.siteIndex] ===
+    source.plan.receiver.sensitivityDbm;
 
   return () => {
     link.getState().placeReceiver(reading.sample.position);
     // Without a server, the store shows a toast instead.
     if (!link.getState().selection) return;
+    if (!isTalkOut) link.getState().swapEnds();
     panels.getState().openPanel({ type: 'link' });
     panels.getState().showSubject({ type: 'link' });
   };
 }
 
-export function CursorReadout({
-  result,
-}: {
-  readonly result: RouteResult | null;
-}) {
-  const texts = useCursorTexts(result);
-  const openLink = useOpenCursorLink(result);
+export function CursorReadout({ view }: { readonly view: RouteView }) {
+  const texts = useCursorTexts(view.result);
+  const openLink = useOpenCursorLink(view);
   const line = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
   const content = (
     <>
@@ -83,7 +98,7 @@ export function CursorReadout({
         color={texts?.color ?? 'textSecondary'}
         style={styles.margin}
       >
-        {texts?.margin ?? (result && t('routeChartHint'))}
+        {texts?.margin ?? (view.result && t('routeChartHint'))}
       </AppText>
     </>
   );

@@ -7,6 +7,7 @@ import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
 import {
   chart,
+  opacities,
   radii,
   routeChart,
   spacing,
@@ -114,13 +115,19 @@ function CursorSlider({ view, onMoveCursor }: MarginChartProps) {
   );
 }
 
+/** Fades the plot on both sides of the selected gap. */
 function SelectedGap({ scale }: { readonly scale: MarginScale }) {
   const styles = useStyles();
   const gap = useRoutes((state) => state.selectedGap);
   if (!gap) return null;
-  const left = scale.getX(gap.startM);
-  const width = scale.getX(gap.endM) - left;
-  return <View style={[styles.plotColumn, styles.gap, { left, width }]} />;
+
+  const { getX, lengthM } = scale;
+  return [
+    { left: getX(0), width: getX(gap.startM) - getX(0) },
+    { left: getX(gap.endM), width: getX(lengthM) - getX(gap.endM) },
+  ].map((bounds, index) => (
+    <View key={index} style={[styles.plotColumn, styles.fade, bounds]} />
+  ));
 }
 
 /** Plain views over the plot, because a change inside an `Svg` repaints all of it. */
@@ -169,7 +176,7 @@ const useStyles = createThemedStyles((palette) => ({
     top: routeChart.insets.top,
     bottom: routeChart.insets.bottom,
   },
-  gap: { backgroundColor: palette.fails, opacity: routeChart.gapOpacity },
+  fade: { backgroundColor: palette.card, opacity: 1 - opacities.stale },
   cursorLine: { left: -strokes.regular / 2, width: strokes.regular },
   cursorDot: {
     position: 'absolute',

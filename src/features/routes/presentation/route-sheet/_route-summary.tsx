@@ -33,14 +33,13 @@ export function RouteSummary({
   onMoveCursor,
   onSelectGap,
 }: RouteSummaryProps) {
-  const system = useLengthSystem();
   const { analysis } = view;
   if (!analysis && view.refusal) return null;
 
-  const [longestGap] = selectLongestRuns(analysis?.gaps ?? [], 1);
-  const gapLength = longestGap && describeRangeLength(longestGap, system);
+  // Four figures fit a narrow window, so the unknown share replaces the longest gap.
+  const hasUnknown = Boolean(analysis?.percents.unknown);
   const verdicts = ROUTE_VERDICTS.filter(
-    (verdict) => verdict !== 'unknown' || analysis?.percents.unknown
+    (verdict) => verdict !== 'unknown' || hasUnknown
   );
 
   return (
@@ -62,33 +61,40 @@ export function RouteSummary({
             }
           />
         ))}
-        {longestGap && gapLength && (
-          <Touchable
-            aria-label={t('routeShowLongestGap', {
-              length: formatQuantity(gapLength),
-            })}
-            onPress={() => onSelectGap(longestGap)}
-          >
-            <Stat label={t('routeLongestGap')} quantity={gapLength} />
-          </Touchable>
-        )}
-        {!longestGap && verdicts.length < ROUTE_VERDICTS.length && (
-          <Stat
-            label={t('routeLongestGap')}
-            quantity={
-              analysis ? { figure: t('routeNoGap'), unit: '' } : NO_QUANTITY
-            }
-            color="textSecondary"
-          />
-        )}
+        {!hasUnknown && <LongestGap view={view} onSelectGap={onSelectGap} />}
       </View>
       <Section>
         <View>
-          <CursorReadout result={view.result} />
+          <CursorReadout view={view} />
           <MarginChart view={view} onMoveCursor={onMoveCursor} />
         </View>
       </Section>
     </View>
+  );
+}
+
+function LongestGap({
+  view: { analysis },
+  onSelectGap,
+}: Omit<RouteSummaryProps, 'onMoveCursor'>) {
+  const system = useLengthSystem();
+  const [gap] = selectLongestRuns(analysis?.gaps ?? [], 1);
+  const label = t('routeLongestGap');
+  if (!gap) {
+    const quantity = analysis
+      ? { figure: t('routeNoGap'), unit: '' }
+      : NO_QUANTITY;
+    return <Stat label={label} quantity={quantity} color="textSecondary" />;
+  }
+
+  const length = describeRangeLength(gap, system);
+  return (
+    <Touchable
+      aria-label={t('routeShowLongestGap', { length: formatQuantity(length) })}
+      onPress={() => onSelectGap(gap)}
+    >
+      <Stat label={label} quantity={length} />
+    </Touchable>
   );
 }
 
