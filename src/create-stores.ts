@@ -70,7 +70,15 @@ export function createStores(services: StoreServices, toasts: Toasts) {
   });
   const coverage = createCoverageStore({ client, project, connection });
   const link = createLinkStore({ client, project, connection, haptics });
-  const network = createNetworkStore({ client, project, connection });
+  const panels = createPanelStore();
+  const network = createNetworkStore({
+    client,
+    project,
+    connection,
+    isLinksTabShown: () =>
+      panels.getState().panels.at(-1)?.type === 'project' &&
+      panels.getState().projectTab === 'links',
+  });
   const routes = createRouteStore({
     client,
     project,
@@ -78,7 +86,6 @@ export function createStores(services: StoreServices, toasts: Toasts) {
     getDirection: () => coverage.getState().direction,
   });
   const siteSearch = createSiteSearchStore({ client, project, connection });
-  const panels = createPanelStore();
   const imports = createImportStore({
     files: services.files,
     getLengthSystem: () => settings.getState().settings.lengthSystem,

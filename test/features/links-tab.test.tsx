@@ -21,6 +21,9 @@ const SITES = [
   createNamedSite('Mesa', MESA),
   createNamedSite('Canyon', CANYON),
 ];
+const MANY_SITES = Array.from({ length: 12 }, (_, index) =>
+  createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
+);
 
 /** Against the default −110 dBm: Summit closes with Valley, is marginal with Mesa, and all else fails. */
 function computeRxDbm({ transmitter, rxLat }) {
@@ -90,6 +93,40 @@ describe('the Links tab', () => {
     ).toBeOnTheScreen();
   });
 
+  it('blames the frequency of a site that is alone on it', async () => {
+    const propagation = { freqMHz: 915 };
+    await launchMesh({
+      sites: [SITES[0], createNamedSite('Mesa', MESA, { propagation })],
+    });
+
+    await openLinksTab();
+
+    expect(
+      screen.getByText('Mesa is alone on its frequency')
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Find the next site')).toBeNull();
+  });
+
+  it('counts the links that the server refused', async () => {
+    const { server } = await launchMesh();
+    server.setBehavior({
+      computeRxDbm: ({ rxLat }) => (rxLat === CANYON.lat ? null : -90),
+    });
+
+    await openLinksTab();
+
+    expect(screen.getByText('3 links could not be computed')).toBeOnTheScreen();
+  });
+
+  it('reports a failed request once', async () => {
+    const { server } = await launchMesh();
+    server.setBehavior({ error: { status: 500, message: 'Failed' } });
+
+    await openLinksTab();
+
+    expect(screen.getAllByText('Server error, try again')).toHaveLength(1);
+  });
+
   it('returns when the link of a cell is closed', async () => {
     await launchMesh();
     await openLinksTab();
@@ -102,16 +139,36 @@ describe('the Links tab', () => {
   });
 
   it('becomes a list for each site when the matrix does not fit', async () => {
-    const sites = Array.from({ length: 12 }, (_, index) =>
-      createNamedSite(`Node ${index}`, { lat: 37 + index / 100, lon: -105 })
-    );
-    await launchMesh({ sites });
+    await launchMesh({ sites: MANY_SITES });
     await openLinksTab();
 
     await pressButton('Links of Node 0');
 
     expect(screen.queryByTestId('link-matrix')).toBeNull();
     expect(getButton('Node 1 to Node 0: fails, −20 dB')).toBeOnTheScreen();
+  });
+
+  it('names the peers of each site in the list', async () => {
+    await launchMesh({
+      sites: [SITES[0], ...MANY_SITES.slice(0, 6), SITES[1]],
+    });
+
+    await openLinksTab();
+
+    expect(getButton('Links of Summit')).toHaveTextContent(
+      /Links with Valley and Mesa/
+    );
+  });
+
+  it('keeps a site of the list expanded while one of its links is open', async () => {
+    await launchMesh({ sites: MANY_SITES });
+    await openLinksTab();
+    await pressButton('Links of Node 0');
+    await pressButton(/^Node 1 to Node 0/);
+
+    await pressButton(/^Close/);
+
+    expect(getButton('Links of Node 0')).toBeExpanded();
   });
 
   it('offers Compute after Cancel', async () => {
@@ -149,7 +206,7 @@ describe('links on the map', () => {
 
     expect(map.getFeatures('network')).toHaveLength(2);
     expect(map.getFeatures('network-closes')).toHaveLength(1);
-    expect(map.getFeatures('network-marginal')).toHaveLength(1);
+    expect(map.getFeatures('network-weak')).toHaveLength(1);
   });
 
   it('open on a tap', async () => {

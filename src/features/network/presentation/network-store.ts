@@ -50,6 +50,9 @@ interface NetworkState {
   readonly request: BatchRequest;
   /** Set while the budgets are a project file's, which is until the next request. */
   readonly savedOrigin: SavedOrigin | null;
+  /** The site whose links the list shows. It outlives the tab, which an open link unmounts. */
+  readonly expandedSiteId: string | null;
+  readonly setExpandedSiteId: (siteId: string | null) => void;
   readonly showSavedBudgets: (
     origin: SavedOrigin,
     budgets: PairBudgets
@@ -69,6 +72,8 @@ interface Dependencies {
   readonly client: PropagationClient;
   readonly project: ProjectStore;
   readonly connection: ConnectionStore;
+  /** The tab shows a failed request itself. */
+  readonly isLinksTabShown: () => boolean;
 }
 
 const IDLE: BatchRequest = { status: 'idle' };
@@ -89,6 +94,7 @@ export function createNetworkStore({
   client,
   project,
   connection,
+  isLinksTabShown,
 }: Dependencies): StoreApi<NetworkState> {
   const requestSlot = createRequestSlot();
   let serverUrl = connection.getState().server?.url;
@@ -135,7 +141,7 @@ export function createNetworkStore({
     if (signal.aborted) return;
 
     store.setState({ request: failure ? { status: 'failed', failure } : IDLE });
-    if (failure)
+    if (failure && (failure.code === 'unreachable' || !isLinksTabShown()))
       connection.getState().reportFailure(failure, url, computeLinks);
     // The project may have changed in the meantime.
     requestIfIdle();
@@ -184,6 +190,8 @@ export function createNetworkStore({
     network: null,
     request: IDLE,
     savedOrigin: null,
+    expandedSiteId: null,
+    setExpandedSiteId: (expandedSiteId) => set({ expandedSiteId }),
     computeLinks,
     refreshNetwork,
     showSavedBudgets: (savedOrigin, budgets) => {

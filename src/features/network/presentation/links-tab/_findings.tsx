@@ -10,6 +10,12 @@ import type { Network } from '../network-store';
 import { listFindings } from './_list-findings';
 
 const BADGES = {
+  refused: {
+    icon: 'warning',
+    color: 'marginalText',
+    background: 'marginalTint',
+  },
+  frequency: { icon: 'unlink', color: 'textSecondary', background: 'field' },
   split: { icon: 'unlink', color: 'marginalText', background: 'marginalTint' },
   critical: { icon: 'network', color: 'accent', background: 'accentTint' },
   sound: { icon: 'check', color: 'closesText', background: 'closesTint' },

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
@@ -15,7 +15,8 @@ import {
 
 import { findBudget } from '../../domain/pair-budgets';
 import { listNeighbors } from '../../domain/topology';
-import type { Network } from '../network-store';
+import { type Network, useNetwork } from '../network-store';
+import { joinNames } from '../network-texts';
 import { MarginCell } from './_margin-cell';
 
 /** A site, or one of the other sites under the expanded one. */
@@ -48,10 +49,20 @@ function rankPeers({ nodes, budgets }: Network, index: number): number[] {
     .sort((first, second) => marginsDb[second]! - marginsDb[first]!);
 }
 
-/** Takes the place of a matrix that does not fit. One site at a time shows its links. */
+function describePeers(
+  peerNames: readonly string[],
+  allNames: readonly string[]
+): string {
+  return peerNames.length === 0
+    ? t('siteLinksNone')
+    : t('siteLinks', { names: joinNames(peerNames, allNames) });
+}
+
+/** Replaces a matrix that does not fit. One site at a time shows its links. */
 export function LinkList({ network, names, header, footer }: LinkListProps) {
   const { nodes, summary, topology } = network;
-  const [expandedSiteId, setExpandedSiteId] = useState<string | null>(null);
+  const expandedSiteId = useNetwork((state) => state.expandedSiteId);
+  const setExpandedSiteId = useNetwork((state) => state.setExpandedSiteId);
   const neighbors = useMemo(
     () => listNeighbors(nodes.length, summary.workingLinks),
     [nodes, summary]
@@ -74,14 +85,12 @@ export function LinkList({ network, names, header, footer }: LinkListProps) {
       );
     const { siteId } = nodes[index]!;
     const isExpanded = siteId === expandedSiteId;
-    const detail = t('siteLinkCount', {
-      count: neighbors[index]!.length,
-      total: nodes.length - 1,
-    });
+    const peerNames = neighbors[index]!.map((peer) => names[peer]!);
     return (
       <SiteHeader
         name={names[index]!}
-        detail={topology ? detail : null}
+        detail={topology && describePeers(peerNames, names)}
+        isIsolated={peerNames.length === 0}
         isExpanded={isExpanded}
         onPress={() => setExpandedSiteId(isExpanded ? null : siteId)}
       />
@@ -102,11 +111,18 @@ export function LinkList({ network, names, header, footer }: LinkListProps) {
 interface SiteHeaderProps {
   readonly name: string;
   readonly detail: string | null;
+  readonly isIsolated: boolean;
   readonly isExpanded: boolean;
   readonly onPress: () => void;
 }
 
-function SiteHeader({ name, detail, isExpanded, onPress }: SiteHeaderProps) {
+function SiteHeader({
+  name,
+  detail,
+  isIsolated,
+  isExpanded,
+  onPress,
+}: SiteHeaderProps) {
   return (
     <>
       <Touchable
@@ -119,7 +135,10 @@ function SiteHeader({ name, detail, isExpanded, onPress }: SiteHeaderProps) {
         <View style={styles.name}>
           <AppText variant="bodyMedium">{name}</AppText>
           {detail && (
-            <AppText variant="label" color="textSecondary">
+            <AppText
+              variant="label"
+              color={isIsolated ? 'marginalText' : 'textSecondary'}
+            >
               {detail}
             </AppText>
           )}

@@ -43,8 +43,10 @@ export function LinkMatrix({ network, names, nameWidth }: LinkMatrixProps) {
   const styles = useStyles();
   const abbreviations = abbreviateNames(names);
   // Without distinct abbreviations, numbers tie the columns to the rows.
-  const getPrefix = (index: number) => (abbreviations ? '' : `${index + 1} `);
-  const lineLength = Math.floor(nameWidth / linkMatrix.characterWidth);
+  const numberWidth = abbreviations ? 0 : spacing.lg;
+  const lineLength = Math.floor(
+    (nameWidth - numberWidth) / linkMatrix.characterWidth
+  );
 
   return (
     <View testID="link-matrix" style={styles.card}>
@@ -73,19 +75,25 @@ export function LinkMatrix({ network, names, nameWidth }: LinkMatrixProps) {
       </View>
       {network.nodes.map(({ siteId }, rowIndex) => (
         <View key={siteId} style={styles.row}>
-          <AppText
-            aria-hidden
-            variant="label"
-            maxFontSizeMultiplier={compactFontScale}
-            style={{ width: nameWidth }}
-          >
-            {getPrefix(rowIndex) +
-              shortenName(
+          <View aria-hidden style={[styles.row, { width: nameWidth }]}>
+            {!abbreviations && (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={1}
+                style={{ width: numberWidth, flexShrink: 0 }}
+              >
+                {rowIndex + 1}
+              </AppText>
+            )}
+            <AppText variant="label" maxFontSizeMultiplier={compactFontScale}>
+              {shortenName(
                 names[rowIndex]!,
                 names,
                 2 * lineLength - linkMatrix.wrapAllowance
               )}
-          </AppText>
+            </AppText>
+          </View>
           {network.nodes.map((receiver, columnIndex) => (
             <View key={receiver.siteId} style={styles.cell}>
               {columnIndex !== rowIndex && (

@@ -1,24 +1,39 @@
 import { t } from '@/core/i18n/translate';
 
 import type { Network } from '../network-store';
-import { joinNames } from '../network-texts';
+import { formatLinkCount, joinNames } from '../network-texts';
 
 const MAX_LISTED_GROUP_COUNT = 4;
 
 export interface Finding {
-  readonly kind: 'split' | 'critical' | 'sound';
+  readonly kind: 'refused' | 'frequency' | 'split' | 'critical' | 'sound';
   readonly title: string;
   readonly text: string;
 }
 
 /** What the links mean for the network as a whole. `names` follows the nodes. */
 export function listFindings(
+  network: Network,
+  names: readonly string[]
+): Finding[] {
+  const { refusalMessage, refusedCount, linkCount } = network.summary;
+  if (refusalMessage === null) return listTopologyFindings(network, names);
+
+  const refusal: Finding = {
+    kind: 'refused',
+    title: t('linksRefused', { links: formatLinkCount(refusedCount) }),
+    text: refusalMessage,
+  };
+  return refusedCount === linkCount
+    ? [refusal]
+    : [refusal, ...listTopologyFindings(network, names)];
+}
+
+function listTopologyFindings(
   { nodes, summary, topology }: Network,
   names: readonly string[]
 ): Finding[] {
-  const isNothingKnown =
-    summary.refusedCount > 0 && summary.refusedCount === summary.linkCount;
-  if (!topology || isNothingKnown) return [];
+  if (!topology) return [];
 
   const namesById = new Map(
     nodes.map(({ siteId }, index) => [siteId, names[index]!])
@@ -28,7 +43,15 @@ export function listFindings(
       siteIds.map((siteId) => namesById.get(siteId)!),
       names
     );
-  const { isolatedSiteIds, criticalSiteIds } = topology;
+  const { criticalSiteIds } = topology;
+  const offFrequencySiteIds = nodes
+    .filter((node) =>
+      nodes.every((other) => other === node || other.freqMHz !== node.freqMHz)
+    )
+    .map(({ siteId }) => siteId);
+  const isolatedSiteIds = topology.isolatedSiteIds.filter(
+    (siteId) => !offFrequencySiteIds.includes(siteId)
+  );
   const groups = topology.groups.filter((group) => group.length > 1);
   const findings: Finding[] = [];
 
@@ -50,6 +73,16 @@ export function listFindings(
       kind: 'split',
       title: t('groupsTitle', { count: groups.length }),
       text: lines.map((line) => `• ${line}`).join('\n'),
+    });
+  }
+  if (offFrequencySiteIds.length > 0) {
+    const form = offFrequencySiteIds.length === 1 ? 'one' : 'many';
+    findings.push({
+      kind: 'frequency',
+      title: t(`offFrequencyTitle.${form}`, {
+        names: joinSites(offFrequencySiteIds),
+      }),
+      text: t('offFrequencyText'),
     });
   }
   if (criticalSiteIds.length > 0) {

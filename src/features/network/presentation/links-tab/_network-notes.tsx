@@ -1,10 +1,10 @@
 import { ResultNotes } from '@/core/components/result-notes';
 import { t } from '@/core/i18n/translate';
+import { canTransmit } from '@/features/project/domain/parameters';
 import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
 import { MAX_DRAWN_LINK_COUNT } from '../../domain/drawn-links';
 import type { Network } from '../network-store';
-import { formatLinkCount } from '../network-texts';
 
 /** A warning can hold a figure of its own link, so there may be thousands. */
 const MAX_WARNING_COUNT = 4;
@@ -18,16 +18,7 @@ function listWarnings({ nodes, summary }: Network): string[] {
         })
       : []
   );
-  const refusals =
-    summary.refusalMessage === null
-      ? []
-      : [
-          t('linksRefused', {
-            links: formatLinkCount(summary.refusedCount),
-            message: summary.refusalMessage,
-          }),
-        ];
-  return [...new Set([...refusals, ...omissions, ...summary.warnings])].slice(
+  return [...new Set([...omissions, ...summary.warnings])].slice(
     0,
     MAX_WARNING_COUNT
   );
@@ -48,6 +39,9 @@ export function NetworkNotes({ network, legend }: NetworkNotesProps) {
     legend,
     t('linksRule'),
     hasSeveralFrequencies && t('linksFrequencyNote'),
+    nodes.some(({ station }) => !canTransmit(station)) &&
+      t('linksReceiveOnlyNote'),
+    summary.refusedCount > 0 && t('linksRefusedNote'),
     summary.workingLinks.length > MAX_DRAWN_LINK_COUNT &&
       t('linksDrawnNote', { count: MAX_DRAWN_LINK_COUNT }),
   ];
