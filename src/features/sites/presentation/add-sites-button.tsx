@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/core/components/button';
 import { InlineMessage } from '@/core/components/inline-message';
 import { t, translateMessage } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
 import { usePanels } from '@/features/panels/presentation/panel-store';
 import { countFreeSiteSlots } from '@/features/project/domain/project';
 import { useProject } from '@/features/project/presentation/project-store';
@@ -29,4 +30,6 @@ export function AddSitesButton() {
   );
 }
 
-const styles = StyleSheet.create({ message: { width: '100%' } });
+const styles = StyleSheet.create({
+  message: { width: '100%', paddingVertical: spacing.xs },
+});

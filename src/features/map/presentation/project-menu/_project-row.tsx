@@ -33,6 +33,7 @@ export function ProjectRow({ project, isOpen, onPress }: ProjectRowProps) {
       onPress={onPress}
       style={styles.row}
     >
+      <Icon name="project" color={isOpen ? 'accent' : 'textSecondary'} />
       <View style={styles.texts}>
         <AppText variant="bodyMedium">{name}</AppText>
         <AppText variant="label" color="textSecondary">

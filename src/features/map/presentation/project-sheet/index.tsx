@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { ImportButton } from '@/features/import/presentation/import-button';
 import { LinksTab } from '@/features/network/presentation/links-tab';
 import { useNetwork } from '@/features/network/presentation/network-store';
@@ -32,7 +32,7 @@ const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
       actions={
         <>
           <FindSiteButton />
-          <ImportButton />
+          <SitesImportButton />
         </>
       }
     />
@@ -40,6 +40,13 @@ const TAB_CONTENTS: Record<ProjectTab, ReactElement> = {
   links: <LinksTab joinAction={<FindNextSiteButton />} />,
   routes: <RoutesTab actions={<ImportButton />} />,
 };
+
+/** On a narrow window it needs a line of its own, which the list of sites has more use for. The project menu has it too. */
+function SitesImportButton() {
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
+  const hasSites = useProject((state) => state.project.sites.length > 0);
+  return isNarrow && hasSites ? null : <ImportButton />;
+}
 
 export function ProjectSheet({ onClose }: { readonly onClose: () => void }) {
   const { projectTab, setProjectTab, showSubject } = usePanels(
