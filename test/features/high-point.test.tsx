@@ -12,8 +12,8 @@ import {
 
 // The stand-in's high point is half the radius away, and 40 m above ground at 2,000 m.
 
-async function openForTransmitter() {
-  const app = await launchApp();
+async function openForTransmitter(options) {
+  const app = await launchApp(options);
   await tapMap(SUMMIT);
   await pressButton('High point');
   return app;
@@ -44,6 +44,16 @@ describe('Move to the high point', () => {
     await pressButton('Move there');
 
     expect(getToast()).toHaveTextContent(/131\sft higher, to 6,693\sft/);
+  });
+
+  it('raises a height above sea level with the ground', async () => {
+    const { readStoredTransmitter } = await openForTransmitter({
+      transmitter: { heightM: 2010, heightRef: 'AMSL' },
+    });
+
+    await pressButton('Move there');
+
+    expect(readStoredTransmitter().station.heightM).toBe(2050);
   });
 
   it('puts a site back on Undo', async () => {

@@ -175,6 +175,18 @@ describe('the mast and the area', () => {
     });
   });
 
+  it('lifts the limit with Auto', async () => {
+    await markTwoPlaces();
+    await pressButton('Mast and area');
+    await pressRadioOption(/^1\smi$/);
+
+    await pressRadioOption('Auto');
+    await pressButton('Done');
+
+    // 1.5 times half of the 14.9 mi between the places.
+    expect(screen.getByText(/^Within 11\.\d\smi$/)).toBeOnTheScreen();
+  });
+
   it('cannot search without a place, a transmitter or an area', async () => {
     await openSearch({ transmitterPosition: null });
 
@@ -231,6 +243,41 @@ describe('the result', () => {
       .map(({ geometry }) => geometry.coordinates[0]);
     const expectedStart = [expect.closeTo(lon), expect.closeTo(lat)];
     expect(starts).toEqual([expectedStart, expectedStart]);
+  });
+
+  it('selects the candidate beside a tap, and adds no place', async () => {
+    const { map } = await searchTwoPlaces();
+    const { lat, lon } = map.getMarkerPosition('candidate-3');
+
+    await tapMap({ lat: lat + 0.0001, lon });
+
+    expect(map.getMarkerPosition('candidate-selected-3')).toEqual({ lat, lon });
+    expect(map.getFeatures('search-places')).toHaveLength(2);
+  });
+
+  it('lists first the candidate that is chosen on the map', async () => {
+    await searchTwoPlaces();
+
+    await pressButton('Candidate 5');
+
+    expect(getCandidates()[0]).toHaveTextContent(/^5/);
+    expect(getCandidates()[0]).toBeExpanded();
+  });
+
+  it('follows the new name of a site', async () => {
+    await openSearch({ sites: [createNamedSite('Mesa', MESA)] });
+    await tapMap(MESA);
+    await pressButton('Search');
+    await pressButton('Close');
+    await pressButton('Open Mesa');
+    await pressButton('Rename');
+    await typeText('Site name', 'Water tower');
+    await pressButton('Save');
+    await pressButton('Close');
+
+    await pressButton('Find a site');
+
+    expect(getCandidates()[0]).toHaveTextContent(/Reaches Water tower/);
   });
 
   it('leaves the map when the sheet closes', async () => {
@@ -367,6 +414,18 @@ describe('a request', () => {
 
     expect(screen.queryByTestId('candidate')).toBeNull();
     expect(getButton('Search')).toBeEnabled();
+  });
+
+  it('shows progress without a percentage', async () => {
+    const { transport } = await markTwoPlaces();
+    transport.holdResponses();
+
+    await pressButton('Search');
+
+    expect(
+      screen.getByRole('progressbar').props['aria-valuenow']
+    ).toBeUndefined();
+    expect(screen.getByText(/from both places/)).toBeOnTheScreen();
   });
 
   it('shows how long it has run', async () => {

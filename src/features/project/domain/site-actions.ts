@@ -1,9 +1,12 @@
+import { clampToRange, type GeoPoint, LIMITS } from '@ridgelink/protocol';
+
 import { findSite, type Site } from './project';
 import {
   activateSite,
   addSites,
   combineActions,
   deactivateSite,
+  moveSite,
   type ProjectAction,
   updateSite,
 } from './project-actions';
@@ -25,6 +28,23 @@ export function setSiteVisibility(
     if (findSite(project, siteId)?.isVisible !== !isVisible) return project;
     return updateSite(siteId, { isVisible })(
       siteId === project.activeSiteId ? deactivateSite(project) : project
+    );
+  };
+}
+
+/** Moves a site to ground that is `gainM` higher. An AMSL height rises too, so that the mast keeps its length. */
+export function moveSiteUphill(
+  siteId: string,
+  position: GeoPoint,
+  gainM: number
+): ProjectAction {
+  return (project) => {
+    const station = findSite(project, siteId)?.station;
+    if (station?.heightRef !== 'AMSL')
+      return moveSite(siteId, position)(project);
+    const heightM = clampToRange(station.heightM + gainM, LIMITS.heightM);
+    return updateSite(siteId, { position, station: { ...station, heightM } })(
+      project
     );
   };
 }

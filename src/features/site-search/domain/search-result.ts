@@ -40,6 +40,7 @@ export interface Candidate {
 }
 
 export interface SearchResult extends SearchInput {
+  readonly responseCandidates: readonly SiteCandidate[];
   /** Best first. */
   readonly candidates: readonly Candidate[];
   /** The ground that reaches every place. Without places, the first candidate's coverage. */
@@ -53,9 +54,8 @@ export function createSearchResult(
 ): SearchResult {
   return {
     ...input,
-    candidates: response.candidates.map((candidate) =>
-      createCandidate(input, candidate)
-    ),
+    responseCandidates: response.candidates,
+    candidates: listCandidates(input, response.candidates),
     shapes: buildHeatShapes(
       decodeRaster(response.raster, input.area.center.lon),
       createHeatScale('margin', input.request.receiver.sensitivityDbm)
@@ -64,12 +64,28 @@ export function createSearchResult(
   };
 }
 
+/** `result` with the values that no request holds, such as names, from an `input` of the same key. */
+export function updateSearchResult(
+  result: SearchResult,
+  input: SearchInput
+): SearchResult {
+  const candidates = listCandidates(input, result.responseCandidates);
+  return { ...result, ...input, candidates };
+}
+
 export function classifyHop({ marginDb }: Hop): Verdict {
   return marginDb === null ? 'fails' : classifyMargin(marginDb);
 }
 
 function isReached(hop: Hop): boolean {
   return classifyHop(hop) !== 'fails';
+}
+
+function listCandidates(
+  input: SearchInput,
+  candidates: readonly SiteCandidate[]
+): Candidate[] {
+  return candidates.map((candidate) => createCandidate(input, candidate));
 }
 
 /** Everything is derived from the margins, since a server may omit the fields that summarise them. */

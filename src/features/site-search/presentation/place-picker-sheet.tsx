@@ -89,9 +89,7 @@ function SiteCheckbox({ site }: { readonly site: Site }) {
       }
       style={styles.site}
     >
-      <AppText numberOfLines={2} style={styles.name}>
-        {getSiteLabel(site)}
-      </AppText>
+      <AppText style={styles.name}>{getSiteLabel(site)}</AppText>
       <Icon
         name={isChecked ? 'checkCircle' : 'add'}
         color={isChecked ? 'accent' : 'textSecondary'}

@@ -1,4 +1,5 @@
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { t } from '@/core/i18n/translate';
 import { formatTrimmed } from '@/core/units/format-number';
 import { type LengthSystem, selectDistanceUnit } from '@/core/units/length';
 import { formatQuantity } from '@/core/units/quantity';
@@ -11,30 +12,33 @@ export function formatRadius(radiusM: number, system: LengthSystem): string {
   return formatQuantity({ figure, unit: symbol });
 }
 
-interface RadiusControlProps {
+interface RadiusControlProps<Radius> {
   /** Read by screen readers. */
   readonly label: string;
-  readonly optionsM: readonly number[];
-  /** No option is selected for null, or for any other distance. */
-  readonly radiusM: number | null;
-  readonly onChange: (radiusM: number) => void;
+  /** Null is the automatic radius. */
+  readonly optionsM: readonly Radius[];
+  readonly radiusM: Radius;
+  readonly onChange: (radiusM: Radius) => void;
 }
 
-export function RadiusControl({
+export function RadiusControl<Radius extends number | null>({
   label,
   optionsM,
   radiusM,
   onChange,
-}: RadiusControlProps) {
+}: RadiusControlProps<Radius>) {
   const system = useLengthSystem();
+  const formatOption = (optionM: Radius) =>
+    optionM === null ? t('findAreaAuto') : formatRadius(optionM, system);
+  const labels = optionsM.map(formatOption);
+
   return (
     <SegmentedControl
       isStretched
       label={label}
-      options={optionsM.map(String)}
-      value={String(radiusM)}
-      getOptionLabel={(option) => formatRadius(Number(option), system)}
-      onChange={(option) => onChange(Number(option))}
+      options={labels}
+      value={formatOption(radiusM)}
+      onChange={(option) => onChange(optionsM[labels.indexOf(option)]!)}
     />
   );
 }

@@ -1,10 +1,9 @@
 import { useCallback, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { ButtonGroup } from '@/core/components/button-group';
 import { Section } from '@/core/components/section';
 import { SheetScrollView } from '@/core/components/sheet-scroll-view';
 import { t } from '@/core/i18n/translate';
@@ -60,6 +59,13 @@ export function SearchOptionsSheet({
       subtitle={summarizeRadio(setup.station, propagation, settings).join(
         ' · '
       )}
+      headerActions={
+        <Button
+          label={t('addSitesDone')}
+          isDisabled={hasInvalidInput}
+          onPress={closeOptions}
+        />
+      }
       preferredHeight={siteSearch.optionsHeight * fontScale + insets.bottom}
       onClose={closeOptions}
     >
@@ -82,35 +88,21 @@ export function SearchOptionsSheet({
             />
           </Section>
         </FormContext>
-        <View>
-          <AppText variant="label" color="textSecondary" aria-live="polite">
-            {describeArea()}
-          </AppText>
-          {area && (
-            <RadiusControl
-              label={t('findAreaRadius')}
-              optionsM={AREA_RADII_M[settings.lengthSystem]}
-              radiusM={query.areaLimit?.radiusM ?? null}
-              onChange={(radiusM) =>
-                updateQuery({ areaLimit: { ...area, radiusM } })
-              }
-            />
-          )}
-        </View>
-        <ButtonGroup>
-          <Button
-            appearance="neutral"
-            label={t('findRemoveLimit')}
-            isDisabled={query.areaLimit === null}
-            onPress={() => updateQuery({ areaLimit: null })}
+        {area && (
+          <RadiusControl
+            label={t('findAreaRadius')}
+            optionsM={[null, ...AREA_RADII_M[settings.lengthSystem]]}
+            radiusM={query.areaLimit?.radiusM ?? null}
+            onChange={(radiusM) =>
+              updateQuery({
+                areaLimit: radiusM === null ? null : { ...area, radiusM },
+              })
+            }
           />
-          <Button
-            appearance="filled"
-            label={t('addSitesDone')}
-            isDisabled={hasInvalidInput}
-            onPress={closeOptions}
-          />
-        </ButtonGroup>
+        )}
+        <AppText variant="label" color="textSecondary" aria-live="polite">
+          {describeArea()}
+        </AppText>
       </SheetScrollView>
     </PanelSheet>
   );

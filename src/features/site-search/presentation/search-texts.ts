@@ -85,6 +85,15 @@ export function describeQuery(
     : t('findGoal', { goal: describeGoal(purpose, places) });
 }
 
+export function describeProgress(
+  purpose: Purpose,
+  { places }: SearchPlan
+): string {
+  return places.length === 0
+    ? t('findProgressByArea')
+    : t('findProgress', { goal: describeGoal(purpose, places) });
+}
+
 /** The sheet's subtitle for a current result. */
 export function describeResult(
   purpose: Purpose,

@@ -23,6 +23,8 @@ interface SearchSession {
   readonly result: SearchResult | null;
   /** An index into the result's candidates. */
   readonly selectedIndex: number;
+  /** The candidate that is listed first. */
+  readonly leadingIndex: number;
 }
 
 interface SiteSearchState extends SearchSession {
@@ -36,6 +38,8 @@ interface SiteSearchState extends SearchSession {
   readonly runSearch: () => Promise<void>;
   readonly cancelSearch: () => void;
   readonly selectCandidate: (index: number) => void;
+  /** Also lists it first, since a sheet that is not pulled up cannot scroll to its row. */
+  readonly revealCandidate: (index: number) => void;
   readonly clearSearch: () => void;
 }
 
@@ -49,6 +53,7 @@ const EMPTY_SESSION: SearchSession = {
   query: EMPTY_QUERY,
   result: null,
   selectedIndex: 0,
+  leadingIndex: 0,
 };
 
 export function createSiteSearchStore({
@@ -78,7 +83,7 @@ export function createSiteSearchStore({
 
   async function runSearch() {
     const result = await runRequest(requestResult, runSearch);
-    if (result) store.setState({ result, selectedIndex: 0 });
+    if (result) store.setState({ result, selectedIndex: 0, leadingIndex: 0 });
   }
 
   function replaceSession(session: SearchSession) {
@@ -90,9 +95,9 @@ export function createSiteSearchStore({
     ...EMPTY_SESSION,
     request: IDLE_REQUEST,
     startSearch: (newQuery) => {
-      const { query, result, selectedIndex } = get();
+      const { query, result, selectedIndex, leadingIndex } = get();
       if (query.purpose === 'site')
-        siteSession = { query, result, selectedIndex };
+        siteSession = { query, result, selectedIndex, leadingIndex };
       replaceSession({ ...EMPTY_SESSION, query: newQuery });
       void runSearch();
     },
@@ -106,6 +111,8 @@ export function createSiteSearchStore({
     runSearch,
     cancelSearch: cancelRequest,
     selectCandidate: (selectedIndex) => set({ selectedIndex }),
+    revealCandidate: (index) =>
+      set({ selectedIndex: index, leadingIndex: index }),
     clearSearch: () => replaceSession(EMPTY_SESSION),
   }));
   return store;

@@ -5,6 +5,7 @@ import { useProject } from '@/features/project/presentation/project-store';
 
 import { createSearchPlan, type SearchPlan } from '../domain/search-plan';
 import { createSearchInput } from '../domain/search-request';
+import { type SearchResult, updateSearchResult } from '../domain/search-result';
 import { useSiteSearch } from './site-search-store';
 
 export function useSearchPlan(): SearchPlan {
@@ -13,14 +14,19 @@ export function useSearchPlan(): SearchPlan {
   return useMemo(() => createSearchPlan(project, query), [project, query]);
 }
 
-/** Whether there is a result, and `searchPlan` would send another request than the one behind it. */
-export function useIsSearchStale(searchPlan: SearchPlan): boolean {
+/** The last result. It is stale while `searchPlan` would send another request. */
+export function useSearchResult(searchPlan: SearchPlan): {
+  readonly result: SearchResult | null;
+  readonly isStale: boolean;
+} {
   const server = useConnection((state) => state.server);
-  const resultKey = useSiteSearch((state) => state.result?.key);
-  return useMemo(
-    () =>
-      resultKey !== undefined &&
-      resultKey !== createSearchInput(searchPlan, server)?.key,
-    [resultKey, searchPlan, server]
-  );
+  const result = useSiteSearch((state) => state.result);
+
+  return useMemo(() => {
+    if (!result) return { result, isStale: false };
+    const input = createSearchInput(searchPlan, server);
+    return input?.key === result.key
+      ? { result: updateSearchResult(result, input), isStale: false }
+      : { result, isStale: true };
+  }, [result, searchPlan, server]);
 }

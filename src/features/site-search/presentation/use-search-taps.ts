@@ -6,6 +6,7 @@ import { normalizePosition } from '@/features/project/domain/normalize-position'
 import { SITE_LAYER_ID } from '@/features/sites/presentation/use-site-map-content';
 
 import { AREA_RADII_M } from '../domain/radius-options';
+import { CANDIDATE_LAYER_ID } from './map-content/use-candidate-content';
 import { PLACE_LAYER_ID } from './map-content/use-place-content';
 import { useSiteSearchApi } from './site-search-store';
 import { useTargetCommands } from './use-target-commands';
@@ -20,7 +21,10 @@ export function useSearchTaps() {
 
   return {
     addTappedTarget: (position: GeoPoint, hit: MapHit | null) => {
-      if (search.getState().query.purpose === 'relay') return;
+      const { query, revealCandidate } = search.getState();
+      if (hit?.layerId === CANDIDATE_LAYER_ID)
+        return revealCandidate(Number(hit.featureId));
+      if (query.purpose === 'relay') return;
       if (hit?.layerId === SITE_LAYER_ID) return addSiteTarget(hit.featureId);
       // The second tap of a double tap lands on the place that the first added.
       if (hit?.layerId !== PLACE_LAYER_ID) addPointTarget(position);

@@ -1,10 +1,13 @@
-import type { HighPointResponse } from '@ridgelink/protocol';
 import { useEffect, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 
+import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { InlineMessage } from '@/core/components/inline-message';
+import { StatusRow } from '@/core/components/status-row';
 import { type Message, t } from '@/core/i18n/translate';
 import { useServices } from '@/core/services/services-context';
+import { usePalette } from '@/core/theme/use-theme';
 import { formatTrimmed } from '@/core/units/format-number';
 import {
   describeHeight,
@@ -52,13 +55,14 @@ interface PinSheetProps extends HighPointSheetProps {
 
 function PinSheet({ pin, area, onClose }: PinSheetProps) {
   const { haptics } = useServices();
+  const palette = usePalette();
   const system = useLengthSystem();
   const showSubject = usePanels((state) => state.showSubject);
   const { request, setRadiusIndex, findHighPoint, cancelRequest } =
     useHighPoint((state) => state);
   const movePin = useMovePin();
   /** The area in which the pin turned out to be highest. */
-  const [toppedArea, setToppedArea] = useState<SearchArea | null>(null);
+  const [searchedArea, setSearchedArea] = useState<SearchArea | null>(null);
   const optionsM = HIGH_POINT_RADII_M[system];
   const radius = formatRadius(area.radiusM, system);
   useAreaFraming(area);
@@ -76,8 +80,16 @@ function PinSheet({ pin, area, onClose }: PinSheetProps) {
     if (!response) return;
     const position = normalizePosition(response);
     if (isSamePosition(position, normalizePosition(center)))
-      return setToppedArea(area);
-    movePin(pin, position, describeMove(response, system));
+      return setSearchedArea(area);
+    const { groundElevationM, startElevationM = null } = response;
+    const gainM =
+      startElevationM === null ? null : groundElevationM - startElevationM;
+    movePin(
+      pin,
+      position,
+      gainM ?? 0,
+      describeMove(groundElevationM, gainM, system)
+    );
     haptics.playImpact();
     closeSheet();
   }
@@ -96,12 +108,26 @@ function PinSheet({ pin, area, onClose }: PinSheetProps) {
       />
       <RequestStatus
         request={request}
-        loadingText={t('findSearching')}
+        progress={
+          <StatusRow
+            button={
+              <Button
+                appearance="neutral"
+                label={t('cancel')}
+                onPress={cancelRequest}
+              />
+            }
+          >
+            <ActivityIndicator color={palette.textSecondary} aria-hidden />
+            <AppText variant="detail" aria-live="polite">
+              {t('findSearching')}
+            </AppText>
+          </StatusRow>
+        }
         unsupportedTitle={t('highPointUnsupportedTitle')}
         onRetry={moveToHighPoint}
-        onCancel={cancelRequest}
       >
-        {toppedArea === area ? (
+        {searchedArea === area ? (
           <InlineMessage
             tone="success"
             text={t('highPointAlready', { radius })}
@@ -120,14 +146,14 @@ function PinSheet({ pin, area, onClose }: PinSheetProps) {
 }
 
 function describeMove(
-  { groundElevationM, startElevationM = null }: HighPointResponse,
+  groundElevationM: number,
+  gainM: number | null,
   system: LengthSystem
 ): Message {
   const elevation = formatHeight(groundElevationM, system);
-  if (startElevationM === null)
-    return { key: 'highPointMoved', values: { elevation } };
+  if (gainM === null) return { key: 'highPointMoved', values: { elevation } };
   const gain = formatQuantity(
-    describeHeight(groundElevationM - startElevationM, system, (figure) =>
+    describeHeight(gainM, system, (figure) =>
       formatTrimmed(figure, figure < 10 ? 1 : 0)
     )
   );

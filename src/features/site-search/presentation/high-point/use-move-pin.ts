@@ -5,12 +5,12 @@ import { createUndoToast } from '@/core/toasts/toast';
 import { showToast } from '@/core/toasts/toast-host';
 import { useCoverageApi } from '@/features/coverage/presentation/coverage-store';
 import { useLinkApi } from '@/features/link/presentation/link-store';
-import { moveSite } from '@/features/project/domain/project-actions';
+import { moveSiteUphill } from '@/features/project/domain/site-actions';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import type { HighPointPin } from './use-high-point-pin';
 
-/** Returns the action that moves a site or the receiver, and shows `message` with Undo. */
+/** Returns the action that moves a site or the receiver to ground `gainM` higher, and shows `message` with Undo. */
 export function useMovePin() {
   const editProject = useProject((state) => state.editProject);
   const coverage = useCoverageApi();
@@ -26,10 +26,18 @@ export function useMovePin() {
     });
   }
 
-  return (pin: HighPointPin, position: GeoPoint, message: Message) => {
+  return (
+    pin: HighPointPin,
+    position: GeoPoint,
+    gainM: number,
+    message: Message
+  ) => {
     if (pin.siteId !== null) {
       const onUndo = coverage.getState().removeStaleResult(pin.siteId);
-      return editProject(moveSite(pin.siteId, position), { message, onUndo });
+      return editProject(moveSiteUphill(pin.siteId, position, gainM), {
+        message,
+        onUndo,
+      });
     }
     moveReceiver(position);
     showToast(createUndoToast(message, () => moveReceiver(pin.position)));

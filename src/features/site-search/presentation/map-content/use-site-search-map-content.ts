@@ -16,9 +16,9 @@ import {
 } from '@/features/panels/presentation/panel-store';
 
 import { useHighPointArea } from '../high-point/use-high-point-pin';
-import { useSiteSearch } from '../site-search-store';
-import { useIsSearchStale, useSearchPlan } from '../use-search-plan';
+import { useSearchPlan, useSearchResult } from '../use-search-plan';
 import { useCandidateContent } from './use-candidate-content';
+import { useHopContent } from './use-hop-content';
 import { usePlaceContent } from './use-place-content';
 
 const NO_SHAPE = createFeatureCollection(null);
@@ -40,9 +40,9 @@ export function useSiteSearchMapContent(
   const heatColors = useHeatColors();
   const heatOpacity = useSettings((state) => state.settings.heatOpacity);
   const isShown = SEARCH_PANEL_TYPES.includes(useVisiblePanel()?.type);
-  const result = useSiteSearch((state) => (isShown ? state.result : null));
   const searchPlan = useSearchPlan();
-  const opacity = useIsSearchStale(searchPlan) ? mapOverlays.staleOpacity : 1;
+  const { result: lastResult, isStale } = useSearchResult(searchPlan);
+  const result = isShown ? lastResult : null;
   const highPointArea = useHighPointArea();
   const area = isShown ? searchPlan.area : highPointArea;
   const ring = useMemo(
@@ -64,7 +64,7 @@ export function useSiteSearchMapContent(
         id: 'search-ground',
         sourceId: 'search-ground',
         color: createBandColor(heatColors),
-        opacity: heatOpacity * opacity,
+        opacity: heatOpacity * (isStale ? mapOverlays.staleOpacity : 1),
       },
       {
         type: 'line',
@@ -82,8 +82,9 @@ export function useSiteSearchMapContent(
   return {
     underlays: [isShown ? hideLayers(coverage) : coverage, ground],
     overlays: [
-      useCandidateContent(result, opacity),
+      useHopContent(result, isStale),
       usePlaceContent(isShown ? searchPlan.places : null),
+      useCandidateContent(result, isStale),
     ],
   };
 }

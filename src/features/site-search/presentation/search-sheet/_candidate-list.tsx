@@ -19,15 +19,26 @@ interface CandidateListProps {
 }
 
 export function CandidateList({ result, isStale }: CandidateListProps) {
-  const { selectedIndex, selectCandidate } = useSiteSearch((state) => state);
+  const { selectedIndex, leadingIndex, selectCandidate } = useSiteSearch(
+    (state) => state
+  );
   const selected = result.candidates[selectedIndex];
   if (!selected && isStale) return null;
 
+  const entries = [...result.candidates.entries()];
+  entries.unshift(...entries.splice(leadingIndex, 1));
+  const warnings = listSearchWarnings(result).map((warning) => (
+    <InlineMessage key={warning} tone="warning" text={warning} />
+  ));
+  // A warning may be the reason why a place is left out, and then leads.
+  const isComplete = result.candidates[0]?.unreachedHops.length === 0;
+
   return (
     <View style={[styles.column, isStale && styles.stale]}>
+      {!isComplete && warnings}
       {selected ? (
         <Section footer={t('findAccessNote')}>
-          {result.candidates.map((candidate, index) => (
+          {entries.map(([index, candidate]) => (
             <View key={index}>
               <CandidateRow
                 result={result}
@@ -52,9 +63,7 @@ export function CandidateList({ result, isStale }: CandidateListProps) {
           />
         </Section>
       )}
-      {listSearchWarnings(result).map((warning) => (
-        <InlineMessage key={warning} tone="warning" text={warning} />
-      ))}
+      {isComplete && warnings}
       {selected && selected.hops.length > 1 && (
         <HopList rank={selectedIndex + 1} hops={selected.hops} />
       )}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Touchable } from '@/core/components/touchable';
@@ -30,6 +30,7 @@ export function CandidateRow({
   onPress,
 }: CandidateRowProps) {
   const system = useLengthSystem();
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
   const { groundElevationM, position, limitingHop, coveredAreaM2 } = candidate;
   const unreachedText = describeUnreached(candidate, result);
   const detail =
@@ -57,9 +58,11 @@ export function CandidateRow({
           <AppText variant="detailStrong">
             {formatHeight(groundElevationM, system)}
           </AppText>
-          <AppText variant="label" color="textSecondary">
-            {formatPosition(position)}
-          </AppText>
+          {(isSelected || !isNarrow) && (
+            <AppText variant="label" color="textSecondary">
+              {formatPosition(position)}
+            </AppText>
+          )}
         </View>
         {detail && (
           <AppText variant="label" color="textSecondary">

@@ -103,7 +103,13 @@ export function PlaceChips({
 
 const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', paddingRight: spacing.md },
-  scrollView: { flexGrow: 0, flexShrink: 1 },
+  // The rounded edge ends a chip that does not fit as a chip ends.
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 1,
+    borderTopRightRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   chips: {
     gap: spacing.xs + spacing.xxs,
     paddingLeft: spacing.lg,

@@ -13,7 +13,9 @@ import { usePanels } from '@/features/panels/presentation/panel-store';
 import type { SearchPlan } from '../../domain/search-plan';
 import { formatRadius } from '../radius-control';
 import { RequestStatus } from '../request-status';
+import { describeProgress } from '../search-texts';
 import { useSiteSearch } from '../site-search-store';
+import { SearchProgress } from './_search-progress';
 
 interface SearchStatusProps {
   readonly searchPlan: SearchPlan;
@@ -21,7 +23,7 @@ interface SearchStatusProps {
 
 /** What stands between the query and a current result. */
 export function SearchStatus({ searchPlan }: SearchStatusProps) {
-  const { request, result, runSearch, cancelSearch } = useSiteSearch(
+  const { query, request, result, runSearch, cancelSearch } = useSiteSearch(
     (state) => state
   );
   const isByArea = searchPlan.places.length === 0;
@@ -37,24 +39,28 @@ export function SearchStatus({ searchPlan }: SearchStatusProps) {
   );
 
   return (
-    <>
-      <RequestStatus
-        request={request}
-        loadingText={t('findSearching')}
-        unsupportedTitle={t('findUnsupportedTitle')}
-        onRetry={runSearch}
-        onCancel={cancelSearch}
-      >
-        {result ? (
-          <StatusRow button={searchButton}>
-            <StaleTag />
-          </StatusRow>
-        ) : (
-          searchButton
-        )}
-      </RequestStatus>
-      {!result && <OptionsRow searchPlan={searchPlan} />}
-    </>
+    <RequestStatus
+      request={request}
+      progress={
+        <SearchProgress
+          description={describeProgress(query.purpose, searchPlan)}
+          onCancel={cancelSearch}
+        />
+      }
+      unsupportedTitle={t('findUnsupportedTitle')}
+      onRetry={runSearch}
+    >
+      {result ? (
+        <StatusRow button={searchButton}>
+          <StaleTag />
+        </StatusRow>
+      ) : (
+        <>
+          <OptionsRow searchPlan={searchPlan} />
+          {searchButton}
+        </>
+      )}
+    </RequestStatus>
   );
 }
 

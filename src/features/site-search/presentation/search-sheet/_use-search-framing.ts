@@ -25,5 +25,5 @@ export function useSearchFraming(
         : { type: 'pins', positions }
     );
   });
-  useEffect(() => framePositions(), [result, sheetHeight]);
+  useEffect(() => framePositions(), [result?.responseCandidates, sheetHeight]);
 }

@@ -16,7 +16,7 @@ import {
   describeResult,
 } from '../search-texts';
 import { useSiteSearch } from '../site-search-store';
-import { useIsSearchStale, useSearchPlan } from '../use-search-plan';
+import { useSearchPlan, useSearchResult } from '../use-search-plan';
 import { CandidateList } from './_candidate-list';
 import { PlaceChips } from './_place-chips';
 import { SearchStatus } from './_search-status';
@@ -28,9 +28,9 @@ export function SiteSearchSheet({ onClose }: { readonly onClose: () => void }) {
   const insets = useSafeAreaInsets();
   const system = useLengthSystem();
   const openPanel = usePanels((state) => state.openPanel);
-  const { query, result, cancelSearch } = useSiteSearch((state) => state);
+  const { query, cancelSearch } = useSiteSearch((state) => state);
   const searchPlan = useSearchPlan();
-  const isStale = useIsSearchStale(searchPlan);
+  const { result, isStale } = useSearchResult(searchPlan);
   const otherFrequencyText = describeOtherFrequency(searchPlan);
   useSearchFraming(searchPlan, result);
 
