@@ -9,9 +9,8 @@ import type { ModelCache } from '../link/model-cache';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
 import { ProfileSampler } from '../terrain/sampling/profile-sampler';
 import type { TileId } from '../terrain/tile';
-import { CellLocator } from './cell-locator';
 import { computeCellSizeM } from './grid';
-import type { Sector } from './plan-sectors';
+import type { BearingCells, Sector } from './plan-sectors';
 import { snapToSample } from './snap-to-sample';
 
 /** Cells this close along a radial may share a statistic of their paths. It moves 9 cells in 10 by under 0.5 dB. */
@@ -25,11 +24,9 @@ export interface SectorTask {
 }
 
 export interface SectorResult {
-  /** The cells whose paths have terrain. */
-  readonly cellIndices: Uint32Array;
-  /** In the order of `cellIndices`. NaN where the receiver is below the ground. */
+  /** In the order of the sector's cells. NaN where terrain is missing or the receiver is below the ground. */
   readonly rxDbms: Float64Array;
-  /** The lowest ground among `cellIndices`. */
+  /** The lowest ground among the cells whose paths have terrain. */
   readonly lowestElevationM: number;
   readonly missingCellIndices: readonly number[];
   readonly missingTileIds: ReadonlySet<TileId>;
@@ -37,7 +34,8 @@ export interface SectorResult {
 }
 
 interface CellOnRadial {
-  readonly cellIndex: number;
+  /** In the sector's lists. */
+  readonly offset: number;
   readonly sampleIndex: number;
 }
 
@@ -48,27 +46,26 @@ export function computeSector(
 ): SectorResult {
   const calculator = new LinkBudgetCalculator(request, cache);
   const sampler = new ProfileSampler(snapshot, request.transmitter);
-  const locator = new CellLocator(request.transmitter, grid);
-  const cellIndices: number[] = [];
-  const rxDbms: number[] = [];
+  const { cellIndices, distancesM } = sector;
+  const rxDbms = new Float64Array(cellIndices.length).fill(NaN);
   const missingCellIndices: number[] = [];
   const missingTileIds = new Set<TileId>();
   const statisticsToleranceM =
     STATISTICS_TOLERANCE_CELL_COUNT * computeCellSizeM(grid);
   let lowestElevationM = Infinity;
 
-  function groupBySpacing(bearingCellIndices: readonly number[]) {
+  function groupBySpacing({ startOffset, endOffset }: BearingCells) {
     const cellsBySpacingM = new Map<number, CellOnRadial[]>();
-    for (const cellIndex of bearingCellIndices) {
+    for (let offset = startOffset; offset < endOffset; offset++) {
       const { spacingM, sampleIndex } = snapToSample(
-        locator.computeDistanceM(cellIndex),
+        distancesM[offset]!,
         sampler.uniformSpacingM ??
-          sampler.selectSpacingM(getCellCenter(grid, cellIndex)),
+          sampler.selectSpacingM(getCellCenter(grid, cellIndices[offset]!)),
         sector
       );
       const cells = cellsBySpacingM.get(spacingM);
-      if (cells) cells.push({ cellIndex, sampleIndex });
-      else cellsBySpacingM.set(spacingM, [{ cellIndex, sampleIndex }]);
+      if (cells) cells.push({ offset, sampleIndex });
+      else cellsBySpacingM.set(spacingM, [{ offset, sampleIndex }]);
     }
     return cellsBySpacingM;
   }
@@ -94,25 +91,23 @@ export function computeSector(
         statisticsToleranceM,
       });
     }
-    for (const { cellIndex, sampleIndex } of cells) {
+    for (const { offset, sampleIndex } of cells) {
       if (sampleIndex >= elevationsM.length) {
-        missingCellIndices.push(cellIndex);
+        missingCellIndices.push(cellIndices[offset]!);
         continue;
       }
-      cellIndices.push(cellIndex);
-      rxDbms.push(calculator.computeRxDbm(sampleIndex));
+      rxDbms[offset] = calculator.computeRxDbm(sampleIndex);
       lowestElevationM = Math.min(lowestElevationM, elevationsM[sampleIndex]!);
     }
   }
 
   for (const bearing of sector.bearings) {
-    for (const [spacingM, cells] of groupBySpacing(bearing.cellIndices)) {
+    for (const [spacingM, cells] of groupBySpacing(bearing)) {
       computeRadial(bearing.bearingDeg, spacingM, cells);
     }
   }
   return {
-    cellIndices: Uint32Array.from(cellIndices),
-    rxDbms: Float64Array.from(rxDbms),
+    rxDbms,
     lowestElevationM,
     missingCellIndices,
     missingTileIds,

@@ -27,6 +27,7 @@ import type { TileId } from '../terrain/tile';
 import { UncomputableError } from '../uncomputable-error';
 import type { SectorResult } from './compute-sector';
 import type { ComputedArea, SweepArea } from './grid';
+import type { Sector } from './plan-sectors';
 import type * as tasks from './tasks';
 
 export type SweepJob = Job<typeof tasks>;
@@ -66,7 +67,7 @@ export async function runSweep(
   const results = await mapConcurrently(sectors, job.concurrency, (sector) =>
     job.runTask('computeSector', { request, snapshot, grid: area.grid, sector })
   );
-  const sweep = combineSectors(area, results);
+  const sweep = combineSectors(area, sectors, results);
   return {
     ...sweep,
     nearestGap: findNearestGap(request.transmitter, sweep, snapshot),
@@ -134,23 +135,25 @@ function assertTransmitterOnTerrain(
 
 function combineSectors(
   area: SweepArea,
-  sectors: readonly SectorResult[]
+  sectors: readonly Sector[],
+  results: readonly SectorResult[]
 ): Sweep {
   const { rowCount, columnCount } = area.grid;
   const rxDbmByCell = new Float64Array(rowCount * columnCount).fill(NaN);
-  for (const { cellIndices, rxDbms } of sectors) {
-    for (let index = 0; index < cellIndices.length; index++) {
-      rxDbmByCell[cellIndices[index]!] = rxDbms[index]!;
+  for (const [sectorIndex, { cellIndices }] of sectors.entries()) {
+    const { rxDbms } = results[sectorIndex]!;
+    for (let offset = 0; offset < cellIndices.length; offset++) {
+      rxDbmByCell[cellIndices[offset]!] = rxDbms[offset]!;
     }
   }
-  const warnings = new Set(sectors.flatMap((sector) => [...sector.warnings]));
+  const warnings = new Set(results.flatMap((result) => [...result.warnings]));
   return {
     area,
     rxDbmByCell,
-    missingCellIndices: sectors.flatMap((sector) => sector.missingCellIndices),
-    missingTileIds: sectors.flatMap((sector) => [...sector.missingTileIds]),
+    missingCellIndices: results.flatMap((result) => result.missingCellIndices),
+    missingTileIds: results.flatMap((result) => [...result.missingTileIds]),
     lowestElevationM: Math.min(
-      ...sectors.map((sector) => sector.lowestElevationM)
+      ...results.map((result) => result.lowestElevationM)
     ),
     warnings: [...warnings].sort(),
   };

@@ -43,18 +43,28 @@ const windowAreas = fc
 function listSamples(area, linkSpacingM) {
   const origin = area.center;
   return planSectors({ origin, area, minSectorCount: 3 }).flatMap((sector) =>
-    sector.bearings.flatMap(({ bearingDeg, cellIndices }) =>
-      cellIndices.map((cellIndex) => {
-        const center = getCellCenter(area.grid, cellIndex);
-        const { spacingM, sampleIndex } = snapToSample(
-          computeDistanceM(origin, center),
-          linkSpacingM,
-          sector
-        );
-        const distanceM = spacingM * sampleIndex;
-        const point = computeDestination(origin, bearingDeg, distanceM);
-        return { cellIndex, center, point, bearingDeg, spacingM, sampleIndex };
-      })
+    sector.bearings.flatMap(({ bearingDeg, startOffset, endOffset }) =>
+      Array.from(
+        sector.cellIndices.slice(startOffset, endOffset),
+        (cellIndex) => {
+          const center = getCellCenter(area.grid, cellIndex);
+          const { spacingM, sampleIndex } = snapToSample(
+            computeDistanceM(origin, center),
+            linkSpacingM,
+            sector
+          );
+          const distanceM = spacingM * sampleIndex;
+          const point = computeDestination(origin, bearingDeg, distanceM);
+          return {
+            cellIndex,
+            center,
+            point,
+            bearingDeg,
+            spacingM,
+            sampleIndex,
+          };
+        }
+      )
     )
   );
 }
