@@ -162,14 +162,15 @@ function normalizeArc(wave: ItmWave, radiusM: number, lengthM: number): Arc {
 
 /** Vogler's height-gain function F(x, K). */
 function computeHeightGainDb({ normalizedLength: x, admittance }: Arc): number {
-  const lowAdmittanceDb = 17.372 * Math.log(Math.max(x, 1)) - 117;
+  const logLength = Math.log(Math.max(x, 1));
+  const lowAdmittanceDb = 17.372 * logLength - 117;
   if (x < 200) {
     const depth = -Math.log(admittance);
     return admittance < 1e-5 || x * depth * depth * depth > 5495
       ? lowAdmittanceDb
       : (2.5e-5 * x ** 2) / admittance - 8.686 * depth - 15;
   }
-  const asymptoteDb = 0.05751 * x - 4.343 * Math.log(x);
+  const asymptoteDb = 0.05751 * x - 4.343 * logLength;
   if (x >= 2000) return asymptoteDb;
   const weight = 0.0134 * x * Math.exp(-0.005 * x);
   return (1 - weight) * asymptoteDb + weight * lowAdmittanceDb;

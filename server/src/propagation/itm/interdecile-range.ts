@@ -2,7 +2,7 @@ import { fitLine } from './line-fit';
 import { selectOrderStatistic } from './order-statistic';
 
 /** The share of the previous range by which each decile may move inward without a second pass. */
-const DECILE_MARGIN = 0.03;
+const DECILE_MARGIN = 0.06;
 
 /**
  * Measures the interdecile range of resampled, detrended terrain. Neighbouring paths have similar

@@ -111,7 +111,9 @@ function computeHorizonDistanceM(
   endCount: number,
   spacingM: number
 ): number {
-  if (endCount % 10 !== 0) return endCount * spacingM;
+  // Steps of a short binary fraction, as in a sweep, add up exactly.
+  if (endCount % 10 !== 0 || Math.fround(spacingM) === spacingM)
+    return endCount * spacingM;
   const stepM = endCount > startCount ? spacingM : -spacingM;
   let distanceM = startCount * spacingM;
   for (let count = Math.abs(endCount - startCount); count > 0; count--)

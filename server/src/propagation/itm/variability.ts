@@ -35,9 +35,11 @@ export function createVariability(
   const medianCurve = CLIMATES[settings.climate].median;
   const timeSpread = selectTimeSpread(settings.climate, deviates.time, wave);
   const scatterOnsetM = Math.cbrt(575.7e12 / wave.wavenumberPerM);
+  const { timePercent, locationPercent, situationPercent } = settings;
+  const isMedian =
+    timePercent === 50 && locationPercent === 50 && situationPercent === 50;
 
-  return (path, referenceDb) => {
-    const effectiveKm = computeEffectiveDistanceKm(path, scatterOnsetM);
+  function computeDeviationDb(path: ItmPath, effectiveKm: number): number {
     const sigmasDb = {
       time: timeSpread.scale * evaluateCurveDb(timeSpread.curve, effectiveKm),
       location: settings.hasLocationVariability
@@ -48,10 +50,15 @@ export function createVariability(
         ? 5 + 3 * Math.exp(-effectiveKm / 100)
         : 0,
     };
+    return combineDeviationsDb(settings.mode, sigmasDb, deviates);
+  }
+
+  return (path, referenceDb) => {
+    const effectiveKm = computeEffectiveDistanceKm(path, scatterOnsetM);
     return compressGainDb(
       referenceDb -
         evaluateCurveDb(medianCurve, effectiveKm) -
-        combineDeviationsDb(settings.mode, sigmasDb, deviates)
+        (isMedian ? 0 : computeDeviationDb(path, effectiveKm))
     );
   };
 }

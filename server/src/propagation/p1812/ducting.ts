@@ -1,3 +1,4 @@
+import { raiseToPower } from '../physics/power';
 import type { P1812Path, P1812Settings } from './p1812-path';
 import type { P1812Terminal, ProfileAnalysis } from './profile-analysis';
 import type { RadioClimate } from './radio-climate';
@@ -94,13 +95,13 @@ function computeTimeVariabilityDb(
   const logBeta = Math.log10(betaPercent);
   const decay = (9.51 - 4.8 * logBeta + 0.198 * logBeta ** 2) * 1e-6;
   const exponent =
-    (1.076 / (2.0058 - logBeta) ** 1.012) *
-    Math.exp(-decay * distanceKm ** 1.13);
+    (1.076 / raiseToPower(2.0058 - logBeta, 1.012)) *
+    Math.exp(-decay * raiseToPower(distanceKm, 1.13));
   const timeRatio = timePercent / betaPercent;
   return (
     -12 +
     (1.2 + 3.7e-3 * distanceKm) * Math.log10(timeRatio) +
-    12 * timeRatio ** exponent
+    12 * raiseToPower(timeRatio, exponent)
   );
 }
 
@@ -111,8 +112,8 @@ function computeGeometryFactor(
 ): number {
   const rootSum = Math.sqrt(tx.ductingHeightM) + Math.sqrt(rx.ductingHeightM);
   const base = (500 / earthRadiusKm) * (distanceKm / rootSum) ** 2;
-  const exponent = -0.6 - 3.5e-9 * distanceKm ** 3.1 * inlandFactor;
-  return Math.min(base ** Math.max(exponent, -3.4), 1);
+  const exponent = -0.6 - 3.5e-9 * raiseToPower(distanceKm, 3.1) * inlandFactor;
+  return Math.min(raiseToPower(base, Math.max(exponent, -3.4)), 1);
 }
 
 /** μ3 (equation 56). */

@@ -148,6 +148,7 @@ function computeFocusingDb(
 
 /** Fi (equation 40): 0 at the median, and 1 at or below β0 % of the time. */
 function computeBeta0Weight(timePercent: number, beta0Percent: number): number {
+  if (timePercent === 50) return 0;
   return timePercent > beta0Percent
     ? computeNormalDeviate(timePercent) / computeNormalDeviate(beta0Percent)
     : 1;

@@ -1,5 +1,6 @@
 import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
+import { raiseToPower } from '../physics/power';
 import type { P1812Path } from './p1812-path';
 import { ZONE } from './zone-sections';
 
@@ -15,8 +16,9 @@ export interface RadioClimate {
 
 export function analyzeRadioClimate(path: P1812Path): RadioClimate {
   const { seaM, longestLandM, longestInlandM, isRxAtSea } = measureZones(path);
+  const longestInlandKm = longestInlandM / METERS_PER_KILOMETER;
   const inlandFactor =
-    1 - Math.exp(-4.12e-4 * (longestInlandM / METERS_PER_KILOMETER) ** 2.41);
+    1 - Math.exp(-4.12e-4 * raiseToPower(longestInlandKm, 2.41));
   return {
     seaFraction: seaM / path.terrain.distanceM,
     isRxAtSea,
@@ -64,10 +66,10 @@ function computeBeta0Percent(
   longestLandKm: number,
   inlandFactor: number
 ): number {
-  const landTerm = 10 ** (-longestLandKm / (16 - 6.6 * inlandFactor));
-  const inlandTerm = 10 ** (-5 * (0.496 + 0.354 * inlandFactor));
-  const mu1 = Math.min((landTerm + inlandTerm) ** 0.2, 1);
-  if (absoluteLatDeg > 70) return 4.17 * mu1 ** 1.3;
-  const mu4 = mu1 ** (-0.935 + 0.0176 * absoluteLatDeg);
-  return 10 ** (1.67 - 0.015 * absoluteLatDeg) * mu1 * mu4;
+  const landTerm = raiseToPower(10, -longestLandKm / (16 - 6.6 * inlandFactor));
+  const inlandTerm = raiseToPower(10, -5 * (0.496 + 0.354 * inlandFactor));
+  const logMu1 = Math.min(0.2 * Math.log10(landTerm + inlandTerm), 0);
+  if (absoluteLatDeg > 70) return 4.17 * raiseToPower(10, 1.3 * logMu1);
+  const logMu4 = (-0.935 + 0.0176 * absoluteLatDeg) * logMu1;
+  return raiseToPower(10, 1.67 - 0.015 * absoluteLatDeg + logMu1 + logMu4);
 }

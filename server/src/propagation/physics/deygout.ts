@@ -1,7 +1,6 @@
 import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
-import { getBlockIndex } from '../profile/block-bounds';
 import { RevisionTracker } from '../profile/revision-tracker';
 import {
   computeCorrectionWeight,
@@ -12,9 +11,9 @@ import {
   findMainEdge,
 } from './knife-edge';
 import {
-  boundBlockRank,
   computeRank,
   createDirectRay,
+  findBlockAboveRank,
   getBlockEndIndex,
   getBlockStartIndex,
 } from './ray';
@@ -143,11 +142,12 @@ class DeygoutConstruction {
       main.lossDb - sidesDb / penalty,
       this.#wavelengthM
     );
-    const blocks = path.profile.getBlocks();
-    const lastBlockIndex = getBlockIndex(path.rxIndex - 1);
     let minSidesDb = sidesDb;
-    for (let blockIndex = 0; blockIndex <= lastBlockIndex; blockIndex++) {
-      if (boundBlockRank(ray, blocks, blockIndex) <= minRank) continue;
+    for (
+      let blockIndex = findBlockAboveRank(ray, minRank, 0, 1);
+      blockIndex >= 0;
+      blockIndex = findBlockAboveRank(ray, minRank, blockIndex + 1, 1)
+    ) {
       const startIndex = getBlockStartIndex(ray, blockIndex);
       const endIndex = getBlockEndIndex(ray, blockIndex);
       for (let index = startIndex; index < endIndex; index++) {

@@ -1,10 +1,11 @@
 import type { RadioPath } from '../model';
 import { BLOCK_SIZE, getBlockIndex } from '../profile/block-bounds';
 import { MAX_SCANNED_VERTEX_COUNT } from '../profile/upper-hull';
+import { raiseToPower } from './power';
 import {
-  boundBlockRank,
   computeRank,
   createDirectRay,
+  findBlockAboveRank,
   getBlockEndIndex,
   getBlockStartIndex,
   type Ray,
@@ -28,9 +29,9 @@ export function computeKnifeEdgeLossDb(nu: number): number {
 
 /** The inverse of J(ν): the ν above which an edge costs more than `lossDb`. */
 export function computeKnifeEdgeNu(lossDb: number): number {
-  return lossDb > 0
-    ? 0.1 + Math.sinh(((lossDb - 6.9) * Math.LN10) / 20)
-    : CLEAR_NU;
+  if (lossDb <= 0) return CLEAR_NU;
+  const ratio = raiseToPower(10, (lossDb - 6.9) / 20);
+  return 0.1 + (ratio - 1 / ratio) / 2;
 }
 
 /** `1 − exp(−J/6)`, which fades a correction in as the main edge's loss J grows from 0. */
@@ -117,12 +118,18 @@ export function findMainEdge(
 
 /** The sample of the highest rank along `ray`, starting from the estimate `initialIndex`. */
 function searchBlocks(ray: Ray, initialIndex: number): number {
-  const blocks = ray.profile.getBlocks();
-  const lastBlockIndex = getBlockIndex(ray.endIndex - 1);
   let edgeIndex = initialIndex;
   let maxRank = computeRank(ray, initialIndex);
-  for (let blockIndex = lastBlockIndex; blockIndex >= 0; blockIndex--) {
-    if (boundBlockRank(ray, blocks, blockIndex) < maxRank) continue;
+  for (
+    let blockIndex = findBlockAboveRank(
+      ray,
+      maxRank,
+      getBlockIndex(ray.endIndex - 1),
+      -1
+    );
+    blockIndex >= 0;
+    blockIndex = findBlockAboveRank(ray, maxRank, blockIndex - 1, -1)
+  ) {
     const startIndex = getBlockStartIndex(ray, blockIndex);
     const endIndex = getBlockEndIndex(ray, blockIndex);
     for (let index = startIndex; index < endIndex; index++) {

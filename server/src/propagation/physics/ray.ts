@@ -1,5 +1,9 @@
 import type { RadioPath } from '../model';
-import { BLOCK_SIZE, type BlockBounds } from '../profile/block-bounds';
+import {
+  BLOCK_SIZE,
+  type BlockBounds,
+  getBlockIndex,
+} from '../profile/block-bounds';
 import type { PreparedProfile } from '../profile/prepared-profile';
 
 /** A straight line between points above two samples, over an earth of a given curvature. */
@@ -88,6 +92,37 @@ export function boundBlockExcessM(
     blocks.excessesM[blockIndex]! +
     (blocks.maxWidthM / 2) ** 2 * ray.halfCurvaturePerM
   );
+}
+
+/**
+ * The first block, going from `blockIndex` in steps of `step`, in which a sample between the ends of `ray`
+ * may rank above `minRank`, or −1 if there is none.
+ */
+export function findBlockAboveRank(
+  ray: Ray,
+  minRank: number,
+  blockIndex: number,
+  step: 1 | -1
+): number {
+  const blocks = ray.profile.getBlocks();
+  const firstIndex = getBlockIndex(ray.startIndex + 1);
+  const lastIndex = getBlockIndex(ray.endIndex - 1);
+  const { distancesM } = ray.profile;
+  const { topsM, maxWidthM } = blocks;
+  // Most blocks are so far below the ray that their top rules them out, at a fifth of the cost of their rank.
+  const maxDepthM =
+    (Math.sqrt(Math.max(-minRank, 0)) * ray.lengthM) / 2 +
+    maxWidthM * (Math.abs(ray.slope) + 2 * ray.lengthM * ray.halfCurvaturePerM);
+  for (
+    let index = blockIndex;
+    index >= firstIndex && index <= lastIndex;
+    index += step
+  ) {
+    const offsetM = distancesM[index * BLOCK_SIZE]! - ray.startM;
+    if (computeRayAltitudeM(ray, offsetM) - topsM[index]! > maxDepthM) continue;
+    if (boundBlockRank(ray, blocks, index) > minRank) return index;
+  }
+  return -1;
 }
 
 /** An upper bound on the ranks of a block's samples between the ends of `ray`. */

@@ -4,8 +4,9 @@ import type { RadioPath } from '../model';
 import { getBlockIndex } from '../profile/block-bounds';
 import { computeRankAtLoss, computeSampleLossDb } from './knife-edge';
 import {
-  boundBlockRank,
+  computeRank,
   createRay,
+  findBlockAboveRank,
   getBlockEndIndex,
   getBlockStartIndex,
   type Ray,
@@ -22,7 +23,10 @@ import { boundBlockSeparation, computeSeparation } from './valley-separation';
 export class SideEdgeFinder {
   readonly #antenna: 'tx' | 'rx';
   readonly #wavelengthM: number;
+  /** The worst edge so far, its loss, and the rank that a sample must exceed to cost more. */
   #edgeIndex = 0;
+  #maxLossDb = NaN;
+  #minRank = NaN;
 
   constructor(antenna: 'tx' | 'rx', wavelengthM: number) {
     this.#antenna = antenna;
@@ -31,73 +35,56 @@ export class SideEdgeFinder {
 
   /** The loss of the worst edge. Once a loss reaches `limitDb`, it returns that loss without searching on. */
   findLossDb(path: RadioPath, mainIndex: number, limitDb = Infinity): number {
-    const { profile } = path;
     const ray = this.#createRay(path, mainIndex);
-    const isPreviousOnRay =
-      this.#edgeIndex > ray.startIndex && this.#edgeIndex < ray.endIndex;
-    let maxLossDb = isPreviousOnRay
-      ? this.#computeLossDb(ray, mainIndex, this.#edgeIndex)
-      : 0;
-    if (maxLossDb >= limitDb) return maxLossDb;
+    this.#maxLossDb = 0;
+    this.#minRank = computeRankAtLoss(ray, 0, this.#wavelengthM);
+    if (this.#edgeIndex > ray.startIndex && this.#edgeIndex < ray.endIndex)
+      this.#trySample(ray, mainIndex, this.#edgeIndex);
 
-    const blocks = profile.getBlocks();
-    const firstBlockIndex = getBlockIndex(ray.startIndex + 1);
-    const lastBlockIndex = getBlockIndex(ray.endIndex - 1);
-    let minRank = computeRankAtLoss(ray, maxLossDb, this.#wavelengthM);
     // From the antenna on, because the ground in front of it is often the worst edge.
-    for (let offset = 0; offset <= lastBlockIndex - firstBlockIndex; offset++) {
-      const blockIndex =
-        this.#antenna === 'tx'
-          ? firstBlockIndex + offset
-          : lastBlockIndex - offset;
-      const maxRank = boundBlockRank(ray, blocks, blockIndex);
-      if (maxRank <= minRank) continue;
-      const maxSeparation = boundBlockSeparation(
-        profile,
-        mainIndex,
-        blockIndex,
-        this.#wavelengthM
-      );
-      if (maxSeparation === 0) continue;
-      const minBlockRank =
-        maxSeparation === 1
-          ? minRank
-          : computeRankAtLoss(
-              ray,
-              maxLossDb / maxSeparation,
-              this.#wavelengthM
-            );
-      if (maxRank <= minBlockRank) continue;
-
-      const lossDb = this.#searchBlock(
-        ray,
-        mainIndex,
-        blockIndex,
-        minBlockRank,
-        maxLossDb
-      );
-      if (lossDb >= limitDb) return lossDb;
-      if (lossDb > maxLossDb)
-        minRank = computeRankAtLoss(ray, lossDb, this.#wavelengthM);
-      maxLossDb = lossDb;
+    const step = this.#antenna === 'tx' ? 1 : -1;
+    const antennaIndex = this.#antenna === 'tx' ? ray.startIndex : ray.endIndex;
+    let blockIndex = getBlockIndex(antennaIndex + step);
+    while (this.#maxLossDb < limitDb) {
+      blockIndex = findBlockAboveRank(ray, this.#minRank, blockIndex, step);
+      if (blockIndex < 0) break;
+      this.#searchBlock(ray, mainIndex, blockIndex, step);
+      blockIndex += step;
     }
-    return maxLossDb;
+    return this.#maxLossDb;
   }
 
-  /** The greater of `minLossDb` and the losses of the block's samples above `minRank`. */
   #searchBlock(
     ray: Ray,
     mainIndex: number,
     blockIndex: number,
-    minRank: number,
-    minLossDb: number
-  ): number {
+    step: 1 | -1
+  ): void {
+    const { profile, startM, lengthM } = ray;
+    const maxSeparation = boundBlockSeparation(
+      profile,
+      mainIndex,
+      blockIndex,
+      this.#wavelengthM
+    );
+    if (maxSeparation === 0) return;
+    let minRank =
+      maxSeparation === 1
+        ? this.#minRank
+        : computeRankAtLoss(
+            ray,
+            this.#maxLossDb / maxSeparation,
+            this.#wavelengthM
+          );
+
+    const { distancesM, elevationsM } = profile;
     const startIndex = getBlockStartIndex(ray, blockIndex);
     const endIndex = getBlockEndIndex(ray, blockIndex);
-    const { profile, startM, lengthM } = ray;
-    const { distancesM, elevationsM } = profile;
-    let maxLossDb = minLossDb;
-    for (let index = startIndex; index < endIndex; index++) {
+    for (
+      let index = step > 0 ? startIndex : endIndex - 1;
+      index >= startIndex && index < endIndex;
+      index += step
+    ) {
       // `computeRank` without its call and division, which cost a sweep a tenth of its time.
       const offsetM = distancesM[index]! - startM;
       const productM2 = offsetM * (lengthM - offsetM);
@@ -107,13 +94,29 @@ export class SideEdgeFinder {
           offsetM * ray.slope -
           productM2 * ray.halfCurvaturePerM);
       if (heightM * Math.abs(heightM) <= minRank * productM2) continue;
-      const lossDb = this.#computeLossDb(ray, mainIndex, index);
-      if (lossDb > maxLossDb) {
-        maxLossDb = lossDb;
-        this.#edgeIndex = index;
-      }
+      this.#trySample(ray, mainIndex, index);
+      minRank = Math.max(minRank, this.#minRank);
     }
-    return maxLossDb;
+  }
+
+  /** Makes the sample at `index` the worst edge if it costs more than that. */
+  #trySample(ray: Ray, mainIndex: number, index: number): void {
+    const separation = computeSeparation(
+      ray.profile,
+      mainIndex,
+      index,
+      this.#wavelengthM
+    );
+    if (separation === 0) return;
+    const lossDb =
+      separation * computeSampleLossDb(ray, index, this.#wavelengthM);
+    if (lossDb <= this.#maxLossDb) return;
+    this.#edgeIndex = index;
+    this.#maxLossDb = lossDb;
+    this.#minRank =
+      separation === 1
+        ? computeRank(ray, index)
+        : computeRankAtLoss(ray, lossDb, this.#wavelengthM);
   }
 
   #createRay(
@@ -125,17 +128,5 @@ export class SideEdgeFinder {
     return this.#antenna === 'tx'
       ? createRay(profile, 0, txAltitudeM, mainIndex, topM, radiusM)
       : createRay(profile, mainIndex, topM, rxIndex, rxAltitudeM, radiusM);
-  }
-
-  #computeLossDb(ray: Ray, mainIndex: number, index: number): number {
-    const separation = computeSeparation(
-      ray.profile,
-      mainIndex,
-      index,
-      this.#wavelengthM
-    );
-    return separation > 0
-      ? separation * computeSampleLossDb(ray, index, this.#wavelengthM)
-      : 0;
   }
 }

@@ -9,6 +9,7 @@ import {
 
 import { computeMagnitude } from './complex';
 import { computeSurfaceImpedance, type GroundWave } from './ground';
+import { raiseToPower } from './power';
 import type { SmoothPath } from './smooth-surface';
 
 /** The antenna heights that the models built on this method accept. It is singular at a height of 0. */
@@ -150,7 +151,7 @@ function computeDistanceTermDb(normalizedDistance: number): number {
   return normalizedDistance >= 1.6
     ? 11 + 10 * Math.log10(normalizedDistance) - 17.6 * normalizedDistance
     : -20 * Math.log10(normalizedDistance) -
-        5.6488 * normalizedDistance ** 1.425;
+        5.6488 * raiseToPower(normalizedDistance, 1.425);
 }
 
 /** G(Y) (equation 34), where `scaledHeight` is β·Y. */

@@ -14,6 +14,8 @@ export class BlockBounds {
   deficitsM: Float64Array = new Float64Array();
   /** For each block, the greatest height of a sample above that chord. */
   excessesM: Float64Array = new Float64Array();
+  /** For each block, an upper bound on its elevations. */
+  topsM: Float64Array = new Float64Array();
 
   maxWidthM = NaN;
   /** Room for a search to list any of the samples. */
@@ -27,6 +29,7 @@ export class BlockBounds {
     const blockCount = Math.ceil(lastIndex / BLOCK_SIZE);
     const deficitsM = reserveBuffer(this.deficitsM, blockCount);
     const excessesM = reserveBuffer(this.excessesM, blockCount);
+    const topsM = reserveBuffer(this.topsM, blockCount);
     let maxWidthM = 0;
     for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
       const startIndex = blockIndex * BLOCK_SIZE;
@@ -46,9 +49,12 @@ export class BlockBounds {
       }
       deficitsM[blockIndex] = deficitM;
       excessesM[blockIndex] = excessM;
+      topsM[blockIndex] =
+        Math.max(startElevationM, elevationsM[endIndex]!) + excessM;
     }
     this.maxWidthM = maxWidthM;
     this.deficitsM = deficitsM;
     this.excessesM = excessesM;
+    this.topsM = topsM;
   }
 }

@@ -1,3 +1,5 @@
+import { reserveBuffer } from './reserve-buffer';
+
 /** The curvature of the earth without refraction, 1/m. Every model's effective earth is flatter. */
 const MAX_CURVATURE_PER_M = 157e-9;
 
@@ -12,57 +14,36 @@ export const MAX_SCANNED_VERTEX_COUNT = 128;
 export class UpperHull {
   /** Sample indices in ascending order. {@link updateVertices} returns how many are valid. */
   vertexIndices = new Int32Array();
+  /** For each vertex: its distance x, its bent height y, and the slope of the edge that ends at it. */
+  #vertexXsM: Float64Array = new Float64Array();
+  #vertexYsM: Float64Array = new Float64Array();
+  #edgeSlopes: Float64Array = new Float64Array();
   #distancesM: Float64Array = new Float64Array();
   #elevationsM: Float64Array = new Float64Array();
   #vertexCount = 0;
-  #nextIndex = 1;
+  #nextIndex = 0;
 
   reset(distancesM: Float64Array, elevationsM: Float64Array): void {
-    if (this.vertexIndices.length < elevationsM.length) {
-      this.vertexIndices = new Int32Array(2 * elevationsM.length);
+    const sampleCount = elevationsM.length;
+    if (this.vertexIndices.length < sampleCount) {
+      this.vertexIndices = new Int32Array(2 * sampleCount);
     }
+    this.#vertexXsM = reserveBuffer(this.#vertexXsM, sampleCount);
+    this.#vertexYsM = reserveBuffer(this.#vertexYsM, sampleCount);
+    this.#edgeSlopes = reserveBuffer(this.#edgeSlopes, sampleCount);
     this.#distancesM = distancesM;
     this.#elevationsM = elevationsM;
-    this.#vertexCount = 0;
-    this.#nextIndex = 1;
+    this.#startAtFirstSample();
   }
 
   /**
-   * Makes this the hull of samples 1 to `rxIndex − 1`, by Andrew's monotone chain, and returns its
-   * vertex count. A longer prefix adds only its new samples; a shorter one starts over.
+   * Makes this the hull of samples 1 to `rxIndex − 1`, and returns its vertex count. A longer prefix
+   * adds only its new samples; a shorter one starts over.
    */
   updateVertices(rxIndex: number): number {
-    if (rxIndex === this.#nextIndex) return this.#vertexCount;
-    const { vertexIndices } = this;
-    const distancesM = this.#distancesM;
-    const elevationsM = this.#elevationsM;
-    const isGrowing = rxIndex > this.#nextIndex;
-    let count = isGrowing ? this.#vertexCount : 0;
-    for (
-      let index = isGrowing ? this.#nextIndex : 1;
-      index < rxIndex;
-      index++
-    ) {
-      const distanceM = distancesM[index]!;
-      const elevationM = elevationsM[index]!;
-      // Removes each vertex that is not above the chord from the vertex before it to this sample.
-      for (; count >= 2; count--) {
-        const vertexIndex = vertexIndices[count - 1]!;
-        const previousIndex = vertexIndices[count - 2]!;
-        const beforeM = distancesM[vertexIndex]! - distancesM[previousIndex]!;
-        const afterM = distanceM - distancesM[vertexIndex]!;
-        const bulgeM = beforeM * afterM * (MAX_CURVATURE_PER_M / 2);
-        const vertexM = elevationsM[vertexIndex]! + bulgeM;
-        const isAboveChord =
-          (vertexM - elevationsM[previousIndex]!) * afterM >
-          (elevationM - vertexM) * beforeM;
-        if (isAboveChord) break;
-      }
-      vertexIndices[count++] = index;
-    }
-    this.#vertexCount = count;
-    this.#nextIndex = rxIndex;
-    return count;
+    if (rxIndex < this.#nextIndex) this.#startAtFirstSample();
+    if (rxIndex > this.#nextIndex) this.#addSamples(rxIndex);
+    return this.#vertexCount;
   }
 
   /**
@@ -70,18 +51,60 @@ export class UpperHull {
    * end. It shrinks to 0 as a change of the terrain removes that vertex from the hull.
    */
   computeTurnRad(vertex: number): number {
-    if (vertex === 0 || vertex === this.#vertexCount - 1) return Infinity;
-    return this.#computeEdgeSlope(vertex - 1) - this.#computeEdgeSlope(vertex);
+    if (vertex === this.#vertexCount - 1) return Infinity;
+    return this.#edgeSlopes[vertex]! - this.#edgeSlopes[vertex + 1]!;
   }
 
-  #computeEdgeSlope(startVertex: number): number {
-    const startIndex = this.vertexIndices[startVertex]!;
-    const endIndex = this.vertexIndices[startVertex + 1]!;
-    const startM = this.#distancesM[startIndex]!;
-    const endM = this.#distancesM[endIndex]!;
-    const riseM = this.#elevationsM[endIndex]! - this.#elevationsM[startIndex]!;
-    return (
-      riseM / (endM - startM) - ((startM + endM) / 2) * MAX_CURVATURE_PER_M
-    );
+  #startAtFirstSample(): void {
+    const xM = this.#distancesM[1]!;
+    this.vertexIndices[0] = 1;
+    this.#vertexXsM[0] = xM;
+    this.#vertexYsM[0] = bendHeightM(this.#elevationsM[1]!, xM);
+    this.#edgeSlopes[0] = Infinity;
+    this.#vertexCount = 1;
+    this.#nextIndex = 2;
   }
+
+  /** Adds the samples before `endIndex`, by Andrew's monotone chain. */
+  #addSamples(endIndex: number): void {
+    const { vertexIndices } = this;
+    const distancesM = this.#distancesM;
+    const elevationsM = this.#elevationsM;
+    const vertexXsM = this.#vertexXsM;
+    const vertexYsM = this.#vertexYsM;
+    const edgeSlopes = this.#edgeSlopes;
+    const lastXM = distancesM[endIndex - 1]!;
+    const lastYM = bendHeightM(elevationsM[endIndex - 1]!, lastXM);
+    let top = this.#vertexCount - 1;
+    for (let index = this.#nextIndex; index < endIndex; index++) {
+      const xM = distancesM[index]!;
+      const yM = bendHeightM(elevationsM[index]!, xM);
+      let runM = xM - vertexXsM[top]!;
+      let riseM = yM - vertexYsM[top]!;
+      // A sample below the chord from the newest vertex to the last sample would only be removed again.
+      if (
+        riseM * (lastXM - vertexXsM[top]!) <
+        (lastYM - vertexYsM[top]!) * runM
+      )
+        continue;
+      // Removes each vertex at which the hull would not turn downward.
+      while (riseM >= edgeSlopes[top]! * runM) {
+        top--;
+        runM = xM - vertexXsM[top]!;
+        riseM = yM - vertexYsM[top]!;
+      }
+      top++;
+      vertexIndices[top] = index;
+      vertexXsM[top] = xM;
+      vertexYsM[top] = yM;
+      edgeSlopes[top] = riseM / runM;
+    }
+    this.#vertexCount = top + 1;
+    this.#nextIndex = endIndex;
+  }
+}
+
+/** The height above the plane that touches sea level under the transmitter. */
+function bendHeightM(elevationM: number, distanceM: number): number {
+  return elevationM - distanceM * distanceM * (MAX_CURVATURE_PER_M / 2);
 }
