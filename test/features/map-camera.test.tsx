@@ -58,6 +58,36 @@ describe('leaving the globe', () => {
   });
 });
 
+describe('the map sheet', () => {
+  async function openOverCoverage() {
+    const { map } = await launchApp();
+    await pressButton('Compute coverage');
+    await moveCamera(map, REGION_VIEWPORT);
+    await pressButton('Map options');
+    return map;
+  }
+
+  it('moves the coverage up, at the same zoom', async () => {
+    const map = await openOverCoverage();
+
+    const [viewport, padding] = map.showViewport.mock.lastCall;
+    expect(viewport).toEqual(REGION_VIEWPORT);
+    expect(padding.bottom).toBeGreaterThan(padding.top);
+  });
+
+  it('moves the coverage back when it closes', async () => {
+    const map = await openOverCoverage();
+    const [, { bottom }] = map.showViewport.mock.lastCall;
+
+    await pressButton('Close');
+
+    expect(map.showViewport.mock.lastCall[1]).toMatchObject({
+      top: bottom,
+      bottom: 0,
+    });
+  });
+});
+
 it('flags a tapped search result with its name', async () => {
   const { map } = await launchApp();
   await openSearch('pueb');

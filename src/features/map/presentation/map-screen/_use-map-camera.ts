@@ -27,6 +27,7 @@ import {
   createViewport,
 } from '../../domain/map-scale';
 import { useGlobeZoom } from './_use-globe-zoom';
+import { useMapOptionsOffset } from './_use-map-options-offset';
 
 const PLACE_ZOOM = 11;
 const MIN_POINT_ZOOM = 6;
@@ -170,6 +171,12 @@ export function useMapCamera(panelHeights: PanelHeights) {
     getHomeViewport: fitProject,
     showViewport: (viewport) =>
       mapRef.current?.showViewport(viewport, NO_PADDING),
+  });
+
+  useMapOptionsOffset((offset) => {
+    const viewport = viewportStore.getState();
+    if (viewport)
+      mapRef.current?.showViewport(viewport, { ...NO_PADDING, ...offset });
   });
 
   // A change of viewport after the animation has ended is not this subject's.
