@@ -63,13 +63,14 @@ export function usePinContent(
         fontSize: mapPins.fontSize,
         offsetEm: ['get', 'offsetEm'],
       },
-      // Upper layers are placed first. This invisible one keeps names off a disc whose icon is hidden.
+      // Upper layers are placed first. This invisible one has the size of each disc, and keeps names off it.
       {
         type: 'icon',
         id: `${id}-bounds`,
         sourceId: id,
         opacity: 0,
         icon: 'tower',
+        scale: ['get', 'discScale'],
         canOverlap: true,
       },
       {
@@ -78,6 +79,7 @@ export function usePinContent(
         sourceId: id,
         opacity: 1,
         icon: ['get', 'icon'],
+        scale: 1,
         canOverlap: false,
       },
     ],
@@ -98,9 +100,10 @@ function createPinShape(pins: readonly PinDefinition[]): FeatureCollection {
       const radius = getRadius(pin);
       const icon = radius === mapPins.smallRadius ? '' : pin.icon;
       const offsetEm = (radius + mapPins.nameGap) / mapPins.fontSize;
+      const discScale = radius / mapPins.glyphRadius;
       return {
         type: 'Feature',
-        properties: { id, icon, color, name, radius, offsetEm },
+        properties: { id, icon, color, name, radius, offsetEm, discScale },
         geometry: { type: 'Point', coordinates: [position.lon, position.lat] },
       };
     }),

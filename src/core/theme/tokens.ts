@@ -34,7 +34,7 @@ export const sizes = {
   row: 48,
   searchBar: 50,
   toolbarButton: 54,
-  primaryButtonWidth: 70,
+  primaryButtonWidth: 66,
   badge: 44,
   heroBadge: 72,
   swatch: 28,
@@ -46,7 +46,9 @@ export const sizes = {
   sheetHandleWidth: 38,
   transmitterPin: 40,
   receiverPin: 32,
-  scaleBarMaxWidth: 96,
+  scaleBarMaxWidth: 80,
+  /** The height of the scale bar or the slim legend, above the toolbar. */
+  mapScaleRow: 28,
   profilePreviewHeight: 84,
   /** The link summary at the default text size; its measured height replaces this. */
   linkSummaryHeight: 218,
@@ -167,6 +169,7 @@ export const mapPins = {
   radius: 12,
   smallRadius: 5,
   largeRadius: 18,
+  glyphRadius: 8,
   nameGap: 6,
   fontSize: 13,
 } as const;

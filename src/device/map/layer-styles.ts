@@ -66,6 +66,7 @@ export function createStyledLayer(layer: MapLayer): StyledLayer {
         type: 'symbol',
         style: {
           iconImage: layer.icon,
+          iconSize: layer.scale,
           iconOpacity: layer.opacity,
           iconAllowOverlap: layer.canOverlap,
         },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutSize } from '@/core/components/use-layout-size';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { hideRequestFailureToast, useToastTop } from '@/core/toasts/toast-host';
 import { useActiveCoverage } from '@/features/coverage/presentation/coverage-store';
@@ -49,7 +49,12 @@ export function MapScreen() {
     sheetHeight ??
     bottomOffset + toolbarSize.height + (isLinkOpen ? 0 : legendSize.height);
   const topHeight = areControlsShown ? topSize.height : insets.top;
-  const camera = useMapCamera({ top: topHeight, bottom: bottomHeight });
+  // An open link has so little space that a pin could lie under the scale.
+  const scaleHeight = isLinkOpen && areControlsShown ? sizes.mapScaleRow : 0;
+  const camera = useMapCamera({
+    top: topHeight,
+    bottom: bottomHeight + scaleHeight,
+  });
 
   useToastTop(
     panelType !== 'search' && !isFormOpen && topSize.height > 0
