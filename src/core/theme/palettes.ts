@@ -5,7 +5,7 @@ export const lightPalette = {
   card: '#FFFFFF',
   panel: '#FFFFFFD9',
   panelBorder: '#11141A0A',
-  field: '#EEEFF3',
+  field: '#E8EAEF',
   control: '#E5E7EC',
   selectedSegment: '#FFFFFF',
   separator: '#E7E9EE',

@@ -100,7 +100,8 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,
-    paddingVertical: spacing.md,
+    // On a short window, two lines must end above the banner under the search bar.
+    paddingVertical: spacing.xs + spacing.xxs,
   },
   message: { flex: 1 },
   action: {
