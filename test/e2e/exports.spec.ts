@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@playwright/test';
 
-import { openProjectTab, waitForSheet } from './support/mesh';
+import { openProjectTab } from './support/mesh';
 import { openMeshProject } from './support/mesh-project';
 import { placeReceiver, pressButton } from './support/planner';
 import { openPreview } from './support/preview-page';
@@ -27,7 +27,6 @@ test('a link’s report prints on one page', async ({ page }) => {
 test('the links’ CSV has both directions of every pair', async ({ page }) => {
   await openProjectTab(page, 'Sites');
   await pressButton(page, 'Share project');
-  await waitForSheet(page, 'PDF report');
 
   const download = page.waitForEvent('download');
   await pressButton(page, 'Links as CSV');

@@ -11,7 +11,6 @@ import {
   pickOption,
   placeReceiver,
   pressButton,
-  waitForForm,
   waitForLink,
 } from './support/planner';
 import {
@@ -75,12 +74,10 @@ test('a backhaul is blocked by an obstacle, and clears it at the advised height'
   await fillParameter(page, 'Receiver: Altitude', '150');
   await applyForm(page);
   const clearLink = await placeReceiver(page, `${PLAIN.lat}, ${PLAIN.lon}`);
-  await expect(getButton(page, 'Profile')).toBeInViewport({ ratio: 1 });
   await pressButton(page, 'Profile');
 
   await page.getByLabel('Path profile chart').click();
   await pressButton(page, 'Add an obstacle at the cursor');
-  await waitForForm(page);
   await fillParameter(page, 'Obstacle: Height', '900');
   await waitForLink(page, () => applyForm(page, 'obstacle-form'));
   await expect(page.getByText(/^Obstacle at /)).toBeVisible();

@@ -5,11 +5,9 @@ import {
   downloadFile,
   NODES_CSV,
   openImportSheet,
-  pressSheetButton,
-  selectTab,
   showFileRows,
 } from './support/exchange';
-import { computeCoverage, pressButton } from './support/planner';
+import { computeCoverage, pressButton, selectOption } from './support/planner';
 import { openPreview, tapMapAt } from './support/preview-page';
 
 const IN_SIGHT_OF_MESTAS = { lat: 37.7, lon: -105.07 };
@@ -23,11 +21,11 @@ test('a project moves with its results to a fresh, offline app', async ({
   await openPreview(page);
   await openImportSheet(page);
   await chooseFile(page, 'nodes.csv', NODES_CSV);
-  await pressSheetButton(page, 'New project');
+  await pressButton(page, 'New project');
   await computeCoverage(page);
   const areaText = await page.getByText(/mi² covered/).innerText();
   await pressButton(page, 'Project');
-  await selectTab(page, 'Links');
+  await selectOption(page, 'Links');
   const linksText = await page.getByText(/of 10 links work/).innerText();
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');
@@ -39,7 +37,7 @@ test('a project moves with its results to a fresh, offline app', async ({
   await fieldContext.setOffline(true);
   await openImportSheet(fieldPage);
   await chooseFile(fieldPage, 'nodes.ridgelink.json', fileText);
-  await pressSheetButton(fieldPage, 'Open as a new project');
+  await pressButton(fieldPage, 'Open as a new project');
 
   await expect(fieldPage.getByText(areaText)).toBeVisible();
   await expect(fieldPage.getByText(/project file, saved \d/)).toBeVisible();
@@ -48,7 +46,7 @@ test('a project moves with its results to a fresh, offline app', async ({
   await expect(fieldPage.getByText('Read from the map')).toBeVisible();
   await expect(fieldPage.getByLabel(/^Margin: \+\d/)).toBeVisible();
 
-  await pressSheetButton(fieldPage, 'Close');
+  await pressButton(fieldPage, 'Close');
   await pressButton(fieldPage, 'Project');
   await expect(fieldPage.getByText(linksText)).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  applyForm,
   DEMO_TRANSMITTER,
   fillParameter,
   getButton,
@@ -20,7 +21,6 @@ import {
   getCandidates,
   LA_VETA,
   openSiteSearch,
-  pressSheetButton,
   readMarginText,
   WALSENBURG,
 } from './support/site-search';
@@ -29,8 +29,7 @@ async function setParameters(page, textsByLabel) {
   await openParameters(page);
   for (const [label, text] of Object.entries(textsByLabel))
     await fillParameter(page, label, text);
-  await pressButton(page, 'Apply');
-  await expect(getButton(page, 'Apply')).toBeHidden();
+  await applyForm(page);
 }
 
 async function searchThreeTowns(page) {
@@ -98,7 +97,7 @@ test('find a relay: the profile of a failed link leads to two hops that work', a
 }) => {
   await tapReceiver(page, BEHIND_RIDGE);
   await expect(page.getByText('LINK FAILS')).toBeVisible();
-  await pressSheetButton(page, /^Profile/);
+  await pressButton(page, /^Profile/);
   await expect(page.getByText('A relay is the likelier fix')).toBeAttached();
 
   await pressButton(page, 'Find a relay');
@@ -118,7 +117,7 @@ test('find the next site: adding it connects the network', async ({ page }) => {
   await page.getByRole('radio', { name: 'Links' }).click();
   await pressButton(page, 'Find the next site');
 
-  await pressSheetButton(page, 'Add site');
+  await pressButton(page, 'Add site');
   await pressButton(page, 'Close');
 
   await expect(page.getByText(/sites · \d of 6 links work/)).toBeVisible();

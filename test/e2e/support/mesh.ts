@@ -12,7 +12,7 @@ export const MESH_SITES = {
   Aguilar: { lat: 37.4028, lon: -104.6533 },
 };
 
-/** Waits for the sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
+/** Waits for the end of the sheet's animation. A raw mouse action needs this, since it does not wait as a click does. */
 export async function waitForSheet(page: Page, buttonName: string | RegExp) {
   await expect(getButton(page, buttonName)).toBeInViewport({ ratio: 0.99 });
   await getButton(page, buttonName).hover();
