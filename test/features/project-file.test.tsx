@@ -101,6 +101,17 @@ describe('sharing', () => {
     expect(backup).toMatchObject(workspace);
   });
 
+  it('shares one file for a double tap', async () => {
+    const { services } = await launchApp();
+    services.sharing.shareFile.mockReturnValue(new Promise(() => {}));
+    await showFileRows();
+
+    await pressButton('Project file');
+    await pressButton('Project file');
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a share sheet that fails', async () => {
     const app = await launchApp();
     app.services.sharing.shareFile.mockRejectedValue(new Error('Disk full'));

@@ -27,15 +27,9 @@ async function launchWithResults(siteName, changes) {
   return services;
 }
 
-/** An export starts after a timeout, so that its indicator shows first. */
-async function pressExport(label) {
-  await pressButton(label);
-  await act(() => jest.advanceTimersByTimeAsync(0));
-}
-
 async function shareReport(format) {
   await pressButton('Share report');
-  await pressExport(format);
+  await pressButton(format);
 }
 
 async function shareKml({ sharing }) {
@@ -89,7 +83,7 @@ describe('the report', () => {
     await shareReport('Text');
 
     expect(getToast()).toHaveTextContent(
-      'The share sheet could not be opened.'
+      'This could not be shared. Try again.'
     );
   });
 });
@@ -111,10 +105,28 @@ describe('the link’s PDF', () => {
     printer.sharePdf.mockReturnValue(new Promise(() => {}));
     await shareReport('PDF report');
 
-    await pressExport('PDF report');
+    await pressButton('PDF report');
 
     expect(printer.sharePdf).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Preparing…')).toBeOnTheScreen();
+  });
+
+  it('is abandoned when its sheet closes', async () => {
+    const { printer } = await launchWithResults();
+    await pressButton('Share report');
+    // Each reading of the clock ends a slice of the work.
+    let nowMs = Date.now();
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => (nowMs += 100));
+    await pressButton('PDF report');
+    clock.mockRestore();
+
+    await pressButton('Close');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(printer.sharePdf).not.toHaveBeenCalled();
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 
   it('says when printing fails', async () => {
@@ -131,7 +143,7 @@ describe('the link’s PDF', () => {
     printer.sharePdf.mockRejectedValueOnce(new Error('No WebView'));
     await shareReport('PDF report');
 
-    await pressExport('PDF report');
+    await pressButton('PDF report');
 
     expect(printer.sharePdf).toHaveBeenCalledTimes(2);
   });
@@ -154,7 +166,7 @@ describe('the project’s share sheet', () => {
     const { services } = await launchApp(MESH);
     await openShareSheet();
 
-    await pressExport(label);
+    await pressButton(label);
 
     expect(services.sharing.shareFile.mock.calls).toMatchObject([
       [{ name, content: expect.stringContaining('Mesa') }],
@@ -165,7 +177,7 @@ describe('the project’s share sheet', () => {
     const { services } = await launchApp(MESH);
     await openShareSheet();
 
-    await pressExport('PDF report');
+    await pressButton('PDF report');
 
     expect(services.printer.sharePdf.mock.lastCall[1].html).toContain(
       '1 of 1 link works'
@@ -201,7 +213,7 @@ describe('the KML', () => {
     await pressButton('Compute coverage');
     await pressElement(screen.getByTestId('legend-scale'));
 
-    await pressExport('Share KML');
+    await pressButton('Share KML');
 
     expect(services.sharing.shareFile.mock.lastCall[0].content).toContain(
       'Covered by Transmitter'

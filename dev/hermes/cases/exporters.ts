@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import { createLinkResult } from '@/features/link/domain/link-result';
 import {
   createLinkInput,
@@ -28,7 +29,8 @@ const NAMES = [
 const TIME = new Date('2027-01-11T12:00:00Z');
 const DATE = '11 Jan 2027';
 
-export function runCases() {
+export async function runCases() {
+  const slicer = createTimeSlicer();
   const source = createSampleExport(NAMES);
   const { project, settings } = source;
   const link = resolveLink(project, {
@@ -55,11 +57,11 @@ export function runCases() {
   return {
     fileNames: NAMES.map((name) => createFileName(name, 'kml')),
     sitesCsv: buildSitesCsv(source),
-    linksCsv: buildLinksCsv(source),
+    linksCsv: await buildLinksCsv(source, slicer),
     gpx: buildSitesGpx(source),
-    kml: buildProjectKml(source, new Map(), openLink),
+    kml: await buildProjectKml(source, new Map(), openLink, slicer),
     text: buildLinkText(report),
-    linkPdf: buildLinkPdf(report, project.name).html,
-    projectPdf: buildProjectPdf(source, DATE).html,
+    linkPdf: (await buildLinkPdf(report, project.name, slicer)).html,
+    projectPdf: (await buildProjectPdf(source, DATE, slicer)).html,
   };
 }

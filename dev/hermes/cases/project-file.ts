@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import { readContent } from '@/features/import/data/read-content';
 import { getOpenProject } from '@/features/project/domain/project';
 import { serializeProjectFile } from '@/features/project-file/data/project-file-format';
@@ -27,11 +28,15 @@ async function rewriteFile(text: string) {
   const { file } = content.value;
   const project = getOpenProject(file);
   const results = restoreSweeps(project, file.results!.sweeps);
-  const sweeps = saveSweeps(project, results, null, file.savedAt);
-  return serializeProjectFile({
-    ...file,
-    results: { ...file.results!, sweeps },
-  });
+  const slicer = createTimeSlicer();
+  const sweeps = await saveSweeps(project, results, null, file.savedAt, slicer);
+  return serializeProjectFile(
+    {
+      ...file,
+      results: { ...file.results!, sweeps },
+    },
+    slicer
+  );
 }
 
 export function runCases() {

@@ -13,6 +13,11 @@ export interface TimeSlicer {
     items: readonly Item[],
     visitItem: (item: Item, index: number) => void
   ) => Promise<void>;
+  /** Unlike `forEach`, it may yield after every item, so it suits items that take long. */
+  readonly map: <Item, Value>(
+    items: readonly Item[],
+    convertItem: (item: Item, index: number) => Value
+  ) => Promise<Value[]>;
 }
 
 /** Once `signal` aborts, the work rejects at the end of its current slice. */
@@ -45,6 +50,14 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
         index++;
         return true;
       });
+    },
+    async map(items, convertItem) {
+      const values = [];
+      for (const [index, item] of items.entries()) {
+        values.push(convertItem(item, index));
+        if (Date.now() >= sliceEndMs) await yieldIfDue();
+      }
+      return values;
     },
   };
 }

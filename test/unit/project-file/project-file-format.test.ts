@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import { translateMessage } from '@/core/i18n/translate';
 import { createWorkspace } from '@/features/project/domain/project';
 import {
@@ -40,30 +41,32 @@ const arbitraryProjects = fc
   );
 
 describe('a round trip', () => {
-  function reopenProjects(projects) {
+  async function reopenProjects(projects) {
     const workspace = { projects, openProjectId: projects[0].id, radios: [] };
-    const text = serializeProjectFile(createBackupFile(workspace, SAVED_AT));
+    const text = await serializeProjectFile(
+      createBackupFile(workspace, SAVED_AT),
+      createTimeSlicer()
+    );
     const file = parseProjectFile(text)._unsafeUnwrap();
     return addProjectFile(file)(createWorkspace()).projects;
   }
 
-  it('keeps every value of every project', () => {
-    fc.assert(
-      fc.property(arbitraryProjects, (projects) => {
-        expect(reopenProjects(projects).map(removeIds)).toEqual(
-          projects.map(removeIds)
-        );
+  it('keeps every value of every project', async () => {
+    await fc.assert(
+      fc.asyncProperty(arbitraryProjects, async (projects) => {
+        const reopened = await reopenProjects(projects);
+        expect(reopened.map(removeIds)).toEqual(projects.map(removeIds));
       }),
       { seed: 16 }
     );
   });
 
-  it('reuses no ID', () => {
+  it('reuses no ID', async () => {
     const listIds = (projects) =>
       JSON.stringify(projects).match(/"id":"[^"]+"/g);
-    fc.assert(
-      fc.property(arbitraryProjects, (projects) => {
-        const newIds = listIds(reopenProjects(projects));
+    await fc.assert(
+      fc.asyncProperty(arbitraryProjects, async (projects) => {
+        const newIds = listIds(await reopenProjects(projects));
         expect(listIds(projects).filter((id) => newIds.includes(id))).toEqual(
           []
         );

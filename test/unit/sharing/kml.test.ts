@@ -1,5 +1,6 @@
 import { kml, kmlWithFolders } from '@tmcw/togeojson';
 
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import { buildKml } from '@/features/sharing/domain/kml';
 
 import { parseXml } from './export-fixtures';
@@ -40,23 +41,23 @@ function createOutlinePlan(coordinates, type = 'area') {
   return createPlan({ type, name: 'Covered', geometry, color: '#2447C5' });
 }
 
-function parseDocument(plan) {
-  return parseXml(buildKml('Plan', plan));
+async function parseDocument(plan) {
+  return parseXml(await buildKml('Plan', plan, createTimeSlicer()));
 }
 
-function parseFeature(plan) {
-  return kml(parseDocument(plan)).features[0];
+async function parseFeature(plan) {
+  return kml(await parseDocument(plan)).features[0];
 }
 
-test('a pin keeps its name, position and colour', () => {
-  expect(parseFeature(createPinPlan('Summit'))).toMatchObject({
+test('a pin keeps its name, position and colour', async () => {
+  expect(await parseFeature(createPinPlan('Summit'))).toMatchObject({
     geometry: { type: 'Point', coordinates: [-105.2217, 37.5842, 10] },
     properties: { name: 'Summit', 'label-color': '#1565f0' },
   });
 });
 
-test('a link has its ground track, its ray and its colour', () => {
-  expect(parseFeature(createLinkPlan('AGL'))).toMatchObject({
+test('a link has its ground track, its ray and its colour', async () => {
+  expect(await parseFeature(createLinkPlan('AGL'))).toMatchObject({
     geometry: {
       geometries: [
         {
@@ -77,8 +78,10 @@ test('a link has its ground track, its ray and its colour', () => {
   });
 });
 
-test('a link between heights of different references has no ray', () => {
-  expect(parseFeature(createLinkPlan('AMSL')).geometry.type).toBe('LineString');
+test('a link between heights of different references has no ray', async () => {
+  expect((await parseFeature(createLinkPlan('AMSL'))).geometry.type).toBe(
+    'LineString'
+  );
 });
 
 describe('an outline', () => {
@@ -87,19 +90,19 @@ describe('an outline', () => {
     createRectangle(1, 1, 2, 2).reverse(),
   ];
 
-  test('keeps its holes', () => {
-    expect(parseFeature(createOutlinePlan(rings)).geometry.coordinates).toEqual(
-      rings
-    );
+  test('keeps its holes', async () => {
+    expect(
+      (await parseFeature(createOutlinePlan(rings))).geometry.coordinates
+    ).toEqual(rings);
   });
 
-  test('has no fill as a ring', () => {
-    const { properties } = parseFeature(createOutlinePlan(rings, 'ring'));
+  test('has no fill as a ring', async () => {
+    const { properties } = await parseFeature(createOutlinePlan(rings, 'ring'));
     expect(properties).toMatchObject({ stroke: '#2447c5', 'fill-opacity': 0 });
   });
 
-  test('has no polygon when nothing is covered', () => {
-    expect(parseFeature(createOutlinePlan([])).geometry).toBeNull();
+  test('has no polygon when nothing is covered', async () => {
+    expect((await parseFeature(createOutlinePlan([]))).geometry).toBeNull();
   });
 });
 
@@ -116,21 +119,21 @@ describe('a heat band', () => {
     color: '#3DD6F5',
   });
 
-  test('keeps its polygons', () => {
-    const { geometries } = parseFeature(plan).geometry;
+  test('keeps its polygons', async () => {
+    const { geometries } = (await parseFeature(plan)).geometry;
     expect(geometries.map(({ coordinates }) => coordinates)).toEqual(polygons);
   });
 
-  test('is translucent and has no stroke', () => {
-    expect(parseFeature(plan).properties).toMatchObject({
+  test('is translucent and has no stroke', async () => {
+    expect((await parseFeature(plan)).properties).toMatchObject({
       fill: '#3dd6f5',
       'fill-opacity': 0.6,
       'stroke-opacity': 0,
     });
   });
 
-  test('is inside the heat folder', () => {
-    expect(kmlWithFolders(parseDocument(plan)).children).toMatchObject([
+  test('is inside the heat folder', async () => {
+    expect(kmlWithFolders(await parseDocument(plan)).children).toMatchObject([
       {
         meta: { name: 'Margin' },
         children: [{ properties: { name: '0 to 5 dB' } }],
@@ -148,19 +151,19 @@ describe('across 180°', () => {
       })
     );
 
-  test('a pin is wrapped', () => {
-    const { geometry } = parseFeature(
+  test('a pin is wrapped', async () => {
+    const { geometry } = await parseFeature(
       createPinPlan('Pin', { lat: 5, lon: -246 })
     );
     expect(geometry.coordinates).toEqual([114, 5, 10]);
   });
 
-  test('a polygon past +180 is cut, and its hole goes with the part that holds it', () => {
+  test('a polygon past +180 is cut, and its hole goes with the part that holds it', async () => {
     const rings = [
       createRectangle(179, 0, 183, 3),
       createRectangle(181, 1, 182, 2),
     ];
-    const { geometry } = parseFeature(createOutlinePlan(rings));
+    const { geometry } = await parseFeature(createOutlinePlan(rings));
     expect(listLongitudeSpans(geometry)).toEqual([
       [[179, 180]],
       [
@@ -170,8 +173,8 @@ describe('across 180°', () => {
     ]);
   });
 
-  test('a polygon past −180 is cut', () => {
-    const { geometry } = parseFeature(
+  test('a polygon past −180 is cut', async () => {
+    const { geometry } = await parseFeature(
       createOutlinePlan([createRectangle(-182, 0, -179, 1)])
     );
     expect(listLongitudeSpans(geometry)).toEqual([
@@ -180,8 +183,8 @@ describe('across 180°', () => {
     ]);
   });
 
-  test('a polygon wholly past 180 is shifted', () => {
-    const { geometry } = parseFeature(
+  test('a polygon wholly past 180 is shifted', async () => {
+    const { geometry } = await parseFeature(
       createOutlinePlan([createRectangle(181, 0, 182, 1)])
     );
     expect(geometry.coordinates).toEqual([createRectangle(-179, 0, -178, 1)]);
@@ -196,16 +199,25 @@ describe('names', () => {
     '&amp;',
     '"Ø" 📡',
     '</name><name>',
-  ])('%s stays text', (name) => {
-    expect(parseFeature(createPinPlan(name)).properties.name).toBe(name);
+  ])('%s stays text', async (name) => {
+    expect((await parseFeature(createPinPlan(name))).properties.name).toBe(
+      name
+    );
   });
 
-  test('the CDATA terminator, which XML forbids in text, is escaped', () => {
-    expect(buildKml('Plan', createPinPlan('a]]>b'))).not.toContain(']]>');
+  test('the CDATA terminator, which XML forbids in text, is escaped', async () => {
+    const text = await buildKml(
+      'Plan',
+      createPinPlan('a]]>b'),
+      createTimeSlicer()
+    );
+    expect(text).not.toContain(']]>');
   });
 
-  test('characters that XML forbids are removed', () => {
-    const { properties } = parseFeature(createPinPlan('A\u0000B\uffff\ud800C'));
+  test('characters that XML forbids are removed', async () => {
+    const { properties } = await parseFeature(
+      createPinPlan('A\u0000B\uffff\ud800C')
+    );
     expect(properties.name).toBe('A BC');
   });
 });

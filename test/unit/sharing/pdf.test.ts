@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import { buildLinkPdf } from '@/features/sharing/presentation/pdf/link-pdf';
 import { buildProjectPdf } from '@/features/sharing/presentation/pdf/project-pdf';
 import {
@@ -50,7 +51,7 @@ function listTextsBelowPage(document) {
 }
 
 describe('a link’s PDF', () => {
-  it('has the verdict, the chance, talk-back and the availability', () => {
+  it('has the verdict, the chance, talk-back and the availability', async () => {
     const report = createReport({
       receiver: { powerDbm: 20 },
       talkBack: { rxDbm: -105 },
@@ -60,7 +61,9 @@ describe('a link’s PDF', () => {
       },
     });
 
-    expect(listTexts(buildLinkPdf(report, null))).toEqual(
+    expect(
+      listTexts(await buildLinkPdf(report, null, createTimeSlicer()))
+    ).toEqual(
       expect.arrayContaining([
         'LINK CLOSES',
         'about 90 %',
@@ -70,7 +73,7 @@ describe('a link’s PDF', () => {
     );
   });
 
-  it('stays on one page with long names, many warnings and many losses', () => {
+  it('stays on one page with long names, many warnings and many losses', async () => {
     const numbers = Array.from({ length: 40 }, (_, index) => index);
     const report = createReport({
       transmitterName: 'W'.repeat(60),
@@ -80,7 +83,11 @@ describe('a link’s PDF', () => {
       },
     });
 
-    const document = buildLinkPdf(report, 'M'.repeat(60));
+    const document = await buildLinkPdf(
+      report,
+      'M'.repeat(60),
+      createTimeSlicer()
+    );
 
     expect(readPages(document)).toHaveLength(1);
     expect(listTexts(document)).toContain('Loss 39');
@@ -90,28 +97,34 @@ describe('a link’s PDF', () => {
   it.each([
     ['imperial', 612, 792],
     ['metric', 595, 842],
-  ])('has the usual paper for %s units', (lengthSystem, widthPt, heightPt) => {
-    const report = createReport({ settings: { lengthSystem } });
+  ])(
+    'has the usual paper for %s units',
+    async (lengthSystem, widthPt, heightPt) => {
+      const report = createReport({ settings: { lengthSystem } });
 
-    expect(buildLinkPdf(report, null)).toMatchObject({ widthPt, heightPt });
-  });
+      expect(
+        await buildLinkPdf(report, null, createTimeSlicer())
+      ).toMatchObject({ widthPt, heightPt });
+    }
+  );
 
-  it('keeps a name that is markup as text', () => {
+  it('keeps a name that is markup as text', async () => {
     const name = '</title><img src=x>&amp;';
 
-    const document = buildLinkPdf(
+    const document = await buildLinkPdf(
       createReport({ transmitterName: name }),
-      name
+      name,
+      createTimeSlicer()
     );
 
     expect(document.html).not.toContain('<img');
     expect(listTexts(document)).toContain(name);
   });
 
-  it('refers to no host or file', () => {
-    expect(buildLinkPdf(createReport(), null).html).not.toMatch(
-      /:\/\/|href|src=|url\((?!#)|@import/
-    );
+  it('refers to no host or file', async () => {
+    expect(
+      (await buildLinkPdf(createReport(), null, createTimeSlicer())).html
+    ).not.toMatch(/:\/\/|href|src=|url\((?!#)|@import/);
   });
 });
 
@@ -120,11 +133,15 @@ describe('a project’s PDF', () => {
     createNamedSite('Summit', SUMMIT),
     createNamedSite('Valley', VALLEY),
   ];
-  const buildPdf = (changes) =>
-    buildProjectPdf(createSource(changes), '11 Jan 2027');
+  const buildPdf = async (changes) =>
+    await buildProjectPdf(
+      createSource(changes),
+      '11 Jan 2027',
+      createTimeSlicer()
+    );
 
-  it('lists the sites and their link', () => {
-    expect(listTexts(buildPdf({ sites: pair }))).toEqual(
+  it('lists the sites and their link', async () => {
+    expect(listTexts(await buildPdf({ sites: pair }))).toEqual(
       expect.arrayContaining([
         '2 sites · 1 of 1 link works',
         '37.6, −105.2',
@@ -134,25 +151,42 @@ describe('a project’s PDF', () => {
     );
   });
 
-  it('says how many links have no budget', () => {
+  it('says how many links have no budget', async () => {
     expect(
-      listTexts(buildPdf({ sites: pair, getResult: () => undefined }))
+      listTexts(await buildPdf({ sites: pair, getResult: () => undefined }))
     ).toContain('Left out: 1 link without a current budget.');
   });
 
-  it('draws a single site at a finite position', () => {
-    expect(buildPdf({ sites: [pair[0]] }).html).not.toMatch(/NaN|Infinity/);
+  it('draws a single site at a finite position', async () => {
+    expect((await buildPdf({ sites: [pair[0]] })).html).not.toMatch(
+      /NaN|Infinity/
+    );
   });
 
-  it('keeps seven sites and their 21 links on one page', () => {
-    expect(readPages(buildPdf({ sites: createSites(7) }))).toHaveLength(1);
+  it('keeps seven sites and their 21 links on one page', async () => {
+    expect(readPages(await buildPdf({ sites: createSites(7) }))).toHaveLength(
+      1
+    );
   });
 
-  it('continues a large project on further pages', () => {
-    const document = buildPdf({ sites: createSites(60) });
+  it('continues a large project on further pages', async () => {
+    const document = await buildPdf({ sites: createSites(60) });
 
     expect(listTexts(document)).toContain('37.59, −105');
     expect(listTextsBelowPage(document)).toEqual([]);
+  });
+
+  it('lists a link of the weakest site when it cannot list all', async () => {
+    const getResult = (...names) => ({
+      rxDbm: names.includes('Node 59') ? -105 : -80,
+    });
+
+    const texts = listTexts(
+      await buildPdf({ sites: createSites(60), getResult })
+    );
+
+    expect(texts.join(' ')).toContain('lists 1,225 of 1,770 links');
+    expect(texts).toContain('Marginal');
   });
 });
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
 
+import { createTimeSlicer } from '@/core/helpers/time-slicer';
 import {
   createNumberFormat,
   setNumberFormat,
@@ -67,7 +68,7 @@ const arbitrarySites = fc.uniqueArray(arbitrarySite, {
 });
 
 const buildKml = (source) =>
-  buildProjectKml(source, new Map(), createOpenLink());
+  buildProjectKml(source, new Map(), createOpenLink(), createTimeSlicer());
 
 async function readFile(content) {
   const result = await readContent(new TextEncoder().encode(content));
@@ -90,7 +91,7 @@ it.each([
         setNumberFormat(createNumberFormat(...separators));
 
         const result = await readFile(
-          buildFile(createSource({ sites, settings: { lengthSystem } }))
+          await buildFile(createSource({ sites, settings: { lengthSystem } }))
         );
 
         expect(result).toEqual({
@@ -122,7 +123,7 @@ it('imports a route of its KML with both segments', async () => {
   };
 
   const result = await readFile(
-    buildKml(createSource({ sites: [], routes: [route] }))
+    await buildKml(createSource({ sites: [], routes: [route] }))
   );
 
   expect(result.routes).toMatchObject([route]);

@@ -1,14 +1,13 @@
 export const projectFileTexts = {
   projectFile: 'Project file',
-  projectFileDetail: 'Opens in Ridgelink on another phone',
+  projectFileDetail: 'Opens on another phone',
   projectFileIncludeResults: 'Include results',
-  projectFileIncludeResultsDetail: 'To read them without a network',
+  projectFileIncludeResultsDetail: 'To read them offline',
   projectFileBackup: 'Back up all projects',
   projectFileBackupDetail: 'One file, with your own radios',
   projectFileBackupName: 'Ridgelink backup {date}',
   projectFileOpened: 'Opened “{name}”',
   projectFileProjectsAdded: 'Added {count} projects',
-  projectFileShareFailed: 'The file could not be shared. Try again.',
   projectFileResultsTooLarge:
     'With its results this file would be over {limit} MB, too large to open. Switch off Include results.',
   projectFileBackupTooLarge:

@@ -24,7 +24,7 @@ export const sharingTexts = {
   shareNeedsLink: 'Needs two sites that can link',
   shareNeedsBudgets: 'No link is computed yet',
   sharePreparing: 'Preparing…',
-  shareFailed: 'The share sheet could not be opened.',
+  shareFailed: 'This could not be shared. Try again.',
   sharePdfFailed: 'The PDF could not be made or shared. Try again.',
   shareStale: 'Stale results are left out of the file.',
   shareLinkStale: 'This link has changed, and needs a new budget first.',
@@ -67,11 +67,11 @@ export const sharingTexts = {
   reportLinksNote: 'A link’s verdict is that of its weaker direction.',
   reportLinksLeftOut: 'Left out: {links} without a current budget.',
   reportLinksCut:
-    'This report lists the strongest {count} of {total} links. The links’ CSV file has them all.',
+    'This report lists {count} of {total} links: the strongest of each site. The links’ CSV file and the KML have them all.',
 
   kmlRoutes: 'Routes',
   kmlOpenLink: 'This link',
-  kmlStrongestLinks: 'The strongest {count} of {total} links',
+  kmlFailingLinks: 'Links that fail',
   kmlLink: '{from} to {to}: {verdict}',
   kmlHeights: 'Antenna heights: {from} and {to}',
   kmlLevels: '{label}: {level}, margin {margin}',

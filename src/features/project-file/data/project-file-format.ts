@@ -2,6 +2,7 @@ import { err, ok, type Result } from 'neverthrow';
 import * as z from 'zod';
 
 import { parseJson } from '@/core/helpers/parse-json';
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { Message } from '@/core/i18n/translate';
 
 import { findInconsistency } from '../domain/find-inconsistency';
@@ -21,12 +22,18 @@ const envelopeSchema = z.looseObject({
   version: z.int().min(1),
 });
 
-export function serializeProjectFile(file: ProjectFile): string {
-  return JSON.stringify({
-    format: FORMAT_NAME,
-    version: CURRENT_VERSION,
-    ...file,
-  });
+/** The sweeps hold up to two million cells, so each is serialised by itself. */
+export async function serializeProjectFile(
+  { results, ...fields }: ProjectFile,
+  slicer: TimeSlicer
+): Promise<string> {
+  const envelope = { format: FORMAT_NAME, version: CURRENT_VERSION, ...fields };
+  if (!results) return JSON.stringify({ ...envelope, results });
+  const sweeps = await slicer.map(results.sweeps, (sweep) =>
+    JSON.stringify(sweep)
+  );
+  const unclosedEnvelope = JSON.stringify(envelope).slice(0, -1);
+  return `${unclosedEnvelope},"results":{"sweeps":[${sweeps.join()}],"links":${JSON.stringify(results.links)}}}`;
 }
 
 /** Also true of a project file that is cut short. */

@@ -4,6 +4,7 @@ import {
 } from '@ridgelink/protocol';
 import type { MultiPolygon, Polygon } from 'geojson';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { computeCoveredAreaM2 } from '@/features/coverage/domain/coverage-grid';
 import {
   type CoverageResult,
@@ -110,14 +111,16 @@ export function saveSweeps(
   project: Project,
   results: ResultsBySiteId,
   server: PropagationServer | null,
-  savedAt: string
-): SavedSweep[] {
-  return project.sites.flatMap((site, siteIndex) => {
-    const result = results[site.id];
-    if (!result || !isSiteResultCurrent(result, project, site, server))
-      return [];
+  savedAt: string,
+  slicer: TimeSlicer
+): Promise<SavedSweep[]> {
+  const sweptSites = project.sites.filter((site) =>
+    isSiteResultCurrent(results[site.id], project, site, server)
+  );
+  return slicer.map(sweptSites, (site) => {
+    const result = results[site.id]!;
     return {
-      siteIndex,
+      siteIndex: project.sites.indexOf(site),
       savedAt: result.savedAt ?? savedAt,
       capabilities: result.plan.server.capabilities,
       rangeRingM: result.rangeRingM,
@@ -154,15 +157,16 @@ export function restoreSweeps(
 }
 
 /** Null if no direction has a current budget. */
-export function saveLinks(
+export async function saveLinks(
   project: Project,
   { nodes, budgets }: BudgetedNetwork,
-  savedAt: string
-): SavedLinks | null {
+  savedAt: string,
+  slicer: TimeSlicer
+): Promise<SavedLinks | null> {
   const siteIndices = new Map(
     project.sites.map(({ id }, siteIndex) => [id, siteIndex])
   );
-  const savedBudgets = nodes.flatMap((transmitter) =>
+  const budgetsByNode = await slicer.map(nodes, (transmitter) =>
     nodes.flatMap((receiver) => {
       const budget = findBudget(budgets, transmitter, receiver);
       if (!budget || !isBudgetCurrent(budget, transmitter, receiver)) return [];
@@ -174,6 +178,7 @@ export function saveLinks(
       };
     })
   );
+  const savedBudgets = budgetsByNode.flat();
   if (savedBudgets.length === 0) return null;
   const capabilities = nodes[0]?.server?.capabilities ?? [];
   return { savedAt, capabilities, budgets: savedBudgets };

@@ -5,42 +5,49 @@ import { DetailRow } from '@/core/components/detail-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/use-theme';
+import { ExportRow } from '@/features/sharing/presentation/export-list';
+import { useExporter } from '@/features/sharing/presentation/use-exporter';
 
-import { useShareProjectFile } from './use-share-project-file';
+import { useProjectFileExports } from './use-project-file-exports';
 
 /** Shares the open project, or all projects, as a file that this app opens again. */
 export function ProjectFileSection() {
   const palette = usePalette();
-  const { hasResults, shareProject, shareBackup } = useShareProjectFile();
-  const [isSwitchOn, setIsSwitchOn] = useState(true);
-  const includesResults = hasResults && isSwitchOn;
+  const exporter = useExporter();
+  const [includesResults, setIncludesResults] = useState(true);
+  const { hasResults, createProjectExport, createBackupExport } =
+    useProjectFileExports(includesResults);
   return (
     <Section>
-      <DetailRow
+      <ExportRow
         icon="file"
         label={t('projectFile')}
         detail={t('projectFileDetail')}
-        onPress={() => shareProject(includesResults)}
+        createExport={createProjectExport}
+        exporter={exporter}
       />
       {hasResults && (
         <DetailRow
+          icon="radar"
+          iconColor="textSecondary"
           label={t('projectFileIncludeResults')}
           detail={t('projectFileIncludeResultsDetail')}
         >
           <Switch
             aria-label={t('projectFileIncludeResults')}
-            value={isSwitchOn}
+            value={includesResults}
             trackColor={{ false: palette.handle, true: palette.accent }}
             thumbColor={palette.pinBorder}
-            onValueChange={setIsSwitchOn}
+            onValueChange={setIncludesResults}
           />
         </DetailRow>
       )}
-      <DetailRow
+      <ExportRow
         icon="archive"
         label={t('projectFileBackup')}
         detail={t('projectFileBackupDetail')}
-        onPress={shareBackup}
+        createExport={createBackupExport}
+        exporter={exporter}
       />
     </Section>
   );

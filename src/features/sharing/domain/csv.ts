@@ -10,19 +10,23 @@ const FORMULA_PATTERN = /^'*[=+\-@]/;
 /** Null is an empty cell. */
 export type CsvCell = string | number | null;
 
-/** RFC 4180, with every text quoted. Text that a spreadsheet would take as a formula starts with an apostrophe. */
+/** `lines` are the output of {@link formatCsvRows}. */
 export function buildCsv(
   titles: readonly string[],
-  rows: readonly (readonly CsvCell[])[]
+  lines: readonly string[]
 ): string {
-  const body = Papa.unparse(
+  return `${BYTE_ORDER_MARK}${[titles.join(','), ...lines].join('\r\n')}\r\n`;
+}
+
+/** RFC 4180, with every text quoted. Text that a spreadsheet would take as a formula starts with an apostrophe. */
+export function formatCsvRows(rows: readonly (readonly CsvCell[])[]): string {
+  return Papa.unparse(
     rows.map((row) => row.map(cleanCell)),
     {
       quotes: (cell: unknown) => typeof cell === 'string',
       escapeFormulae: FORMULA_PATTERN,
     }
   );
-  return `${BYTE_ORDER_MARK}${titles.join(',')}\r\n${body}\r\n`;
 }
 
 function cleanCell(cell: CsvCell): CsvCell {

@@ -9,7 +9,8 @@ import {
   buildName,
   COORDINATE_DECIMAL_COUNT,
   createHeightField,
-  serializeXml,
+  serializeElement,
+  XML_DECLARATION,
 } from './xml';
 
 const NAMESPACES = {
@@ -25,12 +26,12 @@ interface Waypoint {
 
 /** A GPX 1.1 document. It has no `ele`, which is the ground and not the antenna. */
 export function buildGpx(name: string, waypoints: readonly Waypoint[]): string {
-  return serializeXml(
-    x('gpx', { ...NAMESPACES, version: '1.1', creator: t('appName') }, [
-      x('metadata', [buildName(name)]),
-      ...waypoints.map(buildWaypoint),
-    ])
+  const root = x(
+    'gpx',
+    { ...NAMESPACES, version: '1.1', creator: t('appName') },
+    [x('metadata', [buildName(name)]), ...waypoints.map(buildWaypoint)]
   );
+  return `${XML_DECLARATION}${serializeElement(root)}\n`;
 }
 
 function buildWaypoint({ name, position, station }: Waypoint) {

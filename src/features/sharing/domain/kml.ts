@@ -2,6 +2,7 @@ import { type GeoPoint, wrapLongitude } from '@ridgelink/protocol';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { x } from 'xastscript';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { AntennaHeight } from '@/core/units/length';
 
 import { splitAtAntimeridian } from './antimeridian';
@@ -10,7 +11,8 @@ import {
   buildName,
   COORDINATE_DECIMAL_COUNT,
   createHeightField,
-  serializeXml,
+  serializeElement,
+  XML_DECLARATION,
   type XmlElement,
 } from './xml';
 
@@ -55,19 +57,29 @@ const LINE_WIDTH = 3;
 const COORDINATE_FACTOR = 10 ** COORDINATE_DECIMAL_COUNT;
 
 /** A KML 2.2 document, without the folders that are empty. */
-export function buildKml(name: string, folders: readonly KmlFolder[]): string {
-  const document = x('Document', [
-    buildName(name),
-    ...folders
-      .filter(({ placemarks }) => placemarks.length > 0)
-      .map((folder) =>
-        x('Folder', [
-          buildName(folder.name),
-          ...folder.placemarks.map(buildPlacemark),
-        ])
-      ),
-  ]);
-  return serializeXml(x('kml', { xmlns: KML_NAMESPACE }, document));
+export async function buildKml(
+  name: string,
+  folders: readonly KmlFolder[],
+  slicer: TimeSlicer
+): Promise<string> {
+  // A full project has 20,000 placemarks, so each is serialised by itself.
+  const parts = [
+    [XML_DECLARATION, `<kml xmlns="${KML_NAMESPACE}"><Document>`],
+    serializeElement(buildName(name)),
+  ];
+  for (const folder of folders) {
+    if (folder.placemarks.length === 0) continue;
+    const placemarks = await slicer.map(folder.placemarks, (placemark) =>
+      serializeElement(buildPlacemark(placemark))
+    );
+    parts.push(
+      '<Folder>',
+      serializeElement(buildName(folder.name)),
+      placemarks,
+      '</Folder>'
+    );
+  }
+  return [...parts.flat(), '</Document></kml>\n'].join('');
 }
 
 /** KML's schema fixes the order of the children. */

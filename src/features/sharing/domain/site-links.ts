@@ -1,5 +1,6 @@
 import { computeDistanceM } from '@ridgelink/protocol';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { floorToTenth } from '@/core/units/format-number';
 import {
   canLink,
@@ -35,11 +36,12 @@ export interface SiteLink {
 const LOWEST_MARGIN_DB = Number.MIN_SAFE_INTEGER;
 
 /** The links whose budgets are all current, strongest first. `sites` holds the site of every node. */
-export function listSiteLinks(
+export async function listSiteLinks(
   sites: readonly Site[],
   nodes: readonly NetworkNode[],
-  budgets: PairBudgets
-): SiteLink[] {
+  budgets: PairBudgets,
+  slicer: TimeSlicer
+): Promise<SiteLink[]> {
   const sitesById = new Map(sites.map((site) => [site.id, site]));
 
   /** Null without a current budget. */
@@ -79,18 +81,43 @@ export function listSiteLinks(
     };
   }
 
-  return nodes
-    .flatMap((node, index) =>
-      nodes
-        .slice(index + 1)
-        .map((other) =>
-          canLink(node, other) ? findLink(node, other) : findLink(other, node)
-        )
-    )
+  const linksByNode = await slicer.map(nodes, (node, index) =>
+    nodes
+      .slice(index + 1)
+      .map((other) =>
+        canLink(node, other) ? findLink(node, other) : findLink(other, node)
+      )
+  );
+  return linksByNode
+    .flat()
     .filter((link) => link !== null)
     .sort(
       (link, other) =>
         (other.marginDb ?? LOWEST_MARGIN_DB) -
         (link.marginDb ?? LOWEST_MARGIN_DB)
     );
+}
+
+/**
+ * At most `maxCount` of `links`, which are strongest first, in the same order. Every site gets its
+ * strongest link before any gets its second, so that a remote site is not left out.
+ */
+export function selectLinksPerSite(
+  links: readonly SiteLink[],
+  maxCount: number
+): readonly SiteLink[] {
+  const linkCounts = new Map<Site, number>();
+  const countLink = (site: Site) => {
+    const count = (linkCounts.get(site) ?? 0) + 1;
+    linkCounts.set(site, count);
+    return count;
+  };
+  const linksByRank: SiteLink[][] = [];
+  for (const link of links) {
+    const { transmitter, receiver } = link.forward;
+    const rank = Math.min(countLink(transmitter), countLink(receiver));
+    (linksByRank[rank] ??= []).push(link);
+  }
+  const selected = new Set(linksByRank.flat().slice(0, maxCount));
+  return links.filter((link) => selected.has(link));
 }

@@ -13,10 +13,11 @@ export const COORDINATE_DECIMAL_COUNT = 6;
 /** Any whole number of feet is exact. */
 const HEIGHT_DECIMAL_COUNT = 4;
 
-export function serializeXml(root: XmlElement): string {
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
+
+export function serializeElement(element: XmlElement): string {
   // The serialiser leaves ">" unescaped, and XML forbids "]]>" in text.
-  const xml = toXml(root).replace(/]]>/g, ']]&gt;');
-  return `<?xml version="1.0" encoding="UTF-8"?>\n${xml}\n`;
+  return toXml(element).replace(/]]>/g, ']]&gt;');
 }
 
 export function buildName(name: string) {

@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { t } from '@/core/i18n/translate';
 import { buildCircle } from '@/core/map/circle';
 import { formatNumber } from '@/core/units/format-number';
@@ -50,18 +51,22 @@ function createHeatFolder(
 }
 
 /** The area of each swept site, and the transmitter's range and heat map. */
-export function listCoverageFolders(
+export async function listCoverageFolders(
   { sites, activeSiteId }: Project,
   sweeps: SiteSweeps,
-  settings: AppSettings
-): KmlFolder[] {
+  settings: AppSettings,
+  slicer: TimeSlicer
+): Promise<KmlFolder[]> {
   const color = settings.outlineColor;
-  const areas = sites.flatMap((site): KmlPlacemark[] => {
-    const coverage = sweeps.get(site.id);
-    if (!coverage) return [];
-    const name = t('kmlCoverage', { name: getSiteLabel(site) });
-    return [{ type: 'area', name, geometry: findOutline(coverage), color }];
-  });
+  const areas = await slicer.map(
+    sites.filter(({ id }) => sweeps.has(id)),
+    (site): KmlPlacemark => ({
+      type: 'area',
+      name: t('kmlCoverage', { name: getSiteLabel(site) }),
+      geometry: findOutline(sweeps.get(site.id)!),
+      color,
+    })
+  );
   const name = t('kmlCoverageFolder');
   const active = activeSiteId === null ? undefined : sweeps.get(activeSiteId);
   if (!active) return [{ name, placemarks: areas }];

@@ -6,14 +6,14 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/use-theme';
 
-import { type Export, useExporter } from './use-exporter';
+import { type CreateExport, type Exporter, useExporter } from './use-exporter';
 
 export interface ExportOption {
   readonly icon: IconName;
   readonly label: string;
   readonly detail: string;
   /** Null while there is nothing to export. `detail` then says why. */
-  readonly createExport: (() => Export) | null;
+  readonly createExport: CreateExport | null;
 }
 
 interface ExportListProps {
@@ -22,26 +22,36 @@ interface ExportListProps {
 }
 
 export function ExportList({ options, footer }: ExportListProps) {
-  const palette = usePalette();
-  const { busyId, runExport } = useExporter();
+  const exporter = useExporter();
   return (
     <Section footer={footer}>
-      {options.map(({ icon, label, detail, createExport }) => (
-        <DetailRow
-          key={label}
-          icon={icon}
-          iconColor={createExport ? 'accent' : 'handle'}
-          label={label}
-          detail={busyId === label ? t('sharePreparing') : detail}
-          onPress={
-            createExport ? () => runExport(label, createExport) : undefined
-          }
-        >
-          {busyId === label && (
-            <ActivityIndicator color={palette.textSecondary} aria-hidden />
-          )}
-        </DetailRow>
+      {options.map((option) => (
+        <ExportRow key={option.label} exporter={exporter} {...option} />
       ))}
     </Section>
+  );
+}
+
+export function ExportRow({
+  icon,
+  label,
+  detail,
+  createExport,
+  exporter: { busyId, runExport },
+}: ExportOption & { readonly exporter: Exporter }) {
+  const palette = usePalette();
+  const isBusy = busyId === label;
+  return (
+    <DetailRow
+      icon={icon}
+      iconColor={createExport ? 'accent' : 'handle'}
+      label={label}
+      detail={isBusy ? t('sharePreparing') : detail}
+      onPress={createExport ? () => runExport(label, createExport) : undefined}
+    >
+      {isBusy && (
+        <ActivityIndicator color={palette.textSecondary} aria-hidden />
+      )}
+    </DetailRow>
   );
 }

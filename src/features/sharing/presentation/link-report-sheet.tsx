@@ -40,10 +40,14 @@ export function LinkReportSheet({ onClose }: { readonly onClose: () => void }) {
       detail: t('shareLinkPdfDetail'),
       createExport:
         openLink &&
-        (() => ({
+        (async (slicer) => ({
           type: 'pdf',
           name: formatLinkTitle(link),
-          document: buildLinkPdf(createReport(openLink), project.name),
+          document: await buildLinkPdf(
+            createReport(openLink),
+            project.name,
+            slicer
+          ),
         })),
     },
     {

@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import type { AppSettings } from '@/features/app-settings/domain/app-settings';
 import type { Network } from '@/features/network/presentation/network-store';
 import type { Project } from '@/features/project/domain/project';
@@ -12,12 +13,12 @@ export interface ProjectExport {
   readonly settings: AppSettings;
 }
 
-export function listExportedLinks({
-  project,
-  network,
-}: ProjectExport): SiteLink[] {
+export async function listExportedLinks(
+  { project, network }: ProjectExport,
+  slicer: TimeSlicer
+): Promise<SiteLink[]> {
   return network
-    ? listSiteLinks(project.sites, network.nodes, network.budgets)
+    ? listSiteLinks(project.sites, network.nodes, network.budgets, slicer)
     : [];
 }
 

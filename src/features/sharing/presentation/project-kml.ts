@@ -1,8 +1,8 @@
 import { classifyMargin } from '@ridgelink/protocol';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { t } from '@/core/i18n/translate';
 import { lightPalette } from '@/core/theme/palettes';
-import { formatNumber } from '@/core/units/format-number';
 import {
   formatAntennaHeight,
   formatDistance,
@@ -38,9 +38,6 @@ import {
 import type { OpenLink } from './link-report';
 import { listExportedLinks, type ProjectExport } from './project-export';
 
-/** Every link of 63 sites. The 19,900 of a full project would make a file that viewers and import refuse. */
-export const MAX_KML_LINK_COUNT = 2000;
-
 interface LinkFigures {
   readonly distanceM: number;
   readonly freqMHz: number;
@@ -51,11 +48,12 @@ interface LinkFigures {
 }
 
 /** The sites, their current links and sweeps, the routes, and the link that is open. */
-export function buildProjectKml(
+export async function buildProjectKml(
   source: ProjectExport,
   sweeps: SiteSweeps,
-  openLink: OpenLink | null
-): string {
+  openLink: OpenLink | null,
+  slicer: TimeSlicer
+): Promise<string> {
   const { project, settings } = source;
   const system = settings.lengthSystem;
   const routes = project.routes.map(({ name, segments }): KmlPlacemark => ({
@@ -65,16 +63,28 @@ export function buildProjectKml(
     color: lightPalette.accent,
     details: [formatDistance(computeRouteLengthM(segments), system)],
   }));
-  return buildKml(getProjectLabel(project), [
+  const links = await slicer.map(
+    await listExportedLinks(source, slicer),
+    (link) => createLinkLine(link, system)
+  );
+  const folders = [
     {
       name: t('reportSites'),
       placemarks: project.sites.map((site) => createSitePin(site, source)),
     },
     ...(openLink ? [createOpenLinkFolder(openLink, system)] : []),
-    createLinkFolder(listExportedLinks(source), system),
+    {
+      name: t('reportLinks'),
+      placemarks: links.filter(({ isHidden }) => !isHidden),
+    },
+    {
+      name: t('kmlFailingLinks'),
+      placemarks: links.filter(({ isHidden }) => isHidden),
+    },
     { name: t('kmlRoutes'), placemarks: routes },
-    ...listCoverageFolders(project, sweeps, settings),
-  ]);
+    ...(await listCoverageFolders(project, sweeps, settings, slicer)),
+  ];
+  return buildKml(getProjectLabel(project), folders, slicer);
 }
 
 function getAntenna({
@@ -157,24 +167,6 @@ function createLinkLine(link: SiteLink, system: LengthSystem): KmlPlacemark {
     color: lightPalette[verdict ?? 'textSecondary'],
     details: listLinkDetails(figures, system),
     isHidden: verdict === null || verdict === 'fails',
-  };
-}
-
-function createLinkFolder(
-  links: readonly SiteLink[],
-  system: LengthSystem
-): KmlFolder {
-  return {
-    name:
-      links.length > MAX_KML_LINK_COUNT
-        ? t('kmlStrongestLinks', {
-            count: formatNumber(MAX_KML_LINK_COUNT, 0),
-            total: formatNumber(links.length, 0),
-          })
-        : t('reportLinks'),
-    placemarks: links
-      .slice(0, MAX_KML_LINK_COUNT)
-      .map((link) => createLinkLine(link, system)),
   };
 }
 

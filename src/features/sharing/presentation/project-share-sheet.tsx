@@ -17,7 +17,7 @@ import { buildProjectPdf } from './pdf/project-pdf';
 import { countPendingLinks } from './project-export';
 import { buildLinksCsv, buildSitesCsv, buildSitesGpx } from './project-tables';
 import { useCreateKmlExport, useProjectExport } from './use-export-sources';
-import type { Export } from './use-exporter';
+import type { CreateExport } from './use-exporter';
 
 interface ProjectShareSheetProps {
   /** Further sections, below the exports. */
@@ -37,7 +37,7 @@ export function ProjectShareSheet({
   const pendingCount = countPendingLinks(network);
   const linkCount = (network?.summary.linkCount ?? 0) - pendingCount;
 
-  const requireSites = (detail: string, createExport: () => Export) =>
+  const requireSites = (detail: string, createExport: CreateExport) =>
     sites.length > 0
       ? { detail, createExport }
       : { detail: t('shareNeedsSite'), createExport: null };
@@ -45,10 +45,14 @@ export function ProjectShareSheet({
     {
       icon: 'report',
       label: t('sharePdf'),
-      ...requireSites(t('shareProjectPdfDetail'), () => ({
+      ...requireSites(t('shareProjectPdfDetail'), async (slicer) => ({
         type: 'pdf',
         name,
-        document: buildProjectPdf(source, formatDate(new Date().toISOString())),
+        document: await buildProjectPdf(
+          source,
+          formatDate(new Date().toISOString()),
+          slicer
+        ),
       })),
     },
     {
@@ -79,10 +83,10 @@ export function ProjectShareSheet({
           : t(pendingCount > 0 ? 'shareNeedsBudgets' : 'shareNeedsLink'),
       createExport:
         linkCount > 0
-          ? () => ({
+          ? async (slicer) => ({
               type: 'csv',
               name: t('shareLinksName', { name }),
-              content: buildLinksCsv(source),
+              content: await buildLinksCsv(source, slicer),
             })
           : null,
     },

@@ -4,13 +4,14 @@ import {
   roundToDecimals,
 } from '@ridgelink/protocol';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { LENGTH_UNITS } from '@/core/units/length';
 import { getFixedAzimuthDeg } from '@/features/project/domain/antenna';
 import { getPropagation } from '@/features/project/domain/project';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
-import { buildCsv, type CsvCell } from '../domain/csv';
+import { buildCsv, type CsvCell, formatCsvRows } from '../domain/csv';
 import { buildGpx } from '../domain/gpx';
 import type { LinkDirection, SiteLink } from '../domain/site-links';
 import { listExportedLinks, type ProjectExport } from './project-export';
@@ -57,11 +58,14 @@ export function buildSitesCsv({ project, settings }: ProjectExport): string {
       getFixedAzimuthDeg(station.antenna),
     ];
   });
-  return buildCsv(titles, rows);
+  return buildCsv(titles, [formatCsvRows(rows)]);
 }
 
 /** One row for each direction. */
-export function buildLinksCsv(source: ProjectExport): string {
+export async function buildLinksCsv(
+  source: ProjectExport,
+  slicer: TimeSlicer
+): Promise<string> {
   const distanceUnit = LENGTH_UNITS[source.settings.lengthSystem].long;
   const titles = [
     'from',
@@ -91,9 +95,12 @@ export function buildLinksCsv(source: ProjectExport): string {
     levels && classifyMargin(levels.marginDb),
     messages.join(' ') || null,
   ];
-  const rows = listExportedLinks(source).flatMap((link) => [
-    createRow(link, link.forward),
-    ...(link.reverse ? [createRow(link, link.reverse)] : []),
-  ]);
-  return buildCsv(titles, rows);
+  const links = await listExportedLinks(source, slicer);
+  const lines = await slicer.map(links, (link) =>
+    formatCsvRows([
+      createRow(link, link.forward),
+      ...(link.reverse ? [createRow(link, link.reverse)] : []),
+    ])
+  );
+  return buildCsv(titles, lines);
 }

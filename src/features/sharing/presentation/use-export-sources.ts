@@ -16,7 +16,7 @@ import { getProjectLabel } from '@/features/project/presentation/project-texts';
 import type { OpenLink } from './link-report';
 import type { ProjectExport } from './project-export';
 import { buildProjectKml } from './project-kml';
-import type { Export } from './use-exporter';
+import type { CreateExport } from './use-exporter';
 
 export function useProjectExport(): ProjectExport {
   return {
@@ -36,14 +36,14 @@ export function useCurrentLink(): OpenLink | null {
 }
 
 /** Returns the function that builds the project's KML, and tells the user if it leaves stale results out. */
-export function useCreateKmlExport(): () => Export {
+export function useCreateKmlExport(): CreateExport {
   const source = useProjectExport();
   const openLink = useCurrentLink();
   const isLinkStale = useIsLinkStale();
   const server = useConnection((state) => state.server);
   const results = useCoverage((state) => state.results);
 
-  return () => {
+  return async (slicer) => {
     const { project, network } = source;
     const sweptSites = project.sites.filter(({ id }) => results[id]);
     const sweeps = new Map(
@@ -62,7 +62,7 @@ export function useCreateKmlExport(): () => Export {
     return {
       type: 'kml',
       name: getProjectLabel(project),
-      content: buildProjectKml(source, sweeps, openLink),
+      content: await buildProjectKml(source, sweeps, openLink, slicer),
     };
   };
 }

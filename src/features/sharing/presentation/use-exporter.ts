@@ -1,11 +1,13 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { createTimeSlicer, type TimeSlicer } from '@/core/helpers/time-slicer';
 import type { PrintDocument } from '@/core/services/printer';
 import { useServices } from '@/core/services/services-context';
 import { showToast } from '@/core/toasts/toast-host';
 
 import { createFileName } from '../domain/file-name';
 
+/** By extension. */
 const FILE_TYPES = {
   kml: {
     mimeType: 'application/vnd.google-earth.kml+xml',
@@ -19,10 +21,15 @@ const FILE_TYPES = {
     mimeType: 'application/gpx+xml',
     typeIdentifier: 'com.topografix.gpx',
   },
+  // Every mail and chat app accepts a name that ends in ".json".
+  'ridgelink.json': {
+    mimeType: 'application/json',
+    typeIdentifier: 'public.json',
+  },
 };
 
 /** What is handed to the system's share sheet. A `name` has no extension. */
-export type Export =
+type Export =
   | { readonly type: 'text'; readonly text: string }
   | {
       readonly type: 'pdf';
@@ -35,11 +42,19 @@ export type Export =
       readonly content: string;
     };
 
-/** Builds and shares one export at a time. `busyId` is the `id` of the one in progress. */
+/** Gives null when there is nothing to share, after it has told the user why. */
+export type CreateExport = (
+  slicer: TimeSlicer
+) => Export | Promise<Export | null>;
+
+export type Exporter = ReturnType<typeof useExporter>;
+
+/** Builds and shares one export at a time, and abandons it on unmount. `busyId` is the `id` of the one in progress. */
 export function useExporter() {
   const { sharing, printer } = useServices();
   const [busyId, setBusyId] = useState<string | null>(null);
-  const isBusyRef = useRef(false);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   function shareExport(item: Export): Promise<void> {
     if (item.type === 'text') return sharing.shareText(item.text);
@@ -49,21 +64,21 @@ export function useExporter() {
     return sharing.shareFile({ ...FILE_TYPES[item.type], name, content });
   }
 
-  async function runExport(id: string, createExport: () => Export) {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
+  async function runExport(id: string, createExport: CreateExport) {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setBusyId(id);
-    // Lets the indicator appear before a large project blocks the thread.
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    let item: Export | undefined;
+    let item: Export | null = null;
     try {
-      item = createExport();
-      await shareExport(item);
+      item = await createExport(createTimeSlicer(signal));
+      if (item) await shareExport(item);
     } catch {
       const key = item?.type === 'pdf' ? 'sharePdfFailed' : 'shareFailed';
-      showToast({ tone: 'error', message: { key } });
+      if (item || !signal.aborted)
+        showToast({ tone: 'error', message: { key } });
     }
-    isBusyRef.current = false;
+    controllerRef.current = null;
     setBusyId(null);
   }
 

@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { t } from '@/core/i18n/translate';
 import type { PrintDocument } from '@/core/services/printer';
 import type { ColorName } from '@/core/theme/palettes';
@@ -33,8 +34,9 @@ const BUDGET_WEIGHTS = [3, 1];
 /** Always one page. `projectName` is null for a project that the user has not named. */
 export function buildLinkPdf(
   report: LinkReport,
-  projectName: string | null
-): PrintDocument {
+  projectName: string | null,
+  slicer: TimeSlicer
+): Promise<PrintDocument> {
   const paper = print.paperSizes[report.system];
   const kind = [t('reportLinkKind'), projectName].filter(Boolean).join(' · ');
   const createContent = (width: number) =>
@@ -61,7 +63,12 @@ export function buildLinkPdf(
       ],
       print.sectionGap
     );
-  return createDocument(report.title, [fitPage(createContent, paper)], paper);
+  return createDocument(
+    report.title,
+    [fitPage(createContent, paper)],
+    paper,
+    slicer
+  );
 }
 
 function createSummary(report: LinkReport, width: number): Block {

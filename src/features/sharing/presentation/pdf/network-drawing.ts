@@ -58,10 +58,11 @@ export function createNetworkDrawing(
   );
   const lineWidth =
     links.length > MAX_BOLD_LINK_COUNT ? print.ruleWidth : print.lineWidth;
-  const lines = links.map(({ indices, marginDb }) => {
-    const ends = indices.map((index) =>
-      projectPosition(nodes[index]!.position)
-    );
+  const linkEnds = links.map(({ indices }) =>
+    indices.map((index) => projectPosition(nodes[index]!.position))
+  );
+  const lines = links.map(({ marginDb }, linkIndex) => {
+    const ends = linkEnds[linkIndex]!;
     const verdict = classifyMargin(marginDb);
     return x('path', {
       d: `M${ends.map(({ left, top }) => `${left} ${top}`).join('L')}`,
@@ -74,7 +75,7 @@ export function createNetworkDrawing(
     x('rect', { width, height, rx: print.cardRadius, fill: lightPalette.page }),
     ...lines,
     ...points.map(({ left, top }) => drawDot(left, top, 'cursorPin')),
-    ...drawLabels(project.sites.map(getSiteLabel), points, width),
+    ...drawLabels(project.sites.map(getSiteLabel), points, linkEnds, width),
     ...drawScaleBar(metersPerPoint, settings.lengthSystem),
     drawText(
       t('reportNetworkKey'),
@@ -122,10 +123,22 @@ function isOverlapping(box: Box, other: Box): boolean {
   );
 }
 
-/** Puts each name on the first side of its dot that is free, and leaves it out if none is. */
+/** Whether most of the lines that end at `point` leave it downwards. */
+function hasLinesBelow(point: Point, linkEnds: readonly Point[][]): boolean {
+  const offsets = linkEnds
+    .filter((ends) =>
+      ends.some(({ left, top }) => left === point.left && top === point.top)
+    )
+    .flat()
+    .map(({ top }) => Math.sign(top - point.top));
+  return offsets.reduce((sum, offset) => sum + offset, 0) > 0;
+}
+
+/** Puts each name on the first side of its dot that is free, beginning opposite its lines, and leaves it out if none is. */
 function drawLabels(
   names: readonly string[],
   points: readonly Point[],
+  linkEnds: readonly Point[][],
   maxLeft: number
 ): XmlElement[] {
   const radius = print.dotRadius;
@@ -142,9 +155,12 @@ function drawLabels(
   return points.flatMap(({ left, top }, index) => {
     const name = shortenName(names[index]!, names, MAX_LABEL_LENGTH);
     const width = estimateTextWidth(name, 'strong');
+    const below = { left: left - width / 2, top: top + gap, width, height };
+    const above = { ...below, top: top - gap - height };
     const box = [
-      { left: left - width / 2, top: top + gap, width, height },
-      { left: left - width / 2, top: top - gap - height, width, height },
+      ...(hasLinesBelow({ left, top }, linkEnds)
+        ? [above, below]
+        : [below, above]),
       { left: left + gap, top: top - height / 2, width, height },
       { left: left - gap - width, top: top - height / 2, width, height },
     ].find(

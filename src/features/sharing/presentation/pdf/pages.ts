@@ -1,6 +1,7 @@
 import { toXml } from 'xast-util-to-xml';
 import { x } from 'xastscript';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { t } from '@/core/i18n/translate';
 import type { PaperSize, PrintDocument } from '@/core/services/printer';
 import { print } from '@/core/theme/print';
@@ -57,23 +58,24 @@ export function fitPage(
 }
 
 /** One page if the sections need to shrink only a little for it, and otherwise as many as they take. */
-export function layOutSections(
-  listSections: (width: number) => readonly (Block | Table)[],
+export async function layOutSections(
+  listSections: (width: number) => Promise<readonly (Block | Table)[]>,
   paper: PaperSize
-): Page[] {
-  const pages = paginateSections(listSections(getContentWidth(paper)), paper);
+): Promise<Page[]> {
+  const width = getContentWidth(paper);
+  const pages = paginateSections(await listSections(width), paper);
   if (pages.length !== 2) return pages;
-  const stackSections = (width: number) =>
-    stackBlocks(
-      listSections(width).map((section) =>
-        'rows' in section
-          ? stackBlocks([section.header, ...section.rows])
-          : section
-      ),
-      print.sectionGap
+  for (let scale = 1; scale <= MAX_OPTIONAL_SCALE; scale *= SCALE_STEP) {
+    const blocks = (await listSections(width * scale)).map((section) =>
+      'rows' in section
+        ? stackBlocks([section.header, ...section.rows])
+        : section
     );
-  const singlePage = fitPage(stackSections, paper);
-  return singlePage.scale <= MAX_OPTIONAL_SCALE ? [singlePage] : pages;
+    const content = stackBlocks(blocks, print.sectionGap);
+    if (content.height <= getContentHeight(paper) * scale)
+      return [{ content, scale }];
+  }
+  return pages;
 }
 
 /** A section that is a `Block` stays on one page. */
@@ -114,29 +116,27 @@ function paginateSections(
   }));
 }
 
-export function createDocument(
+export async function createDocument(
   title: string,
   pages: readonly Page[],
-  paper: PaperSize
-): PrintDocument {
+  paper: PaperSize,
+  slicer: TimeSlicer
+): Promise<PrintDocument> {
   const style = [
     `@page{size:${paper.widthPt}pt ${paper.heightPt}pt;margin:0}`,
     `body{margin:0;font-family:${print.fontFamily}}`,
     'svg{display:block;width:100%}',
     'section+section{page-break-before:always}',
   ].join('');
-  const body = x(
-    'body',
-    pages.map((page, index) =>
-      x('section', [drawPage(page, index, pages.length, paper)])
-    )
+  const sections = await slicer.map(pages, (page, index) =>
+    toXml(x('section', [drawPage(page, index, pages.length, paper)]))
   );
   const html = [
     '<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">',
     '<meta name="viewport" content="width=device-width">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}">`,
     toXml(x('title', removeNonTextCharacters(title))),
-    `<style>${style}</style></head>${toXml(body)}</html>`,
+    `<style>${style}</style></head><body>${sections.join('')}</body></html>`,
   ].join('');
   return { ...paper, html };
 }

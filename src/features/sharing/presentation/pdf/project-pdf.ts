@@ -1,5 +1,6 @@
 import { classifyMargin, computeBearingDeg } from '@ridgelink/protocol';
 
+import type { TimeSlicer } from '@/core/helpers/time-slicer';
 import { t } from '@/core/i18n/translate';
 import type { PrintDocument } from '@/core/services/printer';
 import { print } from '@/core/theme/print';
@@ -23,7 +24,11 @@ import {
 } from '@/features/project/presentation/project-texts';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
-import type { LinkDirection, SiteLink } from '../../domain/site-links';
+import {
+  type LinkDirection,
+  selectLinksPerSite,
+  type SiteLink,
+} from '../../domain/site-links';
 import {
   formatFigure,
   formatFrequency,
@@ -49,8 +54,8 @@ import {
 import { createNetworkDrawing } from './network-drawing';
 import { createDocument, layOutSections, type Table } from './pages';
 
-/** Every link of 25 sites, on six pages. */
-export const MAX_PDF_LINK_COUNT = 300;
+/** Every link of 50 sites, on about 25 pages. The 19,900 of a full project would take 400. */
+const MAX_PDF_LINK_COUNT = 1225;
 /** Keeps the warnings, which do not break across pages, within one. */
 const MAX_WARNING_COUNT = 12;
 
@@ -61,14 +66,15 @@ interface Column {
 }
 
 /** The project has a site. `date` is shown as it is. */
-export function buildProjectPdf(
+export async function buildProjectPdf(
   source: ProjectExport,
-  date: string
-): PrintDocument {
+  date: string,
+  slicer: TimeSlicer
+): Promise<PrintDocument> {
   const { project, network, settings } = source;
   const paper = print.paperSizes[settings.lengthSystem];
   const title = getProjectLabel(project);
-  const links = listExportedLinks(source);
+  const links = await listExportedLinks(source, slicer);
   const subtitle = [
     formatSiteCount(project.sites.length),
     network && describeWorkingLinks(network.summary),
@@ -77,7 +83,7 @@ export function buildProjectPdf(
     ...(links.length > 0 ? [t('reportLinksNote')] : []),
     t('estimatesNote'),
   ];
-  const listSections = (width: number) => [
+  const listSections = async (width: number) => [
     stackBlocks([
       createTitle(t('reportProjectKind'), date, title, width),
       createParagraph(subtitle.filter(Boolean).join(' · '), width, {
@@ -90,13 +96,14 @@ export function buildProjectPdf(
       listWarnings(source, links.length),
       width
     ),
-    createSiteTable(source, width),
+    await createSiteTable(source, width, slicer),
     ...(links.length > 0
-      ? [createLinkTable(links, settings.lengthSystem, width)]
+      ? [await createLinkTable(links, settings.lengthSystem, width, slicer)]
       : []),
     createParagraph(notes.join(' '), width, CAPTION),
   ];
-  return createDocument(title, layOutSections(listSections, paper), paper);
+  const pages = await layOutSections(listSections, paper);
+  return createDocument(title, pages, paper, slicer);
 }
 
 function listWarnings({ network }: ProjectExport, linkCount: number): string[] {
@@ -109,7 +116,7 @@ function listWarnings({ network }: ProjectExport, linkCount: number): string[] {
       : null,
     linkCount > MAX_PDF_LINK_COUNT
       ? t('reportLinksCut', {
-          count: MAX_PDF_LINK_COUNT,
+          count: formatNumber(MAX_PDF_LINK_COUNT, 0),
           total: formatNumber(linkCount, 0),
         })
       : null,
@@ -129,12 +136,13 @@ function listWarnings({ network }: ProjectExport, linkCount: number): string[] {
     : distinctWarnings;
 }
 
-function createTable(
+async function createTable(
   title: string,
   columns: readonly Column[],
   rows: readonly (readonly Cell[])[],
-  width: number
-): Table {
+  width: number,
+  slicer: TimeSlicer
+): Promise<Table> {
   const weights = columns.map(({ weight }) => weight);
   const alignCells = (cells: readonly Cell[]) =>
     cells.map((cell, index) => ({ ...cell, anchor: columns[index]!.anchor }));
@@ -144,14 +152,17 @@ function createTable(
       createHeading(title, width),
       joinCells(alignCells(titles), width, weights),
     ]),
-    rows: rows.map((cells) => createRow(alignCells(cells), width, weights)),
+    rows: await slicer.map(rows, (cells) =>
+      createRow(alignCells(cells), width, weights)
+    ),
   };
 }
 
 function createSiteTable(
   { project, settings }: ProjectExport,
-  width: number
-): Table {
+  width: number,
+  slicer: TimeSlicer
+): Promise<Table> {
   const columns: Column[] = [
     { title: t('reportSite'), weight: 11 },
     { title: t('position'), weight: 10.5 },
@@ -181,7 +192,7 @@ function createSiteTable(
       ...texts.map((text) => ({ text })),
     ];
   });
-  return createTable(t('reportSites'), columns, rows, width);
+  return createTable(t('reportSites'), columns, rows, width, slicer);
 }
 
 function createMarginCell(direction: LinkDirection | null): Cell {
@@ -201,11 +212,12 @@ function createVerdictCell({ marginDb }: SiteLink): Cell {
   };
 }
 
-function createLinkTable(
+async function createLinkTable(
   links: readonly SiteLink[],
   system: LengthSystem,
-  width: number
-): Table {
+  width: number,
+  slicer: TimeSlicer
+): Promise<Table> {
   const columns: Column[] = [
     { title: t('reportFrom'), weight: 12 },
     { title: t('reportTo'), weight: 12 },
@@ -215,21 +227,24 @@ function createLinkTable(
     { title: t('talkBack'), weight: 5, anchor: 'end' },
     { title: t('reportVerdict'), weight: 5, anchor: 'end' },
   ];
-  const rows = links.slice(0, MAX_PDF_LINK_COUNT).map((link) => {
-    const { transmitter, receiver } = link.forward;
-    const bearingDeg = computeBearingDeg(
-      transmitter.position,
-      receiver.position
-    );
-    return [
-      { text: getSiteLabel(transmitter) },
-      { text: getSiteLabel(receiver) },
-      { text: formatDistance(link.distanceM, system) },
-      { text: t('bearingValue', { degrees: Math.round(bearingDeg) % 360 }) },
-      createMarginCell(link.forward),
-      createMarginCell(link.reverse),
-      createVerdictCell(link),
-    ];
-  });
-  return createTable(t('reportLinks'), columns, rows, width);
+  const rows = await slicer.map(
+    selectLinksPerSite(links, MAX_PDF_LINK_COUNT),
+    (link) => {
+      const { transmitter, receiver } = link.forward;
+      const bearingDeg = computeBearingDeg(
+        transmitter.position,
+        receiver.position
+      );
+      return [
+        { text: getSiteLabel(transmitter) },
+        { text: getSiteLabel(receiver) },
+        { text: formatDistance(link.distanceM, system) },
+        { text: t('bearingValue', { degrees: Math.round(bearingDeg) % 360 }) },
+        createMarginCell(link.forward),
+        createMarginCell(link.reverse),
+        createVerdictCell(link),
+      ];
+    }
+  );
+  return createTable(t('reportLinks'), columns, rows, width, slicer);
 }

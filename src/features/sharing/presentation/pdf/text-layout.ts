@@ -15,16 +15,27 @@ const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
 const WIDE_CHARACTER_WIDTH = 1.3;
 const BOLD_FACTOR = 1.07;
 
+/** A long table repeats the same few characters. */
+const widthsByCharacter = new Map<string, number>();
+
+function getCharacterWidthEm(character: string): number {
+  let widthEm = widthsByCharacter.get(character);
+  if (widthEm === undefined) {
+    widthEm =
+      CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
+      WIDE_CHARACTER_WIDTH;
+    widthsByCharacter.set(character, widthEm);
+  }
+  return widthEm;
+}
+
 export function estimateTextWidth(
   text: string,
   variant: PrintTextVariant
 ): number {
   const { size, isBold } = printTypography[variant];
   let widthEm = 0;
-  for (const character of text)
-    widthEm +=
-      CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
-      WIDE_CHARACTER_WIDTH;
+  for (const character of text) widthEm += getCharacterWidthEm(character);
   return widthEm * size * (isBold ? BOLD_FACTOR : 1);
 }
 
