@@ -10,7 +10,7 @@ import {
   placeReceiver,
   pressButton,
   selectOption,
-  waitForForm,
+  tapReceiver,
   waitForLink,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
@@ -63,14 +63,13 @@ test('a backhaul with an obstacle', async ({ page, saveScreenshot }) => {
   await placeReceiver(page, '37.52, -105.0');
   await saveScreenshot('backhaul-02-link');
   await pressButton(page, 'Show link details');
-  await getButton(page, 'Hide link details').hover();
-  await scrollToText(page, /^Needed for 99.999/);
+  await getButton(page, 'Hide link details').waitFor();
+  await scrollToText(page, /^In clear weather/);
   await saveScreenshot('backhaul-03-availability');
 
   await pressButton(page, 'Profile');
   await page.getByLabel('Path profile chart').click();
   await pressButton(page, 'Add an obstacle at the cursor');
-  await waitForForm(page);
   await fillParameter(page, 'Obstacle: Height', '900');
   await fillParameter(page, 'Obstacle: Width', '600');
   await saveScreenshot('obstacle-01-form');
@@ -89,4 +88,20 @@ test('a backhaul with an obstacle', async ({ page, saveScreenshot }) => {
     )
   );
   await saveScreenshot('obstacle-03-callout');
+});
+
+test('a backhaul without an availability', async ({ page, saveScreenshot }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await openParameters(page);
+  await pickOption(page, /^Radio preset/, '5.8 GHz');
+  await pickOption(page, /^Model/, 'ITU-R P.530');
+  await pickOption(page, /^Climate/, 'No availability');
+  await applyForm(page);
+  await tapReceiver(page);
+  await pressButton(page, 'Show link details');
+  await getButton(page, 'Hide link details').waitFor();
+  await scrollToText(page, /^With a climate/);
+  await saveScreenshot('backhaul-04-no-climate');
+  await waitForLink(page, () => pickOption(page, /^Climate/, 'Mountains'));
+  await saveScreenshot('backhaul-05-cause');
 });

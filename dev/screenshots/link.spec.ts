@@ -1,4 +1,8 @@
 import {
+  MESH_POSITIONS,
+  openMeshProject,
+} from '../../test/e2e/support/mesh-project';
+import {
   applyForm,
   computeCoverage,
   DEMO_RECEIVER,
@@ -10,8 +14,10 @@ import {
   tapReceiver,
   waitForLink,
 } from '../../test/e2e/support/planner';
-import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { openPreview, tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 test('link and profile', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
@@ -39,6 +45,7 @@ test('link and profile', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Hide link details');
 
   await pressButton(page, 'Profile');
+  await page.getByTestId('receiver-mast').waitFor();
   await page
     .getByLabel('Path profile chart')
     .click({ position: { x: 130, y: 150 } });
@@ -76,7 +83,7 @@ test('link and profile', async ({ page, saveScreenshot }) => {
   await page.route('**/link', (route) =>
     route.fulfill({
       status: 500,
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: CORS_HEADERS,
     })
   );
   await placeReceiver(page, '37.6, -105.8').catch(() => {});
@@ -86,4 +93,35 @@ test('link and profile', async ({ page, saveScreenshot }) => {
   await page.goto('/profile');
   await page.getByText('No link yet').waitFor();
   await saveScreenshot('profile-05-empty');
+});
+
+test('a link between sites with long names', async ({
+  page,
+  saveScreenshot,
+}) => {
+  await openMeshProject(page);
+  await tapMapAt(page, MESH_POSITIONS['Cuchara water tower, upper east mast']);
+  await waitForLink(page, () => pressButton(page, /^Link/));
+  await saveScreenshot('link-10-sites');
+  await pressButton(page, 'Show link details');
+  await saveScreenshot('link-11-site-details');
+  await pressButton(page, 'Profile');
+  await saveScreenshot('profile-07-sites');
+  await scrollToText(page, /^Try/);
+  await saveScreenshot('profile-08-site-advice');
+});
+
+test('a server with only the three routes', async ({
+  page,
+  saveScreenshot,
+}) => {
+  await page.route('**/version', (route) =>
+    route.fulfill({ json: { version: '1.0.0' }, headers: CORS_HEADERS })
+  );
+  await openPreview(page);
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await computeCoverage(page);
+  await saveScreenshot('link-12-three-routes-coverage');
+  await tapReceiver(page);
+  await saveScreenshot('link-13-three-routes');
 });

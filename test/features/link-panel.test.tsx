@@ -170,7 +170,7 @@ describe('the link panel', () => {
     await openLink({ propagation: { model: 'p530', freqMHz: 11_000 } });
 
     expect(getPanel()).toHaveTextContent(
-      /Availability99\.95 %, about 4 h a yearMultipath fading.*Rain.*Needed for 99\.9 %.*Needed for 99\.999 %/
+      /Availability and outage99\.95 %, about 4 h a yearMultipath fading.*Rain.*Needed for 99\.9 %.*Needed for 99\.999 %/
     );
   });
 
@@ -182,6 +182,36 @@ describe('the link panel', () => {
 
     expect(getPanel()).toHaveTextContent(/The path is blocked\./);
     expect(getPanel()).not.toHaveTextContent(/Multipath/);
+  });
+
+  it('gives the availability once a microwave link without a climate gets one', async () => {
+    await openLink({
+      propagation: { model: 'p530', freqMHz: 11_000, climate: 'none' },
+    });
+
+    await pressButton(/^Climate/);
+    await pressElement(screen.getByRole('radio', { name: /^Warm coast/ }));
+
+    expect(getPanel()).toHaveTextContent(/99\.95 %, about 4 h a year/);
+  });
+
+  it('offers both ends for editing when the server refuses the link', async () => {
+    await openLink({
+      behavior: { error: { status: 422, message: 'Below the ground.' } },
+    });
+
+    expect(getButton('Edit Receiver')).toBeOnTheScreen();
+  });
+
+  it('opens the profile from a summary that has no room for its preview', async () => {
+    await openLink({
+      transmitterName: 'Summit',
+      behavior: { warnings: ['The mast is too low.'] },
+    });
+
+    await pressButton('Open the profile');
+
+    expect(screen.getByText('Path profile')).toBeOnTheScreen();
   });
 
   it('shows a server error once, without a toast', async () => {

@@ -15,6 +15,7 @@ import { SUMMIT, VALLEY } from '../support/project-fixtures';
 import {
   dragProfileCursor,
   getButton,
+  getChartX,
   openProfile,
   pressButton,
   pressToastAction,
@@ -30,6 +31,17 @@ async function openLinkProfile({
   await tapMap(receiverPosition);
   await openProfile();
   return app;
+}
+
+function dragMastUp() {
+  return runUntilIdle(() =>
+    fireGestureHandler(getByGestureTestId('receiver-mast-drag'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationY: 0 },
+      { state: State.ACTIVE, translationY: -20 },
+      { state: State.END, translationY: -20 },
+    ])
+  );
 }
 
 describe('the profile screen', () => {
@@ -107,21 +119,100 @@ describe('the profile screen', () => {
     expect(readFigure('Distance')).toBe(4.6);
   });
 
+  it('moves the cursor on to the receiver once the zoomed path has reached its end', async () => {
+    await openLinkProfile();
+    await dragProfileCursor(0.9);
+    await pressButton('Zoom in');
+
+    await dragProfileCursor(0.9, 0.1);
+
+    expect(readFigure('Distance')).toBe(6.9);
+  });
+
+  describe('on a pinch about the receiver', () => {
+    async function pinchChart() {
+      await openLinkProfile();
+      const touch = { focalX: getChartX(1), numberOfPointers: 2 };
+      await runUntilIdle(() =>
+        fireGestureHandler(getByGestureTestId('profile-pinch'), [
+          { state: State.BEGAN, ...touch, scale: 1 },
+          { state: State.ACTIVE, ...touch, scale: 1 },
+          { state: State.ACTIVE, ...touch, scale: 2 },
+          { state: State.ACTIVE, ...touch, scale: 4 },
+          { state: State.END, ...touch, scale: 4 },
+        ])
+      );
+    }
+
+    it('zooms in on the end of the path', async () => {
+      await pinchChart();
+
+      // The last quarter of 6.9 mi starts at 5.2 mi.
+      expect(listAxisLabels()).toEqual(
+        expect.arrayContaining(['5.5 mi', '6.5'])
+      );
+    });
+
+    it('leaves the redrawn path untransformed', async () => {
+      await pinchChart();
+
+      const [live, drawn] = ['live-window', 'drawn-window'].map((testId) =>
+        Object.assign({}, ...screen.getByTestId(testId).props.style.transform)
+      );
+      expect(live.scaleX * drawn.scaleX).toBeCloseTo(1, 9);
+      expect(live.translateX + drawn.translateX).toBeCloseTo(0, 9);
+    });
+  });
+
+  it.each(['profile-pinch', 'profile-drag', 'receiver-mast-drag'])(
+    'runs %s on the UI thread',
+    async (testId) => {
+      await openLinkProfile();
+
+      // The library's own condition, in gesture.ts.
+      const { config, handlers } = getByGestureTestId(testId);
+      expect(config.runOnJS).not.toBe(true);
+      expect(handlers.isWorklet).not.toContain(false);
+    }
+  );
+
+  it('names both ends with their heights', async () => {
+    await openLinkProfile();
+
+    const [transmitter, receiver] = screen.getAllByTestId('chart-end');
+    expect(transmitter).toHaveTextContent('Transmitter50 ft');
+    expect(receiver).toHaveTextContent('Receiver6 ft');
+  });
+
+  it('reads out the top of an obstacle, from which the clearance is measured', async () => {
+    const profile = createProfile({ elevationsM: [1000, 900, 1000] });
+    profile[1].obstacleM = 14.4;
+    await openLinkProfile({
+      behavior: { rawBody: JSON.stringify(createLinkResponse({ profile })) },
+    });
+
+    await dragProfileCursor(0.5);
+
+    expect(readFigure('Obstacle’s top')).toBe(3000);
+  });
+
   it('budgets the link at a greater whole height when a mast is dragged up', async () => {
     const { server } = await openLinkProfile();
 
-    await runUntilIdle(() =>
-      fireGestureHandler(getByGestureTestId('receiver-mast-drag'), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE, translationY: 0 },
-        { state: State.ACTIVE, translationY: -20 },
-        { state: State.END, translationY: -20 },
-      ])
-    );
+    await dragMastUp();
 
     const heightFt = server.listBodies('/link')[1].receiver.altitudeM / 0.3048;
     expect(heightFt).toBeGreaterThan(6);
     expect(heightFt).toBeCloseTo(Math.round(heightFt), 4);
+  });
+
+  it('keeps the cursor where it was while a new height is budgeted', async () => {
+    await openLinkProfile();
+    await dragProfileCursor(0.25);
+
+    await dragMastUp();
+
+    expect(readFigure('Distance')).toBe(1.7);
   });
 
   it('keeps the earth’s bulge while a mast is dragged', async () => {

@@ -88,6 +88,14 @@ describe('Swap ends', () => {
     expect(getPanel()).not.toHaveTextContent(/Stale/);
   });
 
+  it('calls the site’s direction talk-out, as the heat map does', async () => {
+    await openTalkBackLink();
+
+    await pressButton('Swap ends');
+
+    expect(getPanel()).toHaveTextContent(/Receiver to Summit1 W.*Talk-out5 W/);
+  });
+
   it('alters no site', async () => {
     const { services } = await openTalkBackLink();
 

@@ -124,7 +124,7 @@ describe('a drag of the profile’s cursor', () => {
 
     // fireGestureHandler would also release the cursor, which moves its dot on the map.
     await runUntilIdle(() =>
-      getByGestureTestId('profile-drag').handlers.onUpdate({ x: 100 })
+      getByGestureTestId('profile-drag').handlers.onChange({ x: 100 })
     );
 
     // A view gets a new props object each time its owner renders.

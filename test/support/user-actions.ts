@@ -81,6 +81,7 @@ export function dragProfileCursor(...pathFractions) {
   const moves = pathFractions.map((fraction) => ({
     state: State.ACTIVE,
     x: getChartX(fraction),
+    translationX: getChartX(fraction) - getChartX(pathFractions[0]),
   }));
   return runUntilIdle(() =>
     fireGestureHandler(getByGestureTestId('profile-drag'), [

@@ -51,7 +51,9 @@ export const profileTexts = {
   adviceDistanceText:
     'Nothing blocks the ray. More power or antenna gain would help; more height would not.',
   profileObstacle: 'Obstacle',
-  profileHint: 'Pinch to zoom. Drag an antenna to try a height.',
+  obstacleTop: 'Obstacle’s top',
+  marginValue: '{margin} margin',
+  profileHint: 'Pinch to zoom.\nDrag an antenna to try a height.',
   profileHintZoomed: 'Drag to move along the path.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

@@ -1,4 +1,4 @@
-import { clampToRange } from '@ridgelink/protocol';
+// The functions marked 'worklet' also run on the UI thread, where they can call only other worklets.
 
 const MIN_SPAN_M = 50;
 const MAX_ZOOM = 200;
@@ -14,7 +14,17 @@ export function createFullWindow(distanceM: number): ChartWindow {
 }
 
 export function getMinSpanM(distanceM: number): number {
+  'worklet';
   return Math.min(distanceM, Math.max(MIN_SPAN_M, distanceM / MAX_ZOOM));
+}
+
+/** The distance at `fraction` of the window's width. */
+export function getDistanceInWindowM(
+  { startM, spanM }: ChartWindow,
+  fraction: number
+): number {
+  'worklet';
+  return startM + fraction * spanM;
 }
 
 /** The window of about `spanM` that shows `anchorM` at `anchorFraction` of its width, kept within the path. */
@@ -24,15 +34,16 @@ export function placeWindow(
   anchorM: number,
   anchorFraction: number
 ): ChartWindow {
-  const clampedSpanM = clampToRange(spanM, {
-    min: getMinSpanM(distanceM),
-    max: distanceM,
-  });
+  'worklet';
+  const clampedSpanM = Math.min(
+    Math.max(spanM, getMinSpanM(distanceM)),
+    distanceM
+  );
   return {
-    startM: clampToRange(anchorM - anchorFraction * clampedSpanM, {
-      min: 0,
-      max: distanceM - clampedSpanM,
-    }),
+    startM: Math.min(
+      Math.max(anchorM - anchorFraction * clampedSpanM, 0),
+      distanceM - clampedSpanM
+    ),
     spanM: clampedSpanM,
   };
 }

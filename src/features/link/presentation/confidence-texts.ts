@@ -1,12 +1,17 @@
 import {
   type Availability,
   clampToRange,
+  type FadeMargin,
   MAX_AVAILABILITY_PERCENT,
   roundToDecimals,
 } from '@ridgelink/protocol';
 
 import { t } from '@/core/i18n/translate';
-import { formatNumber, formatTrimmed } from '@/core/units/format-number';
+import {
+  floorToTenth,
+  formatNumber,
+  formatTrimmed,
+} from '@/core/units/format-number';
 import { formatQuantity, type Quantity } from '@/core/units/quantity';
 
 import type { LinkResult } from '../domain/link-result';
@@ -72,23 +77,17 @@ export function formatYearlyOutage(outageS: number): string {
   });
 }
 
-/** Empty for a result without an availability or a fade margin. */
-export function listAvailabilityValues({
-  availability,
-  fadeMargin,
-}: LinkResult): LabelledValue[] {
-  const formatMargin = (marginDb: number) =>
-    formatQuantity({ figure: formatNumber(marginDb, 1), unit: 'dB' });
-  const outageValues = availability && [
-    {
-      label: t('availability'),
-      value: [
-        formatQuantity(describeAvailability(availability)),
-        formatYearlyOutage(
-          availability.multipathOutageS + availability.rainOutageS
-        ),
-      ].join(', '),
-    },
+/** `99.95 %, about 4 h a year` */
+export function formatAvailability(availability: Availability): string {
+  const { multipathOutageS, rainOutageS } = availability;
+  return [
+    formatQuantity(describeAvailability(availability)),
+    formatYearlyOutage(multipathOutageS + rainOutageS),
+  ].join(', ');
+}
+
+export function listOutageValues(availability: Availability): LabelledValue[] {
+  return [
     {
       label: t('outageMultipath'),
       value: formatYearlyOutage(availability.multipathOutageS),
@@ -98,17 +97,43 @@ export function listAvailabilityValues({
       value: formatYearlyOutage(availability.rainOutageS),
     },
   ];
-  const marginValues = fadeMargin && [
+}
+
+/** The margin that the link has, then that which each target needs. Only a target has `isMet`. */
+export function listFadeMarginValues({
+  availableDb,
+  required,
+}: FadeMargin): (LabelledValue & { readonly isMet?: boolean })[] {
+  const formatMargin = (marginDb: number) =>
+    formatQuantity({ figure: formatNumber(marginDb, 1), unit: 'dB' });
+  return [
     {
       label: t('fadeMarginAvailable'),
-      value: formatMargin(fadeMargin.availableDb),
+      // Rounded down, as the link's margin is.
+      value: formatMargin(floorToTenth(availableDb)),
     },
-    ...fadeMargin.required.map(({ percent, marginDb }) => ({
+    ...required.map(({ percent, marginDb }) => ({
       label: t('fadeMarginRequired', {
         percent: formatTrimmed(percent, MAX_AVAILABILITY_DECIMAL_COUNT),
       }),
       value: formatMargin(marginDb),
+      isMet: availableDb >= marginDb,
     })),
   ];
-  return [...(outageValues ?? []), ...(marginValues ?? [])];
+}
+
+/** Empty for a result without an availability or a fade margin. */
+export function listAvailabilityValues({
+  availability,
+  fadeMargin,
+}: LinkResult): LabelledValue[] {
+  const outageValues = availability
+    ? [
+        { label: t('availability'), value: formatAvailability(availability) },
+        ...listOutageValues(availability),
+      ]
+    : [];
+  return outageValues.concat(
+    fadeMargin ? listFadeMarginValues(fadeMargin) : []
+  );
 }

@@ -30,8 +30,8 @@ interface LinkSnapshot {
   readonly result: LinkResult | null;
   /** The opposite direction. It is empty when the receiver has no power. */
   readonly talkBack: Budget;
-  /** The profile sample at which the chart's cursor was released. */
-  readonly cursorIndex: number | null;
+  /** Where the chart's cursor was released, from the transmitter. */
+  readonly cursorDistanceM: number | null;
 }
 
 /** `result` and `request` are those of the direction shown. */
@@ -43,7 +43,7 @@ interface LinkState extends LinkSnapshot, Budget {
   readonly retryLink: () => void;
   /** Changes the direction shown, and no site. */
   readonly swapEnds: () => void;
-  readonly setCursorIndex: (index: number) => void;
+  readonly setCursorDistanceM: (distanceM: number) => void;
   readonly closeLink: () => void;
   readonly restoreLink: (snapshot: LinkSnapshot) => void;
 }
@@ -61,7 +61,7 @@ const CLOSED: LinkSnapshot = {
   selection: null,
   result: null,
   talkBack: EMPTY_BUDGET,
-  cursorIndex: null,
+  cursorDistanceM: null,
 };
 
 /** The spec asks for a toast when no response arrives. The link sheet shows every other failure. */
@@ -85,7 +85,7 @@ export function createLinkStore({
     getBudget: () => store.getState(),
     setBudget: (budget) => store.setState(budget),
     onResult: ({ verdict }) => {
-      store.setState({ cursorIndex: null });
+      store.setState({ cursorDistanceM: null });
       haptics.playNotification(VERDICT_HAPTICS[verdict]);
     },
     onFailure: (failure, { plan }) => {
@@ -139,7 +139,7 @@ export function createLinkStore({
     selection,
     result,
     talkBack,
-    cursorIndex,
+    cursorDistanceM,
   }: LinkSnapshot) {
     shownLoader.resetRequest();
     talkBackLoader.resetRequest();
@@ -147,7 +147,7 @@ export function createLinkStore({
       selection,
       result,
       talkBack: { ...EMPTY_BUDGET, result: talkBack.result },
-      cursorIndex,
+      cursorDistanceM,
     });
     refreshLink();
   }
@@ -160,7 +160,7 @@ export function createLinkStore({
       selection: { ...selection, isReversed: !selection.isReversed },
       result: talkBack.result,
       talkBack: { ...EMPTY_BUDGET, result },
-      cursorIndex: null,
+      cursorDistanceM: null,
     });
   }
 
@@ -180,7 +180,7 @@ export function createLinkStore({
     restoreLink,
     swapEnds,
     closeLink: () => restoreLink(CLOSED),
-    setCursorIndex: (cursorIndex) => set({ cursorIndex }),
+    setCursorDistanceM: (cursorDistanceM) => set({ cursorDistanceM }),
   }));
   return store;
 }

@@ -12,7 +12,6 @@ import { usePalette } from '@/core/theme/use-theme';
 
 import { buildLinkLine } from '../domain/link-line';
 import { type LinkResult, locateOnPath } from '../domain/link-result';
-import { getPathPoint } from '../domain/path-analysis';
 import {
   FirstObstructionMarker,
   WorstObstructionMarker,
@@ -32,7 +31,7 @@ export function useLinkMapContent(): MapContent {
   const mobileEnd = [link?.transmitter, link?.receiver].find(
     (end) => end?.isMobile
   );
-  const cursorIndex = useLink((state) => state.cursorIndex);
+  const cursorDistanceM = useLink((state) => state.cursorDistanceM);
   const result = useLink((state) => state.result);
   const currentResult = useIsLinkStale() ? null : result;
   const { fill, onFill } = currentResult
@@ -50,7 +49,7 @@ export function useLinkMapContent(): MapContent {
   );
 
   const markers = currentResult
-    ? listPathMarkers(currentResult, cursorIndex)
+    ? listPathMarkers(currentResult, cursorDistanceM)
     : [];
   if (mobileEnd) {
     markers.push({
@@ -90,32 +89,33 @@ export function useLinkMapContent(): MapContent {
 
 function listPathMarkers(
   result: LinkResult,
-  cursorIndex: number | null
+  cursorDistanceM: number | null
 ): MapMarker[] {
-  const { analysis } = result;
-  const { firstObstruction, worstObstruction } = analysis;
+  const { firstObstruction, worstObstruction } = result.analysis;
   const isFirstTheWorst =
     firstObstruction?.distanceM === worstObstruction?.distanceM;
   const markers = [
     {
       id: 'first-obstruction',
-      point: isFirstTheWorst ? null : firstObstruction,
+      distanceM: isFirstTheWorst ? null : firstObstruction?.distanceM,
       element: <FirstObstructionMarker />,
     },
     {
       id: 'worst-obstruction',
-      point: worstObstruction,
-      element: <WorstObstructionMarker />,
+      distanceM: worstObstruction?.distanceM,
+      element: (
+        <WorstObstructionMarker isObstacle={!!worstObstruction?.obstacleM} />
+      ),
     },
     {
       id: 'cursor',
-      point: cursorIndex === null ? null : getPathPoint(analysis, cursorIndex),
+      distanceM: cursorDistanceM,
       element: <MapDot color="cursorPin" label={t('cursorPin')} />,
     },
   ];
-  return markers.flatMap(({ id, point, element }) =>
-    point
-      ? { id, element, position: locateOnPath(result, point.distanceM) }
+  return markers.flatMap(({ id, distanceM, element }) =>
+    typeof distanceM === 'number'
+      ? { id, element, position: locateOnPath(result, distanceM) }
       : []
   );
 }

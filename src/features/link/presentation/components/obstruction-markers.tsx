@@ -5,11 +5,19 @@ import { t } from '@/core/i18n/translate';
 import { radii, sizes, strokes } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 
-export function WorstObstructionMarker() {
+export function WorstObstructionMarker({
+  isObstacle,
+}: {
+  readonly isObstacle: boolean;
+}) {
   const styles = useStyles();
   return (
     <View accessible aria-label={t('worstObstruction')} style={styles.worst}>
-      <Icon name="mountain" color="onFails" size="small" />
+      <Icon
+        name={isObstacle ? 'obstacle' : 'mountain'}
+        color="onFails"
+        size="small"
+      />
     </View>
   );
 }

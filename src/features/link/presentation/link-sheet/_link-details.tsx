@@ -83,6 +83,6 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  sections: { gap: spacing.lg },
+  sections: { gap: spacing.lg, marginTop: spacing.xs },
   stale: { opacity: opacities.stale },
 });

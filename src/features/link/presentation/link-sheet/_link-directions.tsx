@@ -50,6 +50,13 @@ export function LinkDirections({
   );
   const formatPower = ({ station }: ResolvedEnd) =>
     canTransmit(station) ? formatPowerDbm(station.powerDbm, powerUnit) : '';
+  // On the heat map too, talk-back is always the mobile station's direction.
+  const reverseTitle = t(transmitter.isMobile ? 'talkOut' : 'talkBack');
+  // On its own, the row is the only one that can name the two sites.
+  const reverseDetail =
+    isTalkBackOnly && !transmitter.isMobile && !receiver.isMobile
+      ? t('linkDirection', { from: to, to: from })
+      : formatPower(receiver);
   const failure =
     talkBackRequest.status === 'failed' && talkBackRequest.failure;
 
@@ -72,12 +79,8 @@ export function LinkDirections({
         >
           <DirectionRow
             icon="arrowLeft"
-            title={t('talkBack')}
-            detail={
-              failure
-                ? translateMessage(failure.message)
-                : formatPower(receiver)
-            }
+            title={reverseTitle}
+            detail={failure ? translateMessage(failure.message) : reverseDetail}
           >
             {talkBackResult && <Margin result={talkBackResult} />}
             {talkBackRequest.status === 'loading' && (

@@ -57,9 +57,12 @@ function EndCard({ end }: { readonly end: ResolvedEnd }) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  ends: { flexDirection: 'row', gap: spacing.sm },
+  // With long names or large text, each card takes a line.
+  ends: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,5 +72,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.card,
     backgroundColor: palette.card,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,49 +1,38 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { InlineMessage } from '@/core/components/inline-message';
-import { t } from '@/core/i18n/translate';
+import { isRetryable } from '@/core/errors/failure';
 import { opacities, radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import { formatDistance } from '@/core/units/length';
-import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
 import { useLink } from '../link-store';
-import { describeBlockage } from '../link-texts';
 import { useIsLinkStale } from '../use-open-link';
 import { LinkDirections } from './_link-directions';
-import { ChanceSource, hasConfidence, LinkStats } from './_link-stats';
+import { LinkEnds } from './_link-ends';
+import { ChanceSource, LinkStats } from './_link-stats';
+import { PathLine } from './_path-line';
 import { ProfilePreview } from './_profile-preview';
 import { useLinkLayout } from './_use-link-layout';
 
 export function LinkSummary() {
   const styles = useStyles();
-  const system = useLengthSystem();
   const result = useLink((state) => state.result);
-  const status = useLink((state) => state.request.status);
+  const request = useLink((state) => state.request);
   const isStale = useIsLinkStale();
   const layout = useLinkLayout();
 
-  if (!result) return status === 'loading' ? <SummarySkeleton /> : null;
+  if (!result) {
+    if (request.status === 'loading') return <SummarySkeleton />;
+    // The server refused these values, so the way on is to edit an end.
+    const isRefused =
+      request.status === 'failed' && !isRetryable(request.failure);
+    return isRefused ? <LinkEnds /> : null;
+  }
 
-  const pathDetails = [
-    hasConfidence(result)
-      ? formatDistance(result.analysis.distanceM, system)
-      : null,
-    describeBlockage(result, system),
-  ].filter((detail) => detail !== null);
   return (
     <View style={[styles.summary, isStale && styles.stale]}>
-      <AppText variant="detail">
-        {status === 'failed' && `${t('previousResult')}: `}
-        <AppText variant="detailStrong">
-          {t(`pathClass.${result.pathClass}`)}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {pathDetails.map((detail) => ` · ${detail}`).join('')}
-        </AppText>
-      </AppText>
+      <PathLine result={result} hasProfileButton={!layout.isPreviewInSummary} />
       <LinkStats result={result} />
       {!layout.isShortWindow && <ChanceSource result={result} />}
       {listResultWarnings(result).map((warning) => (

@@ -15,6 +15,8 @@ import { buildChartGeometry } from '../../domain/chart-geometry';
 import type { LinkResult } from '../../domain/link-result';
 import { PathDrawing } from '../components/path-drawing';
 
+const openProfile = () => router.navigate('/profile');
+
 export function ProfilePreview({ result }: { readonly result: LinkResult }) {
   const styles = useStyles();
   const [{ width }, handleLayout] = useLayoutSize();
@@ -33,7 +35,7 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
   return (
     <Touchable
       aria-label={t('profile')}
-      onPress={() => router.navigate('/profile')}
+      onPress={openProfile}
       style={styles.card}
     >
       <View onLayout={handleLayout} style={styles.drawing}>
@@ -47,17 +49,37 @@ export function ProfilePreview({ result }: { readonly result: LinkResult }) {
           </Svg>
         )}
       </View>
-      <View style={styles.label}>
-        <AppText
-          variant="detailStrong"
-          color="accent"
-          maxFontSizeMultiplier={compactFontScale}
-        >
-          {t('profile')}
-        </AppText>
-        <Icon name="chevronRight" color="accent" size="small" />
-      </View>
+      <ProfileLabel />
     </Touchable>
+  );
+}
+
+export function ProfileButton() {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('openProfile')}
+      onPress={openProfile}
+      style={styles.button}
+    >
+      <ProfileLabel />
+    </Touchable>
+  );
+}
+
+function ProfileLabel() {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <AppText
+        variant="detailStrong"
+        color="accent"
+        maxFontSizeMultiplier={compactFontScale}
+      >
+        {t('profile')}
+      </AppText>
+      <Icon name="chevronRight" color="accent" size="small" />
+    </View>
   );
 }
 
@@ -65,15 +87,20 @@ const useStyles = createThemedStyles((palette) => ({
   card: {
     height: sizes.profilePreviewHeight,
     flexDirection: 'row',
+    paddingRight: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: palette.card,
     overflow: 'hidden',
+  },
+  button: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.xxs,
   },
   drawing: { flex: 1 },
   label: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xs,
-    paddingRight: spacing.sm,
   },
 }));

@@ -1,10 +1,18 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Sheet, type SheetHandle } from '@/core/components/sheet';
 import { useBackButton } from '@/core/components/use-back-button';
+import { useLayoutSize } from '@/core/components/use-layout-size';
 import { spacing } from '@/core/theme/tokens';
 
 import { LinkFailure } from '../components/link-failure';
@@ -15,14 +23,13 @@ import { LinkProblem } from './_link-problem';
 import { LinkSummary } from './_link-summary';
 import { getSummaryGap } from './use-link-sheet-height';
 
-const EXPANDED_HEIGHT = '92%';
-
 interface LinkSheetProps {
   /** Further buttons for the details. */
   readonly actions: ReactNode;
   /** From `useLinkSheetHeight`. */
   readonly collapsedHeight: number;
-  readonly onSummaryLayout: ViewProps['onLayout'];
+  /** Takes the height of the header and the summary. */
+  readonly onSummaryLayout: (height: number) => void;
 }
 
 export function LinkSheet({
@@ -31,15 +38,34 @@ export function LinkSheet({
   onSummaryLayout,
 }: LinkSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const insets = useSafeAreaInsets();
   const result = useLink((state) => state.result);
   const closeLink = useLink((state) => state.closeLink);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const snapPoints = useMemo(
-    () => [collapsedHeight, EXPANDED_HEIGHT],
+    () => [collapsedHeight, '100%'],
     [collapsedHeight]
   );
+
+  const [{ height: headerHeight }, handleHeaderLayout] = useLayoutSize();
+  const [{ height: summaryHeight }, handleSummaryLayout] = useLayoutSize();
+  useEffect(() => {
+    if (headerHeight > 0) onSummaryLayout(headerHeight + summaryHeight);
+  }, [headerHeight, summaryHeight, onSummaryLayout]);
+
+  // The details stay below the window's edge until the sheet rises.
+  const sheetIndex = useSharedValue(0);
+  const hiddenOffset = getSummaryGap(insets.bottom) - spacing.sm;
+  const detailsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - sheetIndex.get()) * hiddenOffset }],
+  }));
+
+  function handleChange(index: number) {
+    setIsExpanded(index > 0);
+    if (index === 0) scrollViewRef.current?.scrollTo({ y: 0 });
+  }
 
   // `close` skips `onClose` when the summary changes height during its animation.
   const closeSheet = () => sheetRef.current?.forceClose();
@@ -50,36 +76,44 @@ export function LinkSheet({
     <Sheet
       ref={sheetRef}
       snapPoints={snapPoints}
-      onChange={(index) => setIsExpanded(index > 0)}
+      animatedIndex={sheetIndex}
+      onChange={handleChange}
       onClose={closeLink}
     >
-      <BottomSheetScrollView
-        testID="link-panel"
-        contentContainerStyle={[
-          styles.content,
-          {
-            gap: getSummaryGap(insets.bottom),
-            paddingBottom: insets.bottom + spacing.xl,
-          },
-        ]}
-      >
-        <View onLayout={onSummaryLayout} style={styles.summary}>
+      <View testID="link-panel" style={styles.panel}>
+        <View onLayout={handleHeaderLayout} style={styles.header}>
           <LinkHeader
             isExpanded={isExpanded}
             onToggle={toggleSheet}
             onClose={closeSheet}
           />
-          <LinkProblem />
-          <LinkFailure />
-          <LinkSummary />
         </View>
-        {result && <LinkDetails result={result} actions={actions} />}
-      </BottomSheetScrollView>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.xl },
+          ]}
+        >
+          <View onLayout={handleSummaryLayout} style={styles.summary}>
+            <LinkProblem />
+            <LinkFailure />
+            <LinkSummary />
+          </View>
+          {result && (
+            <Animated.View style={detailsStyle}>
+              <LinkDetails result={result} actions={actions} />
+            </Animated.View>
+          )}
+        </BottomSheetScrollView>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  panel: { flex: 1 },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   summary: { gap: spacing.xs },
 });

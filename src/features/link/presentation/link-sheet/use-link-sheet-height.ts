@@ -1,13 +1,13 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_HANDLE_HEIGHT } from '@/core/components/sheet';
-import { useLayoutSize } from '@/core/components/use-layout-size';
 import { sizes, spacing } from '@/core/theme/tokens';
 
 const MAX_COLLAPSED_FRACTION = 0.56;
 
-/** The space under the summary, which keeps the details out of the collapsed sheet. */
+/** The space under the summary of the collapsed sheet. */
 export function getSummaryGap(bottomInset: number): number {
   return Math.max(bottomInset, spacing.md);
 }
@@ -16,12 +16,12 @@ export function getSummaryGap(bottomInset: number): number {
 export function useLinkSheetHeight() {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [summarySize, handleSummaryLayout] = useLayoutSize();
+  const [summaryHeight, setSummaryHeight] = useState<number>(
+    sizes.linkSummaryHeight
+  );
   const collapsedHeight = Math.min(
-    SHEET_HANDLE_HEIGHT +
-      (summarySize.height || sizes.linkSummaryHeight) +
-      getSummaryGap(insets.bottom),
+    SHEET_HANDLE_HEIGHT + summaryHeight + getSummaryGap(insets.bottom),
     window.height * MAX_COLLAPSED_FRACTION
   );
-  return { collapsedHeight, handleSummaryLayout };
+  return { collapsedHeight, handleSummaryLayout: setSummaryHeight };
 }

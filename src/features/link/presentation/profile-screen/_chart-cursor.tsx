@@ -1,13 +1,15 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { chart, radii, spacing, strokes } from '@/core/theme/tokens';
+import { chart, radii, strokes } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 
 import type { ChartGeometry } from '../../domain/chart-geometry';
 import { isInWindow } from '../../domain/chart-window';
 import { getPathPoint, type PathAnalysis } from '../../domain/path-analysis';
-import type { CursorStore } from './_cursor-store';
+import { type CursorStore, useCursorIndex } from './_cursor-store';
+
+/** The obstruction's dot shows inside a ring at the same position. */
+const RING_RADIUS = chart.dotRadius + strokes.regular;
 
 interface ChartCursorProps {
   readonly analysis: PathAnalysis;
@@ -19,10 +21,7 @@ interface ChartCursorProps {
 export function ChartCursor({ analysis, geometry, cursor }: ChartCursorProps) {
   const styles = useStyles();
   const { frame, window } = geometry;
-  const point = getPathPoint(
-    analysis,
-    useStore(cursor, (state) => state.index)
-  );
+  const point = getPathPoint(analysis, useCursorIndex(cursor, analysis));
   if (!isInWindow(window, point.distanceM)) return null;
   return (
     <View
@@ -31,21 +30,16 @@ export function ChartCursor({ analysis, geometry, cursor }: ChartCursorProps) {
         { transform: [{ translateX: geometry.getX(point.distanceM) }] },
       ]}
     >
+      <View style={[styles.line, { top: frame.top, height: frame.height }]} />
       <View
         style={[
-          styles.line,
-          { top: frame.top - spacing.sm, height: frame.height + spacing.sm },
-        ]}
-      />
-      <View
-        style={[
-          styles.dot,
+          styles.ring,
           { transform: [{ translateY: geometry.getRayY(point.distanceM) }] },
         ]}
       />
       <View
         style={[
-          styles.dot,
+          styles.ring,
           { transform: [{ translateY: geometry.getTerrainY(point) }] },
         ]}
       />
@@ -61,15 +55,14 @@ const useStyles = createThemedStyles((palette) => ({
     width: strokes.thin,
     backgroundColor: palette.text,
   },
-  dot: {
+  ring: {
     position: 'absolute',
-    top: -chart.dotRadius,
-    left: -chart.dotRadius,
-    width: 2 * chart.dotRadius,
-    height: 2 * chart.dotRadius,
+    top: -RING_RADIUS,
+    left: -RING_RADIUS,
+    width: 2 * RING_RADIUS,
+    height: 2 * RING_RADIUS,
     borderRadius: radii.full,
     borderWidth: strokes.regular,
     borderColor: palette.text,
-    backgroundColor: palette.card,
   },
 }));

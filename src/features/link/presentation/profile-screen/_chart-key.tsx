@@ -3,7 +3,13 @@ import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '@/core/components/app-text';
 import { t } from '@/core/i18n/translate';
-import { chart, iconSizes, spacing, strokes } from '@/core/theme/tokens';
+import {
+  chart,
+  compactFontScale,
+  iconSizes,
+  spacing,
+  strokes,
+} from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
 import type { LinkResult } from '../../domain/link-result';
@@ -54,7 +60,11 @@ export function ChartKey({ result }: { readonly result: LinkResult }) {
           <Svg width={SAMPLE_SIZE} height={SAMPLE_SIZE}>
             <Line x1={0} x2={SAMPLE_SIZE} y1="50%" y2="50%" {...lineProps} />
           </Svg>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            maxFontSizeMultiplier={compactFontScale}
+            variant="caption"
+            color="textSecondary"
+          >
             {label}
           </AppText>
         </View>

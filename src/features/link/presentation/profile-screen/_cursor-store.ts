@@ -11,7 +11,8 @@ import {
 } from '../../domain/path-analysis';
 
 interface CursorState {
-  readonly index: number;
+  /** From the transmitter. The cursor is shown at the nearest sample. */
+  readonly distanceM: number;
   /** The mast that is being dragged, and how far it stands above its budgeted height. */
   readonly mastDrag: { readonly end: LinkEnd; readonly riseM: number } | null;
 }
@@ -19,20 +20,25 @@ interface CursorState {
 /** What changes on every frame of a drag. The chart's drawing does not subscribe to it. */
 export type CursorStore = StoreApi<CursorState>;
 
-/** Starts at `lastIndex`, else at the worst obstruction, the least Fresnel clearance or mid-path. */
+/** Starts at `lastDistanceM`, else at the worst obstruction, the least Fresnel clearance or mid-path. */
 export function createCursorStore(
   analysis: PathAnalysis,
-  lastIndex: number | null
+  lastDistanceM: number | null
 ): CursorStore {
   const criticalPoint =
     analysis.worstObstruction ?? analysis.leastFresnelClearance?.point;
-  const index =
-    lastIndex ??
-    findNearestIndex(
-      analysis,
-      criticalPoint?.distanceM ?? analysis.distanceM / 2
-    );
-  return createStore<CursorState>(() => ({ index, mastDrag: null }));
+  const distanceM =
+    lastDistanceM ?? criticalPoint?.distanceM ?? analysis.distanceM / 2;
+  return createStore<CursorState>(() => ({ distanceM, mastDrag: null }));
+}
+
+export function useCursorIndex(
+  cursor: CursorStore,
+  analysis: PathAnalysis
+): number {
+  return useStore(cursor, ({ distanceM }) =>
+    findNearestIndex(analysis, distanceM)
+  );
 }
 
 /** The point under the cursor, with the ray where a dragged mast holds it. */
@@ -40,8 +46,11 @@ export function useCursorPoint(
   cursor: CursorStore,
   analysis: PathAnalysis
 ): { point: PathPoint; curvatureLiftM: number } {
-  const { index, mastDrag } = useStore(cursor);
-  const budgetedPoint = getPathPoint(analysis, index);
+  const mastDrag = useStore(cursor, (state) => state.mastDrag);
+  const budgetedPoint = getPathPoint(
+    analysis,
+    useCursorIndex(cursor, analysis)
+  );
   return {
     point: mastDrag
       ? raisePoint(analysis, budgetedPoint, mastDrag.end, mastDrag.riseM)

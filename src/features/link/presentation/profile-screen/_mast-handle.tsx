@@ -35,7 +35,7 @@ interface MastHandleProps {
   readonly cursor: CursorStore;
 }
 
-/** Drags one antenna up or down. The handle and the new ray follow on the UI thread; the release budgets the link. */
+/** Drags one antenna up or down. The handle, its mast and the new ray follow on the UI thread; the release budgets the link. */
 export function MastHandle({ result, end, geometry, cursor }: MastHandleProps) {
   const styles = useStyles();
   const palette = usePalette();
@@ -55,6 +55,7 @@ export function MastHandle({ result, end, geometry, cursor }: MastHandleProps) {
   const far = { x: geometry.getX(farM), y: geometry.getRayY(farM) };
   const { pointsPerAltitudeM } = geometry;
   const { min, max } = getRiseRangeM(result, end);
+  const footY = near.y - min * pointsPerAltitudeM;
 
   function showDrag(newRiseM: number) {
     cursor.setState({ mastDrag: { end, riseM: newRiseM } });
@@ -88,6 +89,9 @@ export function MastHandle({ result, end, geometry, cursor }: MastHandleProps) {
   const handleStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -riseM.get() * pointsPerAltitudeM }],
   }));
+  const mastProps = useAnimatedProps(() => ({
+    y1: near.y - riseM.get() * pointsPerAltitudeM,
+  }));
   const rayProps = useAnimatedProps(() => ({
     y1: near.y - riseM.get() * pointsPerAltitudeM,
     opacity: riseM.get() === 0 ? 0 : 1,
@@ -95,17 +99,27 @@ export function MastHandle({ result, end, geometry, cursor }: MastHandleProps) {
 
   return (
     <>
-      <Svg width="100%" height="100%" style={styles.overlay}>
-        <AnimatedLine
-          x1={near.x}
-          x2={far.x}
-          y2={far.y}
-          stroke={palette.accent}
-          strokeWidth={strokes.thick}
-          strokeDasharray={chart.dashPattern}
-          animatedProps={rayProps}
-        />
-      </Svg>
+      <View style={styles.overlay}>
+        <Svg width="100%" height="100%">
+          <AnimatedLine
+            x1={near.x}
+            x2={near.x}
+            y2={footY}
+            stroke={palette.textSecondary}
+            strokeWidth={strokes.thick}
+            animatedProps={mastProps}
+          />
+          <AnimatedLine
+            x1={near.x}
+            x2={far.x}
+            y2={far.y}
+            stroke={palette.accent}
+            strokeWidth={strokes.thick}
+            strokeDasharray={chart.dashPattern}
+            animatedProps={rayProps}
+          />
+        </Svg>
+      </View>
       <GestureDetector gesture={drag}>
         <Animated.View
           testID={`${end}-mast`}
@@ -131,6 +145,8 @@ const useStyles = createThemedStyles((palette) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   target: {
     position: 'absolute',
+    // Above the other mast's ray.
+    zIndex: 1,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

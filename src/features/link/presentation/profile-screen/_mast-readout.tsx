@@ -56,11 +56,11 @@ export function MastReadout({ result, cursor }: MastReadoutProps) {
 const useStyles = createThemedStyles((palette) => ({
   bar: {
     position: 'absolute',
-    top: spacing.xs,
+    top: spacing.xs + spacing.xxs,
     left: 0,
     right: 0,
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     backgroundColor: palette.card,
     pointerEvents: 'none',
   },

@@ -1,6 +1,5 @@
 import { clampToRange } from '@ridgelink/protocol';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line, Rect, Text } from 'react-native-svg';
+import { Circle, G, Line, Rect, Text } from 'react-native-svg';
 
 import { t } from '@/core/i18n/translate';
 import {
@@ -29,17 +28,12 @@ export function ObstructionFlag({ point, geometry }: ObstructionFlagProps) {
   const y = geometry.getRayY(point.distanceM);
   const labelTop = frame.top - height;
   const labelLeft = clampToRange(x - width / 2, {
-    min: frame.left - spacing.xs,
-    max: frame.left + frame.width + spacing.sm - width,
+    min: frame.left,
+    max: frame.left + frame.width - width,
   });
 
   return (
-    <Svg
-      testID="obstruction-flag"
-      width="100%"
-      height="100%"
-      style={styles.overlay}
-    >
+    <G testID="obstruction-flag">
       <Line
         x1={x}
         x2={x}
@@ -74,10 +68,6 @@ export function ObstructionFlag({ point, geometry }: ObstructionFlagProps) {
       >
         {t('firstObstruction')}
       </Text>
-    </Svg>
+    </G>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', pointerEvents: 'none' },
-});

@@ -1,12 +1,12 @@
 import { clampToRange } from '@ridgelink/protocol';
-import { useId, useMemo } from 'react';
+import { useMemo } from 'react';
 import {
   type AccessibilityActionEvent,
   AccessibilityInfo,
   View,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useLayoutSize } from '@/core/components/use-layout-size';
 import { t } from '@/core/i18n/translate';
@@ -16,9 +16,13 @@ import { formatDistance, formatHeight } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 
 import { buildChartGeometry } from '../../domain/chart-geometry';
-import { type ChartWindow, isInWindow } from '../../domain/chart-window';
+import { isInWindow } from '../../domain/chart-window';
 import type { LinkResult } from '../../domain/link-result';
-import { getPathPoint, LINK_ENDS } from '../../domain/path-analysis';
+import {
+  findNearestIndex,
+  getPathPoint,
+  LINK_ENDS,
+} from '../../domain/path-analysis';
 import { PathDrawing } from '../components/path-drawing';
 import { useLink } from '../link-store';
 import { ChartAxes } from './_chart-axes';
@@ -28,6 +32,8 @@ import { MastHandle } from './_mast-handle';
 import { MastReadout } from './_mast-readout';
 import { ObstructionFlag } from './_obstruction-flag';
 import { useChartGesture } from './_use-chart-gesture';
+import type { ChartZoom } from './_use-chart-zoom';
+import { ZoomLayer } from './_zoom-layer';
 
 const ACCESSIBILITY_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -35,26 +41,24 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface ProfileChartProps {
   readonly result: LinkResult;
   readonly height: number;
-  readonly window: ChartWindow;
+  readonly zoom: ChartZoom;
   readonly cursor: CursorStore;
-  readonly onWindowChange: (window: ChartWindow) => void;
   readonly onLongPress: (distanceM: number, toleranceM: number) => void;
 }
 
 export function ProfileChart({
   result,
   height,
-  window,
+  zoom,
   cursor,
-  onWindowChange,
   onLongPress,
 }: ProfileChartProps) {
   const { analysis, verdict } = result;
   const { distanceM, firstObstruction } = analysis;
-  const clipId = useId();
+  const { window } = zoom;
   const palette = usePalette();
   const system = useLengthSystem();
-  const setCursorIndex = useLink((state) => state.setCursorIndex);
+  const setCursorDistanceM = useLink((state) => state.setCursorDistanceM);
   const [{ width }, handleLayout] = useLayoutSize();
   const frame = useMemo(() => {
     const { top, right, bottom, left } = chart.insets;
@@ -70,25 +74,26 @@ export function ProfileChart({
     [analysis, frame, window]
   );
   const gesture = useChartGesture({
-    analysis,
-    geometry,
+    distanceM,
+    frame,
+    zoom,
     cursor,
-    onWindowChange,
     onLongPress,
   });
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent) {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const index = findNearestIndex(analysis, cursor.getState().distanceM);
     const lastIndex = analysis.profile.length - 1;
-    const step =
-      Math.ceil(lastIndex / ACCESSIBILITY_STEP_COUNT) *
-      (nativeEvent.actionName === 'increment' ? 1 : -1);
-    const index = clampToRange(cursor.getState().index + step, {
-      min: 0,
-      max: lastIndex,
-    });
-    cursor.setState({ index });
-    setCursorIndex(index);
-    const point = getPathPoint(analysis, index);
+    const point = getPathPoint(
+      analysis,
+      clampToRange(
+        index + direction * Math.ceil(lastIndex / ACCESSIBILITY_STEP_COUNT),
+        { min: 0, max: lastIndex }
+      )
+    );
+    cursor.setState({ distanceM: point.distanceM });
+    setCursorDistanceM(point.distanceM);
     AccessibilityInfo.announceForAccessibility(
       t('cursorAnnouncement', {
         distance: formatDistance(point.distanceM, system),
@@ -115,44 +120,35 @@ export function ProfileChart({
           {width > 0 && (
             <>
               <Svg width={width} height={height}>
-                <Defs>
-                  <ClipPath id={clipId}>
-                    <Rect
-                      x={frame.left}
-                      width={frame.width}
-                      height={frame.top + frame.height}
-                    />
-                  </ClipPath>
-                </Defs>
                 <ChartAxes geometry={geometry} distanceM={distanceM} />
-                <G clipPath={`url(#${clipId})`}>
-                  <PathDrawing
-                    geometry={geometry}
-                    distanceM={distanceM}
-                    verdict={verdict}
-                  />
-                  <Path
-                    testID="fresnel-limit"
-                    d={geometry.fresnelLimitLine}
-                    fill="none"
-                    stroke={palette.accent}
-                    strokeWidth={strokes.thin}
-                    strokeDasharray={chart.dashPattern}
-                  />
-                </G>
               </Svg>
+              <ZoomLayer frame={frame} distanceM={distanceM} zoom={zoom}>
+                <PathDrawing
+                  geometry={geometry}
+                  distanceM={distanceM}
+                  verdict={verdict}
+                />
+                <Path
+                  testID="fresnel-limit"
+                  d={geometry.fresnelLimitLine}
+                  fill="none"
+                  stroke={palette.accent}
+                  strokeWidth={strokes.thin}
+                  strokeDasharray={chart.dashPattern}
+                />
+                {firstObstruction &&
+                  isInWindow(window, firstObstruction.distanceM) && (
+                    <ObstructionFlag
+                      point={firstObstruction}
+                      geometry={geometry}
+                    />
+                  )}
+              </ZoomLayer>
               <ChartCursor
                 analysis={analysis}
                 geometry={geometry}
                 cursor={cursor}
               />
-              {firstObstruction &&
-                isInWindow(window, firstObstruction.distanceM) && (
-                  <ObstructionFlag
-                    point={firstObstruction}
-                    geometry={geometry}
-                  />
-                )}
             </>
           )}
         </View>

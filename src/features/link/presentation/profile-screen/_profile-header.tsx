@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { StaleTag } from '@/core/components/stale-tag';
 import { t } from '@/core/i18n/translate';
-import { spacing } from '@/core/theme/tokens';
+import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { describeFrequency } from '@/core/units/frequency';
 import { describeDistance } from '@/core/units/length';
@@ -13,7 +13,9 @@ import { useLengthSystem } from '@/features/app-settings/presentation/settings-s
 import type { LinkResult } from '../../domain/link-result';
 import { VerdictBadge } from '../components/verdict-badge';
 import { useLink } from '../link-store';
+import { describeMargin } from '../link-texts';
 import { useIsLinkStale } from '../use-open-link';
+import { VERDICT_STYLES } from '../verdict-style';
 
 export function ProfileHeader({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
@@ -38,9 +40,24 @@ export function ProfileHeader({ result }: { readonly result: LinkResult }) {
           <StaleTag />
         </View>
       ) : (
-        <AppText variant="detail" color="textSecondary">
-          {quantities.map(formatQuantity).join(' · ')}
-        </AppText>
+        <View style={styles.figures}>
+          <AppText
+            variant="detailStrong"
+            maxFontSizeMultiplier={compactFontScale}
+            color={VERDICT_STYLES[result.verdict].text}
+          >
+            {t('marginValue', {
+              margin: formatQuantity(describeMargin(result)),
+            })}
+          </AppText>
+          <AppText
+            maxFontSizeMultiplier={compactFontScale}
+            variant="caption"
+            color="textSecondary"
+          >
+            {quantities.map(formatQuantity).join(' · ')}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -48,7 +65,10 @@ export function ProfileHeader({ result }: { readonly result: LinkResult }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figures: { alignItems: 'flex-end' },
   header: {
+    // The chart stays still while the status replaces the figures.
+    minHeight: sizes.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
@@ -6,14 +6,15 @@ import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { opacities, sizes, spacing } from '@/core/theme/tokens';
 
-import { type ChartWindow, createFullWindow } from '../../domain/chart-window';
 import type { LinkResult } from '../../domain/link-result';
 import { useLinkApi } from '../link-store';
 import { useIsLinkStale } from '../use-open-link';
+import { ChartEnds } from './_chart-ends';
 import { ChartKey } from './_chart-key';
 import { CursorReadout } from './_cursor-readout';
 import { createCursorStore } from './_cursor-store';
 import { ProfileChart } from './_profile-chart';
+import { useChartZoom } from './_use-chart-zoom';
 import { ZoomBar } from './_zoom-bar';
 
 interface ProfileInspectorProps {
@@ -30,15 +31,11 @@ export function ProfileInspector({
   const isStale = useIsLinkStale();
   const isShortWindow = useWindowDimensions().height < sizes.shortWindowHeight;
   const { analysis } = result;
-  const cursor = useMemo(
-    () => createCursorStore(analysis, link.getState().cursorIndex),
-    [analysis, link]
+  // The cursor and the zoom survive a new budget of the same path, as after a mast is dragged.
+  const [cursor] = useState(() =>
+    createCursorStore(analysis, link.getState().cursorDistanceM)
   );
-  // The zoom survives a new budget of the same path, as after a mast is dragged.
-  const [window, setWindow] = useState<ChartWindow>(() =>
-    createFullWindow(analysis.distanceM)
-  );
-  const chartProps = { window, cursor, onWindowChange: setWindow };
+  const zoom = useChartZoom(analysis.distanceM);
 
   return (
     <View style={[styles.column, isStale && styles.stale]}>
@@ -52,11 +49,13 @@ export function ProfileInspector({
                 : sizes.profileChartHeight
             }
             onLongPress={onOpenObstacle}
-            {...chartProps}
+            zoom={zoom}
+            cursor={cursor}
           />
+          <ChartEnds />
           {!isShortWindow && <ChartKey result={result} />}
         </View>
-        <ZoomBar analysis={analysis} {...chartProps} />
+        <ZoomBar distanceM={analysis.distanceM} zoom={zoom} cursor={cursor} />
         <CursorReadout analysis={analysis} cursor={cursor} />
       </Section>
       {/* On a short window the readout comes first, so that it is in view during a drag. */}
@@ -65,9 +64,7 @@ export function ProfileInspector({
         appearance="neutral"
         icon="obstacle"
         label={t('addObstacleAtCursor')}
-        onPress={() =>
-          onOpenObstacle(analysis.profile[cursor.getState().index]!.dM, 0)
-        }
+        onPress={() => onOpenObstacle(cursor.getState().distanceM, 0)}
       />
     </View>
   );

@@ -1,111 +1,108 @@
 import { clampToRange } from '@ridgelink/protocol';
-import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { createStore } from 'zustand';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { spacing } from '@/core/theme/tokens';
 
-import type { ChartGeometry } from '../../domain/chart-geometry';
-import { type ChartWindow, placeWindow } from '../../domain/chart-window';
+import type { ChartFrame } from '../../domain/chart-geometry';
 import {
-  findNearestIndex,
-  type PathAnalysis,
-} from '../../domain/path-analysis';
+  type ChartWindow,
+  getDistanceInWindowM,
+  placeWindow,
+} from '../../domain/chart-window';
 import { useLink } from '../link-store';
 import type { CursorStore } from './_cursor-store';
+import type { ChartZoom } from './_use-chart-zoom';
 
 interface Options {
-  readonly analysis: PathAnalysis;
-  readonly geometry: ChartGeometry;
+  readonly distanceM: number;
+  readonly frame: ChartFrame;
+  readonly zoom: ChartZoom;
   readonly cursor: CursorStore;
-  readonly onWindowChange: (window: ChartWindow) => void;
   /** `toleranceM` is the distance that half a fingertip covers. */
   readonly onLongPress: (distanceM: number, toleranceM: number) => void;
 }
 
+function getFraction({ left, width }: ChartFrame, x: number): number {
+  'worklet';
+  return (x - left) / width;
+}
+
 /**
  * A tap places the cursor and a pinch zooms. A drag moves the cursor over the whole path, and once
- * zoomed in, moves the path under the cursor.
+ * zoomed in, moves the path under the cursor. The pinch and the drag run on the UI thread.
  */
 export function useChartGesture({
-  analysis,
-  geometry,
+  distanceM,
+  frame,
+  zoom: { window, liveWindow, drawWindow },
   cursor,
-  onWindowChange,
   onLongPress,
 }: Options) {
-  const setCursorIndex = useLink((state) => state.setCursorIndex);
-  const { frame, window } = geometry;
-  const [start] = useState(() =>
-    createStore(() => ({ window, anchorM: 0, cursorFraction: 0 }))
-  );
-  const isZoomed = window.spanM < analysis.distanceM;
+  const setCursorDistanceM = useLink((state) => state.setCursorDistanceM);
+  const lastFocalX = useSharedValue(0);
 
-  const getFraction = (x: number) => (x - frame.left) / frame.width;
-  const getDistanceM = ({ startM, spanM }: ChartWindow, fraction: number) =>
-    startM + fraction * spanM;
-  const placeCursor = (distanceM: number) =>
-    cursor.setState({ index: findNearestIndex(analysis, distanceM) });
-  const releaseCursor = () => setCursorIndex(cursor.getState().index);
-
-  function grabPath(x: number) {
-    const cursorM = analysis.profile[cursor.getState().index]!.dM;
-    start.setState({
+  const findDistanceM = (x: number) =>
+    getDistanceInWindowM(
       window,
-      anchorM: getDistanceM(window, getFraction(x)),
-      cursorFraction: clampToRange((cursorM - window.startM) / window.spanM, {
-        min: 0,
-        max: 1,
+      clampToRange(getFraction(frame, x), { min: 0, max: 1 })
+    );
+  const placeCursor = (x: number) =>
+    cursor.setState({ distanceM: findDistanceM(x) });
+  const releaseCursor = () => setCursorDistanceM(cursor.getState().distanceM);
+
+  /** At an end of the path the window stops, and the cursor goes on to its edge. */
+  function drawPan(newWindow: ChartWindow, shiftM: number) {
+    drawWindow(newWindow);
+    cursor.setState((state) => ({
+      distanceM: clampToRange(state.distanceM + shiftM, {
+        min: newWindow.startM,
+        max: newWindow.startM + newWindow.spanM,
       }),
-    });
-  }
-
-  function movePath(x: number, scale: number): ChartWindow {
-    const { window: startWindow, anchorM } = start.getState();
-    const newWindow = placeWindow(
-      analysis.distanceM,
-      startWindow.spanM / scale,
-      anchorM,
-      getFraction(x)
-    );
-    onWindowChange(newWindow);
-    return newWindow;
-  }
-
-  function followDrag({ x }: { readonly x: number }) {
-    placeCursor(
-      isZoomed
-        ? getDistanceM(movePath(x, 1), start.getState().cursorFraction)
-        : getDistanceM(window, getFraction(x))
-    );
+    }));
   }
 
   // A vertical drag fails the pan, so that the page still scrolls.
   const drag = Gesture.Pan()
     .withTestId('profile-drag')
-    .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-spacing.xs, spacing.xs])
     .failOffsetY([-spacing.md, spacing.md])
-    .onStart(({ x }) => grabPath(x))
-    .onUpdate(followDrag)
-    .onEnd((event) => {
-      followDrag(event);
-      releaseCursor();
-    });
+    .onChange(({ x, changeX }) => {
+      const { startM, spanM } = liveWindow.get();
+      if (spanM === distanceM) return scheduleOnRN(placeCursor, x);
+
+      const shiftM = (-changeX / frame.width) * spanM;
+      const newWindow = placeWindow(distanceM, spanM, startM + shiftM, 0);
+      liveWindow.set(newWindow);
+      scheduleOnRN(drawPan, newWindow, shiftM);
+    })
+    .onEnd(() => scheduleOnRN(releaseCursor));
+
   const pinch = Gesture.Pinch()
     .withTestId('profile-pinch')
-    .runOnJS(true)
-    .onStart(({ focalX }) => grabPath(focalX))
-    .onUpdate(({ focalX, scale, numberOfPointers }) => {
+    .onStart(({ focalX }) => lastFocalX.set(focalX))
+    .onChange(({ focalX, scaleChange, numberOfPointers }) => {
       // As one finger lifts, the focus jumps to the other.
-      if (numberOfPointers > 1) movePath(focalX, scale);
+      if (numberOfPointers < 2) return;
+      const lastWindow = liveWindow.get();
+      const newWindow = placeWindow(
+        distanceM,
+        lastWindow.spanM / scaleChange,
+        getDistanceInWindowM(lastWindow, getFraction(frame, lastFocalX.get())),
+        getFraction(frame, focalX)
+      );
+      lastFocalX.set(focalX);
+      liveWindow.set(newWindow);
+      scheduleOnRN(drawWindow, newWindow);
     });
+
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(spacing.md)
     .onStart(({ x }) => {
-      placeCursor(getDistanceM(window, getFraction(x)));
+      placeCursor(x);
       releaseCursor();
     });
 
@@ -113,13 +110,7 @@ export function useChartGesture({
     .withTestId('profile-long-press')
     .runOnJS(true)
     .onStart(({ x }) =>
-      onLongPress(
-        clampToRange(getDistanceM(window, getFraction(x)), {
-          min: 0,
-          max: analysis.distanceM,
-        }),
-        (window.spanM * spacing.sm) / frame.width
-      )
+      onLongPress(findDistanceM(x), (window.spanM * spacing.sm) / frame.width)
     );
 
   return Gesture.Race(pinch, drag, longPress, tap);

@@ -4,44 +4,48 @@ import { AppText } from '@/core/components/app-text';
 import { Icon, type IconName } from '@/core/components/icon';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
-import { opacities, sizes, spacing } from '@/core/theme/tokens';
-
 import {
-  type ChartWindow,
-  getMinSpanM,
-  placeWindow,
-} from '../../domain/chart-window';
-import type { PathAnalysis } from '../../domain/path-analysis';
+  compactFontScale,
+  opacities,
+  sizes,
+  spacing,
+} from '@/core/theme/tokens';
+
+import { getMinSpanM, placeWindow } from '../../domain/chart-window';
 import type { CursorStore } from './_cursor-store';
+import type { ChartZoom } from './_use-chart-zoom';
 
 const ZOOM_STEP = 3;
 
 interface ZoomBarProps {
-  readonly analysis: PathAnalysis;
-  readonly window: ChartWindow;
+  readonly distanceM: number;
+  readonly zoom: ChartZoom;
   readonly cursor: CursorStore;
-  readonly onWindowChange: (window: ChartWindow) => void;
 }
 
 /** Zooms about the cursor with one finger, and says what the chart responds to. */
 export function ZoomBar({
-  analysis,
-  window,
+  distanceM,
+  zoom: { window, liveWindow, drawWindow },
   cursor,
-  onWindowChange,
 }: ZoomBarProps) {
-  const { distanceM, profile } = analysis;
   const isZoomed = window.spanM < distanceM;
 
   function zoomTo(spanM: number) {
-    onWindowChange(
-      placeWindow(distanceM, spanM, profile[cursor.getState().index]!.dM, 0.5)
-    );
+    const cursorM = cursor.getState().distanceM;
+    const newWindow = placeWindow(distanceM, spanM, cursorM, 0.5);
+    liveWindow.set(newWindow);
+    drawWindow(newWindow);
   }
 
   return (
     <View style={styles.bar}>
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+      <AppText
+        maxFontSizeMultiplier={compactFontScale}
+        variant="caption"
+        color="textSecondary"
+        style={styles.hint}
+      >
         {t(isZoomed ? 'profileHintZoomed' : 'profileHint')}
       </AppText>
       <ZoomButton
