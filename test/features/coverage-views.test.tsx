@@ -108,6 +108,30 @@ describe('the views of the legend', () => {
 
     expect(getLegend()).toHaveTextContent(/Valley: No terrain here\./);
   });
+
+  it('give the cause of several failures once', async () => {
+    const { server } = await launchWithCoverage({ sites: SITES });
+    server.setBehavior({ error: { status: 422, message: 'No terrain here.' } });
+
+    await pressRadioOption('All sites');
+
+    expect(
+      within(getLegend()).getByText(
+        '2 sites could not be swept. No terrain here.'
+      )
+    ).toBeOnTheScreen();
+  });
+
+  it('give areas that add up to the covered area', async () => {
+    await launchWithCoverage({ sites: SITES });
+
+    await pressRadioOption('Strongest');
+
+    const [total, ...parts] = within(getLegend())
+      .getAllByText(/mi²/)
+      .map(({ props }) => parseFloat(props.children.replace(',', '')));
+    expect(parts.reduce((sum, part) => sum + part)).toBe(total);
+  });
 });
 
 describe('a site’s outline', () => {
@@ -214,6 +238,15 @@ describe('the direction', () => {
 });
 
 describe('the legend’s notes', () => {
+  it('say that there are further warnings, and list them when expanded', async () => {
+    await launchWithCoverage({ behavior: { warnings: ['First.', 'Second.'] } });
+    expect(getLegend()).toHaveTextContent(/1 of 2: First\.$/);
+
+    await expandLegend();
+
+    expect(getLegend()).toHaveTextContent(/First\.Second\./);
+  });
+
   it('give the reliability of the outline', async () => {
     await launchWithCoverage({ propagation: { reliabilityPercent: 90 } });
 
@@ -263,6 +296,15 @@ it('labels the absolute scale from below a sensitivity of −139 dBm', async () 
   });
 
   expect(getLegend()).toHaveTextContent(/−140−120−100−80−60\+ dBm/);
+});
+
+it('labels the closing margin on a stretched scale', async () => {
+  await launchWithCoverage({
+    behavior: { rxDbm: 0 },
+    receiver: { sensitivityDbm: -160 },
+  });
+
+  expect(getLegend()).toHaveTextContent(/10 closes305080\+ dB/);
 });
 
 describe('the map sheet', () => {

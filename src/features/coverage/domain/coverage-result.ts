@@ -10,7 +10,6 @@ import { createPlanKey } from '@/features/project/domain/plan-request';
 import type { Project, Site } from '@/features/project/domain/project';
 
 import {
-  computeCoveredAreaM2,
   type CoverageGrid,
   createCoverageGrid,
   type SweepResponse,
@@ -26,8 +25,7 @@ export interface CoverageResult {
   /** The area in range that has no values for lack of terrain. */
   readonly missingTerrain: Polygon | MultiPolygon | null;
   readonly rangeRingM: number;
-  /** For talk-out. */
-  readonly coveredAreaM2: number;
+  readonly coveredAreaM2?: number;
   readonly warnings: readonly string[];
   /** The ISO 8601 time of a result from a project file, whose plan names no real server. */
   readonly savedAt?: string;
@@ -47,7 +45,6 @@ export function createCoverageResult(
     outline: response.outline,
     missingTerrain: response.missingTerrain ?? null,
     rangeRingM: response.rangeRingM,
-    coveredAreaM2: computeCoveredAreaM2(grid, plan.receiver.sensitivityDbm),
     warnings: response.warnings ?? [],
   };
 }

@@ -13,15 +13,23 @@ interface BandLabelsProps {
   readonly scale: HeatScale;
 }
 
-/** Labels every second band edge. Inner labels are centred on their edge; the outer two stay inside the ramp. */
+/**
+ * Labels the last band edge and every second one, always with the edge at which a link closes. Inner
+ * labels are centred on their edge; the outer two stay inside the ramp.
+ */
 export function BandLabels({ type, scale }: BandLabelsProps) {
   const { bandCount } = scale;
   const closingBand =
     type === 'margin' ? listBandEdges(scale).indexOf(CLOSING_MARGIN_DB) : -1;
 
+  const lastBand = bandCount - 1;
+  const isLabelled = (band: number) =>
+    band === lastBand ||
+    (band < lastBand - 1 && band % 2 === Math.max(0, closingBand) % 2);
+
   function getLabelStyle(band: number) {
     if (band === 0) return styles.firstLabel;
-    if (band === bandCount - 1) return styles.lastLabel;
+    if (band === lastBand) return styles.lastLabel;
     return {
       left: `${((band - 1.5) / bandCount) * 100}%`,
       width: `${300 / bandCount}%`,
@@ -33,7 +41,7 @@ export function BandLabels({ type, scale }: BandLabelsProps) {
     <View style={styles.labels}>
       {listEdgeLabels(type, scale).map(
         (level, band) =>
-          band % 2 === 0 && (
+          isLabelled(band) && (
             <AppText
               key={level}
               variant="tab"

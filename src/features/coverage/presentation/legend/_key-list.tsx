@@ -3,8 +3,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { StaleTag } from '@/core/components/stale-tag';
-import { radii, sizes, spacing, strokes } from '@/core/theme/tokens';
-import { formatArea } from '@/core/units/length';
+import {
+  compactFontScale,
+  radii,
+  sizes,
+  spacing,
+  strokes,
+} from '@/core/theme/tokens';
+import { formatAreaParts } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
 import type { Site } from '@/features/project/domain/project';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
@@ -21,13 +27,17 @@ export function CategoryList() {
   const entries = useKeyEntries();
   const { opacity } = useBandStyle();
   if (entries.length === 0) return null;
+  const areaTexts = formatAreaParts(
+    entries.map(({ areaM2 }) => areaM2),
+    system
+  );
   return (
     <FlatList
       horizontal
       data={entries}
       contentContainerStyle={styles.list}
-      renderItem={({ item }) => (
-        <KeyItem name={item.name} caption={formatArea(item.areaM2, system)}>
+      renderItem={({ item, index }) => (
+        <KeyItem name={item.name} caption={areaTexts[index]!}>
           <HeatRamp
             colors={[item.color]}
             opacity={opacity}
@@ -83,9 +93,19 @@ function KeyItem({ name, caption, children }: KeyItemProps) {
     <View accessible testID="legend-entry">
       <View style={styles.row}>
         {children}
-        <AppText variant="captionStrong">{name}</AppText>
+        <AppText
+          maxFontSizeMultiplier={compactFontScale}
+          variant="captionStrong"
+        >
+          {name}
+        </AppText>
       </View>
-      <AppText variant="caption" color="textSecondary" style={styles.caption}>
+      <AppText
+        maxFontSizeMultiplier={compactFontScale}
+        variant="caption"
+        color="textSecondary"
+        style={styles.caption}
+      >
         {caption}
       </AppText>
     </View>

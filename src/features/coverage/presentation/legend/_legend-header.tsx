@@ -1,10 +1,20 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Icon } from '@/core/components/icon';
 import { StaleTag } from '@/core/components/stale-tag';
 import { t } from '@/core/i18n/translate';
-import { iconSizes, spacing } from '@/core/theme/tokens';
+import {
+  compactFontScale,
+  iconSizes,
+  sizes,
+  spacing,
+} from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { formatArea } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
@@ -19,23 +29,29 @@ export function LegendHeader({ isExpanded }: { readonly isExpanded: boolean }) {
   const scene = useCoverageScene();
   const direction = useDirection();
   const { coveredM2 } = scene.areas;
+  // The area alone fits beside the title, which leaves one more line to the map.
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
+  const area = formatArea(coveredM2, system);
+  const areaText = isNarrow ? area : t('legendCovered', { area });
 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="captionStrong">
+        <AppText
+          maxFontSizeMultiplier={compactFontScale}
+          variant="captionStrong"
+        >
           {describeScene(scene, direction)}
         </AppText>
         {scene.staleCount > 0 ? (
           <StaleTag />
         ) : (
           <AppText
+            maxFontSizeMultiplier={compactFontScale}
             variant="caption"
             color={coveredM2 > 0 ? 'textSecondary' : 'failsText'}
           >
-            {coveredM2 > 0
-              ? t('legendCovered', { area: formatArea(coveredM2, system) })
-              : t('legendNothingCovered')}
+            {coveredM2 > 0 ? areaText : t('legendNothingCovered')}
           </AppText>
         )}
       </View>
@@ -64,7 +80,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
   // Takes the chevron's space, so that the legend keeps its layout.
   spinner: {

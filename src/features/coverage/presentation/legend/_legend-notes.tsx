@@ -14,7 +14,7 @@ import { useCoverageScene } from '../coverage-scene';
 import { describeReliability } from './_legend-texts';
 import { useLegendWarnings } from './_use-legend-warnings';
 
-const MAX_COLLAPSED_WARNING_COUNT = 2;
+const MAX_COLLAPSED_LINE_COUNT = 2;
 
 /** Everything that qualifies the heat map. A collapsed legend shortens it. */
 export function LegendNotes({ isExpanded }: { readonly isExpanded: boolean }) {
@@ -57,16 +57,20 @@ interface WarningListProps {
 }
 
 export function WarningList({ warnings, isExpanded }: WarningListProps) {
-  return warnings
-    .slice(0, isExpanded ? undefined : MAX_COLLAPSED_WARNING_COUNT)
-    .map((warning) => (
-      <InlineMessage
-        key={warning}
-        tone="warning"
-        text={warning}
-        maxLineCount={isExpanded ? undefined : 1}
-      />
-    ));
+  const shownWarnings = isExpanded ? warnings : warnings.slice(0, 1);
+  const hiddenCount = warnings.length - shownWarnings.length;
+  return shownWarnings.map((warning) => (
+    <InlineMessage
+      key={warning}
+      tone="warning"
+      text={
+        hiddenCount > 0
+          ? t('legendWarningCount', { count: warnings.length, warning })
+          : warning
+      }
+      maxLineCount={isExpanded ? undefined : MAX_COLLAPSED_LINE_COUNT}
+    />
+  ));
 }
 
 function HatchKey() {

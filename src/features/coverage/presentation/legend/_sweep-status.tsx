@@ -71,7 +71,7 @@ function EmptyMessage({ isComputing }: { readonly isComputing: boolean }) {
       <AppText variant="label" color="textSecondary">
         {describeNextStep()}
       </AppText>
-      {isAvailable && <WarningList warnings={warnings} isExpanded={false} />}
+      {isAvailable && <WarningList warnings={warnings} isExpanded />}
     </>
   );
 }

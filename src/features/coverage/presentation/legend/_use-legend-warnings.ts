@@ -42,7 +42,7 @@ function useSiteWarnings(): string[] {
   const failures = useCoverage((state) => state.failures);
   const results = useCoverage((state) => state.results);
 
-  const failureTexts: string[] = [];
+  const namesByCause = new Map<string, string[]>();
   let missingCount = 0;
   for (const site of sites) {
     const failed = failures[site.id];
@@ -50,17 +50,19 @@ function useSiteWarnings(): string[] {
       failed &&
       isSamePlan(failed.plan, createSitePlan(project, site, server))
     ) {
-      const message = translateMessage(failed.failure.message);
-      failureTexts.push(
-        t('legendSiteFailed', { name: getSiteLabel(site), message })
-      );
+      const cause = translateMessage(failed.failure.message);
+      const names = namesByCause.get(cause) ?? [];
+      namesByCause.set(cause, [...names, getSiteLabel(site)]);
     } else if (!results[site.id] && sweeps.length > 0) {
       missingCount++;
     }
   }
   return [
-    failureTexts.length > 1 &&
-      t('legendFailed', { count: failureTexts.length }),
+    ...[...namesByCause].map(([message, names]) =>
+      names.length === 1
+        ? t('legendSiteFailed', { name: names[0]!, message })
+        : t('legendFailed', { count: names.length, message })
+    ),
     missingCount > 0 &&
       t(missingCount === 1 ? 'legendOneMissing' : 'legendMissing', {
         count: missingCount,
@@ -69,6 +71,5 @@ function useSiteWarnings(): string[] {
       t(staleCount === 1 ? 'legendOneStale' : 'legendStale', {
         count: staleCount,
       }),
-    ...failureTexts,
   ].filter((warning) => warning !== false);
 }
