@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { ANTENNA_PARAMETERS } from '@/features/project/domain/antenna';
 import { createDefaultValues } from '@/features/project/domain/parameter-declaration';
 
+import {
+  hideAndroidKeyboard,
+  showAndroidKeyboard,
+} from '../device/support/component-harness';
 import {
   launchApp,
   relaunchApp,
@@ -43,6 +47,8 @@ async function applyAndSweep({ server }) {
 }
 
 describe('the antenna editor', () => {
+  afterEach(hideAndroidKeyboard);
+
   it('sends a sector as typed', async () => {
     const app = await openEditor('Sector');
     await typeText('Antenna: Gain', '16');
@@ -68,6 +74,33 @@ describe('the antenna editor', () => {
     await typeText('Antenna: Horizontal beamwidth', '30');
 
     expect(getPlot()).not.toBe(initialPlot);
+  });
+
+  it('keeps the plots out of the scrolling fields while the keyboard is open', async () => {
+    await openEditor('Sector');
+
+    await showAndroidKeyboard(300);
+
+    const fields = within(screen.getByTestId('antenna-form'));
+    expect(screen.getAllByTestId('pattern-plot')).toHaveLength(2);
+    expect(fields.queryByTestId('pattern-plot')).toBeNull();
+  });
+
+  it('does not point a dish north after a look at Sector', async () => {
+    const app = await openEditor('Sector');
+
+    await pressRadioOption('Dish');
+
+    expect((await applyAndSweep(app)).antenna.azimuthDeg).toBeUndefined();
+  });
+
+  it('keeps a typed azimuth for another kind', async () => {
+    const app = await openEditor('Sector');
+    await typeText('Antenna: Azimuth, true', '135');
+
+    await pressRadioOption('Dish');
+
+    expect((await applyAndSweep(app)).antenna.azimuthDeg).toBe(135);
   });
 
   it('derives the beamwidth of an omni from its gain', async () => {

@@ -19,7 +19,9 @@ export const hardwareTexts = {
   omniNote:
     'More gain makes a thinner beam, which can pass over the valley below.',
   azimuthNote:
-    'You can also drag the azimuth’s handle on the map. Left blank, the antenna points at the other end of every link.',
+    'To turn the antenna on the map, hold and drag its handle. With no azimuth, it points at the other end of every link.',
+  azimuthAutomaticNote:
+    'With no azimuth, the antenna points at the other end of every link, so a sweep shows its full gain all round.',
   mobileAimNote: 'The receiver’s antenna always points at the other end.',
   aimAt: 'Aim at',
   aimAtPlaceholder: 'Choose a site',
@@ -31,6 +33,7 @@ export const hardwareTexts = {
   plotUp: 'Up',
   plotFromAbove: 'From above',
   plotFromSide: 'From the side',
+  plotScale: 'Each ring is {step} dB.',
   patternFileNone: 'No file',
   patternFileChoose: 'Choose a file',
   patternFileReplace: 'Replace',

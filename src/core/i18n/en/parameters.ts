@@ -2,7 +2,7 @@ export const parametersTexts = {
   parametersTitle: 'Parameters',
   apply: 'Apply',
   discardTitle: 'Discard your changes?',
-  discardText: 'They have not been applied yet.',
+  discardText: 'They are not applied yet.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   propagation: 'Propagation',
@@ -27,7 +27,7 @@ export const parametersTexts = {
   fieldNoPower: 'None',
   fieldAltitude: 'Altitude',
   fieldTalkBackPower: 'Talk-back power',
-  talkBackPowerNote: 'With a power, every link also gets its talk-back budget.',
+  talkBackPowerNote: 'With a power, links also show talk-back.',
   siteSensitivityNote:
     'The sensitivity is for what this site receives: talk-back, and other sites.',
   siteSection: 'Site',
@@ -45,8 +45,8 @@ export const parametersTexts = {
     'Bare ground or water, or above every tree and roof nearby.',
   'surroundingsHelp.mixed': 'Some trees and buildings. Right for most places.',
   'surroundingsHelp.dense': 'Among trees or buildings.',
-  surroundingsCoveredByModel:
-    'Not counted: the model’s area type or clutter covers it.',
+  'surroundingsCoveredBy.areaType': 'Not counted: Area type covers it.',
+  'surroundingsCoveredBy.clutter': 'Not counted: Clutter covers it.',
   reliabilityOption: '{percent} %',
   'reliabilityHelp.50': 'The typical signal. Half of real paths are weaker.',
   'reliabilityHelp.90': 'Reached 9 times in 10.',
@@ -150,8 +150,7 @@ export const parametersTexts = {
     'Frequent downpours, as in the south-eastern US.',
   'rainRegionHelp.tropical': 'A wet season, as in the Caribbean.',
   'rainRegionHelp.equatorial': 'Heavy rain all year, as in Indonesia.',
-  rainRateNote:
-    'The rain rate is the one exceeded for {0.01}\u00A0% of the year.',
+  rainRateNote: 'The rain rate is exceeded {0.01}\u00A0% of the year.',
   radio: 'Radio',
   radioName: 'Radio name',
   radioNameTaken: 'Another radio has this name.',

@@ -1,5 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/row';
@@ -24,6 +26,9 @@ import { useProject } from '@/features/project/presentation/project-store';
 
 import { useDeleteObstacle } from './use-obstacle-commands';
 
+/** The header, three rows, the note and Delete, at the default text size. */
+const FORM_HEIGHT = 340;
+
 /** An existing obstacle, or the position of a new one. */
 export type ObstacleSubject =
   { readonly obstacleId: string } | { readonly position: GeoPoint };
@@ -46,6 +51,8 @@ function findInitialObstacle(
 
 export function ObstacleForm({ subject, onClose }: ObstacleFormProps) {
   const { project, editProject } = useProject((state) => state);
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const deleteObstacle = useDeleteObstacle();
   const [initialObstacle] = useState(() =>
     findInitialObstacle(project.obstacles, subject)
@@ -66,6 +73,7 @@ export function ObstacleForm({ subject, onClose }: ObstacleFormProps) {
     <FormSheet
       title={t(isNew ? 'addObstacle' : 'obstacle')}
       testID="obstacle-form"
+      height={FORM_HEIGHT * fontScale + insets.bottom}
       isChanged={JSON.stringify(obstacle) !== JSON.stringify(initialObstacle)}
       onApply={() =>
         editProject(

@@ -1,7 +1,7 @@
 import { type AntennaPattern, RADIANS_PER_DEGREE } from '@ridgelink/protocol';
 
 /** The attenuation at the plot's centre. Its edge is the peak. */
-const PLOT_RANGE_DB = 40;
+export const PLOT_RANGE_DB = 40;
 
 const STEP_COUNT = 360;
 

@@ -44,7 +44,8 @@ export function PatternRows({
 
   function getFooter() {
     if (!isDirectional) return t('omniNote');
-    return t(canAim ? 'azimuthNote' : 'mobileAimNote');
+    if (!canAim) return t('mobileAimNote');
+    return t(hasFixedAim ? 'azimuthNote' : 'azimuthAutomaticNote');
   }
 
   return (

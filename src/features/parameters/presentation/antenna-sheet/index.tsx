@@ -1,6 +1,7 @@
 import type { GeoPoint } from '@ridgelink/protocol';
 import { useState } from 'react';
 
+import { useKeyboardInset } from '@/core/components/keyboard-scroll-view';
 import { Section } from '@/core/components/section';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
@@ -53,8 +54,16 @@ export function AntennaSheet({
   const [gainDbi, setGainDbi] = useState(station.gainDbi);
   const [isUniform, setIsUniform] = useState(station.antenna === null);
   const [draft, setDraft] = useState(station.antenna ?? DEFAULT_ANTENNA);
-  const updateAntenna = (changes: Partial<StationAntenna>) =>
+  const [isAzimuthChosen, setIsAzimuthChosen] = useState(
+    draft.azimuthDeg !== null
+  );
+  const isTyping = useKeyboardInset() > 0;
+
+  function updateAntenna(changes: Partial<StationAntenna>) {
+    if ('azimuthDeg' in changes)
+      setIsAzimuthChosen(changes.azimuthDeg !== null);
     setDraft((current) => ({ ...current, ...changes }));
+  }
 
   const kind = isUniform ? 'uniform' : draft.kind;
   const lacksFile = kind === 'table' && draft.file === null;
@@ -71,14 +80,23 @@ export function AntennaSheet({
   function selectKind(newKind: (typeof KINDS)[number]) {
     setIsUniform(newKind === 'uniform');
     if (newKind === 'uniform') return;
-    // A site's sector covers a fixed area, so it starts with an azimuth.
-    const needsAzimuth = site !== null && newKind === 'sector';
-    updateAntenna({
+    // A site's sector covers a fixed area, so it starts with an azimuth, which no other kind inherits.
+    const defaultAzimuthDeg = site !== null && newKind === 'sector' ? 0 : null;
+    setDraft({
+      ...draft,
       kind: newKind,
-      azimuthDeg: draft.azimuthDeg ?? (needsAzimuth ? 0 : null),
+      azimuthDeg: isAzimuthChosen ? draft.azimuthDeg : defaultAzimuthDeg,
     });
   }
 
+  const plots = (
+    <PatternPlots
+      antenna={antenna}
+      gainDbi={gainDbi}
+      freqMHz={freqMHz}
+      isCompact={isTyping}
+    />
+  );
   return (
     <FormSheet
       title={title}
@@ -87,6 +105,8 @@ export function AntennaSheet({
         JSON.stringify([antenna, gainDbi]) !==
         JSON.stringify([station.antenna, station.gainDbi])
       }
+      // The focused field scrolls to the top, which would hide the plots that it changes.
+      pinnedContent={isTyping && plots}
       onApply={() => onApply({ antenna, gainDbi })}
       onClose={onClose}
     >
@@ -98,9 +118,7 @@ export function AntennaSheet({
         getOptionLabel={(option) => t(`antennaKind.${option}`)}
         onChange={selectKind}
       />
-      <Section>
-        <PatternPlots antenna={antenna} gainDbi={gainDbi} freqMHz={freqMHz} />
-      </Section>
+      {!isTyping && <Section>{plots}</Section>}
       <Section
         footer={
           antenna ? undefined : t(lacksFile ? 'patternFileNote' : 'uniformNote')

@@ -2,7 +2,7 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { Sheet, type SheetHandle } from '@/core/components/sheet';
@@ -15,8 +15,6 @@ import { useBackButton } from '@/core/components/use-back-button';
 import { DiscardDialog } from './_discard-dialog';
 import { SheetHeader } from './_sheet-header';
 import { FormContext } from './form-context';
-
-const SNAP_POINTS = ['100%'];
 
 function renderBackdrop(props: BottomSheetBackdropProps) {
   return (
@@ -33,6 +31,10 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
 interface FormSheetProps {
   readonly title: string;
   readonly testID: string;
+  /** For a form of a few rows, which leaves its subject in view. The default is the whole window. */
+  readonly height?: number;
+  /** Stays in view above the scrolling fields. */
+  readonly pinnedContent?: ReactNode;
   /** Whether the valid values differ from those that the form opened with. */
   readonly isChanged: boolean;
   /** Called only while every field is valid. The sheet then closes. */
@@ -41,10 +43,12 @@ interface FormSheetProps {
   readonly children: ReactNode;
 }
 
-/** A full-height form with Cancel and Apply. Apply goes to an invalid field, and Cancel asks before it discards. */
+/** A form with Cancel and Apply. Apply goes to an invalid field, and Cancel asks before it discards. */
 export function FormSheet({
   title,
   testID,
+  height,
+  pinnedContent,
   isChanged,
   onApply,
   onClose,
@@ -55,6 +59,7 @@ export function FormSheet({
   const [invalidInputs, setInvalidInputs] = useState<readonly TextInput[]>([]);
   const [resetCount, setResetCount] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const snapPoints = useMemo(() => [height ?? '100%'], [height]);
   const [invalidInput] = invalidInputs;
   const hasInvalidInput = invalidInput !== undefined;
   const hasEdits = isChanged || hasInvalidInput;
@@ -92,7 +97,7 @@ export function FormSheet({
   return (
     <Sheet
       ref={sheetRef}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       backdropComponent={renderBackdrop}
       enablePanDownToClose={!hasEdits}
       onClose={onClose}
@@ -103,6 +108,7 @@ export function FormSheet({
         onCancel={cancelEditing}
         onApply={applyValues}
       />
+      {pinnedContent}
       <FormContext
         value={{
           registerInvalidInput,

@@ -28,10 +28,11 @@ export function PropagationSection(form: SectionProps) {
 
   return (
     <>
-      <Section title={section} footer={t(`modelHelp.${propagation.model}`)}>
+      <Section title={section}>
         <View>
           <PickerRow
             {...getChoiceProps(bind('model'))}
+            note={t(`modelHelp.${propagation.model}`)}
             getOptionLabel={(id) => t(`model.${id}`)}
             getOptionDetail={(id) => t(`modelHelp.${id}`)}
           />
@@ -66,6 +67,7 @@ export function PropagationSection(form: SectionProps) {
         {hasReliability && (
           <PickerRow
             {...getChoiceProps(bind('reliabilityPercent'))}
+            note={t(`reliabilityHelp.${propagation.reliabilityPercent}`)}
             getOptionLabel={(percent) => t('reliabilityOption', { percent })}
             getOptionDetail={(percent) => t(`reliabilityHelp.${percent}`)}
           />

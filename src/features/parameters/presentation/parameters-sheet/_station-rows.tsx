@@ -76,10 +76,8 @@ export function SurroundingsRow({
   propagation: { model, clutter },
   ...props
 }: StationRowProps & { readonly propagation: Propagation }) {
-  const isCoveredByModel =
-    model === 'hata' ||
-    model === 'cost231' ||
-    (model === 'p1812' && clutter !== 'none');
+  const isHata = model === 'hata' || model === 'cost231';
+  const hasClutter = model === 'p1812' && clutter !== 'none';
   return (
     <PickerRow
       {...getChoiceProps(bindStation(props)('surroundings'))}
@@ -87,7 +85,11 @@ export function SurroundingsRow({
         section: props.section,
         field: t('field.surroundings'),
       })}
-      note={isCoveredByModel ? t('surroundingsCoveredByModel') : undefined}
+      note={
+        isHata || hasClutter
+          ? t(`surroundingsCoveredBy.${isHata ? 'areaType' : 'clutter'}`)
+          : undefined
+      }
       getOptionLabel={(option) => t(`surroundingsOption.${option}`)}
       getOptionDetail={(option) => t(`surroundingsHelp.${option}`)}
     />
