@@ -48,6 +48,15 @@ describe('the server URL', () => {
     expect(screen.getByText(/^Connected/)).toBeOnTheScreen();
   });
 
+  it('that does not answer is reported once, without a toast', async () => {
+    const { transport } = await openSettings();
+    transport.setReachable(false);
+
+    await pressButton('Test connection');
+
+    expect(screen.getAllByText(/^Server unreachable/)).toHaveLength(1);
+  });
+
   it('is not dropped silently when it is invalid on leaving', async () => {
     await openSettings();
     await typeText('Server URL', 'myhost:8080');

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type Message, translateMessage } from '@/core/i18n/translate';
-import { showToast } from '@/core/toasts/toast-host';
+import { showToast, withdrawToast } from '@/core/toasts/toast-host';
 import {
   completeServerUrl,
   normalizeServerUrl,
@@ -60,6 +60,8 @@ export function useServerForm() {
       ({ code, message }) =>
         code === 'cancelled' ? UNTESTED : { status: 'failed', message }
     );
+    // The row reports the failure, so the toast would say it twice.
+    if (outcome.status === 'failed') withdrawToast('outage');
     // An edit made during the test discards its outcome.
     setCheck((current) => (current === testing ? outcome : current));
   }
