@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { type Page } from '@playwright/test';
 
 import {
   MESH_SITES,
@@ -51,6 +51,17 @@ async function closeSheet(page: Page) {
   await button!.waitForElementState('hidden');
 }
 
+/** Drags the handle, since the project sheet's title is a button. */
+async function expandProjectSheet(page: Page) {
+  await waitForSheet(page, 'Close');
+  const top = (await getButton(page, 'Close').boundingBox())!.y;
+  const x = page.viewportSize()!.width / 2;
+  await page.mouse.move(x, top - 6);
+  await page.mouse.down();
+  await page.mouse.move(x, 30, { steps: 8 });
+  await page.mouse.up();
+}
+
 test('an empty project', async ({ page, saveScreenshot }) => {
   await openProjectTab(page, 'Sites');
   await saveScreenshot('project-01-no-sites');
@@ -71,13 +82,11 @@ test('sites', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Duplicate');
   await saveScreenshot('project-06-name');
   await pressButton(page, 'Save');
-  await waitForSheet(page, /^Project menu/);
   await pressButton(page, 'Add sites');
   await waitForSheet(page, 'Done');
   await tapMapAt(page, { lat: 37.45, lon: -104.85 });
   await saveScreenshot('project-07-added');
   await pressButton(page, 'Done');
-  await waitForSheet(page, /^Project menu/);
   await closeSheet(page);
   await saveScreenshot('project-08-map');
   await tapMapAt(page, MESH_SITES.Walsenburg);
@@ -99,10 +108,8 @@ test('links', async ({ page, saveScreenshot }) => {
     })
   );
   await pressButton(page, 'Compute');
-  await getButton(page, 'Retry').first().waitFor();
+  await getButton(page, 'Retry').waitFor();
   await saveScreenshot('links-03-failed');
-  await dismissToast(page);
-  await expect(getButton(page, 'Retry')).toHaveCount(1);
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await page.getByText(/links work/).waitFor();
@@ -116,6 +123,8 @@ test('links', async ({ page, saveScreenshot }) => {
   await dismissToast(page);
   await closeSheet(page);
   await saveScreenshot('links-05-offline-stale');
+  await expandProjectSheet(page);
+  await saveScreenshot('links-06-expanded');
 });
 
 test('long names and mixed sites', async ({ page, saveScreenshot }) => {
@@ -145,6 +154,7 @@ test('long names and mixed sites', async ({ page, saveScreenshot }) => {
   await selectProjectTab(page, 'Links');
   await page.getByText(/links work/).waitFor();
   await saveScreenshot('mixed-05-links');
+  await expandProjectSheet(page);
   await scrollToText(page, /A link works when/);
   await saveScreenshot('mixed-06-notes');
 });
@@ -165,6 +175,7 @@ test('a full project', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Compute');
   await page.getByText(/links work/).waitFor({ timeout: 240_000 });
   await saveScreenshot('full-03-links');
+  await expandProjectSheet(page);
   await pressButton(page, 'Links of Node 1');
   await page
     .getByText('From', { exact: true })

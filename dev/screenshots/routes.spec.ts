@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  MESH_SITES,
-  openProjectTab,
-  waitForSheet,
-} from '../../test/e2e/support/mesh';
+import { MESH_SITES, openProjectTab } from '../../test/e2e/support/mesh';
 import { pressButton, selectOption } from '../../test/e2e/support/planner';
 import { openPreview, tapMapAt } from '../../test/e2e/support/preview-page';
 import {
@@ -62,11 +58,6 @@ async function loadProject(page: Page, changes) {
   await openProjectTab(page, 'Routes');
 }
 
-async function closeRoute(page: Page) {
-  await pressButton(page, 'Close');
-  await waitForSheet(page, /^Project menu/);
-}
-
 test('drawing a route', async ({ page, saveScreenshot }) => {
   await loadProject(page, { sites: SITES.slice(0, 1) });
   await saveScreenshot('routes-01-empty');
@@ -77,7 +68,6 @@ test('drawing a route', async ({ page, saveScreenshot }) => {
 
   await page.route(LINK_ROUTES, () => {});
   await pressButton(page, 'Done');
-  await waitForSheet(page, 'Cancel');
   await saveScreenshot('routes-04-computing');
   await pressButton(page, 'Cancel');
   await saveScreenshot('routes-05-cancelled');
@@ -116,7 +106,7 @@ test('routes of a network', async ({ page, context, saveScreenshot }) => {
     .first()
     .click();
   await saveScreenshot('routes-13-gap-selected');
-  await closeRoute(page);
+  await pressButton(page, 'Close');
 
   await pressButton(page, `Open ${LONG_NAME}`);
   await waitForAnalysis(page);
@@ -129,7 +119,7 @@ test('routes of a network', async ({ page, context, saveScreenshot }) => {
   await selectOption(page, 'Aguilar');
   await scrollToText(page, /offline/);
   await saveScreenshot('routes-15-stale-offline');
-  await closeRoute(page);
+  await pressButton(page, 'Close');
   await saveScreenshot('routes-16-list');
   await context.setOffline(false);
 
@@ -141,11 +131,9 @@ test('routes of a network', async ({ page, context, saveScreenshot }) => {
 test('routes that cannot be computed', async ({ page, saveScreenshot }) => {
   await loadProject(page, { routes: ROUTES, sites: [] });
   await pressButton(page, 'Open Highway 12');
-  await waitForSheet(page, 'Close');
   await saveScreenshot('routes-18-no-site');
-  await closeRoute(page);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Open Coast to coast');
-  await waitForSheet(page, 'Close');
   await saveScreenshot('routes-19-too-long');
   await pressButton(page, 'Delete');
   await saveScreenshot('routes-20-deleted');

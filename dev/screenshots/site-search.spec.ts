@@ -1,4 +1,3 @@
-import { waitForSheet } from '../../test/e2e/support/mesh';
 import {
   DEMO_TRANSMITTER,
   getButton,
@@ -7,6 +6,7 @@ import {
   tapReceiver,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { expandSheet } from '../../test/e2e/support/route';
 import {
   addSiteAt,
   BEHIND_RIDGE,
@@ -70,6 +70,9 @@ test('find a site', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Retry');
   await waitForCandidates(page);
   await saveScreenshot('find-08-result');
+  await getButton(page, 'Candidate 6').dispatchEvent('click');
+  await saveScreenshot('find-08-chosen-on-map');
+  await expandSheet(page);
   await scrollToText(page, /^Talk-(out|back)$/);
   await saveScreenshot('find-09-links');
 });
@@ -80,6 +83,12 @@ test('find a site: options and outages', async ({ page, saveScreenshot }) => {
   for (const place of [WALSENBURG, LA_VETA, NO_TERRAIN])
     await tapMapAt(page, place);
   await saveScreenshot('find-11-places');
+  await page.route('**/site-search', () => {});
+  await pressButton(page, 'Search');
+  await page.getByText('2 s').waitFor();
+  await saveScreenshot('find-11-searching');
+  await pressButton(page, 'Cancel');
+  await page.unrouteAll();
   await pressButton(page, 'Mast and area');
   await tapMapAt(page, LA_VETA);
   await selectOption(page, '10 mi');
@@ -87,7 +96,6 @@ test('find a site: options and outages', async ({ page, saveScreenshot }) => {
   await saveScreenshot('find-12-options');
   await page.getByLabel('Mast and area: Mast height').first().fill('30');
   await pressButton(page, 'Done');
-  await waitForSheet(page, 'Search');
   await pressButton(page, 'Search');
   await waitForCandidates(page);
   await saveScreenshot('find-13-partial');
@@ -112,7 +120,6 @@ test('find a site: options and outages', async ({ page, saveScreenshot }) => {
 test('find a relay and the next site', async ({ page, saveScreenshot }) => {
   await tapMapAt(page, DEMO_TRANSMITTER);
   await tapReceiver(page, BEHIND_RIDGE);
-  await waitForSheet(page, 'Show link details');
   await pressButton(page, 'Show link details');
   await saveScreenshot('relay-01-link');
   await pressButton(page, /^Profile/);
@@ -142,7 +149,6 @@ test('high point', async ({ page, saveScreenshot }) => {
   await page.getByLabel('Transmitter pin').click();
   await saveScreenshot('high-point-01-callout');
   await pressButton(page, 'High point');
-  await waitForSheet(page, 'Move there');
   await selectOption(page, '1 mi');
   await saveScreenshot('high-point-02-distance');
   await page.route('**/high-point', (route) => route.fulfill({ status: 500 }));
@@ -155,7 +161,6 @@ test('high point', async ({ page, saveScreenshot }) => {
   await dismissToast(page);
 
   await pressButton(page, 'High point');
-  await waitForSheet(page, 'Move there');
   await selectOption(page, '300 ft');
   await pressButton(page, 'Move there');
   await page.getByText(/already on the highest/).waitFor();
