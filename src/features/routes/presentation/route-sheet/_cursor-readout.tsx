@@ -27,10 +27,10 @@ import {
 import { ROUTE_VERDICT_STYLES } from '../route-verdict-style';
 import { useCursorReading } from '../use-cursor-reading';
 
-/** What a narrow window holds between the position and the margin. */
-const MAX_SITE_NAME_LENGTH = 12;
+/** What one line holds in a narrow window. */
+const MAX_SITE_NAME_LENGTH = 30;
 
-/** The position and the margin under the cursor, as the texts at the two ends of one line. */
+/** The position and the margin under the cursor, and the best site if there are several. */
 export function useCursorTexts(result: RouteResult | null) {
   const system = useLengthSystem();
   const project = useProject((state) => state.project);
@@ -41,7 +41,8 @@ export function useCursorTexts(result: RouteResult | null) {
   const position = formatRoutePosition(getMiddleM(sample), system);
   const color = ROUTE_VERDICT_STYLES[verdict].text;
   const verdictText = t(`routeVerdict.${verdict}`);
-  if (verdict === 'unknown') return { position, margin: verdictText, color };
+  if (verdict === 'unknown')
+    return { position, source: null, margin: verdictText, color };
 
   const sites = listResultSites(result, project);
   const siteName = shortenName(
@@ -50,7 +51,8 @@ export function useCursorTexts(result: RouteResult | null) {
     MAX_SITE_NAME_LENGTH
   );
   return {
-    position: sites.length > 1 ? `${position} · ${siteName}` : position,
+    position,
+    source: sites.length > 1 ? t('routeFromSite', { name: siteName }) : null,
     margin: `${verdictText} ${formatMargin(marginDb)}`,
     color,
   };
@@ -88,19 +90,26 @@ export function CursorReadout({ view }: { readonly view: RouteView }) {
   const openLink = useOpenCursorLink(view);
   const line = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
   const content = (
-    <>
-      <AppText {...line} variant="labelStrong" style={styles.position}>
-        {texts?.position ?? t('routeChartTitle')}
-      </AppText>
-      <AppText
-        {...line}
-        variant={texts ? 'labelStrong' : 'label'}
-        color={texts?.color ?? 'textSecondary'}
-        style={styles.margin}
-      >
-        {texts?.margin ?? (view.result && t('routeChartHint'))}
-      </AppText>
-    </>
+    <View style={styles.texts}>
+      <View style={styles.line}>
+        <AppText {...line} variant="labelStrong" style={styles.position}>
+          {texts?.position ?? t('routeChartTitle')}
+        </AppText>
+        <AppText
+          {...line}
+          variant={texts ? 'labelStrong' : 'label'}
+          color={texts?.color ?? 'textSecondary'}
+          style={styles.margin}
+        >
+          {texts?.margin ?? (view.result && t('routeChartHint'))}
+        </AppText>
+      </View>
+      {texts?.source && (
+        <AppText {...line} variant="caption" color="textSecondary">
+          {texts.source}
+        </AppText>
+      )}
+    </View>
   );
 
   return openLink ? (
@@ -128,6 +137,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', gap: spacing.xs },
   position: { flex: 1 },
   margin: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

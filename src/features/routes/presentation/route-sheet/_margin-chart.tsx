@@ -107,7 +107,13 @@ function CursorSlider({ view, onMoveCursor }: MarginChartProps) {
       accessible
       accessibilityRole="adjustable"
       aria-label={t('routeChartLabel')}
-      aria-valuetext={texts ? `${texts.position}, ${texts.margin}` : undefined}
+      aria-valuetext={
+        texts
+          ? [texts.position, texts.margin, texts.source]
+              .filter(Boolean)
+              .join(', ')
+          : undefined
+      }
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}
       style={styles.slider}
