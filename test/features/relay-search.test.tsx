@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { ANTENNA_PARAMETERS } from '@/features/project/domain/antenna';
+import { createDefaultValues } from '@/features/project/domain/parameter-declaration';
+
 import { launchApp, tapMap } from '../support/app-harness';
 import {
   createNamedSite,
@@ -11,6 +14,7 @@ import {
   openProfile,
   pressButton,
   pressRadioOption,
+  pressToastAction,
 } from '../support/user-actions';
 
 const getLastRequest = ({ server }) => server.listBodies('/site-search').at(-1);
@@ -73,6 +77,77 @@ describe('Find a relay', () => {
     await pressButton('Close');
 
     expect(map.getFeatures('network-closes')).toHaveLength(1);
+  });
+
+  it('frames the link again when it closes', async () => {
+    const { map } = await openLink(-130);
+    await pressButton('Find a relay');
+
+    await pressButton('Close');
+
+    const [{ center }] = map.showViewport.mock.lastCall;
+    expect(center.lat).toBeCloseTo((SUMMIT.lat + MESA.lat) / 2, 3);
+  });
+
+  describe('between antennas with a fixed azimuth', () => {
+    async function searchRelay(kind) {
+      const antenna = {
+        ...createDefaultValues(ANTENNA_PARAMETERS),
+        kind,
+        azimuthDeg: 140,
+      };
+      const app = await launchApp({
+        transmitter: { antenna },
+        receiver: { antenna },
+      });
+      app.server.setBehavior({ computeRxDbm: () => -105 });
+      await tapMap(MESA);
+      await pressButton('Find a relay');
+      return app;
+    }
+
+    function listSearchedAzimuths(app) {
+      const { targets, receiver } = getLastRequest(app);
+      return [targets[0].receiver, receiver].map(
+        ({ antenna }) => antenna.azimuthDeg
+      );
+    }
+
+    function listStoredAzimuths({ readStoredProject }) {
+      const { sites, mobile } = readStoredProject();
+      return [sites[0].station, mobile].map(
+        ({ antenna }) => antenna.azimuthDeg
+      );
+    }
+
+    it('aims dishes at each candidate', async () => {
+      const app = await searchRelay('dish');
+
+      expect(listSearchedAzimuths(app)).toEqual([undefined, undefined]);
+    });
+
+    it('leaves sectors as they are', async () => {
+      const app = await searchRelay('sector');
+
+      expect(listSearchedAzimuths(app)).toEqual([140, 140]);
+    });
+
+    it('aims the dishes at the relay that is added', async () => {
+      const app = await searchRelay('dish');
+
+      await pressButton('Add site');
+
+      expect(listStoredAzimuths(app)).toEqual([null, null]);
+    });
+
+    it('turns them back on Undo', async () => {
+      const app = await searchRelay('dish');
+      await pressButton('Add site');
+
+      await pressToastAction('Undo');
+
+      expect(listStoredAzimuths(app)).toEqual([140, 140]);
+    });
   });
 
   it('leads the profile when no ordinary mast clears the ridge', async () => {

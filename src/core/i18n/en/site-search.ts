@@ -66,6 +66,9 @@ export const siteSearchTexts = {
     'The new antenna is taken as aimed along each link, so the site may need several.',
   findFixedAzimuth:
     'These keep their antenna’s azimuth. Clear it to search in every direction: {names}',
+  findReaimed:
+    'Choosing a relay clears the azimuth of these dishes, so that they aim at it: {names}',
+  findRelayAddedAimed: 'Added “{name}” and aimed each dish at it',
   findSiteAdded: 'Added',
   findRelayName: 'Relay',
   findTransmitterPlaced: 'Transmitter placed',

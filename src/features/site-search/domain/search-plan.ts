@@ -33,6 +33,8 @@ export interface Place extends Pick<Target, 'id' | 'type' | 'group'> {
   readonly name: string | null;
   readonly position: GeoPoint;
   readonly station: Station;
+  /** Whether `station` lacks the azimuth that the project has for it. */
+  readonly isReaimed: boolean;
   /** What its talk-back is budgeted with. */
   readonly propagation: Propagation;
 }
@@ -57,17 +59,22 @@ export function createSearchPlan(
 ): SearchPlan {
   const setup = createSetup(project, query);
   const propagation = getPropagation(project, setup);
-  const mobile = getMobile(project, setup);
 
   function resolveTarget(target: Target): Place[] {
-    if (target.type === 'point')
-      return [{ ...target, station: mobile, propagation }];
+    if (target.type === 'point') {
+      const aim = resolveAim(getMobile(project, setup), query);
+      return [{ ...target, ...aim, propagation }];
+    }
     const site = findSite(project, target.id);
     if (!site) return [];
-    const { name, position, station } = site;
-    const sitePropagation = getPropagation(project, site);
     return [
-      { ...target, name, position, station, propagation: sitePropagation },
+      {
+        ...target,
+        ...resolveAim(site.station, query),
+        name: site.name,
+        position: site.position,
+        propagation: getPropagation(project, site),
+      },
     ];
   }
 
@@ -78,11 +85,32 @@ export function createSearchPlan(
   return {
     setup,
     propagation,
-    mobile,
+    mobile: resolveAim(getMobile(project, setup), query).station,
     obstacles: project.obstacles,
     places,
     otherFrequencyPlaces: allPlaces.filter((place) => !isOnFrequency(place)),
     area: query.areaLimit ?? findDefaultArea(project, places, setup.rangeM),
+  };
+}
+
+/**
+ * A dish serves one link, so a relay search aims it at each candidate. Any other antenna may serve
+ * further stations, and keeps its azimuth.
+ */
+function resolveAim(
+  station: Station,
+  { purpose }: SearchQuery
+): Pick<Place, 'station' | 'isReaimed'> {
+  const { antenna } = station;
+  if (
+    purpose !== 'relay' ||
+    antenna?.kind !== 'dish' ||
+    antenna.azimuthDeg === null
+  )
+    return { station, isReaimed: false };
+  return {
+    station: { ...station, antenna: { ...antenna, azimuthDeg: null } },
+    isReaimed: true,
   };
 }
 

@@ -142,6 +142,7 @@ export function listSearchWarnings(result: SearchResult): string[] {
     ...describePlaces('findOtherModel', (place) =>
       hasOtherTalkBackModel(plan, place)
     ),
+    ...describePlaces('findReaimed', ({ isReaimed }) => isReaimed),
     ...describePlaces(
       'findFixedAzimuth',
       ({ station }) => getFixedAzimuthDeg(station.antenna) !== null

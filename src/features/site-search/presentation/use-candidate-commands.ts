@@ -23,7 +23,10 @@ import {
   suggestSiteName,
 } from '@/features/sites/presentation/use-add-site';
 
-import { placeTransmitterWithSetup } from '../domain/candidate-actions';
+import {
+  placeTransmitterWithSetup,
+  reaimPlaces,
+} from '../domain/candidate-actions';
 import type { Candidate, Hop, SearchResult } from '../domain/search-result';
 import { useSiteSearch } from './site-search-store';
 
@@ -65,6 +68,10 @@ export function useCandidateCommands(result: SearchResult) {
     return createSite(name, position, result.setup);
   }
 
+  function addCandidateSite(site: Site): ProjectAction {
+    return combineActions(addSite(site), reaimPlaces(result.places, site.id));
+  }
+
   function createTransmitterAction(candidate: Candidate): ProjectAction | null {
     const addedSite = findCandidateSite(getProject(), result, candidate);
     if (addedSite) return activateSite(addedSite.id);
@@ -74,7 +81,9 @@ export function useCandidateCommands(result: SearchResult) {
     if (!needsName)
       return placeTransmitterWithSetup(candidate.position, result.setup);
     const site = createCandidateSite(candidate);
-    return site && combineActions(addSite(site), activateSite(site.id));
+    return (
+      site && combineActions(addCandidateSite(site), activateSite(site.id))
+    );
   }
 
   /** Budgets the links to the other sites, so that the map keeps showing the hops. */
@@ -94,8 +103,12 @@ export function useCandidateCommands(result: SearchResult) {
     addAsSite: (candidate: Candidate) => {
       const site = createCandidateSite(candidate);
       if (!site) return;
-      editProject(addSite(site), {
-        message: { key: 'siteAdded', values: { name: site.name! } },
+      const hasReaimed = result.places.some(({ isReaimed }) => isReaimed);
+      editProject(addCandidateSite(site), {
+        message: {
+          key: hasReaimed ? 'findRelayAddedAimed' : 'siteAdded',
+          values: { name: site.name! },
+        },
       });
       drawSiteLinks();
       haptics.playImpact();

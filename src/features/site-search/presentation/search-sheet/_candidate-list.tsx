@@ -30,7 +30,7 @@ export function CandidateList({ result, isStale }: CandidateListProps) {
   const warnings = listSearchWarnings(result).map((warning) => (
     <InlineMessage key={warning} tone="warning" text={warning} />
   ));
-  // A warning may be the reason why a place is left out, and then leads.
+  // The warnings lead when the best candidate leaves a place out, since they may say why.
   const isComplete = result.candidates[0]?.unreachedHops.length === 0;
 
   return (

@@ -54,13 +54,21 @@ export function CandidateRow({
         onFill={isSelected ? 'onAccent' : 'text'}
       />
       <View style={styles.texts}>
-        <View style={styles.titles}>
-          <AppText variant="detailStrong">
-            {formatHeight(groundElevationM, system)}
-          </AppText>
-          {(isSelected || !isNarrow) && (
-            <AppText variant="label" color="textSecondary">
-              {formatPosition(position)}
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText variant="detailStrong">
+              {formatHeight(groundElevationM, system)}
+            </AppText>
+            {(isSelected || !isNarrow) && (
+              <AppText variant="label" color="textSecondary">
+                {formatPosition(position)}
+              </AppText>
+            )}
+          </View>
+          {limitingHop && <HopMargin hop={limitingHop} />}
+          {coveredAreaM2 !== null && (
+            <AppText variant="detailStrong" style={styles.area}>
+              {formatArea(coveredAreaM2, system)}
             </AppText>
           )}
         </View>
@@ -75,12 +83,6 @@ export function CandidateRow({
           </AppText>
         )}
       </View>
-      {limitingHop && <HopMargin hop={limitingHop} />}
-      {coveredAreaM2 !== null && (
-        <AppText variant="detailStrong" style={styles.area}>
-          {formatArea(coveredAreaM2, system)}
-        </AppText>
-      )}
     </Touchable>
   );
 }
@@ -95,7 +97,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  header: { flexDirection: 'row', columnGap: spacing.sm },
   titles: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

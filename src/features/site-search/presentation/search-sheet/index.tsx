@@ -28,6 +28,7 @@ export function SiteSearchSheet({ onClose }: { readonly onClose: () => void }) {
   const insets = useSafeAreaInsets();
   const system = useLengthSystem();
   const openPanel = usePanels((state) => state.openPanel);
+  const showSubject = usePanels((state) => state.showSubject);
   const { query, cancelSearch } = useSiteSearch((state) => state);
   const searchPlan = useSearchPlan();
   const { result, isStale } = useSearchResult(searchPlan);
@@ -37,6 +38,7 @@ export function SiteSearchSheet({ onClose }: { readonly onClose: () => void }) {
   function closeSearch() {
     cancelSearch();
     onClose();
+    if (query.purpose === 'relay') showSubject({ type: 'link' });
   }
 
   return (
