@@ -79,7 +79,6 @@ export function usePinContent(
         sourceId: id,
         opacity: 1,
         icon: ['get', 'icon'],
-        scale: 1,
         canOverlap: false,
       },
     ],

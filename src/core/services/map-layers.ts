@@ -49,8 +49,8 @@ export interface MapCircleLayer extends MapLayerBase {
 export interface MapIconLayer extends MapLayerBase {
   readonly type: 'icon';
   readonly icon: MapIconName | FeatureProperty;
-  /** A multiple of the glyph's own size. */
-  readonly scale: MapNumber;
+  /** A multiple of the glyph's own size. The default is 1. */
+  readonly scale?: MapNumber;
   /** When false, an icon that would overlap another is hidden. */
   readonly canOverlap: boolean;
 }

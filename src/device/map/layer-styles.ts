@@ -66,7 +66,7 @@ export function createStyledLayer(layer: MapLayer): StyledLayer {
         type: 'symbol',
         style: {
           iconImage: layer.icon,
-          iconSize: layer.scale,
+          iconSize: layer.scale ?? 1,
           iconOpacity: layer.opacity,
           iconAllowOverlap: layer.canOverlap,
         },
