@@ -6,7 +6,7 @@ import { t } from '@/core/i18n/translate';
 import type { MapContent } from '@/core/services/map-content';
 import type { MapMarker } from '@/core/services/map-view';
 import { shadows } from '@/core/theme/palettes';
-import { siteSearch, strokes } from '@/core/theme/tokens';
+import { mapPins, siteSearch, strokes } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 
 import type { Candidate, SearchResult } from '../../domain/search-result';
@@ -57,6 +57,7 @@ export function useCandidateContent(
         id: CANDIDATE_LAYER_ID,
         sourceId: CANDIDATE_LAYER_ID,
         icon: 'tower',
+        scale: siteSearch.selectedPinSize / 2 / mapPins.glyphRadius,
         opacity: 0,
         canOverlap: true,
         isTappable: true,
