@@ -1,3 +1,4 @@
+import { LIMITS } from '@ridgelink/protocol';
 import * as fc from 'fast-check';
 
 import { openDocument } from '@/core/storage/stored-document';
@@ -168,6 +169,26 @@ describe('version 2', () => {
     const project = openProject({ ...VERSION_2, transmitterPosition: null });
 
     expect(VERSION_2.radio).toEqual(
+      convertToVersion2(project, getActiveSetup(project), VERSION_2.settings)
+    );
+  });
+
+  it.each([
+    { heightFt: 0, rangeMi: 0.1, power: -150, powerUnit: 'dBm' },
+    { heightFt: 100_000, rangeMi: 200, power: 1e-18, powerUnit: 'W' },
+    {
+      txCableLossDb: 60,
+      power: 10 ** (LIMITS.powerDbm.max / 10 - 3),
+      powerUnit: 'W',
+    },
+    { power: LIMITS.powerDbm.max - 30, powerUnit: 'dBW' },
+  ])('keeps values at their limits: %j', (changes) => {
+    const transmitter = { ...VERSION_2.radio.transmitter, ...changes };
+    const radio = { ...VERSION_2.radio, transmitter };
+
+    const project = openProject({ ...VERSION_2, radio });
+
+    expect(radio).toEqual(
       convertToVersion2(project, getActiveSetup(project), VERSION_2.settings)
     );
   });
