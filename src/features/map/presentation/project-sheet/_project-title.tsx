@@ -36,7 +36,7 @@ export function ProjectTitle({ subtitle }: { readonly subtitle: string }) {
       <AppText
         variant="label"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={compactFontScale}
       >
         {subtitle}

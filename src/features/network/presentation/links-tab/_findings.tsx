@@ -30,10 +30,11 @@ interface FindingsProps {
 export function Findings({ network, names, joinAction }: FindingsProps) {
   const findings = listFindings(network, names);
   if (findings.length === 0) return null;
+  const isStale = network.summary.staleCount > 0;
   const lastSplit = findings.filter(({ kind }) => kind === 'split').at(-1);
 
   return (
-    <View style={network.summary.staleCount > 0 && styles.stale}>
+    <View style={isStale && styles.stale}>
       <Section>
         {findings.map((finding) => (
           <View key={finding.title} style={styles.finding}>
@@ -46,7 +47,7 @@ export function Findings({ network, names, joinAction }: FindingsProps) {
                 </AppText>
               </View>
             </View>
-            {finding === lastSplit && joinAction}
+            {finding === lastSplit && !isStale && joinAction}
           </View>
         ))}
       </Section>
