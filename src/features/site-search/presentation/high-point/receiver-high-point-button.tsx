@@ -12,7 +12,8 @@ export function ReceiverHighPointButton() {
     <Button
       appearance="neutral"
       icon="mountain"
-      label={t('highPointReceiver')}
+      label={t('highPointTile')}
+      accessibilityLabel={t('highPointReceiver')}
       onPress={() => openPanel({ type: 'highPoint', siteId: null })}
     />
   );
