@@ -34,6 +34,7 @@ export const projectTexts = {
   'missingCapability.obstacles': 'This server leaves out your obstacles.',
   'missingCapability.availability':
     'This server does not compute availability.',
+  marginFigure: '{margin} dB',
   siteMoved: 'Moved “{name}”',
   storageProblemTitle: 'Your projects could not be opened',
   'storageProblem.damaged':

@@ -36,7 +36,6 @@ export const routesTexts = {
   'routeVerdict.marginal': 'Marginal',
   'routeVerdict.fails': 'Fails',
   'routeVerdict.unknown': 'Unknown',
-  routeMargin: '{margin} dB',
   'routePosition.imperial': 'Mile {distance}',
   'routePosition.metric': 'Km {distance}',
   'routeRange.imperial': 'Mile {start} to {end}',

@@ -45,7 +45,6 @@ export const siteSearchTexts = {
   findUnsupportedText: 'Choose one that has site search in Settings.',
   findEmptyTitle: 'No site found here',
   findEmptyText: 'Try a wider search area or a higher mast.',
-  findMargin: '{margin} dB',
   findNoLink: 'No link',
   'findHop.talk-out': '{name}, talk-out',
   'findHop.talk-back': '{name}, talk-back',

@@ -33,7 +33,7 @@ export interface ChoiceParameter<
 }
 
 /** A nested group of parameters, which is null as a whole until it is set. */
-export interface GroupParameter<Values extends object = object> {
+interface GroupParameter<Values extends object = object> {
   readonly type: 'group';
   readonly group: ParameterGroup;
   readonly defaultValue: Values | null;
@@ -46,7 +46,7 @@ export interface PatternFile {
   readonly verticalDb: number[];
 }
 
-export interface PatternFileParameter {
+interface PatternFileParameter {
   readonly type: 'patternFile';
   readonly defaultValue: PatternFile | null;
 }

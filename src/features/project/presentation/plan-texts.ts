@@ -1,4 +1,5 @@
 import { t } from '@/core/i18n/translate';
+import { floorToTenth, formatSigned } from '@/core/units/format-number';
 
 import type { Plan } from '../domain/plan';
 import { listMissingCapabilities } from '../domain/plan-request';
@@ -14,4 +15,9 @@ export function listResultWarnings(result: {
     ),
     ...result.warnings,
   ];
+}
+
+/** Rounded down, as the link sheet rounds it. */
+export function formatMargin(marginDb: number): string {
+  return t('marginFigure', { margin: formatSigned(floorToTenth(marginDb), 1) });
 }

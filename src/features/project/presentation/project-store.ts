@@ -23,7 +23,7 @@ import {
 } from '../domain/workspace-actions';
 
 /** A toast that reports an edit and restores the document's earlier snapshot. */
-export interface UndoOffer {
+interface UndoOffer {
   readonly message: Message;
   /** Runs after the snapshot is restored, for state outside the document. */
   readonly onUndo?: () => void;

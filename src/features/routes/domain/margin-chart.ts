@@ -7,7 +7,7 @@ import { getMiddleM } from './route-samples';
 const MIN_BAND_DB = 10;
 const HEADROOM_DB = 3;
 
-export interface PlotFrame {
+interface PlotFrame {
   readonly left: number;
   readonly top: number;
   readonly width: number;

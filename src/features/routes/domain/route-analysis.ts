@@ -15,7 +15,7 @@ export const ROUTE_VERDICTS = [
 ] as const;
 export type RouteVerdict = Verdict | 'unknown';
 
-export interface SiteLevels {
+interface SiteLevels {
   /** As in `SiteBudget`. */
   readonly rxDbm: Float64Array;
   /** The talk-out power at which the chosen direction has a margin of 0 dB. */

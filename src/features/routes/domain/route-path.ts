@@ -18,7 +18,7 @@ export interface PathRange {
   readonly endM: number;
 }
 
-export interface PathSegment extends PathRange {
+interface PathSegment extends PathRange {
   /** Their longitudes are continuous, so they may pass ±180. */
   readonly points: readonly GeoPoint[];
   /** Of each point, from the route's start. */

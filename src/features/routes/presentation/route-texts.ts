@@ -1,9 +1,5 @@
 import { t } from '@/core/i18n/translate';
-import {
-  floorToTenth,
-  formatNumber,
-  formatSigned,
-} from '@/core/units/format-number';
+import { formatNumber } from '@/core/units/format-number';
 import { LENGTH_UNITS, type LengthSystem } from '@/core/units/length';
 import type { Quantity } from '@/core/units/quantity';
 import {
@@ -35,10 +31,6 @@ export function describeRangeLength(
     ),
     unit: symbol,
   };
-}
-
-export function formatMargin(marginDb: number): string {
-  return t('routeMargin', { margin: formatSigned(floorToTenth(marginDb), 1) });
 }
 
 /** "Mile 7.7" */

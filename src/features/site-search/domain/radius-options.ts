@@ -3,7 +3,7 @@ import { METERS_PER_FOOT, METERS_PER_MILE } from '@ridgelink/protocol';
 import type { LengthSystem } from '@/core/units/length';
 
 /** Round distances, shortest first. Both systems have equally many. */
-export type RadiusOptions = Record<LengthSystem, readonly number[]>;
+type RadiusOptions = Record<LengthSystem, readonly number[]>;
 
 export const AREA_RADII_M: RadiusOptions = {
   imperial: [1, 3, 10, 25, 50].map((miles) => miles * METERS_PER_MILE),

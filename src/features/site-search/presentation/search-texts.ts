@@ -1,10 +1,12 @@
 import { t, type TextKey } from '@/core/i18n/translate';
-import { floorToTenth, formatSigned } from '@/core/units/format-number';
 import { formatAntennaHeight, type LengthSystem } from '@/core/units/length';
 import { joinNames } from '@/features/network/presentation/network-texts';
 import { getFixedAzimuthDeg } from '@/features/project/domain/antenna';
 import { shortenName } from '@/features/project/domain/names';
-import { listResultWarnings } from '@/features/project/presentation/plan-texts';
+import {
+  formatMargin,
+  listResultWarnings,
+} from '@/features/project/presentation/plan-texts';
 
 import type { Place, SearchPlan } from '../domain/search-plan';
 import { groupTargets, type SearchQuery } from '../domain/search-query';
@@ -31,11 +33,8 @@ function joinPlaces(places: readonly Place[], allPlaces = places): string {
   return joinNames(places.map(getPlaceLabel), allPlaces.map(getPlaceLabel));
 }
 
-/** Rounded as the link sheet rounds it. */
 export function formatHopMargin({ marginDb }: Hop): string {
-  return marginDb === null
-    ? t('findNoLink')
-    : t('findMargin', { margin: formatSigned(floorToTenth(marginDb), 1) });
+  return marginDb === null ? t('findNoLink') : formatMargin(marginDb);
 }
 
 /** "Walsenburg, talk-back". */

@@ -5,7 +5,7 @@ import { formatLinkCount, joinNames } from '../network-texts';
 
 const MAX_LISTED_GROUP_COUNT = 4;
 
-export interface Finding {
+interface Finding {
   readonly kind: 'refused' | 'frequency' | 'split' | 'critical' | 'sound';
   readonly title: string;
   readonly text: string;

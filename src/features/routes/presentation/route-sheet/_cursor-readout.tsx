@@ -10,6 +10,7 @@ import { useLinkApi } from '@/features/link/presentation/link-store';
 import { usePanelApi } from '@/features/panels/presentation/panel-store';
 import { shortenName } from '@/features/project/domain/names';
 import { listSiteNames } from '@/features/project/domain/project';
+import { formatMargin } from '@/features/project/presentation/plan-texts';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
@@ -19,11 +20,7 @@ import {
   type RouteResult,
   type RouteView,
 } from '../../domain/route-view';
-import {
-  formatMargin,
-  formatRoutePosition,
-  listResultSites,
-} from '../route-texts';
+import { formatRoutePosition, listResultSites } from '../route-texts';
 import { ROUTE_VERDICT_STYLES } from '../route-verdict-style';
 import { useCursorReading } from '../use-cursor-reading';
 

@@ -10,15 +10,12 @@ import { opacities, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
 import { formatQuantity } from '@/core/units/quantity';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { formatMargin } from '@/features/project/presentation/plan-texts';
 
 import type { VerdictRun } from '../../domain/route-analysis';
 import { isViewCurrent, type RouteView } from '../../domain/route-view';
 import { useRoutes } from '../route-store';
-import {
-  describeRangeLength,
-  formatMargin,
-  formatRouteRange,
-} from '../route-texts';
+import { describeRangeLength, formatRouteRange } from '../route-texts';
 
 interface GapsHeadingProps {
   readonly view: RouteView;
