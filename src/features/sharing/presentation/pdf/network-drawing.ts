@@ -1,4 +1,5 @@
 import {
+  clampToRange,
   classifyMargin,
   type GeoPoint,
   METERS_PER_DEGREE,
@@ -26,6 +27,8 @@ import { estimateTextWidth } from './text-layout';
 
 /** The scale of a drawing of one site. */
 const MIN_METERS_PER_POINT = 1;
+/** A larger project takes several pages anyway, so its drawing is twice as tall. */
+const MAX_COMPACT_SITE_COUNT = 8;
 const MAX_LABEL_LENGTH = 24;
 /** More lines than this merge unless they are thin. */
 const MAX_BOLD_LINK_COUNT = 50;
@@ -45,10 +48,13 @@ export function createNetworkDrawing(
   { project, network, settings }: ProjectExport,
   width: number
 ): Block {
-  const { height } = print.network;
+  const height =
+    print.network.height *
+    (project.sites.length > MAX_COMPACT_SITE_COUNT ? 2 : 1);
   const { projectPosition, metersPerPoint } = createProjection(
     project.sites.map(({ position }) => position),
-    width
+    width,
+    height
   );
   const points = project.sites.map(({ position }) => projectPosition(position));
   const nodes = network?.nodes ?? [];
@@ -76,7 +82,11 @@ export function createNetworkDrawing(
     ...lines,
     ...points.map(({ left, top }) => drawDot(left, top, 'cursorPin')),
     ...drawLabels(project.sites.map(getSiteLabel), points, linkEnds, width),
-    ...drawScaleBar(metersPerPoint, settings.lengthSystem),
+    ...drawScaleBar(
+      metersPerPoint,
+      settings.lengthSystem,
+      height - print.cellGap
+    ),
     drawText(
       t('reportNetworkKey'),
       width - print.cardPadding,
@@ -88,8 +98,12 @@ export function createNetworkDrawing(
 }
 
 /** An equirectangular projection about the middle of `positions`, which fits them into the drawing. */
-function createProjection(positions: readonly GeoPoint[], width: number) {
-  const { height, padding } = print.network;
+function createProjection(
+  positions: readonly GeoPoint[],
+  width: number,
+  height: number
+) {
+  const { padding } = print.network;
   const unwrap = (lon: number) => unwrapLongitude(lon, positions[0]!.lon);
   const measureRange = (values: number[]) => ({
     middle: (Math.min(...values) + Math.max(...values)) / 2,
@@ -155,7 +169,11 @@ function drawLabels(
   return points.flatMap(({ left, top }, index) => {
     const name = shortenName(names[index]!, names, MAX_LABEL_LENGTH);
     const width = estimateTextWidth(name, 'strong');
-    const below = { left: left - width / 2, top: top + gap, width, height };
+    const centeredLeft = clampToRange(left - width / 2, {
+      min: gap,
+      max: maxLeft - gap - width,
+    });
+    const below = { left: centeredLeft, top: top + gap, width, height };
     const above = { ...below, top: top - gap - height };
     const box = [
       ...(hasLinesBelow({ left, top }, linkEnds)
@@ -185,13 +203,16 @@ function drawLabels(
   });
 }
 
-function drawScaleBar(metersPerPoint: number, system: LengthSystem) {
+function drawScaleBar(
+  metersPerPoint: number,
+  system: LengthSystem,
+  top: number
+) {
   const maxLengthM = print.network.maxScaleWidth * metersPerPoint;
   const unit = selectDistanceUnit(maxLengthM, system);
   const length = floorToRoundStep(maxLengthM / unit.meters);
   const width = (length * unit.meters) / metersPerPoint;
   const left = print.cardPadding;
-  const top = print.network.height - print.cellGap;
   const tick = print.dotRadius;
   return [
     x('path', {

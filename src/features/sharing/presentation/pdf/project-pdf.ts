@@ -164,12 +164,12 @@ function createSiteTable(
   slicer: TimeSlicer
 ): Promise<Table> {
   const columns: Column[] = [
-    { title: t('reportSite'), weight: 11 },
+    { title: t('reportSite'), weight: 13 },
     { title: t('position'), weight: 10.5 },
     { title: t('field.heightM'), weight: 5.5 },
     { title: t('field.freqMHz'), weight: 6 },
     { title: t('field.powerDbm'), weight: 5.5 },
-    { title: t('reportAntenna'), weight: 10 },
+    { title: t('reportAntenna'), weight: 9 },
     { title: t('field.model'), weight: 4.5, anchor: 'end' },
   ];
   const rows = project.sites.map((site): Cell[] => {

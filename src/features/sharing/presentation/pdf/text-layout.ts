@@ -6,12 +6,21 @@ import { type PrintTextVariant, printTypography } from '@/core/theme/print';
 const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[ \u00A0ijlI.,:;'|!·]/, 0.3],
   [/[ftr()-]/, 0.4],
-  [/[mwMW@%]/, 1],
-  [/[a-z\d]/, 0.6],
+  [/[mwMW@%æœжмфшщыюЖФШЩЮω]/, 1],
+  [/[a-z\dß-ÿ]/, 0.6],
+  // Combining accents, and the marks of Hebrew, Arabic and Thai. No line begins with one.
+  [
+    /[\u0300-\u036F\u0591-\u05BD\u064B-\u065F\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/,
+    0,
+  ],
+  // Lower-case Greek and Cyrillic; Hebrew, Arabic and Thai.
+  [/[\u03AC-\u03CE\u0430-\u045F\u05D0-\u06FF\u0E01-\u0E59]/, 0.64],
   [/[\u0020-\u024F−]/, 0.78],
   [/[\u0250-\u1FFF]/, 0.9],
+  // Chinese, Japanese and Korean.
+  [/[\u3000-\uD7AF\uFF00-\uFF60]/, 1],
 ];
-/** CJK, emoji and other symbols. */
+/** Emoji and other symbols. */
 const WIDE_CHARACTER_WIDTH = 1.3;
 const BOLD_FACTOR = 1.07;
 
