@@ -3,14 +3,14 @@ import {
   downloadFile,
   NODES_CSV,
   openImportSheet,
-  pressSheetButton,
-  selectTab,
   showFileRows,
 } from '../../test/e2e/support/exchange';
 import {
   computeCoverage,
+  fillSearchField,
   getButton,
   pressButton,
+  selectOption,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
 import { dismissToast, scrollToText, test } from './capture';
@@ -29,8 +29,8 @@ const MANY_SITES_CSV = Array.from(
 
 test('import', async ({ page, saveScreenshot }) => {
   async function previewFile(name: string, text: string) {
-    await pressSheetButton(page, 'Close');
-    await pressSheetButton(page, 'Import');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Import');
     await chooseFile(page, name, text);
     await getButton(page, /^Add (all|\d)/).waitFor();
   }
@@ -45,7 +45,7 @@ test('import', async ({ page, saveScreenshot }) => {
   await saveScreenshot('import-04-over-limit');
   await previewFile('nodes.csv', NODES_CSV);
   await saveScreenshot('import-05-preview');
-  await pressSheetButton(page, /^Radio/);
+  await pressButton(page, /^Radio/);
   await scrollToText(page, /^Its power/);
   await saveScreenshot('import-06-radio');
   await pressButton(page, 'Add 5 sites');
@@ -60,16 +60,40 @@ test('import', async ({ page, saveScreenshot }) => {
   await saveScreenshot('import-08-reading');
 });
 
+test('pasted text', async ({ page, saveScreenshot }) => {
+  await openImportSheet(page);
+  const field = page.getByLabel('Text to import');
+  await field.fill(
+    'Frequency,Name,Duplex,Offset,Tone\n145.145,W0ABC,-,0.6,88.5'
+  );
+  await pressButton(page, 'Read text');
+  await saveScreenshot('import-09-pasted-failed');
+  await field.fill('-105.1478,37.5831,Mestas,30\n-105.0078,37.505,La Veta,25');
+  await saveScreenshot('import-10-pasted');
+  await pressButton(page, 'Read text');
+  await saveScreenshot('import-11-questions');
+});
+
+test('links and grids in the search', async ({ page, saveScreenshot }) => {
+  await fillSearchField(page, 'https://maps.app.goo.gl/AbC12');
+  await saveScreenshot('search-06-short-link');
+  await fillSearchField(page, '13S 480426 4159706');
+  await saveScreenshot('search-07-utm');
+  await fillSearchField(page, 'RH10');
+  await page.getByText('Locator RH10').waitFor();
+  await saveScreenshot('search-08-locator');
+});
+
 test('project file', async ({ page, saveScreenshot }) => {
   await openImportSheet(page);
   await chooseFile(page, 'Huerfano mesh.csv', NODES_CSV);
-  await pressSheetButton(page, 'New project');
+  await pressButton(page, 'New project');
   await dismissToast(page);
   await computeCoverage(page);
   await pressButton(page, 'Project');
-  await selectTab(page, 'Links');
+  await selectOption(page, 'Links');
   await page.getByText(/links work/).waitFor();
-  await selectTab(page, 'Sites');
+  await selectOption(page, 'Sites');
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');
   await scrollToText(page, /^One file/);
@@ -79,26 +103,26 @@ test('project file', async ({ page, saveScreenshot }) => {
 
   await page.context().setOffline(true);
   await dismissToast(page);
-  await pressSheetButton(page, 'Import');
+  await pressButton(page, 'Import');
   await chooseFile(page, 'mesh.json', fileText.replace(':1,', ':2,'));
   await saveScreenshot('project-file-02-newer');
   await chooseFile(page, 'mesh.json', fileText);
   await saveScreenshot('project-file-03-preview');
-  await pressSheetButton(page, 'Open as a new project');
+  await pressButton(page, 'Open as a new project');
   await dismissToast(page);
   await saveScreenshot('project-file-04-offline');
   await tapMapAt(page, { lat: 37.7, lon: -105.07 });
   await saveScreenshot('project-file-05-cell');
-  await pressSheetButton(page, 'Close');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Project');
   await showFileRows(page);
   const backupText = await downloadFile(page, 'Back up all projects');
-  await pressSheetButton(page, 'Close');
-  await pressSheetButton(page, 'Import');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Import');
   await chooseFile(page, 'backup.json', backupText);
   await saveScreenshot('project-file-06-backup');
-  await pressSheetButton(page, 'Close');
-  await selectTab(page, 'Links');
+  await pressButton(page, 'Close');
+  await selectOption(page, 'Links');
   await saveScreenshot('project-file-07-links');
 });

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { openProjectTab, waitForSheet } from '../../test/e2e/support/mesh';
+import { openProjectTab } from '../../test/e2e/support/mesh';
 import {
   MESH_POSITIONS,
   openMeshProject,
@@ -29,13 +29,12 @@ async function openShareSheet(page: Page) {
   await openProjectTab(page, 'Sites');
   await pressButton(page, 'Share project');
   await getButton(page, 'Project file').waitFor();
-  await waitForSheet(page, 'Close');
 }
 
 async function openReportSheet(page: Page) {
   await pressButton(page, 'Show link details');
   await pressButton(page, 'Share report');
-  await waitForSheet(page, 'PDF report');
+  await getButton(page, 'PDF report').waitFor();
 }
 
 /** Writes the PDF beside the screenshots. */

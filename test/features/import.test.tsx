@@ -126,6 +126,19 @@ describe('the preview', () => {
     expect(screen.getByText(/Latitude 375.2 is not between/)).toBeOnTheScreen();
   });
 
+  it('adds only the sites that the project lacks', async () => {
+    const sites = [createNamedSite('Mestas', { lat: 37.5831, lon: -105.1478 })];
+    const app = await previewNodes({ sites });
+    expect(screen.getByText('Already in this project')).toBeOnTheScreen();
+
+    await pressButton('Add 1 site');
+
+    expect(listNames(app.readStoredWorkspace().projects[0].sites)).toEqual([
+      'Mestas',
+      'La Veta',
+    ]);
+  });
+
   it('stays open, and changes nothing, on a tap on the map', async () => {
     const app = await previewNodes();
 

@@ -18,6 +18,8 @@ export interface DetailRowProps {
   /** A control at the trailing edge. */
   readonly children?: ReactNode;
   readonly onPress?: () => void;
+  /** Dims the row, whose `detail` then says why. */
+  readonly isDisabled?: boolean;
 }
 
 /** A row of a card, with a second line under its label. */
@@ -28,12 +30,17 @@ export function DetailRow({
   iconColor = 'accent',
   children,
   onPress,
+  isDisabled = false,
 }: DetailRowProps) {
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && <Icon name={icon} color={isDisabled ? 'handle' : iconColor} />}
       <View accessible={!onPress} style={styles.texts}>
-        <AppText variant="bodyMedium" numberOfLines={2}>
+        <AppText
+          variant="bodyMedium"
+          color={isDisabled ? 'textSecondary' : 'text'}
+          numberOfLines={2}
+        >
           {label}
         </AppText>
         <AppText variant="label" color="textSecondary">

@@ -5,7 +5,7 @@ export const importSheetTexts = {
   importPasteTitle: 'Or paste rows or coordinates',
   importPasteLabel: 'Text to import',
   importPastePlaceholder:
-    'Mestas, 37.5831, -105.1478\nLa Veta, 37.5050, -105.0078',
+    'For example:\nMestas, 37.5831, -105.1478\nLa Veta, 37.5050, -105.0078',
   importReadText: 'Read text',
   importPickerFailed: 'The file picker could not be opened. Try again.',
   importReadFailed:
@@ -25,6 +25,7 @@ export const importSheetTexts = {
   importSkippedCount: '{count} skipped',
   importRadioCurrent: 'As the transmitter',
   importRadioCurrentDetail: 'Its power, gain, cable loss and sensitivity',
+  importSiteKnown: 'Already in this project',
   importAdd: 'Add {items}',
   importAddAll: 'Add all',
   importNewProjects: '{count} new projects',
@@ -41,10 +42,10 @@ export const importSheetTexts = {
   importRadios: 'Saved radios',
   importResults: 'Results',
   importSweeps: 'Coverage of {sites}',
-  importLinks: 'Links between sites',
+  importLinks: 'Links',
   importResultsNote:
     'Results are not stored on this phone. Keep the file, and open it again to see them after a restart.',
-  importSettingsNote: 'Your other projects and your settings stay as they are.',
+  importSettingsNote: 'Your other projects and settings do not change.',
   importOpenProject: 'Open as a new project',
   importOpenProjects: 'Add {count} projects',
 } as const;

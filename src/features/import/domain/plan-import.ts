@@ -10,6 +10,7 @@ import {
   listSiteNames,
   MAX_SITE_COUNT,
   type Project,
+  type Site,
   type SiteSetup,
 } from '@/features/project/domain/project';
 import {
@@ -33,7 +34,7 @@ import type {
   ImportResult,
 } from './import-result';
 
-type ImportedItems = Pick<ImportResult, 'sites' | 'routes'>;
+export type ImportedItems = Pick<ImportResult, 'sites' | 'routes'>;
 
 /** Moves each route that a project cannot hold to the skipped items. */
 export function skipUnusableRoutes(
@@ -56,6 +57,27 @@ export function skipUnusableRoutes(
     routes: result.routes.filter((_, index) => causes[index] === null),
     skipped: [...result.skipped, ...skippedRoutes],
   };
+}
+
+/** Whether `project` has a site of this name at this position, as when a list is imported again. */
+export function isKnownSite(
+  { name, position }: Pick<Site, 'name' | 'position'>,
+  project: Project
+): boolean {
+  const { lat, lon } = normalizePosition(position);
+  return project.sites.some(
+    (site) =>
+      site.name === name &&
+      site.position.lat === lat &&
+      site.position.lon === lon
+  );
+}
+
+export function removeKnownSites(
+  { sites, routes }: ImportedItems,
+  project: Project
+): ImportedItems {
+  return { sites: sites.filter((site) => !isKnownSite(site, project)), routes };
 }
 
 /** The file's height, or else that of a new site. */

@@ -12,9 +12,11 @@ import { routeLines } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-theme';
 import { shortenName } from '@/features/project/domain/names';
 import { getOpenProject } from '@/features/project/domain/project';
+import { useProject } from '@/features/project/presentation/project-store';
 import { buildRoutePath } from '@/features/routes/domain/route-path';
 import { buildPathLines } from '@/features/routes/domain/route-shapes';
 
+import { isKnownSite } from '../domain/plan-import';
 import { useImport } from './import-store';
 
 const ROUTES_ID = 'import-routes';
@@ -50,18 +52,21 @@ export function listPositions({ sites, routes }: PreviewItems): GeoPoint[] {
 export function useImportMapContent(): MapContent {
   const palette = usePalette();
   const { sites, routes } = usePreviewItems();
+  const project = useProject((state) => state.project);
   const pins = useMemo(
     () =>
-      sites.map(({ name, position }, index): PinDefinition => ({
-        id: String(index),
-        position,
-        name:
-          name === null ? undefined : shortenName(name, [], MAX_LABEL_LENGTH),
-        icon: 'tower',
-        color: palette.pin,
-        isSmall: sites.length > MAX_FULL_SIZE_PIN_COUNT,
-      })),
-    [sites, palette]
+      sites
+        .filter((site) => !isKnownSite(site, project))
+        .map(({ name, position }, index): PinDefinition => ({
+          id: String(index),
+          position,
+          name:
+            name === null ? undefined : shortenName(name, [], MAX_LABEL_LENGTH),
+          icon: 'tower',
+          color: palette.pin,
+          isSmall: sites.length > MAX_FULL_SIZE_PIN_COUNT,
+        })),
+    [sites, project, palette]
   );
   const shape = useMemo(() => {
     const coordinates = routes.flatMap(

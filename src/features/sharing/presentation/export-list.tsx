@@ -44,7 +44,7 @@ export function ExportRow({
   return (
     <DetailRow
       icon={icon}
-      iconColor={createExport ? 'accent' : 'handle'}
+      isDisabled={!createExport}
       label={label}
       detail={isBusy ? t('sharePreparing') : detail}
       onPress={createExport ? () => runExport(label, createExport) : undefined}

@@ -1,5 +1,5 @@
 import type { DetailRowProps } from '@/core/components/detail-row';
-import { translateMessage } from '@/core/i18n/translate';
+import { t, translateMessage } from '@/core/i18n/translate';
 import { formatPosition } from '@/core/units/format-number';
 import {
   formatAntennaHeight,
@@ -10,7 +10,7 @@ import type { Project } from '@/features/project/domain/project';
 import { computeRouteLengthM } from '@/features/project/domain/route';
 
 import type { ImportResult } from '../../domain/import-result';
-import { resolveHeight } from '../../domain/plan-import';
+import { isKnownSite, resolveHeight } from '../../domain/plan-import';
 
 export interface ItemRow extends DetailRowProps {
   readonly id: string;
@@ -30,6 +30,13 @@ export function listItemRows(
       detail: translateMessage(cause),
     })),
     ...sites.map((site): DetailRowProps => {
+      if (isKnownSite(site, project))
+        return {
+          icon: 'checkCircle',
+          label: site.name,
+          detail: t('importSiteKnown'),
+          isDisabled: true,
+        };
       const { heightM, reference: heightRef } = resolveHeight(site, project);
       const height = formatAntennaHeight({ heightM, heightRef }, system);
       return {

@@ -6,8 +6,12 @@ import {
 import { t } from '@/core/i18n/translate';
 import { useProject } from '@/features/project/presentation/project-store';
 
-import type { ImportResult } from '../../domain/import-result';
-import { countNeededProjects, findRoomProblem } from '../../domain/plan-import';
+import {
+  countNeededProjects,
+  findRoomProblem,
+  type ImportedItems,
+  removeKnownSites,
+} from '../../domain/plan-import';
 import { useImport } from '../import-store';
 import { formatItemCounts } from '../import-texts';
 import { useImportCommands } from './_use-import-commands';
@@ -21,11 +25,14 @@ export function ItemsFooter(footerProps: SheetFooterProps) {
   const { result, isRereading } = step;
   const projectCount = countNeededProjects(result);
   const isDisabled = isRereading || projectCount === 0;
-  const hasRoom = findRoomProblem(result, project) === null;
+  const newItems = removeKnownSites(result, project);
+  const canAdd =
+    countNeededProjects(newItems) > 0 &&
+    findRoomProblem(newItems, project) === null;
   return (
     <SheetFooter {...footerProps}>
       <Button
-        appearance={hasRoom ? 'neutral' : 'filled'}
+        appearance={canAdd ? 'neutral' : 'filled'}
         label={
           projectCount > 1
             ? t('importNewProjects', { count: projectCount })
@@ -36,18 +43,18 @@ export function ItemsFooter(footerProps: SheetFooterProps) {
       />
       <Button
         appearance="filled"
-        label={getAddLabel(result)}
-        isDisabled={isDisabled || !hasRoom}
-        onPress={() => addToOpenProject(step)}
+        label={getAddLabel(newItems)}
+        isDisabled={isDisabled || !canAdd}
+        onPress={() => addToOpenProject(step, newItems)}
       />
     </SheetFooter>
   );
 }
 
 /** Short enough to share a line with the other button. */
-function getAddLabel(result: ImportResult): string {
-  const hasOneKind = result.sites.length > 0 !== result.routes.length > 0;
+function getAddLabel(items: ImportedItems): string {
+  const hasOneKind = items.sites.length > 0 !== items.routes.length > 0;
   return hasOneKind
-    ? t('importAdd', { items: formatItemCounts(result) })
+    ? t('importAdd', { items: formatItemCounts(items) })
     : t('importAddAll');
 }

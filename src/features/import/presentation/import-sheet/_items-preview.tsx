@@ -15,7 +15,11 @@ import { MAX_ROUTE_COUNT } from '@/features/project/domain/route';
 import { useProject } from '@/features/project/presentation/project-store';
 
 import type { ImportResult } from '../../domain/import-result';
-import { countNeededProjects, findRoomProblem } from '../../domain/plan-import';
+import {
+  countNeededProjects,
+  findRoomProblem,
+  removeKnownSites,
+} from '../../domain/plan-import';
 import type { ItemsStep } from '../import-store';
 import { formatItemCounts } from '../import-texts';
 import { ImportOptions } from './_import-options';
@@ -81,7 +85,8 @@ function findLimitMessage(
   project: Project
 ): Message | null {
   const count = countNeededProjects(result);
-  if (count <= 1) return findRoomProblem(result, project);
+  if (count <= 1)
+    return findRoomProblem(removeKnownSites(result, project), project);
   return {
     key: 'importSplit',
     values: { count, siteLimit: MAX_SITE_COUNT, routeLimit: MAX_ROUTE_COUNT },

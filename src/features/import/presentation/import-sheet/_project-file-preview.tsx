@@ -6,12 +6,11 @@ import {
   type SheetFooterProps,
   SheetFooterSpace,
 } from '@/core/components/sheet-footer';
-import { SheetScrollView } from '@/core/components/sheet-scroll-view';
 import { t } from '@/core/i18n/translate';
 import { formatDate } from '@/core/units/format-date';
 import { describeFrequency } from '@/core/units/frequency';
 import { formatQuantity } from '@/core/units/quantity';
-import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
+import { FittedPanelSheet } from '@/features/panels/presentation/fitted-panel-sheet';
 import type { Project } from '@/features/project/domain/project';
 import {
   formatSiteCount,
@@ -34,42 +33,38 @@ export function ProjectFilePreview({ file, onClose }: ProjectFilePreviewProps) {
   const { projects, radios, results, savedAt } = file;
   usePreviewFraming();
   return (
-    <PanelSheet
+    <FittedPanelSheet
       title={t(projects.length > 1 ? 'importBackupTitle' : 'projectFile')}
       subtitle={t('resultsSavedOn', { date: formatDate(savedAt) })}
       footerComponent={ProjectFileFooter}
       onClose={onClose}
     >
-      <SheetScrollView>
-        <Section
-          footer={t(results ? 'importResultsNote' : 'importSettingsNote')}
-        >
-          {projects.map((project) => (
-            <DetailRow
-              key={project.id}
-              icon="project"
-              label={getProjectLabel(project)}
-              detail={describeProject(project)}
-            />
-          ))}
-          {radios.length > 0 && (
-            <DetailRow
-              icon="bookmark"
-              label={t('importRadios')}
-              detail={radios.map(({ name }) => name).join(' · ')}
-            />
-          )}
-          {results && (
-            <DetailRow
-              icon="radar"
-              label={t('importResults')}
-              detail={describeResults(results)}
-            />
-          )}
-        </Section>
-        <SheetFooterSpace />
-      </SheetScrollView>
-    </PanelSheet>
+      <Section footer={t(results ? 'importResultsNote' : 'importSettingsNote')}>
+        {projects.map((project) => (
+          <DetailRow
+            key={project.id}
+            icon="project"
+            label={getProjectLabel(project)}
+            detail={describeProject(project)}
+          />
+        ))}
+        {radios.length > 0 && (
+          <DetailRow
+            icon="bookmark"
+            label={t('importRadios')}
+            detail={radios.map(({ name }) => name).join(' · ')}
+          />
+        )}
+        {results && (
+          <DetailRow
+            icon="radar"
+            label={t('importResults')}
+            detail={describeResults(results)}
+          />
+        )}
+      </Section>
+      <SheetFooterSpace />
+    </FittedPanelSheet>
   );
 }
 

@@ -11,6 +11,7 @@ import { useProject } from '@/features/project/presentation/project-store';
 import {
   addImportedItems,
   createImportedProjects,
+  type ImportedItems,
 } from '../../domain/plan-import';
 import { type ItemsStep, useImport } from '../import-store';
 import { formatItemCounts } from '../import-texts';
@@ -29,23 +30,25 @@ export function useImportCommands() {
     useRadioOptions().find(({ name }) => name === radioName)?.radio ?? null;
 
   function commitImport(
-    { result, source }: ItemsStep,
+    { source }: ItemsStep,
+    items: ImportedItems,
     action: WorkspaceAction
   ) {
     const { closeAllPanels, showSubject } = panels.getState();
-    const values = { items: formatItemCounts(result) };
+    const values = { items: formatItemCounts(items) };
     closeAllPanels();
     editWorkspace(action, { message: { key: 'importAdded', values } });
     // Routes alone stay as the preview framed them.
-    if (result.sites.length > 0) showSubject({ type: 'project' });
+    if (items.sites.length > 0) showSubject({ type: 'project' });
     if (typeof source === 'string') setPastedText('');
   }
 
   return {
-    addToOpenProject: (step: ItemsStep) =>
+    addToOpenProject: (step: ItemsStep, items: ImportedItems) =>
       commitImport(
         step,
-        editOpenProject(addImportedItems(step.result, project, radio))
+        items,
+        editOpenProject(addImportedItems(items, project, radio))
       ),
     addToNewProjects: (step: ItemsStep) => {
       const name = suggestProjectName(step.origin.fileName);
@@ -55,7 +58,7 @@ export function useImportCommands() {
         project,
         radio
       );
-      commitImport(step, addNewProjects(projects));
+      commitImport(step, step.result, addNewProjects(projects));
     },
   };
 }
