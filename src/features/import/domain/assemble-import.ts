@@ -19,7 +19,7 @@ import { findPointProblem, type SourceFeature } from './source-feature';
 import { resolveTrackPoints } from './track-points';
 
 /** Bounds the work and the preview. What lies beyond is listed as one skipped item. */
-export const MAX_FEATURE_COUNT = 2000;
+const MAX_FEATURE_COUNT = 2000;
 
 /** Validates the features of any format, and turns them into sites, routes and skipped items. */
 export async function assembleImport(

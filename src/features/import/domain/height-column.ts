@@ -24,7 +24,7 @@ export interface SourceHeight {
   readonly decimalSeparator: DecimalSeparator | null;
 }
 
-export const HEIGHT_UNITS = [UNITS.length.m, UNITS.length.ft];
+const HEIGHT_UNITS = [UNITS.length.m, UNITS.length.ft];
 
 const ANTENNA_WORD =
   /^(?:antenna|ant|aerial|antenne|antena|mast|tower|pole|structure|agl|hag|rcagl|centerline|centreline|(?:antenna|antennen|mast|tower)(?:height|hohe))$/;

@@ -8,7 +8,7 @@ import simplify from 'simplify-js';
 
 import type { TimeSlicer } from '@/core/helpers/time-slicer';
 
-export const MAX_ROUTE_POINT_COUNT = 1000;
+const MAX_ROUTE_POINT_COUNT = 1000;
 /** About the error of a GPS fix. */
 const INITIAL_TOLERANCE_M = 5;
 /** Douglas–Peucker takes quadratic time at worst, so it runs on windows of this many points. */

@@ -5,7 +5,6 @@ import {
 import type { MultiPolygon, Polygon } from 'geojson';
 
 import type { TimeSlicer } from '@/core/helpers/time-slicer';
-import { computeCoveredAreaM2 } from '@/features/coverage/domain/coverage-grid';
 import {
   type CoverageResult,
   isSiteResultCurrent,
@@ -147,7 +146,6 @@ export function restoreSweeps(
       outline: null,
       missingTerrain: sweep.missingTerrain,
       rangeRingM: sweep.rangeRingM,
-      coveredAreaM2: computeCoveredAreaM2(grid, plan.receiver.sensitivityDbm),
       warnings: sweep.warnings,
       savedAt: sweep.savedAt,
     };
