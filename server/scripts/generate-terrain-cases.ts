@@ -14,6 +14,8 @@ const CELLS_PER_SIDE = 16;
 
 /** The `gdal_translate` options that encode the crop, by file name. */
 const CROP_OPTIONS: Record<string, string> = {
+  'alpha.tif':
+    '-b 1 -b mask -colorinterp gray,alpha -co ALPHA=YES -co COMPRESS=DEFLATE -co PREDICTOR=2',
   'float16.tif':
     '-ot Float32 -co NBITS=16 -co COMPRESS=DEFLATE -co PREDICTOR=3',
   'float-predictor.tif': '-ot Float32 -co COMPRESS=DEFLATE -co PREDICTOR=3',

@@ -231,6 +231,16 @@ describe('a directory', () => {
       encodeRaster({ projectedEpsgCode: 1234 }),
       /EPSG:1234.* is not supported/,
     ],
+    [
+      'ellipsoidal.tif',
+      encodeRaster({ geoKeys: { 4096: 4979 } }),
+      /above the ellipsoid/,
+    ],
+    [
+      'plate-carree.tif',
+      encodeRaster({ projectedEpsgCode: 4087 }),
+      /EPSG:4087.* is not supported/,
+    ],
     ['Copernicus_N37_00_W106_00_HEM.tif', encodeRaster({}), /quality mask/],
     ['N45W074T86.hgt', SLOPE_TILE, /part of a tile/],
     ['dem_slope.tif', encodeRaster({}), /ends in "slope"/],

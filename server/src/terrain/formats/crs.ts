@@ -1,12 +1,14 @@
-import { existsSync, readFileSync } from 'node:fs';
-
-import {
-  type GeoKeys as LibraryGeoKeys,
-  toProj4,
-} from 'geotiff-geokeys-to-proj4';
+import { toProj4 } from 'geotiff-geokeys-to-proj4';
 import proj4 from 'proj4';
 
 import { findDatumShift } from '../world/datum-shifts';
+import { isEpsgCode, readEpsgEntry } from './epsg';
+import {
+  findMissingParameters,
+  isBuiltByLibrary,
+  type ProjectionKeys,
+} from './projection-parameters';
+import { findVerticalUnitM, findWktVerticalUnitM } from './vertical-crs';
 
 /** A coordinate reference system, as a file declares it. */
 export interface Crs {
@@ -21,23 +23,28 @@ export interface Crs {
   readonly verticalUnitM: number | undefined;
 }
 
-type GeoKeys = LibraryGeoKeys & { readonly GTModelTypeGeoKey?: number };
+type GeoKeys = ProjectionKeys & { readonly GTModelTypeGeoKey?: number };
 
 type HorizontalCrs = Omit<Crs, 'verticalUnitM'>;
 
 // Values of GeoTIFF 1.1 keys.
-const USER_DEFINED = 32767;
 const MODEL_TYPE_PROJECTED = 1;
 const SOUTH_ORIENTED_METHOD = 27;
 const GRAD_UNIT = 9105;
 
+const WEB_MERCATOR_CODE = 3857;
+const WEB_MERCATOR_NAME_PATTERN =
+  /(Web|Pseudo|Google.Maps.Global).Mercator|Auxiliary_Sphere|Popular.Visualisation/i;
+
 const ESRI_CITATION_PREFIX = 'ESRI PE String = ';
 
-/** The projections that match GDAL when they are built from parameters instead of an EPSG code. */
-const PARAMETRIC_PROJECTION_PATTERN =
-  /\+proj=(longlat|tmerc|utm|lcc|aea|laea|sterea|sinu|cass|aeqd|eqdc|poly) /;
+/** The methods that proj4 reads from WKT as GDAL does. */
 const WKT_PROJECTION_PATTERN =
   /^(Transverse_Mercator$|Hotine_|Krovak|Gauss_Kruger|Lambert_|Albers|Mercator|(Double|Oblique)_Stereographic|Sinusoidal|Cassini|Azimuthal_Equidistant|Mollweide|Polyconic)/i;
+
+/** Axes that point south or west, and a Mercator's standard parallel, which proj4 ignores in WKT. */
+const IGNORED_WKT_PATTERN =
+  /"Scale_Factor",-|AXIS\["[^"]*",(SOUTH|WEST)\]|"Krovak".*"XY_Plane_Rotation",0|PROJECTION\["Mercator.*"Standard_Parallel_1",(?!0(\.0*)?\])/is;
 
 /** A datum on such an ellipsoid that has no published shift is taken as WGS 84. */
 const GEOCENTRIC_SEMI_MAJOR_AXIS_M = 6_378_137;
@@ -49,11 +56,12 @@ const NEGLIGIBLE_SHIFT_M = 5;
 export function parseGeoKeys(keys: GeoKeys): Crs {
   return {
     ...parseHorizontalKeys(keys),
-    verticalUnitM: findVerticalUnitM(keys),
+    verticalUnitM:
+      findVerticalUnitM(keys) ?? findWktVerticalUnitM(findEsriWkt(keys) ?? ''),
   };
 }
 
-/** Reads WKT 1, in the OGC or ESRI dialect. @throws {Error} The CRS is unsupported. */
+/** Reads WKT 1 in the OGC or ESRI dialect, or WKT 2 with an EPSG code. @throws {Error} The CRS is unsupported. */
 export function parseWkt(wkt: string): Crs {
   const [horizontalWkt = ''] = wkt.split(/,\s*VERT_?CS\[/);
   return {
@@ -107,6 +115,12 @@ function parseHorizontalKeys(keys: GeoKeys): HorizontalCrs {
     return applyLinearUnit(crs, keys);
   }
   const wkt = findEsriWkt(keys);
+  // Only its name tells Web Mercator from the ellipsoid's own, which lies up to 40 km away.
+  if (WEB_MERCATOR_NAME_PATTERN.test(Object.values(keys).join())) {
+    return wkt ? parseWkt(wkt) : findEpsgCrs(WEB_MERCATOR_CODE)!;
+  }
+  // WKT gives a Mercator no scale factor, and proj4 lacks ESRI's names of the other methods.
+  if (findMissingParameters(keys) !== undefined) return buildCrs(otherKeys);
   const isGeographicCode =
     !wkt?.startsWith('PROJCS') && isEpsgCode(keys.GeographicTypeGeoKey);
   return wkt && !isGeographicCode ? parseWkt(wkt) : buildCrs(otherKeys);
@@ -119,25 +133,10 @@ function findEsriWkt(keys: GeoKeys): string | undefined {
     .find((wkt) => wkt !== undefined);
 }
 
-function findVerticalUnitM(keys: GeoKeys): number | undefined {
-  // The unit key comes first: GeoTIFF 1.0 files pair a vertical CRS in metres with a unit of feet.
-  const { VerticalUnitsGeoKey, VerticalCSTypeGeoKey } = keys;
-  if (isEpsgCode(VerticalUnitsGeoKey)) {
-    return toProj4({ VerticalUnitsGeoKey }).conversionParameters.z;
-  }
-  const { conversionParameters, errors } = toProj4({ VerticalCSTypeGeoKey });
-  return isEpsgCode(VerticalCSTypeGeoKey) && !errors.verticalCsNotSupported
-    ? conversionParameters.z
-    : findWktVerticalUnitM(findEsriWkt(keys) ?? '');
-}
-
-function findWktVerticalUnitM(wkt: string): number | undefined {
-  const size = /VERT_?CS\[.*UNIT\["[^"]*",([\d.]+)/s.exec(wkt)?.[1];
-  return size === undefined ? undefined : Number(size);
-}
-
 function parseHorizontalWkt(wkt: string): HorizontalCrs {
-  const code = /^PROJCS.*AUTHORITY\["EPSG","(\d+)"\]\]$/s.exec(wkt)?.[1];
+  const code = /^PROJCR?S.*(?:AUTHORITY|ID)\["EPSG","?(\d+)"?\]\]$/s.exec(
+    wkt
+  )?.[1];
   const epsgCrs = code && findEpsgCrs(Number(code));
   if (epsgCrs) return epsgCrs;
 
@@ -146,7 +145,7 @@ function parseHorizontalWkt(wkt: string): HorizontalCrs {
   if (
     name === undefined ||
     (method && !WKT_PROJECTION_PATTERN.test(method)) ||
-    /"Scale_Factor",-/.test(wkt)
+    IGNORED_WKT_PATTERN.test(wkt)
   ) {
     throw new Error(`the CRS ${name ?? wkt.slice(0, 40)} is not supported`);
   }
@@ -171,13 +170,15 @@ function parseHorizontalWkt(wkt: string): HorizontalCrs {
 
 /** PROJ's own definition of a projected CRS. */
 function findEpsgCrs(code: number): HorizontalCrs | undefined {
-  const url = new URL(`s/${code}.json`, import.meta.resolve('epsg-index'));
-  if (!existsSync(url)) return undefined;
-  const entry: { name: string; proj4: string | null } = JSON.parse(
-    readFileSync(url, 'utf8')
-  );
+  const entry = readEpsgEntry(code);
+  if (!entry) return undefined;
   const axes = /\+axis=(\w+)/.exec(entry.proj4 ?? '')?.[1];
-  if (!entry.proj4 || (axes !== undefined && axes !== 'wsu')) {
+  if (
+    !entry.proj4 ||
+    (axes !== undefined && axes !== 'wsu') ||
+    // Tools disagree by 20 km on whether this projection is spherical.
+    entry.proj4.startsWith('+proj=eqc ')
+  ) {
     throw new Error(`EPSG:${code} (${entry.name}) is not supported`);
   }
   return {
@@ -198,8 +199,10 @@ function buildCrs(keys: GeoKeys): HorizontalCrs {
     proj4: definition,
     conversionParameters,
     errors,
-    isGCS,
+    isGCS: isLongLat,
   } = toProj4(keys);
+  const missingParameters = findMissingParameters(keys);
+  const isGCS = isLongLat && missingParameters === undefined;
   const code = [keys.ProjectedCSTypeGeoKey, keys.GeographicTypeGeoKey].find(
     isEpsgCode
   );
@@ -213,8 +216,9 @@ function buildCrs(keys: GeoKeys): HorizontalCrs {
   if (
     errors.CRSNotSupported ||
     errors.conversionNotSupported ||
-    errors.coordinateTransformationNotSupported ||
-    !PARAMETRIC_PROJECTION_PATTERN.test(definition) ||
+    (missingParameters === undefined &&
+      (errors.coordinateTransformationNotSupported ||
+        !isBuiltByLibrary(definition))) ||
     (hasOwnProjection &&
       (keys.ProjCoordTransGeoKey === SOUTH_ORIENTED_METHOD ||
         keys.GeogAngularUnitsGeoKey === GRAD_UNIT))
@@ -228,7 +232,7 @@ function buildCrs(keys: GeoKeys): HorizontalCrs {
   const crs = {
     name,
     definition: removeParameters(
-      definition,
+      `${definition} ${missingParameters ?? ''}`,
       hasOwnShift ? 'axis' : 'axis|towgs84'
     ),
     coordinateScale: isGCS ? conversionParameters.x : 1,
@@ -272,8 +276,4 @@ function removeParameters(definition: string, namePattern: string): string {
     new RegExp(` \\+(${namePattern})=("[^"]*"|\\S+)`, 'g'),
     ''
   );
-}
-
-function isEpsgCode(code: number | undefined): code is number {
-  return code !== undefined && code > 0 && code < USER_DEFINED;
 }

@@ -84,6 +84,7 @@ export async function createBlockReader(
 ): Promise<BlockReader> {
   const byteCounts = await readBlockByteCounts(image, (await stat(path)).size);
   const decoder = await createDecoder(image);
+  if (image.getSamplesPerPixel() > 1) return createAlphaBlockReader(image);
   const blockWidth = image.getTileWidth();
   const blockColumnCount = Math.ceil(image.getWidth() / blockWidth);
   const isFloat16 =
@@ -108,6 +109,21 @@ export async function createBlockReader(
       );
     }
     return values;
+  };
+}
+
+/** For a file whose second band is alpha, as a clip or a warp may add. A transparent cell is NaN. */
+function createAlphaBlockReader(image: GeoTIFFImage): BlockReader {
+  const width = image.getTileWidth();
+  const height = image.getTileHeight();
+  return async (blockColumn, blockRow) => {
+    const [left, top] = [blockColumn * width, blockRow * height];
+    const [values, alphas] = await image.readRasters({
+      window: [left, top, left + width, top + height],
+    });
+    return Float64Array.from(values!, (value, index) =>
+      alphas![index] === 0 ? NaN : value
+    );
   };
 }
 

@@ -18,6 +18,7 @@ import {
 import { resolveVerticalUnitM } from './vertical-unit';
 
 const RASTER_TYPE_PIXEL_IS_POINT = 2;
+const EXTRA_SAMPLE_ALPHA = 2;
 
 /** Quality and error masks that Copernicus, ASTER and ALOS ship on the same grid as the elevations. */
 const AUXILIARY_FILE_PATTERN = /_(HEM|EDM|FLM|WBM|NUM|MSK|STK)\.tiff?$/i;
@@ -33,7 +34,7 @@ export function readGeoTiffHeader(
   fileName: string
 ): Promise<RasterSource[]> {
   return withImage(path, async (image) => {
-    assertElevationRaster(image, fileName);
+    await assertElevationRaster(image, fileName);
     await createBlockReader(image, path);
 
     // As in GDAL, the sidecar prevails over the file's own tags.
@@ -71,7 +72,10 @@ export function readGeoTiffHeader(
   });
 }
 
-function assertElevationRaster(image: GeoTIFFImage, fileName: string): void {
+async function assertElevationRaster(
+  image: GeoTIFFImage,
+  fileName: string
+): Promise<void> {
   if (AUXILIARY_FILE_PATTERN.test(fileName)) {
     throw new Error('the name is that of a quality mask, not of elevations');
   }
@@ -81,8 +85,10 @@ function assertElevationRaster(image: GeoTIFFImage, fileName: string): void {
       `the name ends in "${derivedKind}"; rename the file if it holds elevations`
     );
   }
+  const extraSamples = await image.getFileDirectory().loadValue('ExtraSamples');
+  const alphaBandCount = extraSamples?.[0] === EXTRA_SAMPLE_ALPHA ? 1 : 0;
   if (
-    image.getSamplesPerPixel() !== 1 ||
+    image.getSamplesPerPixel() - alphaBandCount !== 1 ||
     !SAMPLE_BIT_COUNTS.includes(image.getBitsPerSample())
   ) {
     throw new Error('the file is not one band of 16, 32 or 64 bits');

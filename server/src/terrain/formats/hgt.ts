@@ -50,7 +50,10 @@ export async function readZipHeader(path: string): Promise<RasterSource[]> {
   const entries = (await listZipEntries(path)).filter(({ fileName }) =>
     /^[^.].*\.hgt$/i.test(basename(fileName))
   );
-  if (entries.length === 0) throw new Error('the archive holds no .hgt file');
+  if (entries.length === 0)
+    throw new Error(
+      'the archive holds no .hgt file; extract any GeoTIFF from it'
+    );
   return entries.map(({ fileName, uncompressedSize }) => ({
     path,
     format: 'zip',
