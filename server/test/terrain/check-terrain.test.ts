@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 
+import { encodeGeoTiff } from '../../fixtures/geotiff';
 import { encodeHgt } from '../../fixtures/hgt';
 import { checkTerrain } from '../../src/terrain/check-terrain';
 import { writeTerrainDirectory } from '../support/terrain';
@@ -30,6 +31,22 @@ describe('checkTerrain', () => {
       await readCaseReport('land-cover'),
       /classes\.tif(\n .*)*SKIPPED.*look like slopes, aspects or classes/
     );
+  });
+
+  it('names a file in which no value is ground', async () => {
+    const directory = writeTerrainDirectory({
+      'centimetres.tif': encodeGeoTiff({
+        columnCount: 11,
+        rowCount: 11,
+        originX: -105.8,
+        originY: 37.3,
+        cellWidth: 0.01,
+        cellHeight: 0.01,
+        rasterType: 'point',
+        getValue: () => 230_000,
+      }),
+    });
+    assert.match(await readReport(directory), /SKIPPED.*no value is a height/);
   });
 
   it('counts bad headers and damaged samples as skipped', async () => {

@@ -11,6 +11,10 @@ const COLORADO = { lat: 37.52, lon: -105.06 };
 const FLORIDA = { lat: 28.5, lon: -81.5 };
 /** The ground here is at about 290 m. */
 const OHIO = { lat: 40.5, lon: -83.3 };
+/** GeoNames gives 46 m for this town. */
+const CLERMONT = { lat: 28.549, lon: -81.773 };
+/** The ground here is at about 400 m, far from any town, and beside the sea. */
+const ATACAMA_COAST = { lat: -28.7, lon: -71.1 };
 
 /** 101 × 101 cells, centered on `point`. */
 function encodeCrop({ lat, lon }, getValue, cellSize = 0.001) {
@@ -125,6 +129,24 @@ describe('a file that declares no unit', () => {
     'aspects in the lowlands': [FLORIDA, getAspect],
     'feet in the mountains': [COLORADO, (column) => 7200 + column],
     'feet over wide hills': [OHIO, (column) => 900 + column, 0.003],
+    'slopes around a lowland town': [CLERMONT, getSlope],
+    'feet around a lowland town': [
+      CLERMONT,
+      (column) => 150 + 30 * Math.sin((column - 50) / 10),
+    ],
+    'slopes near a steep coast': [ATACAMA_COAST, getSlope],
+    'slopes that were computed without a scale': [
+      FLORIDA,
+      (column, row) => 89.9 + getRipple(column, row) / 10,
+    ],
+    'classes in the lowlands': [
+      FLORIDA,
+      (column, row) => [11, 21, 42, 71, 82][((column >> 2) + (row >> 3)) % 5],
+    ],
+    'classes of three digits': [
+      OHIO,
+      (column, row) => [112, 211, 311, 512][((column >> 2) + (row >> 3)) % 4],
+    ],
   };
   for (const [name, [point, ...crop]] of Object.entries(wrongFiles)) {
     it(`is not ground if it holds ${name}`, async () => {
@@ -150,6 +172,13 @@ describe('a file that declares no unit', () => {
       assertWithin(await readElevationM(files, point), elevationM, 0.2);
     });
   }
+
+  it('is ground if it is as rough as slopes, and matches a town', async () => {
+    const files = {
+      'dem.tif': encodeCrop(CLERMONT, (...cell) => 46 + getRipple(...cell)),
+    };
+    assertWithin(await readElevationM(files, CLERMONT), 46, 1);
+  });
 
   it('is ground once its band declares metres', async () => {
     const files = {

@@ -100,6 +100,21 @@ describe('the vertical unit', () => {
     assert.match(failures[0].cause, /could be feet or metres/);
   });
 
+  // GeoNames gives 46 m for Clermont, Florida.
+  for (const [name, value] of Object.entries({ feet: 151, metres: 46 })) {
+    it(`is ${name} in the lowlands if a town shows it`, async () => {
+      const terrain = await openRaster(
+        { ...FLORIDA_EAST_FEET, originX: 405_500, originY: 1_535_500 },
+        value
+      );
+      assertWithin(
+        await terrain.getElevationM({ lat: 28.549, lon: -81.773 }),
+        46,
+        0.1
+      );
+    });
+  }
+
   it('must be a length', async () => {
     const { failures } = await openRaster(
       GEOGRAPHIC,

@@ -1,12 +1,11 @@
 import { intersectBounds } from '../bounds';
+import { computeMean, computeMedian, computeShare } from '../statistics';
 import { isElevationPlausible } from '../world/relief';
 import type { CoastZones } from './coast-zones';
 import type { FileLayer } from './file-layer';
 import type { ExcludedFile } from './layer';
-import { computeMedian } from './median';
 import {
-  computeMean,
-  computeShare,
+  computeRoughness,
   hasElevationAt,
   listProbePoints,
   MAX_DERIVED_VALUE,
@@ -27,14 +26,13 @@ const MIN_CORRELATION = 0.5;
 /** The share of probes by which a file must fit the world's relief better than the other to be kept. */
 const MIN_PLAUSIBILITY_LEAD = 0.5;
 
-/** What is derived from the ground changes at least this many times faster than the ground from cell to cell. */
+/** What is derived from the ground changes at least this many times faster than the ground. */
 const MIN_ROUGHNESS_RATIO = 2;
 
 interface Fit {
   readonly medianM: number;
   readonly maxM: number;
   readonly plausibleShare: number;
-  /** The mean step between adjacent cells, over the mean deviation from the median. */
   readonly roughness: number;
   /** Patches of classes can be smoother than any ground. */
   readonly mayHoldClasses: boolean;
@@ -133,16 +131,13 @@ function findWrongFile(
 
 function measureFit(probes: readonly Probe[]): Fit {
   const elevationsM = probes.map(({ elevationM }) => elevationM);
-  const medianM = computeMedian(elevationsM);
   return {
-    medianM,
+    medianM: computeMedian(elevationsM),
     maxM: Math.max(...elevationsM),
     plausibleShare: computeShare(probes, ({ point, elevationM }) =>
       isElevationPlausible(point, elevationM)
     ),
-    roughness:
-      computeMean(probes.map(({ stepM }) => Math.abs(stepM))) /
-      computeMean(elevationsM.map((valueM) => Math.abs(valueM - medianM))),
+    roughness: computeRoughness(probes),
     mayHoldClasses: mayHoldClasses(probes),
   };
 }

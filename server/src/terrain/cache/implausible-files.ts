@@ -1,37 +1,26 @@
-import { computeDistanceM, METERS_PER_FOOT } from '@ridgelink/protocol';
-
-import { getRegionalRangeM, isElevationPlausible } from '../world/relief';
 import type { CoastZones } from './coast-zones';
+import { isDerivedRaster } from './derived-raster';
 import type { FileLayer } from './file-layer';
-import type { ExcludedFile } from './layer';
+import { measureGroundFit } from './ground-fit';
+import { type ExcludedFile, VOID_SAMPLE } from './layer';
 import {
-  computeShare,
   hasElevationAt,
   listProbePoints,
-  MAX_DERIVED_VALUE,
-  mayHoldClasses,
   MIN_PROBE_COUNT,
-  type Probe,
   readProbe,
 } from './probes';
 
-/** No town in GeoNames lies below this share of its region's lowest relief, less the margin. */
-const FLOOR_RATIO = 0.1;
-const FLOOR_MARGIN_M = 15;
-const MIN_SHARE_BELOW_FLOOR = 0.1;
+/** The share of a file that must lie in a tile to be judged empty. A part of a mosaic may well be. */
+const MIN_SHARE_IN_TILE = 0.9;
 
-/** An aspect jumps by more than half a turn wherever a slope faces north. */
-const MIN_ASPECT_STEP = 180;
-const MIN_ASPECT_STEP_SHARE = 0.02;
+const NO_GROUND_CAUSE =
+  'no value is a height of the ground in metres; check its unit, scale and no-data value';
+const DERIVED_RASTER_CAUSE =
+  'the values look like slopes, aspects or classes, not the ground here; if they are elevations, declare them with `gdal_edit.py -units m`';
+const FEET_CAUSE =
+  'the values are too high for metres here, and fit as feet; declare them with `gdal_edit.py -units ft` or `-units m`';
 
-/** A small file may hold nothing but a summit, which stands far above the relief's averages. */
-const CEILING_RATIO = 1.3;
-const SUMMIT_CEILING_MARGIN_M = 2000;
-const CEILING_MARGIN_M = 300;
-const MAX_SUMMIT_DIAGONAL_M = 25_000;
-const MIN_SHARE_ABOVE_CEILING = 0.95;
-
-/** The files that declare no unit, and whose values cannot be metres of ground at their position. */
+/** The files whose values cannot be metres of ground at their position. */
 export function findImplausibleFiles(
   files: readonly FileLayer[],
   coast: CoastZones
@@ -39,9 +28,7 @@ export function findImplausibleFiles(
   const exclusions = new Map<FileLayer, ExcludedFile>();
   for (const file of files) {
     const { source, bounds } = file.plan;
-    const cause = source.encoding.hasBandUnit
-      ? undefined
-      : findImplausibility(file, coast);
+    const cause = findImplausibility(file, coast);
     if (cause) {
       exclusions.set(file, {
         kind: 'implausible',
@@ -58,67 +45,30 @@ function findImplausibility(
   file: FileLayer,
   coast: CoastZones
 ): string | undefined {
-  const probes = listProbePoints(file.layer.bounds, coast)
+  const { bounds } = file.layer;
+  if (holdsNoGround(file, coast)) return NO_GROUND_CAUSE;
+  if (file.plan.source.encoding.hasBandUnit) return undefined;
+  const probes = listProbePoints(bounds, coast)
     .filter((point) => hasElevationAt(file, point))
     .map((point) => readProbe(file, point));
   if (probes.length < MIN_PROBE_COUNT) return undefined;
-  if (isDerivedRaster(file, probes)) {
-    return 'the values look like slopes, aspects or classes, not the ground here; if they are elevations, declare them with `gdal_edit.py -units m`';
-  }
-  if (isInFeet(file, probes)) {
-    return 'the values are too high for metres here, and fit as feet; declare them with `gdal_edit.py -units ft` or `-units m`';
-  }
-  return undefined;
+
+  const fit = measureGroundFit(file, probes);
+  if (isDerivedRaster(file, probes, fit)) return DERIVED_RASTER_CAUSE;
+  return fit.isInFeet ? FEET_CAUSE : undefined;
 }
 
-function isDerivedRaster(
-  { layer }: FileLayer,
-  probes: readonly Probe[]
+function holdsNoGround(
+  { plan, samples }: FileLayer,
+  coast: CoastZones
 ): boolean {
-  const risesAndFalls =
-    probes.some(({ stepM }) => stepM > 0) &&
-    probes.some(({ stepM }) => stepM < 0);
-  const isInDerivedRange = probes.every(
-    ({ elevationM }) => elevationM <= MAX_DERIVED_VALUE
-  );
-  if (!isInDerivedRange || !(risesAndFalls || mayHoldClasses(probes)))
-    return false;
-  const shareBelowFloor = computeShare(
-    probes,
-    ({ point, elevationM }) =>
-      Math.max(elevationM, 0) <
-      getRegionalRangeM(point).min * FLOOR_RATIO - FLOOR_MARGIN_M
-  );
-  const aspectStepShare = computeShare(
-    probes,
-    ({ stepM }) =>
-      Math.abs(stepM) > Math.max(MIN_ASPECT_STEP, layer.resolutionM)
-  );
+  const { source, window, bounds } = plan;
+  const shareInTile =
+    (window.columnCount * window.rowCount * window.stride ** 2) /
+    (source.geometry.columnCount * source.geometry.rowCount);
   return (
-    shareBelowFloor >= MIN_SHARE_BELOW_FLOOR ||
-    aspectStepShare >= MIN_ASPECT_STEP_SHARE
-  );
-}
-
-function isInFeet({ layer }: FileLayer, probes: readonly Probe[]): boolean {
-  const { south, north, west, east } = layer.bounds;
-  const diagonalM = computeDistanceM(
-    { lat: south, lon: west },
-    { lat: north, lon: east }
-  );
-  const marginM =
-    diagonalM > MAX_SUMMIT_DIAGONAL_M
-      ? CEILING_MARGIN_M
-      : SUMMIT_CEILING_MARGIN_M;
-  const shareAboveCeiling = computeShare(
-    probes,
-    ({ point, elevationM }) =>
-      elevationM > getRegionalRangeM(point).max * CEILING_RATIO + marginM
-  );
-  const plausibleShareAsFeet = computeShare(probes, ({ point, elevationM }) =>
-    isElevationPlausible(point, elevationM * METERS_PER_FOOT)
-  );
-  return (
-    shareAboveCeiling >= MIN_SHARE_ABOVE_CEILING && plausibleShareAsFeet > 0.5
+    shareInTile >= MIN_SHARE_IN_TILE &&
+    samples.every((sample) => sample === VOID_SAMPLE) &&
+    listProbePoints(bounds, coast).length > 0
   );
 }

@@ -1,6 +1,7 @@
 import { computeDestination, type GeoPoint } from '@ridgelink/protocol';
 
 import type { Bounds } from '../bounds';
+import { computeMean, computeMedian } from '../statistics';
 import { type CoastZones, INLAND } from './coast-zones';
 import { type FileLayer, getNearestElevationM } from './file-layer';
 
@@ -9,16 +10,19 @@ const PROBES_PER_SIDE = 24;
 /** Fewer probes than this decide nothing. */
 export const MIN_PROBE_COUNT = 12;
 
-/** Slopes, aspects, shades and classes stay below this. */
+/** Slopes, aspects, shades and most class codes stay below this. */
 export const MAX_DERIVED_VALUE = 360;
 
 const MAX_CLASS_COUNT = 20;
+
+/** Keeps a raster that was resampled to finer cells from passing as smooth. */
+const MIN_STEP_LENGTH_M = 100;
 
 /** The value of a file at one point. */
 export interface Probe {
   readonly point: GeoPoint;
   readonly elevationM: number;
-  /** The rise to the next cell to the north-east, or 0 if that is a void. */
+  /** The rise over one cell or `MIN_STEP_LENGTH_M` to the north-east, or 0 if that ends in a void. */
   readonly stepM: number;
 }
 
@@ -39,6 +43,16 @@ export function listProbePoints(
   })).filter((point) => coast.getZoneAt(point) === INLAND);
 }
 
+/** In a smaller file, several probes read one cell, or one cell of the data that it was resampled from. */
+export function areProbesIndependent({ plan }: FileLayer): boolean {
+  const { source, window } = plan;
+  const cellCount = Math.min(window.columnCount, window.rowCount);
+  const sideM = cellCount * window.stride * source.cellHeightM;
+  return (
+    cellCount >= PROBES_PER_SIDE && sideM >= PROBES_PER_SIDE * MIN_STEP_LENGTH_M
+  );
+}
+
 export function hasElevationAt(file: FileLayer, point: GeoPoint): boolean {
   return !Number.isNaN(getNearestElevationM(file, point));
 }
@@ -50,7 +64,7 @@ export function readProbe(file: FileLayer, point: GeoPoint): Probe {
     window.stride * Math.hypot(source.cellWidthM, source.cellHeightM);
   const nextElevationM = getNearestElevationM(
     file,
-    computeDestination(point, 45, diagonalM)
+    computeDestination(point, 45, Math.max(diagonalM, MIN_STEP_LENGTH_M))
   );
   return {
     point,
@@ -59,19 +73,28 @@ export function readProbe(file: FileLayer, point: GeoPoint): Probe {
   };
 }
 
+/** False for a level surface or a plane, which is no survey of anything, and is taken as it is. */
+export function risesAndFalls(probes: readonly Probe[]): boolean {
+  return (
+    probes.some(({ stepM }) => stepM > 0) &&
+    probes.some(({ stepM }) => stepM < 0)
+  );
+}
+
+export function countDistinctValues(probes: readonly Probe[]): number {
+  return new Set(probes.map(({ elevationM }) => elevationM)).size;
+}
+
 export function mayHoldClasses(probes: readonly Probe[]): boolean {
-  const valueCount = new Set(probes.map(({ elevationM }) => elevationM)).size;
+  const valueCount = countDistinctValues(probes);
   return valueCount > 1 && valueCount <= MAX_CLASS_COUNT;
 }
 
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-/** The share of `probes`, from 0 to 1, for which `predicate` holds. */
-export function computeShare(
-  probes: readonly Probe[],
-  predicate: (probe: Probe) => boolean
-): number {
-  return probes.filter(predicate).length / probes.length;
+/** The mean step, over the mean deviation from the median. */
+export function computeRoughness(probes: readonly Probe[]): number {
+  const medianM = computeMedian(probes.map(({ elevationM }) => elevationM));
+  return (
+    computeMean(probes.map(({ stepM }) => Math.abs(stepM))) /
+    computeMean(probes.map(({ elevationM }) => Math.abs(elevationM - medianM)))
+  );
 }

@@ -1,8 +1,8 @@
+import { computeMedian } from '../statistics';
 import { type CoastZones, INLAND, SEA } from './coast-zones';
 import type { FileLayer } from './file-layer';
 import { type CellRun, floodFill } from './flood-fill';
 import { convertToSample, VOID_SAMPLE } from './layer';
-import { computeMedian } from './median';
 
 /** Real ground at 0 m meets its surroundings in a lower step than this. */
 const MIN_FILL_STEP_M = 10;

@@ -49,6 +49,15 @@ export function unprojectBounds(projection: string, bounds: Bounds): Bounds {
     : edgeBounds;
 }
 
+/** Returns the function that gives a position in a file's coordinates. */
+export function createProjector(
+  projection: string | undefined
+): (point: GeoPoint) => [x: number, y: number] {
+  if (!projection) return ({ lat, lon }) => [lon, lat];
+  const converter = proj4(projection);
+  return ({ lat, lon }) => converter.forward([lon, lat]);
+}
+
 /** Returns the function that gives the position of a point in a file's coordinates. */
 export function createUnprojector(
   projection: string | undefined

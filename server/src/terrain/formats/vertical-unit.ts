@@ -1,9 +1,12 @@
 import { METERS_PER_FOOT } from '@ridgelink/protocol';
 
-import { isElevationPlausible } from '../world/relief';
-import { createUnprojector } from './projection';
+import { computeShare } from '../statistics';
 import { isGround, type RasterSource } from './raster';
-import { readRasterElevations } from './read-rows';
+import {
+  readReliefProbes,
+  readTownProbes,
+  type UnitProbe,
+} from './unit-probes';
 
 /** What a file says about its units. */
 export interface UnitDeclarations {
@@ -27,10 +30,8 @@ const NON_LENGTH_UNIT_PATTERN = /^(deg|°|rad|percent|%|db\b)/i;
 /** GDAL takes these names from a vertical CRS, and `gdalwarp` keeps them when it converts the values to metres. */
 const INHERITED_FOOT_NAME_PATTERN = /^(US survey )?foot$/;
 
-const PROBES_PER_SIDE = 5;
-
 /** The share of probes by which one reading must be the more plausible. */
-const MIN_PLAUSIBILITY_LEAD = 0.25;
+const MIN_UNIT_LEAD = 0.25;
 
 /**
  * Metres in one unit of the values of `source`, whose own `unitM` must be 1.
@@ -66,52 +67,41 @@ export function isFoot(unitM: number | undefined): boolean {
   return unitM !== undefined && Math.abs(unitM - METERS_PER_FOOT) < 1e-4;
 }
 
-/** The reading that fits the world's relief, or `defaultUnitM` if neither does. */
+/** The reading that fits the file's towns or else the world's relief, or `defaultUnitM` if neither does. */
 async function chooseFeetOrMeters(
   source: RasterSource,
   defaultUnitM: number
 ): Promise<number> {
-  const probes = await readProbes(source);
-  const computePlausibleShare = (unitM: number) =>
-    probes.filter(({ point, value }) =>
-      isElevationPlausible(point, value * unitM)
-    ).length / Math.max(probes.length, 1);
-  const feetShare = computePlausibleShare(METERS_PER_FOOT);
-  const metersShare = computePlausibleShare(1);
+  const townShares = computeShares(await readTownProbes(source));
+  const { feet, meters } = isDecisive(townShares)
+    ? townShares
+    : computeShares(await readReliefProbes(source));
 
-  if (Math.max(feetShare, metersShare) < 0.5) return defaultUnitM;
-  if (Math.abs(feetShare - metersShare) < MIN_PLAUSIBILITY_LEAD) {
+  if (Math.max(feet, meters) < 0.5) return defaultUnitM;
+  if (!isDecisive({ feet, meters })) {
     throw new Error(
       'the values could be feet or metres; declare them with `gdal_edit.py -units ft` or `-units m`'
     );
   }
-  return feetShare > metersShare ? METERS_PER_FOOT : 1;
+  return feet > meters ? METERS_PER_FOOT : 1;
 }
 
-/** A sparse grid of the file's values, without voids and zero fill. */
-async function readProbes(source: RasterSource) {
-  const { geometry } = source;
-  const stride = Math.ceil(
-    Math.min(geometry.columnCount, geometry.rowCount) / PROBES_PER_SIDE
+/** The share of `probes` that is plausible in each unit. */
+function computeShares(probes: readonly UnitProbe[]) {
+  // Leaves out voids and zero fill.
+  const groundProbes = probes.filter(
+    ({ value }) => value !== 0 && isGround(value * METERS_PER_FOOT)
   );
-  const first = Math.floor((stride - 1) / 2);
-  const columnCount = Math.ceil((geometry.columnCount - first) / stride);
-  const rowCount = Math.ceil((geometry.rowCount - first) / stride);
-  const values = await readRasterElevations(source, {
-    firstColumn: first,
-    firstRow: first,
-    columnCount,
-    rowCount,
-    stride,
-  });
-  const unproject = createUnprojector(source.projection);
-  return Array.from(values, (value, index) => ({
-    value,
-    point: unproject(
-      geometry.originX +
-        (first + (index % columnCount) * stride) * geometry.stepX,
-      geometry.originY +
-        (first + Math.floor(index / columnCount) * stride) * geometry.stepY
-    ),
-  })).filter(({ value }) => value !== 0 && isGround(value * METERS_PER_FOOT));
+  const computeShareInUnit = (unitM: number) =>
+    computeShare(groundProbes, ({ value, isPlausible }) =>
+      isPlausible(value * unitM)
+    );
+  return {
+    feet: computeShareInUnit(METERS_PER_FOOT),
+    meters: computeShareInUnit(1),
+  };
+}
+
+function isDecisive({ feet, meters }: ReturnType<typeof computeShares>) {
+  return Math.abs(feet - meters) >= MIN_UNIT_LEAD;
 }

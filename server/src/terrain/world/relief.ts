@@ -18,9 +18,6 @@ const LAST_ROW = 180 * CELLS_PER_DEGREE;
 const MARGIN_RATIO = 1.3;
 const MARGIN_M = 30;
 
-/** Reaches about 30 km, which takes in the low ground of a canyon or a fjord. */
-const REGION_RADIUS_CELLS = 3;
-
 let levels: Uint8Array | undefined;
 
 /** A square-root scale, which keeps the lowlands precise. Sea and depressions are 0. */
@@ -33,7 +30,7 @@ export function isElevationPlausible(
   point: GeoPoint,
   elevationM: number
 ): boolean {
-  const { min, max } = getRangeM(point, 1);
+  const { min, max } = getReliefRangeM(point, 1);
   const landElevationM = Math.max(elevationM, 0);
   return (
     landElevationM >= min / MARGIN_RATIO - MARGIN_M &&
@@ -41,12 +38,8 @@ export function isElevationPlausible(
   );
 }
 
-/** The lowest and the highest cell of the region around `point`. */
-export function getRegionalRangeM(point: GeoPoint) {
-  return getRangeM(point, REGION_RADIUS_CELLS);
-}
-
-function getRangeM({ lat, lon }: GeoPoint, radiusCells: number) {
+/** The lowest and the highest cell within `radiusCells` of the one nearest to `point`. */
+export function getReliefRangeM({ lat, lon }: GeoPoint, radiusCells: number) {
   levels ??= brotliDecompressSync(readFileSync(RELIEF_URL));
   const nearestRow = Math.round((90 - lat) * CELLS_PER_DEGREE);
   const nearestColumn = Math.round((lon + 720) * CELLS_PER_DEGREE);
