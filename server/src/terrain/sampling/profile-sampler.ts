@@ -86,9 +86,9 @@ export class ProfileSampler {
 
   sampleProfile(
     end: GeoPoint,
-    distanceM: number
+    distanceM: number,
+    intervalCount = countIntervals(distanceM, this.selectSpacingM(end))
   ): SampledProfile | MissingTerrain {
-    const intervalCount = countIntervals(distanceM, this.selectSpacingM(end));
     const elevationsM = new Float64Array(intervalCount + 1);
     const tileIds = this.#terrain.fillSpans(
       traceGreatCircle(this.#origin, end, distanceM, intervalCount),
