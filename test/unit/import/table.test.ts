@@ -140,6 +140,18 @@ describe('a file of several tables', () => {
     });
     expect(skipped).toEqual([]);
   });
+
+  it('takes no header from a row with placeholders', async () => {
+    const { sites } = await readResult(`${HEADER}\nBarn,x,y\n${ROW}`);
+    expect(sites).toMatchObject([MESTAS]);
+  });
+});
+
+it('makes no site of a spreadsheet’s total', async () => {
+  const { skipped } = await readResult(
+    `${HEADER}\nA,1.5,36\nB,1.6,37\nTotal,3.1,73`
+  );
+  expect(skipped).toEqual(['Row 4, “Total”: It sums up other rows.']);
 });
 
 describe('a list of links', () => {

@@ -44,6 +44,7 @@ export const importTexts = {
   importNotDegrees:
     'Its position is not in degrees. Export it in WGS 84 (EPSG:4326).',
   importLinkWithoutPosition: 'Its link holds no position.',
+  importSummaryRow: 'It sums up other rows.',
   importNoFix: 'Its position is 0, 0, which a GPS gives when it has no fix.',
   importExtraCells:
     'It has more cells than the header. Put quotation marks around values that hold a comma.',

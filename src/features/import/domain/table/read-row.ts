@@ -6,6 +6,8 @@ import { findDecimalSeparator, joinCells, readPosition } from './read-position';
 
 type Cells = readonly string[];
 
+const SUMMARY_PATTERN = /^(?:(?:grand )?total|sum|average):?$/i;
+
 /** Returns a function that reads the rows below `firstHeader` in order, and follows any further header among them. */
 export function createRowReader(firstHeader: TableHeader) {
   let header = firstHeader;
@@ -21,17 +23,31 @@ export function createRowReader(firstHeader: TableHeader) {
   }
 
   return (cells: Cells, rowNumber: number): SourceFeature[] => {
+    if (SUMMARY_PATTERN.test(cells[0]!))
+      return [
+        {
+          ...EMPTY_FEATURE,
+          rowNumber,
+          name: cells[0]!,
+          problem: { key: 'importSummaryRow' },
+        },
+      ];
     const features = header.sites.map((columns) =>
       readSite(cells, rowNumber, columns, header.columnCount)
     );
     // BaseCamp's files, and files that were joined, hold several tables.
     const nextHeader = features[0]!.problem && parseHeader([cells], 0);
-    if (nextHeader) {
+    // In a table with names, "Barn, x, y" is a site that has no position yet.
+    if (nextHeader && (hasNames(nextHeader) || !hasNames(header))) {
       header = nextHeader;
       return [];
     }
     return features.length > 1 ? features.filter(isNewEnd) : features;
   };
+}
+
+function hasNames({ sites }: TableHeader): boolean {
+  return sites[0]!.nameIndexes.length > 0;
 }
 
 function readSite(
