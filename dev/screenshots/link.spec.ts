@@ -7,6 +7,7 @@ import {
   computeCoverage,
   DEMO_RECEIVER,
   DEMO_TRANSMITTER,
+  fillParameter,
   openParameters,
   pickOption,
   placeReceiver,
@@ -124,4 +125,17 @@ test('a server with only the three routes', async ({
   await saveScreenshot('link-12-three-routes-coverage');
   await tapReceiver(page);
   await saveScreenshot('link-13-three-routes');
+});
+
+test('a link with several warnings', async ({ page, saveScreenshot }) => {
+  await tapMapAt(page, DEMO_TRANSMITTER);
+  await openParameters(page);
+  await fillParameter(page, 'Transmitter: Frequency', '146');
+  await pickOption(page, /^Model/, 'Hata');
+  await pickOption(page, /^Reliability/, '90');
+  await applyForm(page);
+  await placeReceiver(page, '37.2, -104.2');
+  await saveScreenshot('link-14-warnings');
+  await pressButton(page, 'Show link details');
+  await saveScreenshot('link-15-all-warnings');
 });

@@ -262,6 +262,12 @@ describe('the legend’s notes', () => {
     expect(screen.getByText('No terrain data')).toBeOnTheScreen();
   });
 
+  it('do not repeat the hatch’s key as a warning until expanded', async () => {
+    await launchWithCoverage({ behavior: { hasMissingTerrain: true } });
+
+    expect(getLegend()).toHaveTextContent(/No terrain data$/);
+  });
+
   it('say that a sea-level receiver is below the ground', async () => {
     const raster = {
       south: 37,

@@ -73,6 +73,18 @@ describe('the link panel', () => {
     expect(getPanel()).toHaveTextContent(/The mast is too low\./);
   });
 
+  it('numbers several warnings, since the summary holds only the first', async () => {
+    await openLink({ behavior: { warnings: ['First.', 'Second.', 'Third.'] } });
+
+    expect(getPanel()).toHaveTextContent(/1 of 3: First\..*3 of 3: Third\./);
+  });
+
+  it('labels a margin that has a reliability allowance', async () => {
+    await openLink({ propagation: { reliabilityPercent: 90 } });
+
+    expect(getPanel()).toHaveTextContent(/Margin at 90 %/);
+  });
+
   it('lists typed cable losses as rows of the budget', async () => {
     const open = { surroundings: 'open' };
     await openLink({ transmitter: open, receiver: open });

@@ -91,6 +91,12 @@ describe('the profile screen', () => {
     expect(screen.queryByText('The path is clear')).toBeNull();
   });
 
+  it('shows the server’s warnings, as for an antenna inside an obstacle', async () => {
+    await openLinkProfile({ behavior: { warnings: ['Inside an obstacle.'] } });
+
+    expect(screen.getByText('Inside an obstacle.')).toBeOnTheScreen();
+  });
+
   it('gives no percentage for a Fresnel zone that is wholly clear', async () => {
     await openLinkProfile();
 
@@ -322,7 +328,7 @@ describe('the profile screen', () => {
       it('says the stored height', async () => {
         await failTry();
 
-        expect(screen.getAllByText('now 201 ft')).not.toEqual([]);
+        expect(screen.getAllByText('Now 201 ft')).not.toEqual([]);
       });
 
       it('still offers Undo', async () => {

@@ -4,6 +4,7 @@ import {
   listBudgetRows,
   roundLevels,
 } from '@/features/link/domain/budget-rows';
+import { findLossCause } from '@/features/link/domain/loss-cause';
 import {
   describeBudgetRow,
   describeMargin,
@@ -157,4 +158,16 @@ describe('budget rows', () => {
       { seed: 450, numRuns: 300 }
     );
   });
+});
+
+it('names a cause with the figure that the budget shows', () => {
+  const link = createLink({
+    losses: [
+      { name: 'Free-space loss', db: 120 },
+      { name: 'Clutter', db: 26.94 },
+    ],
+    rxDbm: 36.99 + 3 - 146.94,
+  });
+
+  expect(findLossCause(link).db).toBe(-listBudgetRows(link).at(-1).db);
 });

@@ -46,7 +46,6 @@ export const coverageTexts = {
   legendOneStale: '1 site has changed.',
   legendStale: '{count} sites have changed.',
   legendFailed: '{count} sites could not be swept. {message}',
-  legendWarningCount: '1 of {count}: {warning}',
   legendSiteFailed: '{name}: {message}',
   legendDetailLoading: 'Loading detail',
   legendDetailFailed: 'No finer detail here. {message}',

@@ -14,6 +14,7 @@ export const linkTexts = {
   linkShowDetails: 'Show link details',
   linkHideDetails: 'Hide link details',
   margin: 'Margin',
+  marginAtReliability: 'Margin at {percent}\u00A0%',
   linkMargin: 'Link margin',
   received: 'Received',
   distance: 'Distance',
@@ -36,7 +37,7 @@ export const linkTexts = {
   tiltDown: '{degrees}° down',
   tiltLevel: 'Level',
   swapEnds: 'Swap ends',
-  linkUnanswered: 'This link is not budgeted yet.',
+  linkUnanswered: 'Not budgeted yet.',
   undoHeight: 'Undo the height change',
   linkDirection: '{from} to {to}',
   talkOut: 'Talk-out',
@@ -70,5 +71,6 @@ export const linkTexts = {
     'In clear weather the link has no rain loss, and no reliability allowance.',
   fadeMarginAvailable: 'Margin in clear weather',
   fadeMarginRequired: 'Needed for {percent}\u00A0%',
+  numberedWarning: '{number} of {count}: {warning}',
   previousResult: 'Previous result',
 } as const;

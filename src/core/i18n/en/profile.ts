@@ -15,6 +15,7 @@ export const profileTexts = {
   earthBulge: 'Earth’s bulge',
   firstObstruction: 'First obstruction',
   worstObstruction: 'Worst obstruction',
+  atDistance: 'at {distance}',
   obstructionValue: '{distance} · {height} above',
   leastFresnelClearance: 'Least Fresnel clearance',
   fresnelClearanceValue: '{percent} % at {distance}',
@@ -36,7 +37,7 @@ export const profileTexts = {
   adviceClearFresnel: 'Height to clear 60 % of the Fresnel zone',
   adviceTry: 'Try {height}',
   adviceTryLabel: '{goal}: try {end} at {height}',
-  adviceNow: 'now {height}',
+  adviceNow: 'Now {height}',
   adviceOutOfReach: 'Out of reach',
   antennaHeightChanged: '{end} set to {height}',
   adviceFresnelObstacleText:

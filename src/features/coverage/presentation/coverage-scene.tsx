@@ -123,13 +123,11 @@ export function CoverageSceneProvider({
   );
   const detailState = useDetail(sweeps, overview, staleCount > 0);
 
-  const canCombine = canCombineSites(project);
-
   // Otherwise each pan, which changes only the state of `useDetail`, would render every user.
-  const scene = useMemo(
-    () => ({
+  const [scene] = useStableList([
+    {
       view,
-      canCombine,
+      canCombine: canCombineSites(project),
       sites,
       sweeps,
       staleCount,
@@ -139,22 +137,9 @@ export function CoverageSceneProvider({
       outlinedSites,
       outlines,
       detailState,
-    }),
-    [
-      view,
-      canCombine,
-      sites,
-      sweeps,
-      staleCount,
-      overview,
-      areas,
-      heatKey,
-      outlinedSites,
-      outlines,
-      detailState,
-    ]
-  );
-  return <SceneContext value={scene}>{children}</SceneContext>;
+    },
+  ]);
+  return <SceneContext value={scene!}>{children}</SceneContext>;
 }
 
 export function useCoverageScene(): CoverageScene {

@@ -1,5 +1,6 @@
 import { LOSS_NAMES, type LossRow } from '@ridgelink/protocol';
 
+import { listBudgetRows } from './budget-rows';
 import type { LinkResult } from './link-result';
 
 /** A smaller loss is not worth naming as a cause. */
@@ -11,11 +12,12 @@ export type LossCause =
   | { readonly type: 'distance' };
 
 /** What costs a link its margin although the ground is clear. Null when nothing does. */
-export function findLossCause({
-  losses,
-  verdict,
-  analysis,
-}: LinkResult): LossCause | null {
+export function findLossCause(result: LinkResult): LossCause | null {
+  const { verdict, analysis } = result;
+  // The budget's rows, so that both screens give the same rounded figure.
+  const losses = listBudgetRows(result).flatMap(({ label, db }) =>
+    typeof label === 'string' ? { name: label, db: -db } : []
+  );
   const clutterRow = losses.find(({ name }) => name === LOSS_NAMES.clutter);
   if (clutterRow && clutterRow.db >= MIN_CAUSE_DB) {
     const heightM = Math.max(

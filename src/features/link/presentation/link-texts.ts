@@ -162,7 +162,9 @@ export function listClearanceValues(
   return [
     firstObstruction && {
       label: t('firstObstruction'),
-      value: formatDistance(firstObstruction.distanceM, system),
+      value: t('atDistance', {
+        distance: formatDistance(firstObstruction.distanceM, system),
+      }),
     },
     worstObstruction && {
       label: t('worstObstruction'),

@@ -14,12 +14,12 @@ import { useCoverageScene } from '../coverage-scene';
 import { describeReliability } from './_legend-texts';
 import { useLegendWarnings } from './_use-legend-warnings';
 
-const MAX_COLLAPSED_LINE_COUNT = 2;
+const MAX_COLLAPSED_LINE_COUNT = 3;
 
 /** Everything that qualifies the heat map. A collapsed legend shortens it. */
 export function LegendNotes({ isExpanded }: { readonly isExpanded: boolean }) {
   const { sweeps, areas, staleCount } = useCoverageScene();
-  const warnings = useLegendWarnings();
+  const warnings = useLegendWarnings(isExpanded);
   const reliability = useMemo(() => describeReliability(sweeps), [sweeps]);
   const isUnderground = useMemo(
     () => sweeps.every(({ result }) => isReceiverUnderground(result)),
@@ -65,7 +65,7 @@ export function WarningList({ warnings, isExpanded }: WarningListProps) {
       tone="warning"
       text={
         hiddenCount > 0
-          ? t('legendWarningCount', { count: warnings.length, warning })
+          ? t('numberedWarning', { number: 1, count: warnings.length, warning })
           : warning
       }
       maxLineCount={isExpanded ? undefined : MAX_COLLAPSED_LINE_COUNT}

@@ -54,7 +54,7 @@ function ProgressBar({ finishedCount, totalCount }: SweepProgress) {
 
 function EmptyMessage({ isComputing }: { readonly isComputing: boolean }) {
   const { view, sites } = useCoverageScene();
-  const warnings = useLegendWarnings();
+  const warnings = useLegendWarnings(true);
   const isAvailable = useIsServerAvailable();
 
   function describeNextStep(): string {

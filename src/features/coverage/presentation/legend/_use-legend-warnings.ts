@@ -8,17 +8,23 @@ import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getSiteLabel } from '@/features/project/presentation/site-texts';
 
+import type { CoverageResult } from '../../domain/coverage-result';
 import { useCoverageScene } from '../coverage-scene';
 import { useCoverage, useIsComputing } from '../coverage-store';
 
 /** What is missing from the heat map or limits it, the most important first. */
-export function useLegendWarnings(): string[] {
+export function useLegendWarnings(isExpanded: boolean): string[] {
   const { view, sweeps, detailState } = useCoverageScene();
   const isComputing = useIsComputing();
   const siteWarnings = useSiteWarnings();
   const resultWarnings = useMemo(
-    () => new Set(sweeps.flatMap(({ result }) => listResultWarnings(result))),
-    [sweeps]
+    () =>
+      new Set(
+        sweeps.flatMap(({ result }) =>
+          listResultWarnings(isExpanded ? result : omitTerrainWarning(result))
+        )
+      ),
+    [sweeps, isExpanded]
   );
   const { failure } = detailState;
   return [
@@ -32,6 +38,13 @@ export function useLegendWarnings(): string[] {
       : []),
     ...resultWarnings,
   ];
+}
+
+/** Missing terrain always comes with a warning, so a lone warning only repeats the hatch's key. */
+function omitTerrainWarning(result: CoverageResult): CoverageResult {
+  return result.missingTerrain && result.warnings.length === 1
+    ? { ...result, warnings: [] }
+    : result;
 }
 
 /** The sites of the view that have failed, have no result or are stale. */

@@ -66,9 +66,11 @@ export function Legend({ actions }: LegendProps) {
 }
 
 function HeatMapKey({ actions }: LegendProps) {
-  const { view, canCombine, heatKey } = useCoverageScene();
+  const { view, canCombine, heatKey, areas } = useCoverageScene();
   const [isExpanded, setIsExpanded] = useState(false);
   const direction = useDirection();
+  // The absolute scale also colours cells below the sensitivity.
+  const hasColors = areas.coveredM2 > 0 || heatKey.type === 'absolute';
 
   return (
     <>
@@ -80,13 +82,14 @@ function HeatMapKey({ actions }: LegendProps) {
         style={[styles.scale, canCombine && styles.scaleUnderViews]}
       >
         <LegendHeader isExpanded={isExpanded} />
-        <SceneRamp />
-        {(heatKey.type === 'margin' || heatKey.type === 'absolute') && (
-          <BandLabels type={heatKey.type} scale={heatKey.scale} />
-        )}
+        {hasColors && <SceneRamp />}
+        {hasColors &&
+          (heatKey.type === 'margin' || heatKey.type === 'absolute') && (
+            <BandLabels type={heatKey.type} scale={heatKey.scale} />
+          )}
         <LegendNotes isExpanded={isExpanded} />
       </Touchable>
-      <CategoryList />
+      {hasColors && <CategoryList />}
       {isExpanded && direction && (
         <View style={styles.options}>
           <DirectionControl />

@@ -75,6 +75,9 @@ export function PathDrawing({
           d={geometry.clutterArea}
           fill={palette.clutter}
           fillOpacity={chart.terrainTopOpacity}
+          // Keeps low clutter visible on a tall chart.
+          stroke={palette.clutter}
+          strokeWidth={strokes.thick}
         />
       )}
       {geometry.obstacleArea !== '' && (

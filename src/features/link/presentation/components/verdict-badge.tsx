@@ -33,7 +33,8 @@ export function VerdictBadge({ verdict, isStale }: VerdictBadgeProps) {
         },
       ]}
     >
-      <Icon name={icon} color={onFill} size="small" />
+      {/* On a narrow window, the Stale tag needs the icon's space. */}
+      {!isStale && <Icon name={icon} color={onFill} size="small" />}
       <AppText
         variant="verdict"
         maxFontSizeMultiplier={compactFontScale}

@@ -11,6 +11,7 @@ import { useLengthSystem } from '@/features/app-settings/presentation/settings-s
 
 import type { LinkResult } from '../../domain/link-result';
 import { LINK_ENDS } from '../../domain/path-analysis';
+import { LinkWarnings } from '../components/link-warnings';
 import { ValueRow } from '../components/value-row';
 import { useLink } from '../link-store';
 import { getEndLabel, listAimingValues } from '../link-texts';
@@ -38,6 +39,7 @@ export function LinkDetails({ result, actions }: LinkDetailsProps) {
 
   return (
     <View style={styles.column}>
+      <LinkWarnings result={result} startIndex={layout.summaryWarningCount} />
       {layout.isShortWindow && <ChanceSource result={result} />}
       {layout.hasTalkBack && !layout.areDirectionsInSummary && (
         <View style={staleStyle}>

@@ -22,6 +22,7 @@ import { useOpenLink, useTalkBackResult } from '../use-open-link';
 import { VERDICT_STYLES } from '../verdict-style';
 
 const MAX_NAME_LENGTH = 16;
+const MAX_SHORT_NAME_LENGTH = 10;
 
 interface LinkDirectionsProps {
   readonly result: LinkResult;
@@ -46,7 +47,11 @@ export function LinkDirections({
   const { transmitter, receiver } = link;
   const names = [transmitter, receiver].map(getEndLabel);
   const [from = '', to = ''] = names.map((name) =>
-    shortenName(name, names, MAX_NAME_LENGTH)
+    shortenName(
+      name,
+      names,
+      isTalkBackOnly ? MAX_SHORT_NAME_LENGTH : MAX_NAME_LENGTH
+    )
   );
   const formatPower = ({ station }: ResolvedEnd) =>
     canTransmit(station) ? formatPowerDbm(station.powerDbm, powerUnit) : '';

@@ -6,6 +6,7 @@ import { t } from '@/core/i18n/translate';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { describeDistance } from '@/core/units/length';
 import { useLengthSystem } from '@/features/app-settings/presentation/settings-store';
+import { buildCoverageRequest } from '@/features/project/domain/plan-request';
 
 import type { LinkResult } from '../../domain/link-result';
 import { describeAvailability, describeChance } from '../confidence-texts';
@@ -24,6 +25,8 @@ export function LinkStats({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
   const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
   const { successProbability, availability } = result;
+
+  const { reliabilityPercent } = buildCoverageRequest(result.plan);
 
   function getThirdStat() {
     if (successProbability !== null)
@@ -45,7 +48,11 @@ export function LinkStats({ result }: { readonly result: LinkResult }) {
   return (
     <View style={styles.stats}>
       <Stat
-        label={t('margin')}
+        label={
+          reliabilityPercent
+            ? t('marginAtReliability', { percent: reliabilityPercent })
+            : t('margin')
+        }
         quantity={describeMargin(result)}
         color={VERDICT_STYLES[result.verdict].text}
         isCompact={isNarrow}

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
-import { InlineMessage } from '@/core/components/inline-message';
 import { isRetryable } from '@/core/errors/failure';
 import { opacities, radii, sizes, spacing } from '@/core/theme/tokens';
 import { createThemedStyles } from '@/core/theme/use-theme';
-import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 
+import { LinkWarnings } from '../components/link-warnings';
 import { useLink } from '../link-store';
 import { useIsLinkStale } from '../use-open-link';
 import { LinkDirections } from './_link-directions';
@@ -35,9 +34,7 @@ export function LinkSummary() {
       <PathLine result={result} hasProfileButton={!layout.isPreviewInSummary} />
       <LinkStats result={result} />
       {!layout.isShortWindow && <ChanceSource result={result} />}
-      {listResultWarnings(result).map((warning) => (
-        <InlineMessage key={warning} tone="warning" text={warning} />
-      ))}
+      <LinkWarnings result={result} endIndex={layout.summaryWarningCount} />
       {layout.isPreviewInSummary && <ProfilePreview result={result} />}
       {layout.areDirectionsInSummary && (
         <LinkDirections result={result} isTalkBackOnly={layout.isShortWindow} />

@@ -7,15 +7,16 @@ import { listResultWarnings } from '@/features/project/presentation/plan-texts';
 import { useLink } from '../link-store';
 import { useOpenLink } from '../use-open-link';
 
-/** Which parts fit in the collapsed sheet. The others lead the details. Warnings always fit. */
+/** Which parts fit in the collapsed sheet. The others lead the details. */
 export function useLinkLayout() {
   const isShortWindow = useWindowDimensions().height < sizes.shortWindowHeight;
   const link = useOpenLink();
-  const hasNotice = useLink(
-    ({ result, request }) =>
-      request.status === 'failed' ||
-      (result !== null && listResultWarnings(result).length > 0)
+  const hasFailed = useLink(({ request }) => request.status === 'failed');
+  const hasWarning = useLink(
+    ({ result }) => result !== null && listResultWarnings(result).length > 0
   );
+  const hasNotice = hasFailed || hasWarning;
+  const maxWarningCount = isShortWindow ? 1 : 2;
   const hasTalkBack = link !== null && canTransmit(link.receiver.station);
   const hasName =
     link?.transmitter.site.name != null || link?.receiver.site.name != null;
@@ -26,6 +27,7 @@ export function useLinkLayout() {
   return {
     hasTalkBack,
     isShortWindow,
+    summaryWarningCount: hasFailed ? 0 : maxWarningCount,
     areDirectionsInSummary,
     isPreviewInSummary: isShortWindow
       ? !hasNotice && !areDirectionsInSummary

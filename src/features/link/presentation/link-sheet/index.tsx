@@ -49,11 +49,12 @@ export function LinkSheet({
     [collapsedHeight]
   );
 
-  const [{ height: headerHeight }, handleHeaderLayout] = useLayoutSize();
-  const [{ height: summaryHeight }, handleSummaryLayout] = useLayoutSize();
+  const [header, handleHeaderLayout] = useLayoutSize();
+  const [summary, handleSummaryLayout] = useLayoutSize();
   useEffect(() => {
-    if (headerHeight > 0) onSummaryLayout(headerHeight + summaryHeight);
-  }, [headerHeight, summaryHeight, onSummaryLayout]);
+    if (header.width > 0 && summary.width > 0)
+      onSummaryLayout(header.height + summary.height);
+  }, [header, summary, onSummaryLayout]);
 
   // The details stay below the window's edge until the sheet rises.
   const sheetIndex = useSharedValue(0);

@@ -8,9 +8,6 @@ import { isInWindow } from '../../domain/chart-window';
 import { getPathPoint, type PathAnalysis } from '../../domain/path-analysis';
 import { type CursorStore, useCursorIndex } from './_cursor-store';
 
-/** The obstruction's dot shows inside a ring at the same position. */
-const RING_RADIUS = chart.dotRadius + strokes.regular;
-
 interface ChartCursorProps {
   readonly analysis: PathAnalysis;
   readonly geometry: ChartGeometry;
@@ -33,13 +30,13 @@ export function ChartCursor({ analysis, geometry, cursor }: ChartCursorProps) {
       <View style={[styles.line, { top: frame.top, height: frame.height }]} />
       <View
         style={[
-          styles.ring,
+          styles.dot,
           { transform: [{ translateY: geometry.getRayY(point.distanceM) }] },
         ]}
       />
       <View
         style={[
-          styles.ring,
+          styles.dot,
           { transform: [{ translateY: geometry.getTerrainY(point) }] },
         ]}
       />
@@ -55,14 +52,15 @@ const useStyles = createThemedStyles((palette) => ({
     width: strokes.thin,
     backgroundColor: palette.text,
   },
-  ring: {
+  dot: {
     position: 'absolute',
-    top: -RING_RADIUS,
-    left: -RING_RADIUS,
-    width: 2 * RING_RADIUS,
-    height: 2 * RING_RADIUS,
+    top: -chart.dotRadius,
+    left: -chart.dotRadius,
+    width: 2 * chart.dotRadius,
+    height: 2 * chart.dotRadius,
     borderRadius: radii.full,
     borderWidth: strokes.regular,
     borderColor: palette.text,
+    backgroundColor: palette.card,
   },
 }));

@@ -51,10 +51,9 @@ const styles = StyleSheet.create({
   ends: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  end: { flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
+  end: { maxWidth: '48%', flexDirection: 'row', gap: spacing.xs },
   height: { flexShrink: 0 },
 });

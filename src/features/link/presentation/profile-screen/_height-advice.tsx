@@ -1,6 +1,5 @@
-import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { Row } from '@/core/components/row';
+import { DetailRow } from '@/core/components/detail-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { formatAntennaHeight } from '@/core/units/length';
@@ -51,13 +50,8 @@ function HeightRow({ result, goal, end }: HeightRowProps) {
   if (!link) return null;
 
   const name = getEndLabel(link[end]);
-  if (!suggestedHeight) {
-    return (
-      <Row label={name}>
-        <AppText color="textSecondary">{t('adviceOutOfReach')}</AppText>
-      </Row>
-    );
-  }
+  if (!suggestedHeight)
+    return <DetailRow label={name} detail={t('adviceOutOfReach')} />;
 
   const values = {
     goal: t(GOAL_TITLE_KEYS[goal]),
@@ -65,18 +59,18 @@ function HeightRow({ result, goal, end }: HeightRowProps) {
     height: formatAntennaHeight(suggestedHeight, system),
   };
   return (
-    <Row label={name}>
-      <AppText variant="label" color="textSecondary">
-        {t('adviceNow', {
-          height: formatAntennaHeight(link[end].station, system),
-        })}
-      </AppText>
+    <DetailRow
+      label={name}
+      detail={t('adviceNow', {
+        height: formatAntennaHeight(link[end].station, system),
+      })}
+    >
       <Button
         label={t('adviceTry', values)}
         accessibilityLabel={t('adviceTryLabel', values)}
         isDisabled={isStale}
         onPress={() => setAntennaHeight(end, suggestedHeight.heightM)}
       />
-    </Row>
+    </DetailRow>
   );
 }

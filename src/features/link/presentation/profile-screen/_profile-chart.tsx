@@ -136,19 +136,21 @@ export function ProfileChart({
                   strokeWidth={strokes.thin}
                   strokeDasharray={chart.dashPattern}
                 />
-                {firstObstruction &&
-                  isInWindow(window, firstObstruction.distanceM) && (
-                    <ObstructionFlag
-                      point={firstObstruction}
-                      geometry={geometry}
-                    />
-                  )}
               </ZoomLayer>
               <ChartCursor
                 analysis={analysis}
                 geometry={geometry}
                 cursor={cursor}
               />
+              {firstObstruction &&
+                isInWindow(window, firstObstruction.distanceM) && (
+                  <ZoomLayer frame={frame} distanceM={distanceM} zoom={zoom}>
+                    <ObstructionFlag
+                      point={firstObstruction}
+                      geometry={geometry}
+                    />
+                  </ZoomLayer>
+                )}
             </>
           )}
         </View>

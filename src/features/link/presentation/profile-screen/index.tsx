@@ -4,6 +4,7 @@ import { Page } from '@/core/components/page';
 import { t } from '@/core/i18n/translate';
 
 import { LinkFailure } from '../components/link-failure';
+import { LinkWarnings } from '../components/link-warnings';
 import { useLink } from '../link-store';
 import { ClearanceAdvice } from './_clearance-advice';
 import { EmptyProfile } from './_empty-profile';
@@ -32,6 +33,7 @@ export function ProfileScreen({ leadingAdvice }: ProfileScreenProps) {
               result={result}
               onOpenObstacle={openObstacleAt}
             />
+            <LinkWarnings result={result} />
             {leadingAdvice}
             <ClearanceAdvice result={result} />
             <HeightAdvice result={result} />
