@@ -25,7 +25,6 @@ export interface CoverageResult {
   /** The area in range that has no values for lack of terrain. */
   readonly missingTerrain: Polygon | MultiPolygon | null;
   readonly rangeRingM: number;
-  readonly coveredAreaM2?: number;
   readonly warnings: readonly string[];
   /** The ISO 8601 time of a result from a project file, whose plan names no real server. */
   readonly savedAt?: string;
