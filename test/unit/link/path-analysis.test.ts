@@ -184,6 +184,19 @@ describe('suggestAntennaHeight', () => {
     }
   );
 
+  it('clears a ridge that the rounding of the profile has lowered by a millimetre', () => {
+    // Raising the transmitter lifts the ray by a hundredth as much at the ridge.
+    const profile = [
+      { dM: 0, terrainM: 0, losM: 10 },
+      { dM: 9900, terrainM: 11 - 0.001, losM: 10 },
+      { dM: 10_000, terrainM: 0, losM: 10 },
+    ];
+
+    const { requiredRiseM } = analyzePath(profile, FREQ_MHZ);
+
+    expect(requiredRiseM.ray.transmitter).toBeGreaterThan(100);
+  });
+
   it('suggests whole metres in metric units', () => {
     // The ridge and its 1.47 m bulge stand 21.47 m above the ray's middle.
     const link = createPathLink({

@@ -11,6 +11,9 @@ import { countForegroundSamples } from './foreground';
 /** The fraction of the first Fresnel zone that a clear path keeps free. */
 export const FRESNEL_CLEARANCE_RATIO = 0.6;
 
+/** A suggested height clears by this much more, since the server rounds the samples of a profile. */
+const ROUNDING_ALLOWANCE_M = 0.005;
+
 export const LINK_ENDS = ['transmitter', 'receiver'] as const;
 export type LinkEnd = (typeof LINK_ENDS)[number];
 export type ClearanceGoal = 'ray' | 'fresnel';
@@ -161,8 +164,9 @@ function updateRequiredRise(
   deficitM: number,
   pathFraction: number
 ): void {
-  const transmitterRiseM = deficitM / (1 - pathFraction);
-  const receiverRiseM = deficitM / pathFraction;
+  const liftM = deficitM + ROUNDING_ALLOWANCE_M;
+  const transmitterRiseM = liftM / (1 - pathFraction);
+  const receiverRiseM = liftM / pathFraction;
   if (transmitterRiseM > riseM.transmitter)
     riseM.transmitter = transmitterRiseM;
   if (receiverRiseM > riseM.receiver) riseM.receiver = receiverRiseM;
