@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '../components/app-text';
@@ -26,6 +26,9 @@ interface ToastCardProps {
 
 export function ToastCard({ toast, onDismiss }: ToastCardProps) {
   const styles = useStyles();
+  // Beside an action, the icon would cost a narrow toast another line.
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
+  const isIconShown = !(isNarrow && toast.action);
 
   function runAction() {
     onDismiss();
@@ -48,10 +51,12 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps) {
       testID="toast"
     >
       <Touchable onPress={handleMessagePress} style={styles.content}>
-        <Icon
-          name={toast.tone === 'error' ? 'alert' : 'checkCircle'}
-          color="onInverse"
-        />
+        {isIconShown && (
+          <Icon
+            name={toast.tone === 'error' ? 'alert' : 'checkCircle'}
+            color="onInverse"
+          />
+        )}
         <AppText
           variant="detail"
           color="onInverse"
