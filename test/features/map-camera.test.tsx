@@ -58,6 +58,27 @@ describe('leaving the globe', () => {
   });
 });
 
+describe('a tapped link', () => {
+  async function tapValleyAtZoom(zoom) {
+    const { map } = await launchApp();
+    await moveCamera(map, { center: VALLEY, zoom });
+    await tapMap(VALLEY);
+    return map.showViewport.mock.lastCall[0];
+  }
+
+  it('zooms out to both ends when they nearly fit', async () => {
+    // The 11 km link is 840 pt long at this zoom, in a window 750 pt wide.
+    const { zoom } = await tapValleyAtZoom(12.2);
+
+    expect(zoom).toBeGreaterThan(11.2);
+    expect(zoom).toBeLessThan(12);
+  });
+
+  it('keeps a close view of the receiver', async () => {
+    expect(await tapValleyAtZoom(14)).toEqual({ center: VALLEY, zoom: 14 });
+  });
+});
+
 describe('the map sheet', () => {
   async function openOverCoverage() {
     const { map } = await launchApp();

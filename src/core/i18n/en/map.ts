@@ -12,7 +12,7 @@ export const mapTexts = {
   summaryLabel: 'Edit parameters: {summary}',
   hintPlaceTitle: 'Place your transmitter',
   hintPlaceText: 'Tap the map, or search.',
-  hintComputeTitle: 'Press Compute',
+  hintComputeTitle: 'Compute coverage',
   hintComputeText: 'Or tap to test a link.',
   hintSweepingTitle: 'Sweeping…',
   hintSweepingText: '360°, out to {range}.',

@@ -61,7 +61,7 @@ export type CameraSubject =
   | { readonly type: 'range' }
   /** Both ends of the link. */
   | { readonly type: 'link' }
-  /** The link at the current zoom, or its receiver when both ends do not fit. */
+  /** The link at about the current zoom, or its receiver when both ends do not fit. */
   | { readonly type: 'tappedLink' };
 
 interface PanelState {

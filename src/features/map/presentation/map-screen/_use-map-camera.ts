@@ -35,6 +35,8 @@ const MIN_POINT_ZOOM = 6;
 const SITE_MARGINS = { horizontal: 56, vertical: 32 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_LINK_SPAN_M = 300;
+/** In zoom levels. A tap on a map that is zoomed in further keeps its detail instead of showing both ends. */
+const MAX_TAP_ZOOM_OUT = 1;
 /** The maximum padding as a fraction of the window height, so that bounds still fit with large text. */
 const MAX_PADDING_FRACTION = 0.8;
 
@@ -151,10 +153,16 @@ export function useMapCamera(panelHeights: PanelHeights) {
     const center = computeMidpoint(start, end);
     const { zoom } = viewport;
     const spanPoints = spanM / computeMetersPerPoint(viewport);
-    const visibleSpanPoints = freeSize - sizes.receiverPin;
+    const visibleSpanPoints = Math.max(
+      freeSize - sizes.transmitterPin,
+      freeSize / 2
+    );
     // Centred on the transmitter, its coverage stays in view too.
     if (2 * spanPoints <= visibleSpanPoints) return { center: start, zoom };
-    return { center: spanPoints <= visibleSpanPoints ? center : end, zoom };
+    const zoomOut = Math.max(0, Math.log2(spanPoints / visibleSpanPoints));
+    return zoomOut <= MAX_TAP_ZOOM_OUT
+      ? { center, zoom: zoom - zoomOut }
+      : { center: end, zoom };
   }
 
   // The panels have no layout yet, so each is assumed to cover a third of the window.
@@ -206,7 +214,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
   const reframeLink = useEffectEvent(() => {
     const growth = coveredHeight - previousHeightRef.current;
     previousHeightRef.current = coveredHeight;
-    // A tapped link keeps its zoom, so only a loss of space affects it.
+    // A tapped link never zooms in, so only a loss of space affects it.
     const change = subject?.type === 'link' ? Math.abs(growth) : growth;
     const isLinkSubject =
       subject?.type === 'link' || subject?.type === 'tappedLink';

@@ -49,8 +49,7 @@ export function MapScreen() {
     sheetHeight ??
     bottomOffset + toolbarSize.height + (isLinkOpen ? 0 : legendSize.height);
   const topHeight = areControlsShown ? topSize.height : insets.top;
-  // An open link has so little space that a pin could lie under the scale.
-  const scaleHeight = isLinkOpen && areControlsShown ? sizes.mapScaleRow : 0;
+  const scaleHeight = areControlsShown ? sizes.mapScaleRow : 0;
   const camera = useMapCamera({
     top: topHeight,
     bottom: bottomHeight + scaleHeight,
