@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 import { LRUCache } from 'lru-cache';
 
@@ -115,15 +118,21 @@ export class TileDownloader {
     const temporaryPath = join(this.#directory, `.${randomUUID()}.part`);
     await mkdir(this.#directory, { recursive: true });
     try {
-      await writeFile(temporaryPath, response.body, { flush: true });
+      // A body that `fetch` fails to decompress may never end, even when its own signal aborts.
+      await pipeline(
+        Readable.fromWeb(response.body),
+        createWriteStream(temporaryPath, { flush: true }),
+        { signal }
+      );
       await this.#installFile(temporaryPath, fileName).catch(
-        (error: unknown) => {
+        async (error: unknown) => {
           // Some hosts label a `.gz` file's own compression as the content encoding, which `fetch` has removed.
           const mayBeDecoded =
             fileName.endsWith('.gz') &&
             response.headers.has('content-encoding');
           if (!mayBeDecoded) throw error;
-          return this.#installFile(temporaryPath, basename(fileName, '.gz'));
+          await this.#installFile(temporaryPath, basename(fileName, '.gz'));
+          await rm(join(this.#directory, fileName), { force: true });
         }
       );
     } finally {
