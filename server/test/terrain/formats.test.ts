@@ -209,9 +209,11 @@ describe('GeoTIFF files', () => {
     });
   }
 
-  it('masks a no-data value that the file does not declare', async () => {
-    assert.equal(await readElevationM({ getValue: () => -32768 }), NaN);
-  });
+  for (const noData of [-32768, -999, -500]) {
+    it(`masks ${noData} although the file does not declare it`, async () => {
+      assert.equal(await readElevationM({ getValue: () => noData }), NaN);
+    });
+  }
 
   it('has no terrain beyond its extent', async () => {
     assert.equal(await readElevationM({}, { lat: 37.25, lon: -105.5 }), NaN);

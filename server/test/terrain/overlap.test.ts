@@ -50,6 +50,18 @@ describe('zeros in a GeoTIFF', () => {
     assert.equal(await readElevationM(files, COLORADO), 2195);
   });
 
+  it('yield to the data beneath them if they are a hole in a mosaic', async () => {
+    const files = {
+      'mosaic.tif': encodeCrop(
+        COLORADO,
+        (column, row) => (Math.hypot(column - 50, row - 50) < 20 ? 0 : 2200),
+        0.0005
+      ),
+      'dem.tif': encodeCrop(COLORADO, () => 2195),
+    };
+    assert.equal(await readElevationM(files, COLORADO), 2195);
+  });
+
   it('are missing terrain if they are a border over nothing', async () => {
     assert.equal(
       await readElevationM(

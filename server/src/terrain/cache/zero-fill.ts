@@ -7,44 +7,63 @@ import { convertToSample, VOID_SAMPLE } from './layer';
 /** Real ground at 0 m meets its surroundings in a lower step than this. */
 const MIN_FILL_STEP_M = 10;
 
+/** Holes are looked for in one row of this many, since a coastal tile has millions of zeros. */
+const HOLE_ROW_STRIDE = 8;
+
 /**
- * Voids the zeros that a warp, a clip or a mosaic leaves around the data when it has no no-data value. They
- * reach the edge of the layer, are not sea, and end in a cliff.
+ * Voids the zeros that a warp, a clip or a mosaic leaves when it has no no-data value. They are not sea, end
+ * in a cliff, and reach the edge of the layer or are a hole inland.
  */
 export function voidZeroFill(file: FileLayer, coast: CoastZones): void {
   const { layer, samples } = file;
-  const { columnCount } = layer.geometry;
+  const { columnCount, rowCount } = layer.geometry;
   const zeroSample = convertToSample(layer, 0);
-  const seedIndices = listEdgeIndices(file).filter(
-    (index) => samples[index] === zeroSample
-  );
-  if (zeroSample === VOID_SAMPLE || seedIndices.length === 0) return;
+  if (zeroSample === VOID_SAMPLE || !samples.includes(zeroSample)) return;
 
   const locateCell = coast.createLocator(file);
   const getZone = (index: number) => coast.zones[locateCell(index)];
   const isZeroOnLand = (index: number) =>
     samples[index] === zeroSample && getZone(index) !== SEA;
-  const regions = seedIndices.flatMap((index) =>
-    isZeroOnLand(index)
-      ? [floodFill(samples, columnCount, index, VOID_SAMPLE, isZeroOnLand)]
-      : []
-  );
+  const voidRegion = (index: number) =>
+    floodFill(samples, columnCount, index, VOID_SAMPLE, isZeroOnLand);
 
-  for (const region of regions) {
+  const borders = listEdgeIndices(file).flatMap((index) =>
+    isZeroOnLand(index) ? [voidRegion(index)] : []
+  );
+  const holes: CellRun[][] = [];
+  for (let row = 0; row < rowCount; row += HOLE_ROW_STRIDE) {
+    const endIndex = (row + 1) * columnCount;
+    for (let index = row * columnCount; index < endIndex; index++) {
+      if (samples[index] === zeroSample && getZone(index) === INLAND)
+        holes.push(voidRegion(index));
+    }
+  }
+
+  function endsInCliff(region: readonly CellRun[]): boolean {
     const groundIndices = listAdjacentGround(file, region, zeroSample);
     // A cliff at the shore is real.
     const stepsM = groundIndices
       .filter((index) => getZone(index) === INLAND)
       .map((index) => Math.abs(samples[index]! - zeroSample) * layer.scaleM);
-    if (
-      groundIndices.length === 0 ||
-      computeMedian(stepsM) >= MIN_FILL_STEP_M
-    ) {
-      file.hasVoids = true;
-    } else {
-      for (const { startIndex, endIndex } of region)
-        samples.fill(zeroSample, startIndex, endIndex);
-    }
+    return (
+      groundIndices.length === 0 || computeMedian(stepsM) >= MIN_FILL_STEP_M
+    );
+  }
+  // A hole that reaches the shore is a fjord too narrow for the mask.
+  const isInland = (region: readonly CellRun[]) =>
+    region.every(
+      ({ startIndex, endIndex }) =>
+        getZone(startIndex) === INLAND && getZone(endIndex - 1) === INLAND
+    );
+
+  const fills = new Set(
+    [...borders, ...holes.filter(isInland)].filter(endsInCliff)
+  );
+  if (fills.size > 0) file.hasVoids = true;
+  for (const region of [...borders, ...holes]) {
+    if (fills.has(region)) continue;
+    for (const { startIndex, endIndex } of region)
+      samples.fill(zeroSample, startIndex, endIndex);
   }
 }
 

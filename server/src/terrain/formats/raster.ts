@@ -66,7 +66,7 @@ export type RowConsumer = (
 ) => void;
 
 /** No ground lies outside this range, so it also masks no-data values that a file does not declare. */
-export const MIN_ELEVATION_M = -1000;
+export const MIN_ELEVATION_M = -480;
 export const MAX_ELEVATION_M = 9000;
 
 export function isGround(elevationM: number): boolean {
