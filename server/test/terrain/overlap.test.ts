@@ -192,6 +192,22 @@ describe('a file that declares no unit', () => {
     assertWithin(await readElevationM(files, CLERMONT), 46, 1);
   });
 
+  const valleyFloors = {
+    'Death Valley': [{ lat: 36.24, lon: -116.81 }, -80],
+    'Hells Canyon': [{ lat: 45.74, lon: -116.55 }, 300],
+  };
+  for (const [name, [point, elevationM]] of Object.entries(valleyFloors)) {
+    it(`is ground if it holds a wide, rough floor of ${name}`, async () => {
+      const files = {
+        'dem.tif': encodeCrop(
+          point,
+          (...cell) => elevationM + 3 * getRipple(...cell)
+        ),
+      };
+      assertWithin(await readElevationM(files, point), elevationM, 3);
+    });
+  }
+
   it('is ground once its band declares metres', async () => {
     const files = {
       'out.tif': encodeCrop(COLORADO, getSlope),

@@ -1,6 +1,6 @@
 // Recognizes the rasters that lie beside elevations in a GIS project: slopes, aspects, shades and classes.
 
-import { computeShare } from '../statistics';
+import { computeMean, computeShare } from '../statistics';
 import type { FileLayer } from './file-layer';
 import type { GroundFit } from './ground-fit';
 import {
@@ -15,6 +15,12 @@ import {
 
 /** Hills are smoother than this. A level plain with trees may not be, so roughness alone decides nothing. */
 const MIN_DERIVED_ROUGHNESS = 0.4;
+
+/** Their mean step is at least this share of their mean. That of a valley's level floor is less. */
+const MIN_DERIVED_STEP_RATIO = 0.05;
+
+/** A position index averages 0, and the others are never negative. */
+const MIN_DERIVED_MEAN = -1;
 
 /** An aspect jumps by more than half a turn wherever a slope faces north. */
 const MIN_ASPECT_STEP = 180;
@@ -39,9 +45,19 @@ export function isDerivedRaster(
     return false;
   return (
     fit.isImpossible ||
-    (fit.isUnlikely && computeRoughness(probes) >= MIN_DERIVED_ROUGHNESS) ||
+    (fit.isUnlikely && variesLikeDerivedValues(probes)) ||
     holdsAspects(file, probes) ||
     holdsUnscaledSlopes(probes)
+  );
+}
+
+function variesLikeDerivedValues(probes: readonly Probe[]): boolean {
+  const meanValue = computeMean(probes.map(({ elevationM }) => elevationM));
+  const meanStep = computeMean(probes.map(({ stepM }) => Math.abs(stepM)));
+  return (
+    meanValue >= MIN_DERIVED_MEAN &&
+    meanStep >= MIN_DERIVED_STEP_RATIO * meanValue &&
+    computeRoughness(probes) >= MIN_DERIVED_ROUGHNESS
   );
 }
 

@@ -53,6 +53,11 @@ export function measureGroundFit(
   const isImpossible =
     computeShareBelow(IMPOSSIBLE_FLOOR_RATIO) >= MIN_SHARE_BELOW_FLOOR;
 
+  const computeReliefShare = (unitM: number) =>
+    computeShare(probes, ({ point, elevationM }) =>
+      isElevationPlausible(point, elevationM * unitM)
+    );
+
   // A town's elevation is exact, where the relief is an average.
   const towns = listTowns(bounds).filter((town) => hasElevationAt(file, town));
   if (towns.length > 0 && risesAndFalls(probes)) {
@@ -64,7 +69,12 @@ export function measureGroundFit(
     return {
       isImpossible,
       isUnlikely,
-      isInFeet: isUnlikely && matchesTowns(METERS_PER_FOOT),
+      // One wrong town must not condemn a whole tile.
+      isInFeet:
+        isUnlikely &&
+        matchesTowns(METERS_PER_FOOT) &&
+        (towns.length > 1 ||
+          computeReliefShare(METERS_PER_FOOT) >= computeReliefShare(1)),
     };
   }
 
@@ -83,13 +93,10 @@ export function measureGroundFit(
     landformShare < 1 &&
     (computeShareBelow(FLOOR_RATIO) >= MIN_SHARE_OUTSIDE_RANGE ||
       isFarBelowNearestCells(probes));
-  const plausibleShareAsFeet = computeShare(probes, ({ point, elevationM }) =>
-    isElevationPlausible(point, elevationM * METERS_PER_FOOT)
-  );
   return {
     isImpossible,
     isUnlikely: isTooHigh || isTooLow,
-    isInFeet: isTooHigh && plausibleShareAsFeet > 0.5,
+    isInFeet: isTooHigh && computeReliefShare(METERS_PER_FOOT) > 0.5,
   };
 }
 
