@@ -1,10 +1,13 @@
 import { basename } from 'node:path';
 
-import { readGeoTiffHeader } from './geotiff-header';
 import { readGzipHgtHeader, readHgtHeader, readZipHeader } from './hgt';
 import { computeSourceBounds, type RasterSource } from './raster';
 
 type HeaderReader = (path: string, fileName: string) => Promise<RasterSource[]>;
+
+/** Imported on first use: the GeoTIFF libraries and the CRS definitions take 25 MB in each thread. */
+const readGeoTiffHeader: HeaderReader = async (path, fileName) =>
+  (await import('./geotiff-header')).readGeoTiffHeader(path, fileName);
 
 const HEADER_READER_BY_EXTENSION: Record<string, HeaderReader> = {
   '.hgt': readHgtHeader,

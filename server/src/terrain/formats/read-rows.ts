@@ -1,4 +1,3 @@
-import { readGeoTiffRows } from './geotiff-rows';
 import { readHgtRows } from './hgt';
 import type {
   RasterElevations,
@@ -7,17 +6,17 @@ import type {
   RowConsumer,
 } from './raster';
 
-// Separate from `index.ts`, so that a worker does not load the CRS definitions and the XML parser.
-
 /** Passes every cell of `window` to `consumeRow` once, in the order in which the file stores them. */
-export function readRasterRows(
+export async function readRasterRows(
   source: RasterSource,
   window: RasterWindow,
   consumeRow: RowConsumer
 ): Promise<void> {
-  return source.format === 'geotiff'
-    ? readGeoTiffRows(source, window, consumeRow)
-    : readHgtRows(source, window, consumeRow);
+  if (source.format !== 'geotiff')
+    return readHgtRows(source, window, consumeRow);
+  // Imported on first use, as in `index.ts`.
+  const { readGeoTiffRows } = await import('./geotiff-rows');
+  return readGeoTiffRows(source, window, consumeRow);
 }
 
 /** The whole of `window`, in row-major order. */
