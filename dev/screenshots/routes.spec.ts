@@ -129,7 +129,7 @@ test('routes of a network', async ({ page, context, saveScreenshot }) => {
 });
 
 test('routes that cannot be computed', async ({ page, saveScreenshot }) => {
-  await loadProject(page, { routes: ROUTES, sites: [] });
+  await loadProject(page, { routes: [ROUTES[0], ROUTES.at(-1)], sites: [] });
   await pressButton(page, 'Open Highway 12');
   await saveScreenshot('routes-18-no-site');
   await pressButton(page, 'Close');

@@ -119,7 +119,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   coverage: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs + spacing.xxs,
   },

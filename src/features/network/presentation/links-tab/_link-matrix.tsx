@@ -1,4 +1,4 @@
-import { type ScaledSize, View } from 'react-native';
+import { type ScaledSize, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { t } from '@/core/i18n/translate';
@@ -44,9 +44,19 @@ export function LinkMatrix({ network, names, nameWidth }: LinkMatrixProps) {
   const abbreviations = abbreviateNames(names);
   // Without distinct abbreviations, numbers tie the columns to the rows.
   const numberWidth = abbreviations ? 0 : spacing.lg;
-  const lineLength = Math.floor(
-    (nameWidth - numberWidth) / linkMatrix.characterWidth
-  );
+  const { fontScale } = useWindowDimensions();
+  const characterWidth =
+    linkMatrix.characterWidth * Math.min(fontScale, compactFontScale);
+  const lineLength = Math.floor((nameWidth - numberWidth) / characterWidth);
+
+  /** Two lines, or one if the first word would break across them. */
+  function fitName(name: string): string {
+    const isBroken = name.split(' ')[0]!.length > lineLength;
+    const maxLength = isBroken
+      ? lineLength
+      : 2 * lineLength - linkMatrix.wrapAllowance;
+    return shortenName(name, names, maxLength);
+  }
 
   return (
     <View testID="link-matrix" style={styles.card}>
@@ -86,12 +96,12 @@ export function LinkMatrix({ network, names, nameWidth }: LinkMatrixProps) {
                 {rowIndex + 1}
               </AppText>
             )}
-            <AppText variant="label" maxFontSizeMultiplier={compactFontScale}>
-              {shortenName(
-                names[rowIndex]!,
-                names,
-                2 * lineLength - linkMatrix.wrapAllowance
-              )}
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={compactFontScale}
+              style={styles.name}
+            >
+              {fitName(names[rowIndex]!)}
             </AppText>
           </View>
           {network.nodes.map((receiver, columnIndex) => (
@@ -124,5 +134,6 @@ const useStyles = createThemedStyles((palette) => ({
   header: { flexDirection: 'row', paddingBottom: spacing.xxs },
   column: { flex: 1, textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, minWidth: 0 },
   cell: { flex: 1, flexDirection: 'row' },
 }));

@@ -1,5 +1,4 @@
-import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/row';
+import { DetailRow } from '@/core/components/detail-row';
 import { Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 
@@ -18,18 +17,13 @@ export function HopList({ rank, hops }: HopListProps) {
   return (
     <Section title={t('findHopsTitle', { rank })}>
       {hops.map((hop) => (
-        <Row
+        <DetailRow
           key={hop.place.id}
           label={getShortPlaceLabel(hop.place, places)}
-          labelVariant="detail"
+          detail={t(`findDirection.${hop.direction ?? 'talk-out'}`)}
         >
-          {hop.direction && (
-            <AppText variant="label" color="textSecondary">
-              {t(`findDirection.${hop.direction}`)}
-            </AppText>
-          )}
           <HopMargin hop={hop} />
-        </Row>
+        </DetailRow>
       ))}
     </Section>
   );
