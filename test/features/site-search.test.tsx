@@ -232,6 +232,16 @@ describe('the result', () => {
     expect(map.getLayer('heat-fill').opacity).toBe(0);
   });
 
+  it('does not point to shading that is too small to see', async () => {
+    const { server } = await markTwoPlaces();
+    // Only the raster's central cell reaches the default −110 dBm.
+    server.setBehavior({ rxDbm: -109 });
+
+    await pressButton('Search');
+
+    expect(screen.getByText(/^Only a few spots reach/)).toBeOnTheScreen();
+  });
+
   it('draws the hops of the candidate whose marker is tapped', async () => {
     const { map } = await searchTwoPlaces();
     const { lat, lon } = map.getMarkerPosition('candidate-3');

@@ -45,6 +45,8 @@ export interface SearchResult extends SearchInput {
   readonly candidates: readonly Candidate[];
   /** The ground that reaches every place. Without places, the first candidate's coverage. */
   readonly shapes: HeatShapes;
+  /** The share of the raster's cells that `shapes` cover, from 0 to 1. */
+  readonly shadedFraction: number;
   readonly warnings: readonly string[];
 }
 
@@ -52,14 +54,20 @@ export function createSearchResult(
   input: SearchInput,
   response: SiteSearchResponse
 ): SearchResult {
+  const { sensitivityDbm } = input.request.receiver;
+  const levelsDbm = response.raster.rxDbm;
+  const shadedLevelsDbm = levelsDbm.filter(
+    (rxDbm) => rxDbm !== null && rxDbm >= sensitivityDbm
+  );
   return {
     ...input,
     responseCandidates: response.candidates,
     candidates: listCandidates(input, response.candidates),
     shapes: buildHeatShapes(
       decodeRaster(response.raster, input.area.center.lon),
-      createHeatScale('margin', input.request.receiver.sensitivityDbm)
+      createHeatScale('margin', sensitivityDbm)
     ),
+    shadedFraction: shadedLevelsDbm.length / levelsDbm.length,
     warnings: response.warnings ?? [],
   };
 }

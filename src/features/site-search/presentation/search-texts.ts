@@ -14,6 +14,8 @@ import { hasOtherTalkBackModel } from '../domain/search-request';
 import type { Candidate, Hop, SearchResult } from '../domain/search-result';
 
 const MAX_NAME_LENGTH = 20;
+/** About the area of one marker. Less shading lies on the summits alone, under the markers. */
+const MIN_VISIBLE_SHADED_FRACTION = 0.003;
 
 type Purpose = SearchQuery['purpose'];
 
@@ -96,7 +98,7 @@ export function describeProgress(
 /** The sheet's subtitle for a current result. */
 export function describeResult(
   purpose: Purpose,
-  { places, candidates, shapes, setup }: SearchResult,
+  { places, candidates, shadedFraction, setup }: SearchResult,
   system: LengthSystem
 ): string {
   const mast = formatAntennaHeight(setup.station, system);
@@ -106,8 +108,7 @@ export function describeResult(
 
   const values = { mast, goal: describeGoal(purpose, places) };
   if (best.unreachedHops.length > 0) return t('findResultPartial', values);
-  // A summit can reach every place and still be narrower than a cell of the shading.
-  const isShaded = shapes.features.length > 0;
+  const isShaded = shadedFraction >= MIN_VISIBLE_SHADED_FRACTION;
   return t(isShaded ? 'findResultShaded' : 'findResultSummits', values);
 }
 

@@ -29,13 +29,18 @@ const SEARCH_PANEL_TYPES: readonly (Panel['type'] | undefined)[] = [
   'siteSearchPlaces',
 ];
 
-/**
- * `underlays` lie under the lines of other features, and `overlays` above them. While a search is
- * shown, its shading takes the place of `coverage`, which has the same colours.
- */
+interface SiteSearchMapContent {
+  /** They lie under the lines of other features. */
+  readonly underlays: readonly MapContent[];
+  readonly overlays: readonly MapContent[];
+  /** Hides another feature's content while a search is shown, which it would clutter. */
+  readonly hideDuringSearch: (content: MapContent) => MapContent;
+}
+
+/** While a search is shown, its shading replaces `coverage`, which has the same colours. */
 export function useSiteSearchMapContent(
   coverage: MapContent
-): Record<'underlays' | 'overlays', readonly MapContent[]> {
+): SiteSearchMapContent {
   const palette = usePalette();
   const heatColors = useHeatColors();
   const heatOpacity = useSettings((state) => state.settings.heatOpacity);
@@ -79,8 +84,12 @@ export function useSiteSearchMapContent(
     markers: [],
   };
 
+  const hideDuringSearch = (content: MapContent) =>
+    isShown ? hideContent(content) : content;
+
   return {
-    underlays: [isShown ? hideLayers(coverage) : coverage, ground],
+    hideDuringSearch,
+    underlays: [hideDuringSearch(coverage), ground],
     overlays: [
       useHopContent(result, isStale),
       usePlaceContent(isShown ? searchPlan.places : null),
@@ -89,7 +98,15 @@ export function useSiteSearchMapContent(
   };
 }
 
-function hideLayers(content: MapContent): MapContent {
-  const layers = content.layers.map((layer) => ({ ...layer, opacity: 0 }));
-  return { ...content, layers };
+/** The layers stay mounted, which keeps their order. */
+function hideContent({ sources, layers }: MapContent): MapContent {
+  return {
+    sources,
+    layers: layers.map((layer) => ({
+      ...layer,
+      opacity: 0,
+      isTappable: false,
+    })),
+    markers: [],
+  };
 }
