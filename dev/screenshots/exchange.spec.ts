@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   chooseFile,
   downloadFile,
@@ -27,6 +29,12 @@ const MANY_SITES_CSV = Array.from(
     `Node ${index + 1},${37.2 + (index % 30) / 50},${-105.8 + Math.floor(index / 30) / 20}`
 ).join('\n');
 
+/** From the project sheet. On a narrow screen, a list of sites has no Import button. */
+async function importFromMenu(page: Page) {
+  await pressButton(page, /^Project menu/);
+  await pressButton(page, /^Import/);
+}
+
 test('import', async ({ page, saveScreenshot }) => {
   async function previewFile(name: string, text: string) {
     await pressButton(page, 'Close');
@@ -55,7 +63,8 @@ test('import', async ({ page, saveScreenshot }) => {
     File.prototype.arrayBuffer = () => new Promise(() => {});
   });
   await dismissToast(page);
-  await openImportSheet(page);
+  await pressButton(page, 'Project');
+  await importFromMenu(page);
   await chooseFile(page, 'long-track.gpx', TRACKS_GPX);
   await saveScreenshot('import-08-reading');
 });
@@ -103,7 +112,7 @@ test('project file', async ({ page, saveScreenshot }) => {
 
   await page.context().setOffline(true);
   await dismissToast(page);
-  await pressButton(page, 'Import');
+  await importFromMenu(page);
   await chooseFile(page, 'mesh.json', fileText.replace(':1,', ':2,'));
   await saveScreenshot('project-file-02-newer');
   await chooseFile(page, 'mesh.json', fileText);
@@ -119,7 +128,7 @@ test('project file', async ({ page, saveScreenshot }) => {
   await showFileRows(page);
   const backupText = await downloadFile(page, 'Back up all projects');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Import');
+  await importFromMenu(page);
   await chooseFile(page, 'backup.json', backupText);
   await saveScreenshot('project-file-06-backup');
   await pressButton(page, 'Close');

@@ -75,6 +75,18 @@ describe('the sources', () => {
     );
   });
 
+  it('dismisses a failure when the text is edited', async () => {
+    await launchApp();
+    await openImportSheet();
+    await typeText('Text to import', 'the hill');
+    await pressButton('Read text');
+    await waitForReader();
+
+    await typeText('Text to import', 'the hill 37.5');
+
+    expect(screen.queryByText('Could not import pasted text')).toBeNull();
+  });
+
   it('previews the file that launched the app', async () => {
     const files = createFakeFiles(createUserFile('nodes.csv', NODES_CSV));
 

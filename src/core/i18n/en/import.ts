@@ -61,7 +61,7 @@ export const importTexts = {
   importFileLink: 'It links to another file. Import that file instead.',
 
   'importQuestion.firstAxis': 'The first number is',
-  importFirstAxisUnlikely: 'As a latitude it is beyond 90, or in Antarctica',
+  importFirstAxisUnlikely: 'It is unlikely to be a latitude',
   importFirstAxisUntitled: 'No column title says which',
   'importAnswer.lat': 'Latitude',
   'importAnswer.lon': 'Longitude',
@@ -73,7 +73,7 @@ export const importTexts = {
   'importQuestion.heightMeaning': 'Heights are of the',
   importHeightMeaningDetail: 'The column “{title}” may be either',
   importHeightMeaningDetailUntitled:
-    'The number after each position has no title',
+    'Their column has no title',
   'importAnswer.antenna': 'Antenna',
   'importAnswer.ground': 'Ground',
   'importQuestion.pointMeaning': 'The points are',

@@ -147,7 +147,12 @@ export function createImportStore({
     radioName: null,
     pickFile,
     readFile,
-    setPastedText: (pastedText) => set({ pastedText }),
+    // An edit dismisses the failure, which on a small screen pushes the field out of view.
+    setPastedText: (pastedText) =>
+      set(({ step }) => ({
+        pastedText,
+        step: step.status === 'choosing' ? CHOOSING : step,
+      })),
     setRadioName: (radioName) => set({ radioName }),
     readPastedText: () => {
       const origin = { label: t('importPastedText'), fileName: null };

@@ -6,7 +6,7 @@ import { Section } from '@/core/components/section';
 import { SheetScrollView } from '@/core/components/sheet-scroll-view';
 import { TextField } from '@/core/components/text-field';
 import { t, translateMessage } from '@/core/i18n/translate';
-import { sizes, spacing } from '@/core/theme/tokens';
+import { compactFontScale, sizes, spacing } from '@/core/theme/tokens';
 import { PanelSheet } from '@/features/panels/presentation/panel-sheet';
 
 import { type ImportFailure, useImport } from '../import-store';
@@ -51,6 +51,7 @@ export function SourceChooser({ failure, onClose }: SourceChooserProps) {
             multiline
             aria-label={t('importPasteLabel')}
             autoCapitalize="none"
+            maxFontSizeMultiplier={compactFontScale}
             placeholder={t('importPastePlaceholder')}
             value={pastedText}
             onChangeText={setPastedText}
