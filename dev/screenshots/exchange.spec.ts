@@ -15,6 +15,7 @@ import {
   selectOption,
 } from '../../test/e2e/support/planner';
 import { tapMapAt } from '../../test/e2e/support/preview-page';
+import { expandSheet } from '../../test/e2e/support/route';
 import { dismissToast, scrollToText, test } from './capture';
 
 const TRACKS_GPX = `<gpx>
@@ -105,6 +106,7 @@ test('project file', async ({ page, saveScreenshot }) => {
   await selectOption(page, 'Sites');
   await showFileRows(page);
   const fileText = await downloadFile(page, 'Project file');
+  await expandSheet(page);
   await scrollToText(page, /^One file/);
   await saveScreenshot('project-file-01-share');
   await getButton(page, 'Close').dispatchEvent('click');
@@ -120,18 +122,17 @@ test('project file', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Open as a new project');
   await dismissToast(page);
   await saveScreenshot('project-file-04-offline');
-  await tapMapAt(page, { lat: 37.7, lon: -105.07 });
+  await tapMapAt(page, { lat: 37.655, lon: -104.96 });
   await saveScreenshot('project-file-05-cell');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Project');
+  await selectOption(page, 'Links');
+  await saveScreenshot('project-file-06-links');
   await showFileRows(page);
   const backupText = await downloadFile(page, 'Back up all projects');
   await pressButton(page, 'Close');
   await importFromMenu(page);
   await chooseFile(page, 'backup.json', backupText);
-  await saveScreenshot('project-file-06-backup');
-  await pressButton(page, 'Close');
-  await selectOption(page, 'Links');
-  await saveScreenshot('project-file-07-links');
+  await saveScreenshot('project-file-07-backup');
 });

@@ -14,6 +14,7 @@ import {
 } from '../../test/e2e/support/planner';
 import { dragPin } from '../../test/e2e/support/preview-page';
 import { openPrintedDocument } from '../../test/e2e/support/printed-pdf';
+import { expandSheet } from '../../test/e2e/support/route';
 import { REPOSITORY_DIRECTORY } from '../project-paths';
 import { dismissToast, scrollToText, test } from './capture';
 
@@ -78,16 +79,16 @@ test('a project', async ({ page, saveScreenshot }) => {
   await dismissToast(page);
   await saveScreenshot('share-03-server-error');
   await page.context().setOffline(true);
-  await scrollToText(page, /^Left out/);
   await saveScreenshot('share-04-offline');
   await page.unrouteAll();
   await page.context().setOffline(false);
   await pressButton(page, 'Retry');
   await getButton(page, 'Links as CSV').waitFor();
   await saveScreenshot('share-05-ready');
-  await scrollToText(page, 'Back up all projects');
-  await saveScreenshot('share-06-project-file');
   await captureDocument(page, 'share-07-pdf');
+  await expandSheet(page);
+  await scrollToText(page, /^One file/);
+  await saveScreenshot('share-06-project-file');
 });
 
 test('a link', async ({ page, saveScreenshot }) => {
