@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
 import { sizes, spacing } from '../theme/tokens';
@@ -32,10 +32,13 @@ export function DetailRow({
   onPress,
   isDisabled = false,
 }: DetailRowProps) {
+  const { fontScale } = useWindowDimensions();
+  // Only a control may wrap, never the texts below their icon.
+  const flexBasis = MIN_TEXT_WIDTH * (icon ? 1 : fontScale);
   const content = (
     <>
       {icon && <Icon name={icon} color={isDisabled ? 'handle' : iconColor} />}
-      <View accessible={!onPress} style={styles.texts}>
+      <View accessible={!onPress} style={[styles.texts, { flexBasis }]}>
         <AppText
           variant="bodyMedium"
           color={isDisabled ? 'textSecondary' : 'text'}
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
   },
   texts: {
     flexGrow: 1,
-    flexBasis: MIN_TEXT_WIDTH,
+    flexShrink: 1,
     paddingVertical: spacing.xs + spacing.xxs,
   },
 });
