@@ -14,7 +14,10 @@ export const MAX_LINK_TRANSMITTER_COUNT = 200;
 
 const CABLE_LOSS_RANGE_DB = { min: 0, max: 1_000 } as const;
 
-/** Checks the length first, so that an oversized array is refused without its elements being read. */
+/**
+ * Checks the length first, and stops at the first invalid element. Zod would describe every fault, which
+ * takes seconds for a body with a million of them.
+ */
 export function createLimitedArraySchema<Element>(
   elementSchema: z.ZodType<Element>,
   maxLength: number
@@ -22,7 +25,19 @@ export function createLimitedArraySchema<Element>(
   return z
     .array(z.unknown())
     .max(maxLength, { abort: true })
-    .pipe(z.array(elementSchema));
+    .transform((inputs, context) => {
+      const elements: Element[] = [];
+      for (const [index, input] of inputs.entries()) {
+        const result = elementSchema.safeParse(input, { reportInput: true });
+        if (!result.success) {
+          for (const issue of result.error.issues)
+            context.addIssue({ ...issue, path: [index, ...issue.path] });
+          return z.NEVER;
+        }
+        elements.push(result.data);
+      }
+      return elements;
+    });
 }
 
 /** One receiving end of `/links` or `/site-search`. */
