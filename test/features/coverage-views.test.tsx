@@ -310,7 +310,7 @@ it('labels the closing margin on a stretched scale', async () => {
     receiver: { sensitivityDbm: -160 },
   });
 
-  expect(getLegend()).toHaveTextContent(/10 closes305080\+ dB/);
+  expect(getLegend()).toHaveTextContent(/010305080\+ dB/);
 });
 
 describe('the map sheet', () => {

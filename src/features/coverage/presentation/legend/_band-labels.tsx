@@ -14,7 +14,7 @@ interface BandLabelsProps {
 }
 
 /**
- * Labels the last band edge and every second one, always with the edge at which a link closes. Inner
+ * Labels the outer band edges and every second one, always with the edge at which a link closes. Inner
  * labels are centred on their edge; the outer two stay inside the ramp.
  */
 export function BandLabels({ type, scale }: BandLabelsProps) {
@@ -24,6 +24,7 @@ export function BandLabels({ type, scale }: BandLabelsProps) {
 
   const lastBand = bandCount - 1;
   const isLabelled = (band: number) =>
+    band === 0 ||
     band === lastBand ||
     (band < lastBand - 1 && band % 2 === Math.max(0, closingBand) % 2);
 
@@ -50,7 +51,8 @@ export function BandLabels({ type, scale }: BandLabelsProps) {
               maxFontSizeMultiplier={1}
               style={[styles.label, getLabelStyle(band)]}
             >
-              {band === closingBand ? t('legendClosesEdge', { level }) : level}
+              {/* Beside the first label, the word has no room. */}
+{band === closingBand && band > 1 ? t('legendClosesEdge', { level }) : level}
             </AppText>
           )
       )}

@@ -38,7 +38,7 @@ export function PathLine({ result, hasProfileButton }: PathLineProps) {
           {details.join('')}
         </AppText>
       </AppText>
-      {hasProfileButton && <ProfileButton />}
+      {hasProfileButton && !isPrevious && <ProfileButton />}
     </View>
   );
 }
