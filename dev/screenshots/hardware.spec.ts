@@ -68,6 +68,7 @@ test('a backhaul with an obstacle', async ({ page, saveScreenshot }) => {
   await saveScreenshot('backhaul-03-availability');
 
   await pressButton(page, 'Profile');
+  await page.getByTestId('receiver-mast').waitFor();
   await page.getByLabel('Path profile chart').click();
   await pressButton(page, 'Add an obstacle at the cursor');
   await fillParameter(page, 'Obstacle: Height', '900');

@@ -23,7 +23,8 @@ export function hasConfidence({
 
 export function LinkStats({ result }: { readonly result: LinkResult }) {
   const system = useLengthSystem();
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < sizes.narrowWindowWidth;
   const { successProbability, availability } = result;
 
   const { reliabilityPercent } = buildCoverageRequest(result.plan);
