@@ -25,7 +25,7 @@ export function PathLine({ result, hasProfileButton }: PathLineProps) {
     hasConfidence(result) && formatDistance(result.analysis.distanceM, system),
     describeBlockage(result, system),
   ].flatMap((detail) =>
-    detail ? `\u00A0· ${detail.replaceAll(' ', '\u00A0')}` : []
+    detail ? ` · ${detail.replaceAll(' ', '\u00A0')}` : []
   );
   return (
     <View style={styles.line}>
