@@ -76,7 +76,7 @@ test('a backhaul with an obstacle', async ({ page, saveScreenshot }) => {
   await saveScreenshot('obstacle-01-form');
   await waitForLink(page, () => applyForm(page, 'obstacle-form'));
   await dismissToast(page);
-  await scrollToText(page, 'Path profile');
+  await scrollToText(page, /dB margin$/);
   await pressButton(page, 'Zoom in');
   await saveScreenshot('obstacle-02-profile');
   await pressButton(page, 'Back');
