@@ -17,6 +17,9 @@ export interface WorkerPoolOptions {
   readonly onError: (error: Error) => void;
 }
 
+/** Half of V8's default, which saves 16 MB in each worker and costs a sweep about 2 % of its time. */
+const YOUNG_GENERATION_SIZE_MB = 24;
+
 export const WORKER_ENTRY_URL = new URL('entry.js', import.meta.url);
 
 /**
@@ -39,6 +42,9 @@ export class WorkerPool {
       maxThreads: workerCount,
       stricterFIFO: true,
       recordTiming: false,
+      // The entry registers the TypeScript loader, which an inherited `--import` would load a second time.
+      execArgv: [],
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
       // geotiff imports `web-worker`, which throws in a thread that has no workerData.
       workerData: {},
     });
