@@ -108,6 +108,17 @@ export function forEachNode(
   }
 }
 
+/** Approximately, whether or not they have terrain. */
+export function countNodes(
+  { center, rangeM }: Disc,
+  { latStepDeg, lonStepDeg }: Lattice
+): number {
+  const { south, north, west, east } = computeDiscBounds(center, rangeM);
+  const rowCount = (north - south) / latStepDeg;
+  const columnCount = (east - west) / lonStepDeg;
+  return (Math.PI / 4) * rowCount * columnCount;
+}
+
 /** The haversine formula, solved for the difference in longitude. */
 function computeHalfWidthDeg({ center, rangeM }: Disc, lat: number): number {
   const latDeltaRad = (lat - center.lat) * RADIANS_PER_DEGREE;

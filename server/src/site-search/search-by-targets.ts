@@ -1,12 +1,20 @@
-import type { SiteSearchRequest } from '@ridgelink/protocol';
+import type { GeoPoint, SiteSearchRequest } from '@ridgelink/protocol';
 
 import { mapConcurrently } from '../concurrency/map-concurrently';
 import { createDiscArea, type SweepArea } from '../coverage/grid';
 import { assertNoPoleInDisc, encloseDisc } from '../coverage/sweep-terrain';
 import type { TerrainSnapshot } from '../terrain/cache/layer';
+import { TerrainSampler } from '../terrain/sampling/terrain-sampler';
 import { CANDIDATE_COUNT, listSummits, locateCandidate } from './candidates';
 import { estimateMargins, isTargetTooFar } from './estimate-margins';
-import { createLattice, getTerrainStepDeg } from './lattice';
+import {
+  countNodes,
+  createLattice,
+  createPosition,
+  forEachNode,
+  getTerrainStepDeg,
+  type Lattice,
+} from './lattice';
 import { PositionSearch } from './position-search';
 import {
   type SearchContext,
@@ -17,6 +25,9 @@ import {
 
 /** A sweep on this grid takes less than half the time of a default one, which leaves the rest for links. */
 const GRID_SIZE = 144;
+
+/** A disc with no more terrain samples is searched exhaustively, which takes about as many links as a climb. */
+const MAX_EXHAUSTIVE_NODE_COUNT = 2500;
 
 /** Finds the positions that reach the most target groups with the best margin. */
 export function searchByTargets(
@@ -49,11 +60,14 @@ async function searchArea(
     job
   );
   const lattice = createLattice(area, getTerrainStepDeg(snapshot));
-  const starts = await job.runTask('listStartPositions', {
-    grid: area.grid,
-    lattice,
-    marginsDbByGroup,
-  });
+  const starts =
+    countNodes(area, lattice) <= MAX_EXHAUSTIVE_NODE_COUNT
+      ? listNodes(area, lattice, snapshot)
+      : await job.runTask('listStartPositions', {
+          grid: area.grid,
+          lattice,
+          marginsDbByGroup,
+        });
 
   const search = new PositionSearch({ request, area, lattice, snapshot, job });
   await search.visitPositions([...starts, ...summits]);
@@ -85,6 +99,18 @@ async function searchArea(
     },
     warnings: [...new Set(summaries[0]?.warnings), ...warnings],
   };
+}
+
+function listNodes(
+  area: SweepArea,
+  lattice: Lattice,
+  snapshot: TerrainSnapshot
+): GeoPoint[] {
+  const nodes: GeoPoint[] = [];
+  forEachNode(new TerrainSampler(snapshot), area, lattice, (lat, lon) =>
+    nodes.push(createPosition(lat, lon))
+  );
+  return nodes;
 }
 
 /** The level in each cell that has the worst margin of all groups, or NaN if one of them has no link. */
