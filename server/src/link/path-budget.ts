@@ -17,6 +17,7 @@ import {
 } from '../terrain/sampling/profile-sampler';
 import { findGapOnPath } from '../terrain/sampling/terrain-gap';
 import { UncomputableError } from '../uncomputable-error';
+import { blendBudgets, computePreviousCountWeight } from './blend-budgets';
 import {
   type LinkBudget,
   LinkBudgetCalculator,
@@ -49,9 +50,12 @@ export function preparePathBudget(
   const distanceM = computeDistanceM(txPoint, rxPoint);
   assertDistanceInRange(distanceM);
 
-  return (snapshot) => {
-    const sampler = new ProfileSampler(snapshot, txPoint);
-    const profile = sampler.sampleProfile(rxPoint, distanceM);
+  function computeWithIntervals(
+    snapshot: TerrainSnapshot,
+    sampler: ProfileSampler,
+    intervalCount?: number
+  ): PathBudget {
+    const profile = sampler.sampleProfile(rxPoint, distanceM, intervalCount);
     if (profile.kind === 'missing-terrain') {
       throw new UncomputableError(
         describeMissingTerrainOnPath(
@@ -74,10 +78,23 @@ export function preparePathBudget(
         'below-ground'
       );
     }
+    return { profile, radial, budget };
+  }
+
+  return (snapshot) => {
+    const sampler = new ProfileSampler(snapshot, txPoint);
+    const result = computeWithIntervals(snapshot, sampler);
+    const intervalCount = result.profile.elevationsM.length - 1;
+    const weight = computePreviousCountWeight(
+      request.model.model,
+      distanceM / sampler.selectSpacingM(rxPoint),
+      intervalCount
+    );
+    if (weight === 0) return result;
+    const previous = computeWithIntervals(snapshot, sampler, intervalCount - 1);
     return {
-      profile,
-      radial,
-      budget,
+      ...result,
+      budget: blendBudgets(result.budget, previous.budget, weight),
     };
   };
 }

@@ -166,3 +166,31 @@ describe("P.1812's clutter", () => {
     assert.equal(pathClass, 'los');
   });
 });
+
+describe('a path that gains an interval', () => {
+  for (const model of ['deygout', 'hata']) {
+    it(`keeps its level in ${model}`, () =>
+      fc.assert(
+        fc.asyncProperty(
+          fc.noBias(fc.nat(359)),
+          fc.noBias(fc.integer({ min: 16, max: 250 })),
+          async (bearingDeg, intervalCount) => {
+            const getLevelDbm = async (offsetM) => {
+              const point = computeDestination(
+                DEMONSTRATION_SITE,
+                bearingDeg,
+                90 * intervalCount + offsetM
+              );
+              return (await getLink(point, { model: { model } })).rxDbm;
+            };
+            assertWithin(
+              await getLevelDbm(0.01),
+              await getLevelDbm(-0.01),
+              0.05
+            );
+          }
+        ),
+        { seed: 526, numRuns: 25 }
+      ));
+  }
+});
