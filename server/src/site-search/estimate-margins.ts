@@ -8,7 +8,11 @@ import {
 } from '@ridgelink/protocol';
 
 import type { SweepArea } from '../coverage/grid';
-import { isBelowAllGround, runSweep } from '../coverage/sweep';
+import {
+  assertRadioComputable,
+  isBelowAllGround,
+  runSweep,
+} from '../coverage/sweep';
 import { MAX_LINK_DISTANCE_M } from '../link/path-budget';
 import {
   describeMissingTerrainInSweep,
@@ -97,6 +101,7 @@ async function sweepFromTarget(
   const { powerDbm } = link.transmitter;
   const { sensitivityDbm } = link.receiver;
   const { talkBack } = target;
+  if (talkBack) assertRadioComputable(reverseLink(link, talkBack));
   const thresholdDbm = Math.max(
     sensitivityDbm,
     talkBack

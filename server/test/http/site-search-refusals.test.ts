@@ -42,6 +42,14 @@ describe('a search is refused', () => {
       /6,000 MHz/,
     ],
     [
+      'with a talk-back power that is too low to compute',
+      createSearch([
+        { ...LA_VETA, talkBack: { powerDbm: -1e9, sensitivityDbm: -110 } },
+      ]),
+      422,
+      /at least -10,000 dBm/,
+    ],
+    [
       'for a mast below all ground',
       createSearch([LA_VETA], { heightRef: 'AMSL' }),
       422,
