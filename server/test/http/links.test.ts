@@ -216,6 +216,10 @@ describe('a malformed request answers 400', () => {
     ],
     [{ receivers: [null] }, 'receivers.0 must be a JSON object.'],
     [
+      { receivers: [NEAR_POINT, { lat: 91 }, null] },
+      'receivers.1.lat must be at most 90. receivers.1.lon is missing.',
+    ],
+    [
       { receiver: null },
       'receiver is needed unless each of receivers has its own.',
     ],
