@@ -79,6 +79,18 @@ describe('a tapped link', () => {
   });
 });
 
+it('keeps the zoom of a flight that the next move interrupts', async () => {
+  const { map } = await launchApp();
+  await openSearch('pueb');
+  await pressButton(/^Show on the map: Pueblo/);
+  const [{ zoom }] = map.showViewport.mock.lastCall;
+  await moveCamera(map, { center: PUEBLO.position, zoom: zoom - 3 });
+
+  await tapMap(PUEBLO.position);
+
+  expect(map.showViewport.mock.lastCall[0].zoom).toBe(zoom);
+});
+
 describe('the map sheet', () => {
   async function openOverCoverage() {
     const { map } = await launchApp();

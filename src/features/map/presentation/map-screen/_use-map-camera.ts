@@ -45,6 +45,11 @@ export type ViewportStore = StoreApi<MapViewport | null>;
 
 export type MapCamera = ReturnType<typeof useMapCamera>;
 
+interface CameraMove {
+  readonly timeMs: number;
+  readonly viewport: MapViewport | null;
+}
+
 interface PanelHeights {
   readonly top: number;
   readonly bottom: number;
@@ -60,6 +65,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
   const [viewportStore] = useState<ViewportStore>(() =>
     createStore<MapViewport | null>(() => null)
   );
+  const lastMoveRef = useRef<CameraMove>({ timeMs: 0, viewport: null });
   const subject = usePanels((state) => state.cameraSubject);
 
   const paddingScale = Math.min(
@@ -125,6 +131,13 @@ export function useMapCamera(panelHeights: PanelHeights) {
     );
   }
 
+  /** The current viewport, or the destination of a running flight, which zooms out on its way. */
+  function getRestingViewport(): MapViewport | null {
+    const { timeMs, viewport } = lastMoveRef.current;
+    const isMoving = Date.now() - timeMs < durationsMs.camera;
+    return (isMoving && viewport) || viewportStore.getState();
+  }
+
   function findViewport(target: CameraSubject): MapViewport | null {
     if (target.type === 'place')
       return { center: target.position, zoom: PLACE_ZOOM };
@@ -138,7 +151,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (target.type === 'project') return fitProject();
     if (target.type === 'pins') return fitPins(target.positions);
 
-    const viewport = viewportStore.getState();
+    const viewport = getRestingViewport();
     if (target.type === 'point')
       return {
         center: target.position,
@@ -188,12 +201,11 @@ export function useMapCamera(panelHeights: PanelHeights) {
   });
 
   // A change of viewport after the animation has ended is not this subject's.
-  const moveTimeRef = useRef(0);
   const isSubjectFramedRef = useRef(false);
   useEffect(
     () =>
       viewportStore.subscribe(() => {
-        if (Date.now() - moveTimeRef.current > 2 * durationsMs.camera)
+        if (Date.now() - lastMoveRef.current.timeMs > 2 * durationsMs.camera)
           isSubjectFramedRef.current = false;
       }),
     [viewportStore]
@@ -203,7 +215,7 @@ export function useMapCamera(panelHeights: PanelHeights) {
   const moveToSubject = useEffectEvent(() => {
     const viewport = subject && findViewport(subject);
     if (viewport) mapRef.current?.showViewport(viewport, padding);
-    moveTimeRef.current = Date.now();
+    lastMoveRef.current = { timeMs: Date.now(), viewport };
     isSubjectFramedRef.current = true;
   });
   useEffect(() => moveToSubject(), [subject]);
