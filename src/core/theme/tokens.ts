@@ -197,7 +197,6 @@ export const routeChart = {
   /** The least distances between the labels of the axes. */
   marginTickSpacing: 18,
   distanceTickSpacing: 36,
-  gapOpacity: 0.18,
 } as const;
 
 export const linkMatrix = {
