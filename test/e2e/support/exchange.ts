@@ -2,8 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { waitForSheet } from './mesh';
-import { getButton, pressButton, selectOption } from './planner';
+import { getButton, pressButton } from './planner';
 
 export const NODES_CSV = `name,lat,lon,antenna
 Mestas,37.5831,-105.1478,30
@@ -13,40 +12,29 @@ Barn,375.2,-105.1,30
 Cuchara,37.379,-105.1,25
 Gardner,37.783,-105.165,20`;
 
-export async function pressSheetButton(page: Page, name: string | RegExp) {
-  await waitForSheet(page, 'Close');
-  await pressButton(page, name);
-}
-
-export async function selectTab(page: Page, name: string) {
-  await waitForSheet(page, 'Close');
-  await selectOption(page, name);
-}
-
 export async function openImportSheet(page: Page) {
   await pressButton(page, 'Project');
-  await pressSheetButton(page, 'Import');
+  await pressButton(page, 'Import');
 }
 
 /** Answers the file picker of the open import sheet. */
 export async function chooseFile(page: Page, name: string, text: string) {
   const chooser = page.waitForEvent('filechooser');
-  await pressSheetButton(page, 'Choose a file');
+  await pressButton(page, 'Choose a file');
   const buffer = Buffer.from(text);
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
 }
 
 /** From the project sheet, shows the rows that share a project file. */
 export async function showFileRows(page: Page) {
-  await pressSheetButton(page, 'Share project');
+  await pressButton(page, 'Share project');
   await getButton(page, 'Project file').waitFor();
-  await waitForSheet(page, 'Close');
 }
 
 /** Presses a row of `showFileRows`, and returns the text of the file that it shares. */
 export async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
-  // A real click on a row below the window would scroll the sheet's header out of it.
+  // The row may lie below the window until the sheet is pulled up.
   await getButton(page, buttonName).dispatchEvent('click');
   return readFile(await (await download).path(), 'utf8');
 }

@@ -24,7 +24,6 @@ export async function openProjectTab(page: Page, tab: string) {
 }
 
 export async function selectProjectTab(page: Page, tab: string) {
-  await waitForSheet(page, /^Project menu/);
   await page.getByRole('radio', { name: tab }).click();
 }
 

@@ -58,13 +58,16 @@ export async function tapMapAt(page: Page, position: GeoPoint): Promise<void> {
   await page.evaluate((center) => {
     const map = window.previewMap;
     const { x, y } = map.project(center);
-    const isTappable = document.elementFromPoint(x, y) === map.getCanvas();
     const { clientWidth, clientHeight } = map.getCanvas();
     // A click has whole-pixel coordinates, so this moves the position onto a whole pixel.
-    const offset = [
-      Math.round(isTappable ? x : clientWidth / 2) - clientWidth / 2,
-      Math.round(isTappable ? y : clientHeight / 3) - clientHeight / 2,
-    ];
+    const point = [
+      [x, y],
+      ...[3, 2, 4].map((divisor) => [clientWidth / 2, clientHeight / divisor]),
+    ]
+      .map((coordinates) => coordinates.map(Math.round))
+      .find(([x, y]) => document.elementFromPoint(x, y) === map.getCanvas());
+    if (!point) throw new Error('Panels cover every candidate tap point');
+    const offset = [point[0] - clientWidth / 2, point[1] - clientHeight / 2];
     map.easeTo({ center, offset, animate: false });
   }, position);
   const { x, y } = await projectPosition(page, position);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { waitForSheet } from './mesh';
-import { pressButton } from './planner';
+import { getButton, pressButton } from './planner';
 import { tapMapAt } from './preview-page';
 
 /** Roughly the road from La Veta over Cucharas Pass, on the sample terrain. */
@@ -39,10 +39,12 @@ export async function dragRouteCursor(page: Page, fraction: number) {
 
 /** Drags the open sheet to the top of the screen. */
 export async function expandSheet(page: Page) {
-  const box = (await page.getByRole('heading').first().boundingBox())!;
-  await page.mouse.move(box.x + 10, box.y + 5);
+  await waitForSheet(page, 'Close');
+  const handleY = (await getButton(page, 'Close').boundingBox())!.y - 6;
+  const x = page.viewportSize()!.width / 2;
+  await page.mouse.move(x, handleY);
   await page.mouse.down();
-  await page.mouse.move(box.x + 10, 30, { steps: 8 });
+  await page.mouse.move(x, 30, { steps: 8 });
   await page.mouse.up();
   await waitForSheet(page, 'Close');
 }

@@ -8,15 +8,9 @@ export const CUCHARA = { lat: 37.3792, lon: -105.1003 };
 /** The link from the demonstration site fails, and no ordinary mast clears its ridge. */
 export const BEHIND_RIDGE = { lat: 37.4544, lon: -105.3672 };
 
-/** Waits for the sheet's opening animation, since a click on a part that is still off screen would scroll the page. */
-export async function pressSheetButton(page: Page, name: string | RegExp) {
-  await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
-  await pressButton(page, name);
-}
-
 export async function openSiteSearch(page: Page) {
   await pressButton(page, 'Project');
-  await pressSheetButton(page, 'Find a site');
+  await pressButton(page, 'Find a site');
   await expect(getButton(page, 'Mast and area').first()).toBeInViewport();
 }
 
