@@ -6,17 +6,15 @@ import {
   createFlatGroundRay,
 } from '../physics/flat-ground';
 import {
-  computeBullingtonNu,
   computeCorrectionWeight,
   computeKnifeEdgeLossDb,
-  findMainEdge,
 } from '../physics/knife-edge';
-import { measureObstruction } from '../physics/obstruction';
 import { buildSmoothPath, type SmoothSurface } from '../physics/smooth-surface';
 import {
   computeSphericalEarthLossDb,
   type GroundShare,
 } from '../physics/spherical-earth';
+import { findHorizons } from './horizons';
 
 export interface DiffractionPath {
   /** The profile with its clutter. */
@@ -29,14 +27,17 @@ export interface DiffractionPath {
 /**
  * Equation 39: the Bullington loss of the real profile, plus what the Bullington construction
  * misses of the spherical-earth loss over the equivalent smooth one.
+ *
+ * @param knownEdgeNu Saves the search for the profile's edge, if the caller has made it on this earth.
  */
 export function computeDeltaBullingtonDb(
   { cluttered, surface, groundShares, freqMHz }: DiffractionPath,
-  earthRadiusM: number
+  earthRadiusM: number,
+  knownEdgeNu?: number
 ): number {
   const wavelengthM = computeWavelengthM(freqMHz);
   const actualDb = computeBullingtonDb(
-    computeTerrainNu(cluttered, earthRadiusM, wavelengthM),
+    knownEdgeNu ?? findHorizons(cluttered, earthRadiusM, wavelengthM).edgeNu,
     cluttered.distanceM
   );
   const smooth = buildSmoothPath(cluttered, surface, earthRadiusM);
@@ -58,21 +59,6 @@ export function computeDeltaBullingtonDb(
     cluttered.distanceM
   );
   return actualDb + Math.max(sphericalDb - flatDb, 0);
-}
-
-/** Equations 13 to 19: the main edge of a clear path, and the Bullington edge of an obstructed one. */
-function computeTerrainNu(
-  path: RadioPath,
-  earthRadiusM: number,
-  wavelengthM: number
-): number {
-  const { maxHeightM, txSlope, rxSlope } = measureObstruction(
-    path,
-    earthRadiusM
-  );
-  return maxHeightM === 0
-    ? findMainEdge(path, earthRadiusM, wavelengthM).nu
-    : computeBullingtonNu(txSlope, rxSlope, path.distanceM, wavelengthM);
 }
 
 /** Equations 20 and 21. */

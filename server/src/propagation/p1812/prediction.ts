@@ -59,7 +59,12 @@ export function createP1812Predictor(
     const beta0Weight = computeBeta0Weight(timePercent, beta0Percent);
 
     const diffractionPath = buildDiffractionPath(path, profile, seaFraction);
-    const medianDb = computeDeltaBullingtonDb(diffractionPath, earthRadiusM);
+    const isBare = path.clutteredProfile === path.terrain.profile;
+    const medianDb = computeDeltaBullingtonDb(
+      diffractionPath,
+      earthRadiusM,
+      isBare ? profile.edgeNu : undefined
+    );
     const excessDiffractionDb =
       timePercent === 50
         ? medianDb

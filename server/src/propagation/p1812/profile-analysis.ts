@@ -1,8 +1,6 @@
 import { METERS_PER_KILOMETER } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
-import { findMainEdge } from '../physics/knife-edge';
-import { measureObstruction, type Obstruction } from '../physics/obstruction';
 import { computeRaySlopes } from '../physics/ray-angles';
 import {
   buildSmoothPath,
@@ -11,6 +9,7 @@ import {
   limitToGround,
   type SmoothSurface,
 } from '../physics/smooth-surface';
+import { findHorizons } from './horizons';
 
 export interface P1812Terminal {
   readonly horizonAngleMrad: number;
@@ -26,6 +25,8 @@ export interface ProfileAnalysis {
   readonly rx: P1812Terminal;
   /** θ (equation 82). */
   readonly angularDistanceMrad: number;
+  /** ν of the edge that stands for the bare ground in Bullington's construction. */
+  readonly edgeNu: number;
   readonly diffractionSurface: SmoothSurface;
   /** hm (equation 93). */
   readonly roughnessM: number;
@@ -40,9 +41,17 @@ export function analyzeProfile(
   const lengthM = path.distanceM;
   const { distancesM } = path.profile;
   const horizons = findHorizons(path, earthRadiusM, wavelengthM);
-  const { txHorizonIndex, rxHorizonIndex } = horizons;
+  const {
+    obstruction,
+    txIndex: txHorizonIndex,
+    rxIndex: rxHorizonIndex,
+  } = horizons;
   // Equations 76 to 81.
-  const { txSlope, rxSlope } = computeRaySlopes(path, horizons, earthRadiusM);
+  const { txSlope, rxSlope } = computeRaySlopes(
+    path,
+    obstruction,
+    earthRadiusM
+  );
   const txAngleMrad = 1000 * Math.atan(txSlope);
   const rxAngleMrad = 1000 * Math.atan(rxSlope);
 
@@ -65,6 +74,7 @@ export function analyzeProfile(
     },
     angularDistanceMrad:
       (1000 * lengthM) / earthRadiusM + txAngleMrad + rxAngleMrad,
+    edgeNu: horizons.edgeNu,
     diffractionSurface: computeDiffractionSurface(path, fitted),
     roughnessM: computeRoughnessM(
       path,
@@ -72,24 +82,6 @@ export function analyzeProfile(
       txHorizonIndex,
       rxHorizonIndex
     ),
-  };
-}
-
-/** On a clear path both horizon angles follow the direct ray, and both distances end at the main edge. */
-function findHorizons(
-  path: RadioPath,
-  earthRadiusM: number,
-  wavelengthM: number
-): Obstruction {
-  const obstruction = measureObstruction(path, earthRadiusM);
-  if (obstruction.maxHeightM > 0) return obstruction;
-  const { index } = findMainEdge(path, earthRadiusM, wavelengthM);
-  return {
-    maxHeightM: 0,
-    txSlope: 0,
-    txHorizonIndex: index,
-    rxSlope: 0,
-    rxHorizonIndex: index,
   };
 }
 
