@@ -3,9 +3,9 @@ import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 import type { RadioPath } from '../model';
 import { RevisionTracker } from '../profile/revision-tracker';
 import {
+  boundRankAtLoss,
   computeCorrectionWeight,
   computeKnifeEdgeLossDb,
-  computeRankAtLoss,
   computeSampleLossDb,
   type Edge,
   findMainEdge,
@@ -105,7 +105,7 @@ class DeygoutConstruction {
     sidesDb: number
   ): number {
     const ray = createDirectRay(path, EFFECTIVE_EARTH_RADIUS_M);
-    const minRank = computeRankAtLoss(
+    const minRank = boundRankAtLoss(
       ray,
       main.lossDb - sidesDb / SUBSTITUTE_PENALTY,
       this.#wavelengthM
@@ -137,7 +137,7 @@ class DeygoutConstruction {
     const ray = createDirectRay(path, EFFECTIVE_EARTH_RADIUS_M);
     const penalty =
       SUBSTITUTE_PENALTY / (1 - Math.max(main.nu, 0) / HULL_ONLY_NU);
-    const minRank = computeRankAtLoss(
+    const minRank = boundRankAtLoss(
       ray,
       main.lossDb - sidesDb / penalty,
       this.#wavelengthM

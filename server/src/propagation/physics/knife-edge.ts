@@ -61,13 +61,17 @@ export function computeSampleLossDb(
   );
 }
 
-/** The rank above which an edge along `ray` costs more than `lossDb`. */
-export function computeRankAtLoss(
+/**
+ * A rank up to which an edge along `ray` costs at most `lossDb`, for a search to skip it. The inverse of
+ * J(ν) is `0.1 + sinh(x)`, and this takes three terms of its series, less their greatest excess.
+ */
+export function boundRankAtLoss(
   ray: Ray,
   lossDb: number,
   wavelengthM: number
 ): number {
-  const nu = computeKnifeEdgeNu(lossDb);
+  const x = (Math.max(lossDb, 0) - 6.9) * (Math.LN10 / 20);
+  const nu = 0.1 + x * (1 + x * x * (1 / 6 + x * x * (1 / 120))) - 1e-4;
   return (nu * Math.abs(nu) * wavelengthM) / (2 * ray.lengthM);
 }
 

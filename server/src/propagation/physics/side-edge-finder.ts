@@ -2,7 +2,7 @@ import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import type { RadioPath } from '../model';
 import { getBlockIndex } from '../profile/block-bounds';
-import { computeRankAtLoss, computeSampleLossDb } from './knife-edge';
+import { boundRankAtLoss, computeSampleLossDb } from './knife-edge';
 import {
   computeRank,
   createRay,
@@ -23,7 +23,7 @@ import { boundBlockSeparation, computeSeparation } from './valley-separation';
 export class SideEdgeFinder {
   readonly #antenna: 'tx' | 'rx';
   readonly #wavelengthM: number;
-  /** The worst edge so far, its loss, and the rank that a sample must exceed to cost more. */
+  /** The worst edge so far, its loss, and a rank up to which no sample costs more. */
   #edgeIndex = 0;
   #maxLossDb = NaN;
   #minRank = NaN;
@@ -37,7 +37,7 @@ export class SideEdgeFinder {
   findLossDb(path: RadioPath, mainIndex: number, limitDb = Infinity): number {
     const ray = this.#createRay(path, mainIndex);
     this.#maxLossDb = 0;
-    this.#minRank = computeRankAtLoss(ray, 0, this.#wavelengthM);
+    this.#minRank = boundRankAtLoss(ray, 0, this.#wavelengthM);
     if (this.#edgeIndex > ray.startIndex && this.#edgeIndex < ray.endIndex)
       this.#trySample(ray, mainIndex, this.#edgeIndex);
 
@@ -60,7 +60,14 @@ export class SideEdgeFinder {
     blockIndex: number,
     step: 1 | -1
   ): void {
-    const { profile, startM, lengthM } = ray;
+    const {
+      profile,
+      startM,
+      lengthM,
+      startAltitudeM,
+      slope,
+      halfCurvaturePerM,
+    } = ray;
     const maxSeparation = boundBlockSeparation(
       profile,
       mainIndex,
@@ -68,14 +75,7 @@ export class SideEdgeFinder {
       this.#wavelengthM
     );
     if (maxSeparation === 0) return;
-    let minRank =
-      maxSeparation === 1
-        ? this.#minRank
-        : computeRankAtLoss(
-            ray,
-            this.#maxLossDb / maxSeparation,
-            this.#wavelengthM
-          );
+    let minRank = this.#boundRank(ray, maxSeparation);
 
     const { distancesM, elevationsM } = profile;
     const startIndex = getBlockStartIndex(ray, blockIndex);
@@ -90,33 +90,42 @@ export class SideEdgeFinder {
       const productM2 = offsetM * (lengthM - offsetM);
       const heightM =
         elevationsM[index]! -
-        (ray.startAltitudeM +
-          offsetM * ray.slope -
-          productM2 * ray.halfCurvaturePerM);
+        (startAltitudeM + offsetM * slope - productM2 * halfCurvaturePerM);
       if (heightM * Math.abs(heightM) <= minRank * productM2) continue;
-      this.#trySample(ray, mainIndex, index);
-      minRank = Math.max(minRank, this.#minRank);
+      if (this.#trySample(ray, mainIndex, index))
+        minRank = this.#boundRank(ray, maxSeparation);
     }
   }
 
-  /** Makes the sample at `index` the worst edge if it costs more than that. */
-  #trySample(ray: Ray, mainIndex: number, index: number): void {
+  /** Makes the sample at `index` the worst edge if it costs more than that, and returns whether it does. */
+  #trySample(ray: Ray, mainIndex: number, index: number): boolean {
     const separation = computeSeparation(
       ray.profile,
       mainIndex,
       index,
       this.#wavelengthM
     );
-    if (separation === 0) return;
+    if (separation === 0) return false;
+    const rank = computeRank(ray, index);
+    if (rank <= this.#boundRank(ray, separation)) return false;
     const lossDb =
       separation * computeSampleLossDb(ray, index, this.#wavelengthM);
-    if (lossDb <= this.#maxLossDb) return;
+    if (lossDb <= this.#maxLossDb) return false;
     this.#edgeIndex = index;
     this.#maxLossDb = lossDb;
     this.#minRank =
-      separation === 1
-        ? computeRank(ray, index)
-        : computeRankAtLoss(ray, lossDb, this.#wavelengthM);
+      separation === 1 ? rank : boundRankAtLoss(ray, lossDb, this.#wavelengthM);
+    return true;
+  }
+
+  /** The rank that a sample of at most `separation` must exceed to become the worst edge. */
+  #boundRank(ray: Ray, separation: number): number {
+    if (separation === 1) return this.#minRank;
+    return boundRankAtLoss(
+      ray,
+      this.#maxLossDb / separation,
+      this.#wavelengthM
+    );
   }
 
   #createRay(

@@ -1,7 +1,7 @@
 // How far a valley separates a sample from the main edge: from 0 for two samples of one ridge to 1
 // for two separate edges. A step instead of this ramp would draw radial streaks on a coverage map.
 
-import { computeEarthBulgeM, computeFresnelRadiusM } from '@ridgelink/protocol';
+import { EFFECTIVE_EARTH_RADIUS_M } from '@ridgelink/protocol';
 
 import { BLOCK_SIZE } from '../profile/block-bounds';
 import type { PreparedProfile } from '../profile/prepared-profile';
@@ -12,6 +12,9 @@ const MIN_VALLEY_DEPTH_M = 3;
 /** The further mean depth that separates two edges fully is the larger of these. */
 const SEPARATING_DEPTH_M = 15;
 const SEPARATING_DEPTH_FRESNEL_RADII = 0.6;
+
+/** Times the square of a valley's width, the mean of the earth's bulge over it. */
+const MEAN_BULGE_PER_M = 1 / (12 * EFFECTIVE_EARTH_RADIUS_M);
 
 export function computeSeparation(
   profile: PreparedProfile,
@@ -39,7 +42,10 @@ export function boundBlockSeparation(
   const { distancesM, elevationsM } = profile;
   const startIndex = blockIndex * BLOCK_SIZE;
   const endIndex = Math.min(startIndex + BLOCK_SIZE, elevationsM.length - 1);
-  if (startIndex <= mainIndex && mainIndex <= endIndex) return 1;
+  const { excessesM, deficitsM } = profile.getBlocks();
+  const reliefM = excessesM[blockIndex]! + deficitsM[blockIndex]!;
+  if (startIndex <= mainIndex && mainIndex <= endIndex)
+    return convertDepthToSeparation(reliefM, 0, wavelengthM);
 
   const startWidthM = Math.abs(
     distancesM[startIndex]! - distancesM[mainIndex]!
@@ -47,7 +53,6 @@ export function boundBlockSeparation(
   const endWidthM = Math.abs(distancesM[endIndex]! - distancesM[mainIndex]!);
   const blockShare =
     Math.abs(endWidthM - startWidthM) / Math.max(startWidthM, endWidthM);
-  const { excessesM, deficitsM } = profile.getBlocks();
   // Over a straight block the depth is greatest at one end. Relief can raise the far end of the
   // valley's chord, and change the block's share of the mean terrain.
   const maxDepthM =
@@ -56,7 +61,7 @@ export function boundBlockSeparation(
       computeMeanDepthM(profile, mainIndex, endIndex)
     ) +
     excessesM[blockIndex]! / 2 +
-    blockShare * (excessesM[blockIndex]! + deficitsM[blockIndex]!);
+    blockShare * reliefM;
   return convertDepthToSeparation(
     maxDepthM,
     Math.min(startWidthM, endWidthM),
@@ -85,14 +90,12 @@ function convertDepthToSeparation(
   widthM: number,
   wavelengthM: number
 ): number {
-  const halfWidthM = widthM / 2;
-  const meanBulgeM = (2 / 3) * computeEarthBulgeM(halfWidthM, halfWidthM);
-  const depthM = flatEarthDepthM - meanBulgeM;
+  const depthM = flatEarthDepthM - widthM ** 2 * MEAN_BULGE_PER_M;
   if (depthM <= MIN_VALLEY_DEPTH_M) return 0;
+  const midpointFresnelRadiusM = Math.sqrt(wavelengthM * widthM) / 2;
   const separatingDepthM = Math.max(
     SEPARATING_DEPTH_M,
-    SEPARATING_DEPTH_FRESNEL_RADII *
-      computeFresnelRadiusM(wavelengthM, halfWidthM, halfWidthM)
+    SEPARATING_DEPTH_FRESNEL_RADII * midpointFresnelRadiusM
   );
   return Math.min((depthM - MIN_VALLEY_DEPTH_M) / separatingDepthM, 1);
 }
