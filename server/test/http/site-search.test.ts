@@ -122,16 +122,23 @@ describe('a search between two towns', async () => {
 
 describe('the first candidate is within 1 dB of an exhaustive search', () => {
   const centers = scatterPoints(DEMONSTRATION_SITE, 20_000, 4, 7);
-  for (const [index, model] of ['p1812', 'itm', 'deygout', 'hata'].entries()) {
-    it(`with ${model}`, async () => {
+  // The search scores every sample of the smaller disc, and climbs in the larger.
+  const cases = [
+    ['p1812', 2600],
+    ['itm', 2600],
+    ['deygout', 2600],
+    ['hata', 1400],
+  ];
+  for (const [index, [model, rangeM]] of cases.entries()) {
+    it(`with ${model}, within ${rangeM} m`, async () => {
       const center = centers[index];
       const targets = scatterPoints(center, 12_000, 2 + (index % 2), index);
-      const request = createSearch(targets, { ...center, rangeM: 1400 }, model);
+      const request = createSearch(targets, { ...center, rangeM }, model);
       const [first] = (await getResult(request)).candidates;
       const [best] = await rankPositions(
         getBody,
         request,
-        listTerrainSamples(center, 1400)
+        listTerrainSamples(center, rangeM)
       );
       assert.equal(
         targets.length - first.unreachedTargetIndices.length,
