@@ -16,6 +16,7 @@ import {
   openPreview,
   tapMapAt,
 } from '../../test/e2e/support/preview-page';
+import { expandSheet } from '../../test/e2e/support/route';
 import {
   createNamedSite,
   createStoredTexts,
@@ -49,17 +50,6 @@ async function closeSheet(page: Page) {
   const button = await getButton(page, 'Close').elementHandle();
   await button!.click();
   await button!.waitForElementState('hidden');
-}
-
-/** Drags the handle, since the project sheet's title is a button. */
-async function expandProjectSheet(page: Page) {
-  await waitForSheet(page, 'Close');
-  const top = (await getButton(page, 'Close').boundingBox())!.y;
-  const x = page.viewportSize()!.width / 2;
-  await page.mouse.move(x, top - 6);
-  await page.mouse.down();
-  await page.mouse.move(x, 30, { steps: 8 });
-  await page.mouse.up();
 }
 
 test('an empty project', async ({ page, saveScreenshot }) => {
@@ -123,7 +113,7 @@ test('links', async ({ page, saveScreenshot }) => {
   await dismissToast(page);
   await closeSheet(page);
   await saveScreenshot('links-05-offline-stale');
-  await expandProjectSheet(page);
+  await expandSheet(page);
   await saveScreenshot('links-06-expanded');
 });
 
@@ -154,7 +144,7 @@ test('long names and mixed sites', async ({ page, saveScreenshot }) => {
   await selectProjectTab(page, 'Links');
   await page.getByText(/links work/).waitFor();
   await saveScreenshot('mixed-05-links');
-  await expandProjectSheet(page);
+  await expandSheet(page);
   await scrollToText(page, /A link works when/);
   await saveScreenshot('mixed-06-notes');
 });
@@ -175,7 +165,7 @@ test('a full project', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Compute');
   await page.getByText(/links work/).waitFor({ timeout: 240_000 });
   await saveScreenshot('full-03-links');
-  await expandProjectSheet(page);
+  await expandSheet(page);
   await pressButton(page, 'Links of Node 1');
   await page
     .getByText('From', { exact: true })
