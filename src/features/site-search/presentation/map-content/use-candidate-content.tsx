@@ -57,7 +57,7 @@ export function useCandidateContent(
         id: CANDIDATE_LAYER_ID,
         sourceId: CANDIDATE_LAYER_ID,
         icon: 'tower',
-        scale: siteSearch.selectedPinSize / 2 / mapPins.glyphRadius,
+        scale: siteSearch.pinSize / 2 / mapPins.glyphRadius,
         opacity: 0,
         canOverlap: true,
         isTappable: true,
