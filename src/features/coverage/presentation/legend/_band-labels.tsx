@@ -52,7 +52,9 @@ export function BandLabels({ type, scale }: BandLabelsProps) {
               style={[styles.label, getLabelStyle(band)]}
             >
               {/* Beside the first label, the word has no room. */}
-{band === closingBand && band > 1 ? t('legendClosesEdge', { level }) : level}
+              {band === closingBand && band > 1
+                ? t('legendClosesEdge', { level })
+                : level}
             </AppText>
           )
       )}
