@@ -1,6 +1,7 @@
 import { kml, kmlWithFolders } from '@tmcw/togeojson';
 
 import { createTimeSlicer } from '@/core/helpers/time-slicer';
+import { MAX_FILE_SIZE_BYTES } from '@/features/sharing/domain/file-size';
 import { buildKml } from '@/features/sharing/domain/kml';
 
 import { parseXml } from './export-fixtures';
@@ -82,6 +83,25 @@ test('a link between heights of different references has no ray', async () => {
   expect((await parseFeature(createLinkPlan('AMSL'))).geometry.type).toBe(
     'LineString'
   );
+});
+
+describe('a plan that is too large to import', () => {
+  const [{ placemarks }] = createLinkPlan('AGL');
+  // Each character takes three bytes, so six links fit in 20 MB.
+  const link = { ...placemarks[0], details: ['東'.repeat(1_000_000)] };
+  const plan = [{ name: 'Links', placemarks: Array(8).fill(link) }];
+  let text;
+  beforeAll(async () => {
+    text = await buildKml('Plan', plan, createTimeSlicer());
+  });
+
+  test('is cut to the size that import accepts', () => {
+    expect(Buffer.byteLength(text)).toBeLessThanOrEqual(MAX_FILE_SIZE_BYTES);
+  });
+
+  test('says in the name of the folder how much it holds', () => {
+    expect(/<Folder><name>([^<]*)/.exec(text)[1]).toBe('Links (6 of 8)');
+  });
 });
 
 describe('an outline', () => {

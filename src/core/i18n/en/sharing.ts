@@ -67,11 +67,12 @@ export const sharingTexts = {
   reportLinksNote: 'A link’s verdict is that of its weaker direction.',
   reportLinksLeftOut: 'Left out: {links} without a current budget.',
   reportLinksCut:
-    'This report lists {count} of {total} links: the strongest of each site. The links’ CSV file and the KML have them all.',
+    'This report lists {count} of {total} links: the strongest of each site. The links’ CSV file has them all.',
 
   kmlRoutes: 'Routes',
   kmlOpenLink: 'This link',
   kmlFailingLinks: 'Links that fail',
+  kmlPartialFolder: '{name} ({count} of {total})',
   kmlLink: '{from} to {to}: {verdict}',
   kmlHeights: 'Antenna heights: {from} and {to}',
   kmlLevels: '{label}: {level}, margin {margin}',

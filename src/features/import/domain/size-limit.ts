@@ -2,7 +2,7 @@ import type { Message } from '@/core/i18n/translate';
 import {
   MAX_FILE_SIZE_BYTES,
   MAX_FILE_SIZE_MB,
-} from '@/features/project-file/domain/project-file';
+} from '@/features/sharing/domain/file-size';
 
 /** One limit for all formats, since the size is checked before the content is known. */
 export const MAX_IMPORT_SIZE_BYTES = MAX_FILE_SIZE_BYTES;

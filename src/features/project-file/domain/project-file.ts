@@ -2,9 +2,6 @@ import type { Project, Workspace } from '@/features/project/domain/project';
 
 import type { SavedResults } from './saved-results';
 
-export const MAX_FILE_SIZE_MB = 20;
-export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1_000_000;
-
 /** The content of a project file: one project, or a backup of all. It holds no settings. */
 export interface ProjectFile extends Workspace {
   /** An ISO 8601 time. */

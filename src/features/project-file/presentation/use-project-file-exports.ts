@@ -8,14 +8,16 @@ import { useCoverage } from '@/features/coverage/presentation/coverage-store';
 import { useNetwork } from '@/features/network/presentation/network-store';
 import { useProject } from '@/features/project/presentation/project-store';
 import { getProjectLabel } from '@/features/project/presentation/project-texts';
+import {
+  MAX_FILE_SIZE_BYTES,
+  MAX_FILE_SIZE_MB,
+} from '@/features/sharing/domain/file-size';
 import type { CreateExport } from '@/features/sharing/presentation/use-exporter';
 
 import { serializeProjectFile } from '../data/project-file-format';
 import {
   createBackupFile,
   createSingleProjectFile,
-  MAX_FILE_SIZE_BYTES,
-  MAX_FILE_SIZE_MB,
   type ProjectFile,
 } from '../domain/project-file';
 import {

@@ -3,10 +3,13 @@ import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { x } from 'xastscript';
 
 import type { TimeSlicer } from '@/core/helpers/time-slicer';
+import { t } from '@/core/i18n/translate';
+import { formatNumber } from '@/core/units/format-number';
 import type { AntennaHeight } from '@/core/units/length';
 
 import { splitAtAntimeridian } from './antimeridian';
 import { DERIVED_DATA_NAME } from './derived-data';
+import { MAX_FILE_SIZE_BYTES } from './file-size';
 import {
   buildName,
   COORDINATE_DECIMAL_COUNT,
@@ -55,31 +58,58 @@ const AREA_OPACITY = 0.12;
 const OUTLINE_WIDTH = 2;
 const LINE_WIDTH = 3;
 const COORDINATE_FACTOR = 10 ** COORDINATE_DECIMAL_COUNT;
+/** Leaves room for the tags and names around the placemarks. */
+const MAX_PLACEMARKS_SIZE_BYTES = MAX_FILE_SIZE_BYTES - 10_000;
 
-/** A KML 2.2 document, without the folders that are empty. */
+/**
+ * A KML 2.2 document, without the folders that are empty. It stays within the size that import accepts,
+ * so `folders` are most important first. The name of a folder that lacks placemarks says so.
+ */
 export async function buildKml(
   name: string,
   folders: readonly KmlFolder[],
   slicer: TimeSlicer
 ): Promise<string> {
-  // A full project has 20,000 placemarks, so each is serialised by itself.
+  const encoder = new TextEncoder();
+  let freeSizeBytes = MAX_PLACEMARKS_SIZE_BYTES;
+
+  /** A full project has 20,000 placemarks, so each is serialised by itself. Null for one that does not fit. */
+  function serializePlacemark(placemark: KmlPlacemark): string | null {
+    const text = serializeElement(buildPlacemark(placemark));
+    const sizeBytes = encoder.encode(text).length;
+    if (sizeBytes > freeSizeBytes) return null;
+    freeSizeBytes -= sizeBytes;
+    return text;
+  }
+
   const parts = [
     [XML_DECLARATION, `<kml xmlns="${KML_NAMESPACE}"><Document>`],
     serializeElement(buildName(name)),
   ];
   for (const folder of folders) {
     if (folder.placemarks.length === 0) continue;
-    const placemarks = await slicer.map(folder.placemarks, (placemark) =>
-      serializeElement(buildPlacemark(placemark))
-    );
+    const texts = await slicer.map(folder.placemarks, serializePlacemark);
+    const placemarks = texts.filter((text) => text !== null);
     parts.push(
       '<Folder>',
-      serializeElement(buildName(folder.name)),
+      serializeElement(buildName(formatFolderName(folder, placemarks.length))),
       placemarks,
       '</Folder>'
     );
   }
   return [...parts.flat(), '</Document></kml>\n'].join('');
+}
+
+function formatFolderName(
+  { name, placemarks }: KmlFolder,
+  writtenCount: number
+): string {
+  if (writtenCount === placemarks.length) return name;
+  return t('kmlPartialFolder', {
+    name,
+    count: formatNumber(writtenCount, 0),
+    total: formatNumber(placemarks.length, 0),
+  });
 }
 
 /** KML's schema fixes the order of the children. */

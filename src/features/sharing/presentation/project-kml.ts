@@ -72,17 +72,17 @@ export async function buildProjectKml(
       name: t('reportSites'),
       placemarks: project.sites.map((site) => createSitePin(site, source)),
     },
+    { name: t('kmlRoutes'), placemarks: routes },
     ...(openLink ? [createOpenLinkFolder(openLink, system)] : []),
     {
       name: t('reportLinks'),
       placemarks: links.filter(({ isHidden }) => !isHidden),
     },
+    ...(await listCoverageFolders(project, sweeps, settings, slicer)),
     {
       name: t('kmlFailingLinks'),
       placemarks: links.filter(({ isHidden }) => isHidden),
     },
-    { name: t('kmlRoutes'), placemarks: routes },
-    ...(await listCoverageFolders(project, sweeps, settings, slicer)),
   ];
   return buildKml(getProjectLabel(project), folders, slicer);
 }
