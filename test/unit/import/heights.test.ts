@@ -12,6 +12,7 @@ it.each([
   ['antennaHeightM', '9', 9],
   ['AGL [m]', '9,5', 9.5],
   ['Height above ground, feet', '30', 9.144],
+  ['Antenna height above terrain (m)', '9', 9],
   ['Antennenhöhe über Grund (m)', '9', 9],
   ['Overall Height Above Ground (AGL) m', '9', 9],
   ['Antenna centerline (ft)', '30', 9.144],
@@ -50,6 +51,7 @@ it.each([
   ['Height ASL (m)', '30'],
   ['Tower elevation (m)', '30'],
   ['Tree height (m)', '30'],
+  ['Height above average terrain (m)', '30'],
   ['Antenna diameter (m)', '1.2'],
   ['Antenna gain', '6'],
   ['Antenna', '6 dBi omni'],
@@ -70,6 +72,7 @@ it('reads a separator before three digits as the coordinates use it', async () =
 
 it.each([
   ['Install height (m)', '9', 'antenna'],
+  ['Site height (m)', '120', 'antenna'],
   ['Tower base height ASL (m)', '3200', 'ground'],
 ])('asks what "%s" with "%s" measures', async (title, cell, answer) => {
   const { questions } = await readHeightColumn(title, cell);

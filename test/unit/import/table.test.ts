@@ -141,6 +141,14 @@ describe('a file of several tables', () => {
     expect(skipped).toEqual([]);
   });
 
+  it('keeps the heights below a repeated header', async () => {
+    const header = `${HEADER},antenna`;
+    const { sites } = await readResult(
+      `${header}\n${ROW},9 m\n${header}\nBarn,48.1,11.5,3 m`
+    );
+    expect(sites[1].height).toEqual(createHeight(3));
+  });
+
   it('takes no header from a row with placeholders', async () => {
     const { sites } = await readResult(`${HEADER}\nBarn,x,y\n${ROW}`);
     expect(sites).toMatchObject([MESTAS]);
@@ -154,11 +162,24 @@ it('makes no site of a spreadsheet’s total', async () => {
   expect(skipped).toEqual(['Row 4, “Total”: It sums up other rows.']);
 });
 
+it('takes no named site for a total', async () => {
+  const { sites } = await readResult(`signal,${HEADER}\nAverage,${ROW}`);
+  expect(sites).toMatchObject([MESTAS]);
+});
+
+it('takes no list of sites for one of links', async () => {
+  const { sites } = await readResult(
+    `${HEADER},Link 1,Link 2\n${ROW},AP01,AP02`
+  );
+  expect(sites).toMatchObject([MESTAS]);
+});
+
 describe('a list of links', () => {
   it.each([
     'Site A,Lat A,Lon A,Height A (m),Site B,Lat B,Lon B,Height B (m)',
     'tx_name,tx_lat,tx_lon,tx_height_m,rx_name,rx_lat,rx_lon,rx_height_m',
     'Name1,Lat1,Lon1,Height1 m,Name2,Lat2,Lon2,Height2 m',
+    'A site,A lat,A lon,A height m,Z site,Z lat,Z lon,Z height m',
     'From,From lat,From lon,From height m,To,To lat,To lon,To height m',
   ])('gives each end once under %s', async (titles) => {
     const { sites } = await readResult(
@@ -168,6 +189,30 @@ describe('a list of links', () => {
       { ...MESTAS, height: createHeight(9) },
       { name: 'Barn', position: { lat: 37.5 }, height: createHeight(3) },
       { name: 'Mill', position: { lat: 37.4 }, height: createHeight(4) },
+    ]);
+  });
+
+  it('gives both ends a height whose title names neither', async () => {
+    const { sites } = await readResult(
+      `A,Lat A,Lon A,B,Lat B,Lon B,Antenna (m)\n${ROW},Barn,37.5,-105,9`
+    );
+    expect(sites.map(({ height }) => height)).toEqual([
+      createHeight(9),
+      createHeight(9),
+    ]);
+  });
+
+  it('gives an end once for each of its heights', async () => {
+    const rows = ['9', '12', '', '9'].map(
+      (height) => `${ROW},${height},Barn,37.5,-105`
+    );
+    const { sites } = await readResult(
+      ['A,Lat A,Lon A,Height A (m),B,Lat B,Lon B', ...rows].join('\n')
+    );
+    expect(sites).toMatchObject([
+      { ...MESTAS, height: createHeight(9) },
+      { name: 'Barn' },
+      { ...MESTAS, height: createHeight(12) },
     ]);
   });
 

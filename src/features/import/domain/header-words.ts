@@ -34,6 +34,7 @@ export function listNameIndexes(titles: readonly string[]): number[] {
 /** The words by which titles tell the two ends of a link apart. Meshtastic's range test has "sender". */
 const END_WORD_PAIRS = [
   ['a', 'b'],
+  ['a', 'z'],
   ['1', '2'],
   ['tx', 'rx'],
   ['sender', 'rx'],

@@ -41,7 +41,9 @@ const MEANING_SCORES = { antenna: 2, bare: 1, unknown: 0 };
 
 /** Returns null unless `title` may name an antenna's height. Elevations and altitudes are the ground. */
 function parseHeightTitle(title: string): HeightColumn | null {
-  const allWords = splitHeaderWords(title);
+  const allWords = splitHeaderWords(
+    title.replace(/above[ _]terrain/i, 'above ground')
+  );
   const unit = allWords.map(findHeightUnit).find(Boolean) ?? null;
   const words = allWords.filter((word) => !findHeightUnit(word));
   const meaning = findHeightMeaning(words);
@@ -65,7 +67,8 @@ function findHeightMeaning(
   if (namesGround && !namesAntenna) return null;
   if (namesAntenna && isEveryWordKnown) return 'antenna';
   if (!hasWord(words, HEIGHT_WORD)) return null;
-  return isEveryWordKnown ? 'bare' : 'unknown';
+  // Licence databases give the ground as "Site height".
+  return isEveryWordKnown && !words.includes('site') ? 'bare' : 'unknown';
 }
 
 export function findHeightUnit(text: string): Unit | undefined {

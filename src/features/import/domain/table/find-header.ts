@@ -33,7 +33,7 @@ export interface SiteColumns {
 export interface TableHeader {
   /** The index of the first row below the header and any row of units. */
   readonly bodyIndex: number;
-  readonly columnCount: number;
+  readonly titles: Row;
   /** Two in a list of links, and otherwise one. */
   readonly sites: readonly SiteColumns[];
   /** Higher for a header of which more is recognised. */
@@ -76,23 +76,26 @@ export function parseHeader(
   const positionIndexes = listPositionIndexes(position);
   const unitsRow =
     body[0] && isUnitsRow(body[0], positionIndexes) ? body[0] : null;
+  const endTitles = findEndTitles(titles, positionIndexes, body);
+  const sharedTitles = titles.map((title, index) =>
+    endTitles?.some((siteTitles) => siteTitles[index]) ? '' : title
+  );
   const findSiteColumns = (siteTitles: Row): SiteColumns => {
     const sitePosition = findPosition(siteTitles, body)!;
-    const height = findHeight(siteTitles, body, unitsRow);
+    const height =
+      findHeight(siteTitles, body, unitsRow) ??
+      findHeight(sharedTitles, body, unitsRow);
     const takenIndexes = [...listPositionIndexes(sitePosition), height?.index];
     const nameIndexes = listNameIndexes(siteTitles).filter(
       (index) => !takenIndexes.includes(index)
     );
     return { position: sitePosition, nameIndexes, height };
   };
-  const endTitles = listEndTitlePairs(titles).find((pair) =>
-    pair.every((siteTitles) => findPosition(siteTitles, body))
-  );
   const sites = (endTitles ?? [titles]).map(findSiteColumns);
   const { nameIndexes, height } = sites[0]!;
   return {
     bodyIndex: rowIndex + (unitsRow ? 2 : 1),
-    columnCount: titles.length,
+    titles,
     sites:
       endTitles || nameIndexes.length > 0
         ? sites
@@ -111,6 +114,19 @@ export function isChannelHeader(row: Row): boolean {
     row.length >= MIN_CHANNEL_COLUMN_COUNT &&
     !row.some((title) => /\d/.test(title)) &&
     row.some((title) => /freq/i.test(title))
+  );
+}
+
+/** The titles of either end in a list of links. A table whose `positionIndexes` belong to neither end lists sites. */
+function findEndTitles(
+  titles: Row,
+  positionIndexes: readonly number[],
+  body: readonly Row[]
+): Row[] | undefined {
+  return listEndTitlePairs(titles).find(
+    (pair) =>
+      positionIndexes.some((index) => pair.some((end) => end[index])) &&
+      pair.every((end) => findPosition(end, body))
   );
 }
 

@@ -13,28 +13,28 @@ export function createRowReader(firstHeader: TableHeader) {
   let header = firstHeader;
   const endKeys = new Set<string>();
 
-  /** A site that is an end of several links is imported once. */
-  function isNewEnd({ name, points: [point] }: SourceFeature): boolean {
+  /** A site that is an end of several links is imported once for each of its heights. */
+  function isNewEnd({ name, points: [point], height }: SourceFeature): boolean {
     if (!point) return true;
-    const key = `${point.lat},${point.lon},${name}`;
+    const siteKey = `${point.lat},${point.lon},${name}`;
+    const key = height ? `${siteKey},${height.text}` : siteKey;
     if (endKeys.has(key)) return false;
-    endKeys.add(key);
+    endKeys.add(siteKey).add(key);
     return true;
   }
 
   return (cells: Cells, rowNumber: number): SourceFeature[] => {
-    if (SUMMARY_PATTERN.test(cells[0]!))
-      return [
-        {
-          ...EMPTY_FEATURE,
-          rowNumber,
-          name: cells[0]!,
-          problem: { key: 'importSummaryRow' },
-        },
-      ];
-    const features = header.sites.map((columns) =>
-      readSite(cells, rowNumber, columns, header.columnCount)
+    const { titles, sites } = header;
+    if (titles.every((title, index) => title === cells[index])) return [];
+    const features = sites.map((columns) =>
+      readSite(cells, rowNumber, columns, titles.length)
     );
+    // Beside a name, the first cell is an attribute, such as a signal that is "Average".
+    const label = features[0]!.name || cells[0]!;
+    if (label === cells[0] && SUMMARY_PATTERN.test(label)) {
+      const problem = { key: 'importSummaryRow' } as const;
+      return [{ ...EMPTY_FEATURE, rowNumber, name: label, problem }];
+    }
     // BaseCamp's files, and files that were joined, hold several tables.
     const nextHeader = features[0]!.problem && parseHeader([cells], 0);
     // In a table with names, "Barn, x, y" is a site that has no position yet.
