@@ -52,11 +52,19 @@ test.each([
   ['st paul', 'Saint Paul'],
   ['ft collins', 'Fort Collins'],
   ['12 Main St, La Veta, CO 81055', 'La Veta'],
+  ['Crawley RH10 1AA', 'Crawley'],
   ['80331 München', 'Munich'],
   ['Roma, Italia', 'Rome'],
 ])('"%s" finds %s', async (query, expected) => {
   expect(await searchNames(query)).toContain(expected);
 });
+
+test.each(['Home 37.5842, 105.2217 W', 'Tower 101'])(
+  'the numbers of "%s" are no postcode',
+  async (query) => {
+    expect(await searchNames(query)).toEqual([]);
+  }
+);
 
 test('a final "st" matches both Saint and a longer word', async () => {
   expect(await searchNames('st')).toEqual(

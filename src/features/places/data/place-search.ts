@@ -17,6 +17,9 @@ const MAX_QUERY_LENGTH = 200;
 const ALTERNATE_RANK_FACTOR = 10;
 const ALTERNATE_RANK_OFFSET = 2000;
 
+/** Such as 81055, 00-950 or either part of RH10 1AA. Three digits belong to a name or a street. */
+const POSTCODE_PATTERN = /^(?=.*\d)(?!\d{3}$)[a-z\d-]{3,}$/i;
+
 /** A query read as a name followed by words of its region, as in "Denver, CO". */
 interface QualifiedName {
   readonly key: string;
@@ -42,7 +45,6 @@ export function searchPlaceIndex(index: PlaceIndex, query: string): Place[] {
  * own language. "12 Main St, La Veta, CO 81055" gives "La Veta co".
  */
 function reduceToTown(index: PlaceIndex, query: string): string {
-  const isPostcode = (word: string) => word.length > 2 && /\d/.test(word);
   const parts = query.split(',');
   const hasStreet = parts.length > 2 && /\d/.test(parts[0]!);
   const [town = '', ...regions] = hasStreet ? parts.slice(1) : parts;
@@ -52,7 +54,7 @@ function reduceToTown(index: PlaceIndex, query: string): string {
   return [town, ...regionWords]
     .join(' ')
     .split(' ')
-    .filter((word) => !isPostcode(word))
+    .filter((word) => !POSTCODE_PATTERN.test(word))
     .join(' ');
 }
 

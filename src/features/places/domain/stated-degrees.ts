@@ -7,19 +7,37 @@ const DEGREES = String.raw`-?\d{1,3}\.\d{3,}°?`;
 const LATITUDE = String.raw`(?:lat[a-z]*\W+?)?${DEGREES}(?: ?[ns]\b)?`;
 const LONGITUDE = String.raw`(?:(?:lon|lng)[a-z]*\W+?)?${DEGREES}(?: ?[ew]\b)?`;
 const PAIR_PATTERN = new RegExp(`${LATITUDE}[,;\\s]+${LONGITUDE}`);
-/** Text around a pair that would change its meaning: more of a number, a hemisphere, or the longitude's label. */
-const QUALIFIER_BEFORE_PATTERN =
-  /(?:[\d.°-]|\d°? |\b[nsew] ?|\b(?:lon|lng|x|point)[a-z]*\W*(?:lat[a-z]*\W*)?)$/;
-const QUALIFIER_AFTER_PATTERN =
-  /^[, ]*(?:['"]|(?:[nsewo]|north|south|east|west)\b)/;
+const HEMISPHERE = '(?:[nsewo]|north|south|east|west|sud|sur|ouest|oeste)';
+
+/** Text before a pair that would change its meaning. */
+const LEADING_QUALIFIERS = [
+  // More of a number.
+  /(?:[\d.°-]|\d°? )$/,
+  new RegExp(`(?:^|[^\\w'])${HEMISPHERE}[ :)]*$`),
+  // The longitude's label.
+  /\b(?:long?|longitude|lng|x)\W*(?:lat[a-z]*\W*)?$/,
+  // Well-known text, GeoJSON and KML put the longitude first.
+  /(?:point|linestring|polygon)[ zm]*\([( ]*$|coordinates(?:>|"?: ?\[)[[ ]*$/,
+];
+/** Text after a pair that would change its meaning. */
+const TRAILING_QUALIFIERS = [
+  /^[, ]*['"]/,
+  new RegExp(`^[,°( ]*${HEMISPHERE}\\b`),
+  // Of three such numbers, either pair may be the position.
+  new RegExp(`^[,;\\s]+${DEGREES}`),
+  // Two frequencies.
+  /^ ?[kmg]hz/,
+];
 
 /** Finds a latitude and a longitude in decimal degrees among other text, such as a name or an altitude. */
 export function findStatedDegrees(input: string): ParsedCoordinates {
   const text = normalizeCharacters(input);
   const match = PAIR_PATTERN.exec(text);
   if (!match) return TEXT_RESULT;
+  const leadingText = text.slice(0, match.index);
+  const trailingText = text.slice(match.index + match[0].length);
   const isQualified =
-    QUALIFIER_BEFORE_PATTERN.test(text.slice(0, match.index)) ||
-    QUALIFIER_AFTER_PATTERN.test(text.slice(match.index + match[0].length));
+    LEADING_QUALIFIERS.some((pattern) => pattern.test(leadingText)) ||
+    TRAILING_QUALIFIERS.some((pattern) => pattern.test(trailingText));
   return isQualified ? TEXT_RESULT : parseDegrees(match[0]);
 }
