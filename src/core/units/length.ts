@@ -106,12 +106,14 @@ export function formatAreaParts(
   const roundedSums = runningSums.map((sum) =>
     roundToDecimals(sum, decimalCount)
   );
-  return roundedSums.map((sum, index) =>
-    formatQuantity({
-      figure: formatNumber(sum - (roundedSums[index - 1] ?? 0), decimalCount),
-      unit: `${symbol}²`,
-    })
-  );
+  return roundedSums.map((sum, index) => {
+    const part = sum - (roundedSums[index - 1] ?? 0);
+    const figure =
+      part === 0 && areasM2[index]! > 0
+        ? `<${formatNumber(10 ** -decimalCount, decimalCount)}`
+        : formatNumber(part, decimalCount);
+    return formatQuantity({ figure, unit: `${symbol}²` });
+  });
 }
 
 export function formatArea(areaM2: number, system: LengthSystem): string {

@@ -11,6 +11,7 @@ import {
   describeHeight,
   formatAntennaHeight,
   formatArea,
+  formatAreaParts,
 } from '@/core/units/length';
 
 describe('numbers', () => {
@@ -74,6 +75,16 @@ describe('quantities', () => {
 
   it('converts an area to square miles', () => {
     expect(formatArea(258_998_811, 'imperial')).toMatch(/^100(\.0)?\smi²$/);
+  });
+
+  it.each([
+    ['add up to the total', [60.4e6, 60.4e6], ['60', '61']],
+    ['are not zero when small', [120e6, 0.3e6], ['120', '<1']],
+    ['are zero when empty', [120e6, 0], ['120', '0']],
+  ])('gives parts of an area that %s', (_, areasM2, figures) => {
+    expect(formatAreaParts(areasM2, 'metric')).toEqual(
+      figures.map((figure) => `${figure}\u00A0km²`)
+    );
   });
 
   it.each([
