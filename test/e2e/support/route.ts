@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { waitForSheet } from './mesh';
-import { getButton, pressButton } from './planner';
+import { pressButton } from './planner';
 import { tapMapAt } from './preview-page';
 
 /** Roughly the road from La Veta over Cucharas Pass, on the sample terrain. */
@@ -40,7 +40,8 @@ export async function dragRouteCursor(page: Page, fraction: number) {
 /** Drags the open sheet to the top of the screen. */
 export async function expandSheet(page: Page) {
   await waitForSheet(page, 'Close');
-  const handleY = (await getButton(page, 'Close').boundingBox())!.y - 6;
+  const handleY =
+    (await page.getByLabel('Bottom sheet handle').boundingBox())!.y + 6;
   const x = page.viewportSize()!.width / 2;
   await page.mouse.move(x, handleY);
   await page.mouse.down();
