@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 import type { AppServices } from '@/core/services/app-services';
 import { createBundledGazetteer } from '@/features/places/data/bundled-gazetteer';
@@ -25,6 +25,20 @@ import { MapLibreMapView } from './map/maplibre-map-view';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+declare global {
+  interface Window {
+    /** The system font scale that a screenshot emulates. */
+    previewFontScale?: number;
+  }
+}
+
+// react-native-web always reports a font scale of 1.
+const getDimensions = Dimensions.get;
+Dimensions.get = (name) =>
+  Object.assign(getDimensions(name), {
+    fontScale: window.previewFontScale ?? 1,
+  });
 
 async function startPreview(): Promise<void> {
   const response = await fetch(`/${ASSET_PATHS.settings}`);

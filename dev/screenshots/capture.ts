@@ -17,6 +17,8 @@ const ANIMATION_WAIT_MS = 600;
  * `maxFontSizeMultiplier` prop, which it reads from the React element. It runs in the page.
  */
 function emulateFontScale(fontScale: number) {
+  window.previewFontScale = fontScale;
+
   function findScaleLimit(element) {
     const fiberKey = Object.keys(element).find((key) =>
       key.startsWith('__reactFiber')
