@@ -13,6 +13,8 @@ const FLORIDA = { lat: 28.5, lon: -81.5 };
 const OHIO = { lat: 40.5, lon: -83.3 };
 /** GeoNames gives 46 m for this town. */
 const CLERMONT = { lat: 28.549, lon: -81.773 };
+/** GeoNames gives 41 m for this town, whose streets are at about 5 m. */
+const TAMPA = { lat: 27.948, lon: -82.458 };
 /** The ground here is at about 400 m, far from any town, and beside the sea. */
 const ATACAMA_COAST = { lat: -28.7, lon: -71.1 };
 
@@ -190,6 +192,34 @@ describe('a file that declares no unit', () => {
       'dem.tif': encodeCrop(CLERMONT, (...cell) => 46 + getRipple(...cell)),
     };
     assertWithin(await readElevationM(files, CLERMONT), 46, 1);
+  });
+
+  it('is ground if it is bare earth beneath the towers that SRTM measured', async () => {
+    const files = {
+      'dem.tif': encodeCrop(
+        TAMPA,
+        (...cell) => 5 + 2 * getRipple(...cell),
+        0.0002
+      ),
+    };
+    assertWithin(await readElevationM(files, TAMPA), 5, 2);
+  });
+
+  it('is ground if it is a surface model with a roof at the position of a town', async () => {
+    const getSurfaceM = (column, row) =>
+      Math.hypot(column - 50, row - 50) < 3
+        ? 90
+        : 46 + 12 * getRipple(column, row);
+    const files = { 'dsm.tif': encodeCrop(CLERMONT, getSurfaceM, 0.0001) };
+    assertWithin(await readElevationM(files, CLERMONT), 90, 0.1);
+  });
+
+  it('is ground if it holds an open pit that reaches below sea level', async () => {
+    const belchatowMine = { lat: 51.235, lon: 19.23 };
+    const getPitM = (column, row) =>
+      4 * Math.hypot(column - 50, row - 50) - 110;
+    const files = { 'dem.tif': encodeCrop(belchatowMine, getPitM, 0.0002) };
+    assertWithin(await readElevationM(files, belchatowMine), -110, 0.1);
   });
 
   const valleyFloors = {

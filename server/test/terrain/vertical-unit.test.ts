@@ -115,6 +115,21 @@ describe('the vertical unit', () => {
     });
   }
 
+  // GeoNames gives 57 m for Lower Manhattan, whose streets are at about 11 m, or 35 ft.
+  it('is not taken as metres because SRTM measured the towers of a town', async () => {
+    const { failures } = await openRaster(
+      {
+        projectedEpsgCode: 2263,
+        originX: 982_000,
+        originY: 200_000,
+        cellWidth: 100,
+        cellHeight: 100,
+      },
+      35
+    );
+    assert.match(failures[0].cause, /could be feet or metres/);
+  });
+
   it('must be a length', async () => {
     const { failures } = await openRaster(
       GEOGRAPHIC,

@@ -19,8 +19,9 @@ const MIN_DERIVED_ROUGHNESS = 0.4;
 /** Their mean step is at least this share of their mean. That of a valley's level floor is less. */
 const MIN_DERIVED_STEP_RATIO = 0.05;
 
-/** A position index averages 0, and the others are never negative. */
-const MIN_DERIVED_MEAN = -1;
+/** A position index averages 0, and the others are never negative, apart from the aspect of level ground. */
+const MAX_POSITION_INDEX_MEAN = 1;
+const LEVEL_GROUND_ASPECT = -1;
 
 /** An aspect jumps by more than half a turn wherever a slope faces north. */
 const MIN_ASPECT_STEP = 180;
@@ -38,10 +39,10 @@ export function isDerivedRaster(
   fit: GroundFit
 ): boolean {
   if (areProbesIndependent(file) && holdsClasses(probes)) return true;
-  const isInDerivedRange = probes.every(
-    ({ elevationM }) => elevationM <= MAX_DERIVED_VALUE
-  );
-  if (!isInDerivedRange || !(risesAndFalls(probes) || mayHoldClasses(probes)))
+  if (
+    !isInDerivedRange(probes) ||
+    !(risesAndFalls(probes) || mayHoldClasses(probes))
+  )
     return false;
   return (
     fit.isImpossible ||
@@ -51,11 +52,19 @@ export function isDerivedRaster(
   );
 }
 
+function isInDerivedRange(probes: readonly Probe[]): boolean {
+  const values = probes.map(({ elevationM }) => elevationM);
+  return (
+    Math.max(...values) <= MAX_DERIVED_VALUE &&
+    (Math.min(...values) >= LEVEL_GROUND_ASPECT ||
+      Math.abs(computeMean(values)) <= MAX_POSITION_INDEX_MEAN)
+  );
+}
+
 function variesLikeDerivedValues(probes: readonly Probe[]): boolean {
   const meanValue = computeMean(probes.map(({ elevationM }) => elevationM));
   const meanStep = computeMean(probes.map(({ stepM }) => Math.abs(stepM)));
   return (
-    meanValue >= MIN_DERIVED_MEAN &&
     meanStep >= MIN_DERIVED_STEP_RATIO * meanValue &&
     computeRoughness(probes) >= MIN_DERIVED_ROUGHNESS
   );

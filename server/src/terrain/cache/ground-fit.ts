@@ -1,12 +1,16 @@
 // Compares the values of a file with what is known about the ground at its position.
 
-import { computeDistanceM, METERS_PER_FOOT } from '@ridgelink/protocol';
+import {
+  computeDestination,
+  computeDistanceM,
+  METERS_PER_FOOT,
+} from '@ridgelink/protocol';
 
 import type { Bounds } from '../bounds';
 import { computeMean, computeShare } from '../statistics';
 import { createRegionalRangeFinder } from '../world/regional-range';
 import { getReliefRangeM, isElevationPlausible } from '../world/relief';
-import { listTowns, matchesTown } from '../world/towns';
+import { listTowns, matchesTown, type Town } from '../world/towns';
 import { type FileLayer, getNearestElevationM } from './file-layer';
 import { hasElevationAt, type Probe, risesAndFalls } from './probes';
 
@@ -27,6 +31,10 @@ const NEAREST_CELL_RATIO = 0.1;
 /** A file up to this size may hold nothing but a summit, a mesa or a canyon floor, which the relief averages out. */
 const MAX_LANDFORM_WIDTH_M = 4000;
 const MAX_LANDFORM_HEIGHT_M = 2000;
+
+/** A town's position is rounded by about this much, and a surface model may have a roof or a tree there. */
+const TOWN_RADIUS_M = 50;
+const TOWN_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
 export interface GroundFit {
   /** No ground is as low as the values. */
@@ -58,12 +66,14 @@ export function measureGroundFit(
       isElevationPlausible(point, elevationM * unitM)
     );
 
-  // A town's elevation is exact, where the relief is an average.
+  // A town's elevation is that of one point, where the relief is an average.
   const towns = listTowns(bounds).filter((town) => hasElevationAt(file, town));
   if (towns.length > 0 && risesAndFalls(probes)) {
     const matchesTowns = (unitM: number) =>
       computeShare(towns, (town) =>
-        matchesTown(town, getNearestElevationM(file, town) * unitM)
+        readValuesAtTown(file, town).some((value) =>
+          matchesTown(town, value * unitM)
+        )
       ) >= 0.5;
     const isUnlikely = !matchesTowns(1);
     return {
@@ -98,6 +108,14 @@ export function measureGroundFit(
     isUnlikely: isTooHigh || isTooLow,
     isInFeet: isTooHigh && computeReliefShare(METERS_PER_FOOT) > 0.5,
   };
+}
+
+/** NaN for a void. */
+function readValuesAtTown(file: FileLayer, town: Town): number[] {
+  const ring = TOWN_BEARINGS_DEG.map((bearingDeg) =>
+    computeDestination(town, bearingDeg, TOWN_RADIUS_M)
+  );
+  return [town, ...ring].map((point) => getNearestElevationM(file, point));
 }
 
 /** Decides near a coast, where the region's lowest ground is at 0 m. */

@@ -4,9 +4,10 @@ import { brotliDecompressSync } from 'node:zlib';
 import { type GeoPoint, unwrapLongitude } from '@ridgelink/protocol';
 
 import type { Bounds } from '../bounds';
+import { getReliefRangeM } from './relief';
 
 /**
- * The ground elevation at GeoNames' towns, written by `scripts/generate-towns.ts`: int32 values of all
+ * SRTM's elevation at GeoNames' towns, written by `scripts/generate-towns.ts`: int32 values of all
  * latitudes, then all longitudes, then all elevations. They serve only to check an operator's files.
  */
 export const TOWNS_URL = new URL('towns.bin.br', import.meta.url);
@@ -15,6 +16,9 @@ export const TOWN_STEPS_PER_DEGREE = 1000;
 /** Covers roofs and trees, and the slope across the rounding of a town's position. */
 const TOLERANCE_M = 20;
 const TOLERANCE_RATIO = 0.15;
+
+/** SRTM measured the towers of a city centre: it has 57 m for Lower Manhattan, and 41 m for Tampa. */
+const MAX_SKYLINE_HEIGHT_M = 60;
 
 export interface Town extends GeoPoint {
   readonly elevationM: number;
@@ -44,8 +48,12 @@ export function listTowns({ south, north, west, east }: Bounds): Town[] {
 
 /** Whether the ground at `town` can be at `elevationM`. */
 export function matchesTown(town: Town, elevationM: number): boolean {
+  const depthM = town.elevationM - elevationM;
+  const toleranceM = TOLERANCE_M + TOLERANCE_RATIO * Math.abs(town.elevationM);
+  if (depthM <= toleranceM) return depthM >= -toleranceM;
+  // The streets beneath a skyline are no lower than the relief around them.
   return (
-    Math.abs(elevationM - town.elevationM) <=
-    TOLERANCE_M + TOLERANCE_RATIO * Math.abs(town.elevationM)
+    depthM <= MAX_SKYLINE_HEIGHT_M &&
+    Math.max(elevationM, 0) >= getReliefRangeM(town, 1).min
   );
 }
