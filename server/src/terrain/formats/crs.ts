@@ -29,6 +29,7 @@ type HorizontalCrs = Omit<Crs, 'verticalUnitM'>;
 
 // Values of GeoTIFF 1.1 keys.
 const MODEL_TYPE_PROJECTED = 1;
+const MODEL_TYPE_GEOGRAPHIC = 2;
 const SOUTH_ORIENTED_METHOD = 27;
 const GRAD_UNIT = 9105;
 
@@ -116,7 +117,10 @@ function parseHorizontalKeys(keys: GeoKeys): HorizontalCrs {
   }
   const wkt = findEsriWkt(keys);
   // Only its name tells Web Mercator from the ellipsoid's own, which lies up to 40 km away.
-  if (WEB_MERCATOR_NAME_PATTERN.test(Object.values(keys).join())) {
+  if (
+    keys.GTModelTypeGeoKey !== MODEL_TYPE_GEOGRAPHIC &&
+    WEB_MERCATOR_NAME_PATTERN.test(Object.values(keys).join())
+  ) {
     return wkt ? parseWkt(wkt) : findEpsgCrs(WEB_MERCATOR_CODE)!;
   }
   // WKT gives a Mercator no scale factor, and proj4 lacks ESRI's names of the other methods.
