@@ -31,7 +31,8 @@ export const UNITS = {
     mi: createScaledUnit('mi', METERS_PER_MILE, ['mile', 'miles']),
   },
   frequency: {
-    MHz: createScaledUnit('MHz', 1, ['m']),
+    // No alias "m": "2m" names the band at 144 MHz.
+    MHz: createScaledUnit('MHz', 1),
     kHz: createScaledUnit('kHz', 1 / 1000),
     GHz: createScaledUnit('GHz', MHZ_PER_GHZ, ['g']),
   },

@@ -90,6 +90,7 @@ it.each([
   ['powerDbm', '5 MW', /“MW” is not a unit/],
   ['heightM', '5 6', /one number/],
   ['freqMHz', '5 ft', /“ft” is not a unit.*MHz/],
+  ['freqMHz', '2m', /“m” is not a unit.*MHz/],
   ['lon', '-105 W', /decimal degrees/],
   ['lat', `37°35'03"N`, /Search/],
 ])('rejects %s %s with its cause', (name, text, expected) => {
