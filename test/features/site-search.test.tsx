@@ -1,198 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, runUntilIdle, tapMap } from '../support/app-harness';
+import { runUntilIdle, tapMap } from '../support/app-harness';
 import {
   createNamedSite,
-  FOOT_M,
   MESA,
-  MILE_M,
   SUMMIT,
   VALLEY,
 } from '../support/project-fixtures';
+import {
+  getCandidates,
+  markTwoPlaces,
+  MAST_FIELD,
+  openSiteSearch,
+  searchTwoPlaces,
+} from '../support/site-search-actions';
 import { PUEBLO } from '../support/test-host';
 import {
   getButton,
-  getToast,
   pressButton,
-  pressElement,
-  pressRadioOption,
   pressToastAction,
   readFigure,
   typeText,
 } from '../support/user-actions';
-
-const MAST_FIELD = 'Mast and area: Mast height';
-
-/** Against the default −110 dBm, from anywhere: Valley has +25 dB, and every other place +12.5 dB. */
-function computeRxDbm({ rxLat }) {
-  return rxLat === VALLEY.lat ? -85 : -97.5;
-}
-
-async function openSearch(options) {
-  const app = await launchApp(options);
-  app.server.setBehavior({ computeRxDbm });
-  await pressButton('Project');
-  await pressButton('Find a site');
-  return app;
-}
-
-async function markTwoPlaces(options) {
-  const app = await openSearch(options);
-  await tapMap(VALLEY);
-  await tapMap(MESA);
-  return app;
-}
-
-async function searchTwoPlaces(options) {
-  const app = await markTwoPlaces(options);
-  await pressButton('Search');
-  return app;
-}
-
-const getLastRequest = ({ server }) => server.listBodies('/site-search').at(-1);
-const getCandidates = () => screen.getAllByTestId('candidate');
-
-describe('places to reach', () => {
-  it('takes them from taps', async () => {
-    const app = await searchTwoPlaces();
-
-    expect(getLastRequest(app).targets).toMatchObject([VALLEY, MESA]);
-  });
-
-  it('marks one place for a double tap', async () => {
-    const { map } = await openSearch();
-
-    await tapMap(VALLEY);
-    await tapMap({ ...VALLEY, lon: VALLEY.lon + 0.0001 });
-
-    expect(map.getFeatures('search-places')).toHaveLength(1);
-  });
-
-  it('takes a tapped site with its own station', async () => {
-    const station = { heightM: 7, sensitivityDbm: -120 };
-    const app = await openSearch({
-      sites: [createNamedSite('Mesa', MESA, { station })],
-    });
-
-    await tapMap(MESA);
-    await pressButton('Search');
-
-    expect(getLastRequest(app).targets).toMatchObject([
-      { receiver: { altitudeM: 7, sensitivityDbm: -120 } },
-    ]);
-  });
-
-  it('takes a search result with its name', async () => {
-    await openSearch();
-
-    await pressButton('Add a town or site');
-    await typeText('Search a place or coordinates', PUEBLO.name);
-    await pressButton('Add this place');
-
-    expect(getButton('Remove Pueblo')).toBeOnTheScreen();
-  });
-
-  it('takes a site from the list', async () => {
-    await openSearch({ sites: [createNamedSite('Mesa', MESA)] });
-
-    await pressButton('Add a town or site');
-    await pressElement(screen.getByRole('checkbox', { name: 'Mesa' }));
-    await pressButton('Done');
-
-    expect(getButton('Remove Mesa')).toBeOnTheScreen();
-  });
-
-  it('refuses the 51st', async () => {
-    const { map } = await openSearch();
-
-    await runUntilIdle(() => {
-      for (let index = 0; index < 51; index++)
-        map.getProps().onPress({ lat: 38 + index / 100, lon: -105 });
-    });
-
-    expect(map.getFeatures('search-places')).toHaveLength(50);
-    expect(getToast()).toHaveTextContent(/up to 50 places/);
-  });
-
-  it('names a site that is on another frequency', async () => {
-    const propagation = { freqMHz: 915 };
-    await openSearch({
-      sites: [createNamedSite('Mesa', MESA, { propagation })],
-    });
-
-    await tapMap(MESA);
-
-    expect(
-      screen.getByText('Left out, on another frequency: Mesa')
-    ).toBeOnTheScreen();
-  });
-
-  it('keeps them when the sheet is closed and opened again', async () => {
-    await markTwoPlaces();
-
-    await pressButton('Close');
-    await pressButton('Find a site');
-
-    expect(getButton('Remove Place 2')).toBeOnTheScreen();
-  });
-});
-
-describe('the mast and the area', () => {
-  it('searches with the typed mast', async () => {
-    const app = await markTwoPlaces();
-
-    await pressButton('Mast and area');
-    await typeText(MAST_FIELD, '120');
-    await pressButton('Done');
-    await pressButton('Search');
-
-    expect(getLastRequest(app).transmitter.heightM).toBeCloseTo(120 * FOOT_M);
-  });
-
-  it('keeps the earlier mast when the sheet closes on an invalid one', async () => {
-    await markTwoPlaces();
-
-    await pressButton('Mast and area');
-    await typeText(MAST_FIELD, '9');
-    await typeText(MAST_FIELD, '9999999');
-    await pressButton('Close');
-
-    expect(screen.getByText(/^50\sft mast$/)).toBeOnTheScreen();
-  });
-
-  it('limits the search to the tapped circle', async () => {
-    const app = await markTwoPlaces();
-
-    await pressButton('Mast and area');
-    await tapMap(MESA);
-    await pressRadioOption(/^10\smi$/);
-    await pressButton('Done');
-    await pressButton('Search');
-
-    expect(getLastRequest(app).transmitter).toMatchObject({
-      ...MESA,
-      rangeM: 10 * MILE_M,
-    });
-  });
-
-  it('lifts the limit with Auto', async () => {
-    await markTwoPlaces();
-    await pressButton('Mast and area');
-    await pressRadioOption(/^1\smi$/);
-
-    await pressRadioOption('Auto');
-    await pressButton('Done');
-
-    // 1.5 times half of the 14.9 mi between the places.
-    expect(screen.getByText(/^Within 11\.\d\smi$/)).toBeOnTheScreen();
-  });
-
-  it('cannot search without a place, a transmitter or an area', async () => {
-    await openSearch({ transmitterPosition: null });
-
-    expect(getButton('Find the widest coverage')).toBeDisabled();
-  });
-});
 
 describe('the result', () => {
   it('lists each candidate with its ground, worst margin and the place that sets it', async () => {
@@ -275,7 +104,7 @@ describe('the result', () => {
   });
 
   it('follows the new name of a site', async () => {
-    await openSearch({ sites: [createNamedSite('Mesa', MESA)] });
+    await openSiteSearch({ sites: [createNamedSite('Mesa', MESA)] });
     await tapMap(MESA);
     await pressButton('Search');
     await pressButton('Close');
@@ -324,7 +153,7 @@ describe('the result', () => {
   });
 
   it('ranks by area without places', async () => {
-    await openSearch();
+    await openSiteSearch();
 
     await pressButton('Find the widest coverage');
 
@@ -382,7 +211,7 @@ describe('choosing a candidate', () => {
   });
 
   it('keeps an unnamed transmitter that is one of the places', async () => {
-    const { readStoredProject } = await openSearch();
+    const { readStoredProject } = await openSiteSearch();
     await tapMap(SUMMIT);
     await pressButton('Search');
 
