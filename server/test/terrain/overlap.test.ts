@@ -84,6 +84,24 @@ describe('zeros in a GeoTIFF', () => {
     );
   });
 
+  it('are ground where a steep slope passes through sea level', async () => {
+    const deadSeaEscarpment = { lat: 31.6, lon: 35.37 };
+    // One zero in each row, on a slope that is steeper above it than below.
+    const bytes = encodeCrop(deadSeaEscarpment, (column, row) => {
+      const offset = column - row;
+      return offset > 0 ? offset * 40 : Math.max(offset * 15, -400);
+    });
+    const terrain = await openTerrain({ 'dem.tif': bytes });
+    for (let row = 46; row < 54; row++) {
+      const offsetDeg = (row - 50) * 0.001;
+      const point = {
+        lat: deadSeaEscarpment.lat - offsetDeg,
+        lon: deadSeaEscarpment.lon + offsetDeg,
+      };
+      assertWithin(await terrain.getElevationM(point), 0, 0.1);
+    }
+  });
+
   it('are ground if the land rises gently from them', async () => {
     const bytes = encodeCrop(FLORIDA, (column) => Math.max(column - 70, 0));
     assert.equal(await readElevationM({ 'dem.tif': bytes }, FLORIDA), 0);

@@ -7,8 +7,8 @@ import { convertToSample, VOID_SAMPLE } from './layer';
 /** Real ground at 0 m meets its surroundings in a lower step than this. */
 const MIN_FILL_STEP_M = 10;
 
-/** Holes are looked for in one row of this many, since a coastal tile has millions of zeros. */
-const HOLE_ROW_STRIDE = 8;
+/** Holes are looked for in only one row of this many, since a coastal tile has millions of zeros. */
+const MIN_HOLE_ROW_COUNT = 8;
 
 /**
  * Voids the zeros that a warp, a clip or a mosaic leaves when it has no no-data value. They are not sea, end
@@ -31,7 +31,7 @@ export function voidZeroFill(file: FileLayer, coast: CoastZones): void {
     isZeroOnLand(index) ? [voidRegion(index)] : []
   );
   const holes: CellRun[][] = [];
-  for (let row = 0; row < rowCount; row += HOLE_ROW_STRIDE) {
+  for (let row = 0; row < rowCount; row += MIN_HOLE_ROW_COUNT) {
     const endIndex = (row + 1) * columnCount;
     for (let index = row * columnCount; index < endIndex; index++) {
       if (samples[index] === zeroSample && getZone(index) === INLAND)
@@ -56,8 +56,12 @@ export function voidZeroFill(file: FileLayer, coast: CoastZones): void {
         getZone(startIndex) === INLAND && getZone(endIndex - 1) === INLAND
     );
 
+  // A few zeros are where a steep slope passes through sea level, as above the Dead Sea.
+  const isLarge = (region: readonly CellRun[]) =>
+    region.length >= MIN_HOLE_ROW_COUNT;
+
   const fills = new Set(
-    [...borders, ...holes.filter(isInland)].filter(endsInCliff)
+    [...borders, ...holes.filter(isLarge).filter(isInland)].filter(endsInCliff)
   );
   if (fills.size > 0) file.hasVoids = true;
   for (const region of [...borders, ...holes]) {
