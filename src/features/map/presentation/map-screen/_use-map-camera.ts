@@ -221,18 +221,22 @@ export function useMapCamera(panelHeights: PanelHeights) {
   useEffect(() => moveToSubject(), [subject]);
 
   // The panels take their heights only after the link was framed.
-  const coveredHeight = panelHeights.top + panelHeights.bottom;
-  const previousHeightRef = useRef(coveredHeight);
+  const previousHeightsRef = useRef(panelHeights);
   const reframeLink = useEffectEvent(() => {
-    const growth = coveredHeight - previousHeightRef.current;
-    previousHeightRef.current = coveredHeight;
+    const growths = [
+      panelHeights.top - previousHeightsRef.current.top,
+      panelHeights.bottom - previousHeightsRef.current.bottom,
+    ];
+    previousHeightsRef.current = panelHeights;
     // A tapped link never zooms in, so only a loss of space affects it.
-    const change = subject?.type === 'link' ? Math.abs(growth) : growth;
+    const change = Math.max(
+      ...(subject?.type === 'link' ? growths.map(Math.abs) : growths)
+    );
     const isLinkSubject =
       subject?.type === 'link' || subject?.type === 'tappedLink';
     if (isLinkSubject && change > sizes.receiverPin / 2) moveToSubject();
   });
-  useEffect(() => reframeLink(), [coveredHeight]);
+  useEffect(() => reframeLink(), [panelHeights.top, panelHeights.bottom]);
 
   // The sites follow the free space as sheets open and close, until the user moves the map.
   const sheetHeight = usePanels((state) => state.sheetHeight);
