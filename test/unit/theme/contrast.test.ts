@@ -12,7 +12,7 @@ const TEXT_COLORS_BY_BACKGROUND = {
   page: ['text', 'textSecondary', 'accent', ...STATUS_COLORS],
   card: ['text', 'textSecondary', 'accent', ...STATUS_COLORS],
   panel: ['text', 'textSecondary', 'accent', 'marginalText', 'failsText'],
-  field: ['text', 'textSecondary'],
+  field: ['text', 'textSecondary', 'onAccentContainer'],
   control: ['text'],
   selectedSegment: ['text'],
   mapBackground: ['text'],

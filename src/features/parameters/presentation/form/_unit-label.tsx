@@ -34,12 +34,12 @@ export function UnitLabel({
       onPress={onPress}
       style={styles.target}
     >
-      <AppText variant="label" color="accent">
+      <AppText variant="label" color="onAccentContainer">
         {symbol}
       </AppText>
       <Icon
         name={isExpanded ? 'chevronUp' : 'chevronDown'}
-        color="accent"
+        color="onAccentContainer"
         size="small"
       />
     </Touchable>
