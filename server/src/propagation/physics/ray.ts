@@ -126,7 +126,7 @@ export function findBlockAboveRank(
 }
 
 /** An upper bound on the ranks of a block's samples between the ends of `ray`. */
-export function boundBlockRank(
+function boundBlockRank(
   ray: Ray,
   blocks: BlockBounds,
   blockIndex: number
