@@ -23,7 +23,7 @@ const SWEEP = createCoverageRequest({ transmitter: { rangeM: 1000 } });
 const LINK = createLinkRequest({ lat: 37.4544, lon: -105.3672 });
 const SEARCH_TARGET_COUNT = 50;
 
-// A sweep has five sectors.
+// A sweep has three sectors, which is more than the workers.
 const VARIABLES = {
   WORKER_COUNT: '2',
   COVERAGE_GRID_SIZE: '150',
