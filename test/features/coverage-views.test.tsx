@@ -4,7 +4,7 @@ import { lightPalette } from '@/core/theme/palettes';
 import { durationsMs } from '@/core/theme/tokens';
 
 import { launchApp, runUntilIdle } from '../support/app-harness';
-import { launchWithCoverage,listBands } from '../support/coverage-actions';
+import { launchWithCoverage, listBands } from '../support/coverage-actions';
 import {
   createNamedSite,
   MESA,

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { lightPalette } from '@/core/theme/palettes';
 
 import { launchApp, relaunchApp, runUntilIdle } from '../support/app-harness';
-import { launchWithCoverage,listBands } from '../support/coverage-actions';
+import { launchWithCoverage, listBands } from '../support/coverage-actions';
 import { pressButton, pressRadioOption } from '../support/user-actions';
 
 describe('the map sheet', () => {

@@ -72,8 +72,7 @@ export const importTexts = {
   'importAnswer.m': 'm',
   'importQuestion.heightMeaning': 'Heights are of the',
   importHeightMeaningDetail: 'The column “{title}” may be either',
-  importHeightMeaningDetailUntitled:
-    'Their column has no title',
+  importHeightMeaningDetailUntitled: 'Their column has no title',
   'importAnswer.antenna': 'Antenna',
   'importAnswer.ground': 'Ground',
   'importQuestion.pointMeaning': 'The points are',
