@@ -48,7 +48,7 @@ export const sizes = {
   receiverPin: 32,
   scaleBarMaxWidth: 80,
   /** The height of the scale bar or the slim legend, above the toolbar. */
-  mapScaleRow: 28,
+  mapScaleRow: 32,
   profilePreviewHeight: 84,
   /** The link summary at the default text size; its measured height replaces this. */
   linkSummaryHeight: 218,

@@ -56,10 +56,15 @@ export function computeScaleBar(
   };
 }
 
-export function computeMidpoint(start: GeoPoint, end: GeoPoint): GeoPoint {
+/** The position at `fraction` of the way from `start` to `end`. */
+export function interpolatePosition(
+  start: GeoPoint,
+  end: GeoPoint,
+  fraction: number
+): GeoPoint {
   return computeDestination(
     start,
     computeBearingDeg(start, end),
-    computeDistanceM(start, end) / 2
+    computeDistanceM(start, end) * fraction
   );
 }

@@ -1,4 +1,8 @@
-import { computeDistanceM, type GeoPoint } from '@ridgelink/protocol';
+import {
+  clampToRange,
+  computeDistanceM,
+  type GeoPoint,
+} from '@ridgelink/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -23,8 +27,8 @@ import {
 
 import {
   computeMetersPerPoint,
-  computeMidpoint,
   createViewport,
+  interpolatePosition,
 } from '../../domain/map-scale';
 import { useGlobeZoom } from './_use-globe-zoom';
 import { useMapOptionsOffset } from './_use-map-options-offset';
@@ -163,19 +167,23 @@ export function useMapCamera(panelHeights: PanelHeights) {
     if (target.type === 'link') return fitPositions([start, end]);
 
     const spanM = Math.max(computeDistanceM(start, end), MIN_LINK_SPAN_M);
-    const center = computeMidpoint(start, end);
     const { zoom } = viewport;
     const spanPoints = spanM / computeMetersPerPoint(viewport);
     const visibleSpanPoints = Math.max(
       freeSize - sizes.transmitterPin,
       freeSize / 2
     );
-    // Centred on the transmitter, its coverage stays in view too.
-    if (2 * spanPoints <= visibleSpanPoints) return { center: start, zoom };
     const zoomOut = Math.max(0, Math.log2(spanPoints / visibleSpanPoints));
-    return zoomOut <= MAX_TAP_ZOOM_OUT
-      ? { center, zoom: zoom - zoomOut }
-      : { center: end, zoom };
+    if (zoomOut > MAX_TAP_ZOOM_OUT) return { center: end, zoom };
+    // As near the transmitter as the receiver allows, so that its coverage stays in view too.
+    const fraction = clampToRange(1 - visibleSpanPoints / (2 * spanPoints), {
+      min: 0,
+      max: 0.5,
+    });
+    return {
+      center: interpolatePosition(start, end, fraction),
+      zoom: zoom - zoomOut,
+    };
   }
 
   // The panels have no layout yet, so each is assumed to cover a third of the window.
@@ -223,14 +231,13 @@ export function useMapCamera(panelHeights: PanelHeights) {
   // The panels take their heights only after the link was framed.
   const previousHeightsRef = useRef(panelHeights);
   const reframeLink = useEffectEvent(() => {
-    const growths = [
-      panelHeights.top - previousHeightsRef.current.top,
-      panelHeights.bottom - previousHeightsRef.current.bottom,
-    ];
+    const previous = previousHeightsRef.current;
     previousHeightsRef.current = panelHeights;
-    // A tapped link never zooms in, so only a loss of space affects it.
+    const growth = panelHeights.bottom - previous.bottom;
+    // The sheet shrinks while each further tap loads, which must not move the map.
     const change = Math.max(
-      ...(subject?.type === 'link' ? growths.map(Math.abs) : growths)
+      Math.abs(panelHeights.top - previous.top),
+      subject?.type === 'link' ? Math.abs(growth) : growth
     );
     const isLinkSubject =
       subject?.type === 'link' || subject?.type === 'tappedLink';
