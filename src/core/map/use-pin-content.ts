@@ -31,7 +31,7 @@ export interface PinDefinition {
 export function usePinContent(
   id: string,
   pins: readonly PinDefinition[],
-  { isTappable = true } = {}
+  { isTappable = true, canIconsOverlap = false } = {}
 ): MapContent {
   const palette = usePalette();
   const shape = useMemo(() => createPinShape(pins), [pins]);
@@ -79,7 +79,7 @@ export function usePinContent(
         sourceId: id,
         opacity: 1,
         icon: ['get', 'icon'],
-        canOverlap: false,
+        canOverlap: canIconsOverlap,
       },
     ],
     markers: [],

@@ -25,5 +25,6 @@ export function usePlaceContent(places: readonly Place[] | null): MapContent {
         })),
     [places, color]
   );
-  return usePinContent(PLACE_LAYER_ID, pins);
+  // A candidate often stands beside a place, and would hide its flag.
+  return usePinContent(PLACE_LAYER_ID, pins, { canIconsOverlap: true });
 }
