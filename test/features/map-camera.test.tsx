@@ -108,6 +108,16 @@ describe('the map sheet', () => {
     expect(padding.bottom).toBeGreaterThan(padding.top);
   });
 
+  it('does not turn the globe when it closes', async () => {
+    const map = await openOverCoverage();
+    await pressRadioOption('Globe');
+    map.showViewport.mockClear();
+
+    await pressButton('Close');
+
+    expect(map.showViewport).not.toHaveBeenCalled();
+  });
+
   it('moves the coverage back when it closes', async () => {
     const map = await openOverCoverage();
     const [, { bottom }] = map.showViewport.mock.lastCall;
