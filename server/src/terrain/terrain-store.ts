@@ -132,7 +132,7 @@ export class TerrainStore {
     );
   }
 
-  /** Returns whether there was any. */
+  /** Returns true if `tiles` held a damaged download. */
   #discardDamagedDownloads(tiles: readonly TerrainTile[]): boolean {
     const discardedFiles = tiles
       .flatMap(({ excludedFiles }) => excludedFiles)
